@@ -1,0 +1,44 @@
+import * as z from 'zod';
+import { booking, bookingInput, diaryEntry, outcomeInput } from '../schemas/booking';
+import { byId, day, listOf } from '../schemas/fields';
+import type { Endpoints } from './endpoint';
+import { tapReply } from './tap-reply';
+
+export const diaryApi = {
+  day: {
+    method: 'GET',
+    path: '/bookings',
+    access: 'counter',
+    summary: 'A day’s bookings, by time',
+    query: z.object({ date: day }),
+    reply: listOf(diaryEntry),
+  },
+  create: {
+    method: 'POST',
+    path: '/bookings',
+    access: 'staff',
+    summary: 'Add a booking',
+    keyed: true,
+    body: bookingInput,
+    reply: diaryEntry,
+  },
+  move: {
+    method: 'POST',
+    path: '/bookings/:id/move',
+    access: 'staff',
+    summary: 'Move a booking to another time',
+    params: byId,
+    body: bookingInput.pick({ startAt: true }),
+    reply: diaryEntry,
+  },
+  setStatus: {
+    method: 'PATCH',
+    path: '/bookings/:id',
+    access: 'queued',
+    summary: 'Mark a booking done, no-show or cancelled, or undo that with "booked"',
+    keyed: true,
+    params: byId,
+    body: outcomeInput,
+    reply: tapReply.extend({ booking }),
+  },
+} satisfies Endpoints;

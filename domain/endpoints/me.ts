@@ -1,0 +1,153 @@
+import * as z from 'zod';
+import { bookingInput, diaryEntry } from '../schemas/booking';
+import { service } from '../schemas/catalogue';
+import { byId, day, id, instant, line, listOf, ok } from '../schemas/fields';
+import { contact, person, stampCard } from '../schemas/member';
+import { code, offer } from '../schemas/offer';
+import { permission, permissionInput } from '../schemas/permission';
+import { pet, petChanges, petInput } from '../schemas/pet';
+import { reminder } from '../schemas/reminder';
+import { shopFront } from '../schemas/shop';
+import type { Endpoints, ReplyOf } from './endpoint';
+
+const atShop = z.object({ shopId: id });
+
+const profile = z.object({ member: person, pets: z.array(pet), permissions: z.array(permission) });
+
+const ownBooking = diaryEntry
+  .pick({
+    id: true,
+    shopId: true,
+    startAt: true,
+    durationMin: true,
+    status: true,
+    offerId: true,
+    offerPct: true,
+    pet: true,
+    service: true,
+  })
+  .extend({ cancelUntil: instant });
+
+const cardSummary = z.object({ shop: shopFront, stampCard });
+
+const wholeCard = cardSummary.extend({
+  services: z.array(service),
+  bookings: z.array(ownBooking).describe('The upcoming ones'),
+  reminders: z.array(reminder),
+  offers: z
+    .array(offer.extend({ used: z.boolean() }))
+    .describe('The live ones, each with the slots that are still free'),
+  codes: z.array(code).describe('The ones that can still be redeemed'),
+});
+
+export const meApi = {
+  profile: {
+    method: 'GET',
+    path: '/me',
+    access: 'member',
+    summary: 'The member, their pets and their permissions',
+    reply: profile,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/me',
+    access: 'member',
+    summary: 'Change name, phone or email',
+    body: contact.partial(),
+    reply: profile,
+  },
+  setPushToken: {
+    method: 'PUT',
+    path: '/me/push-token',
+    access: 'member',
+    summary: 'Set or clear the push token',
+    body: z.object({ pushToken: line('Give a push token, or null', 4096).nullable() }),
+    reply: ok,
+  },
+  addPet: {
+    method: 'POST',
+    path: '/me/pets',
+    access: 'member',
+    summary: 'Add a pet',
+    body: petInput,
+    reply: pet,
+  },
+  updatePet: {
+    method: 'PATCH',
+    path: '/me/pets/:id',
+    access: 'member',
+    summary: 'Edit a pet, or mark it as gone',
+    params: byId,
+    body: petChanges,
+    reply: pet,
+  },
+  setPermission: {
+    method: 'PUT',
+    path: '/me/permissions',
+    access: 'member',
+    summary: 'Allow or withdraw a shop’s access to a pet’s records',
+    body: permissionInput,
+    reply: permission,
+  },
+  shops: {
+    method: 'GET',
+    path: '/me/shops',
+    access: 'member',
+    summary: 'The member’s shops, each with its stamp card',
+    reply: listOf(cardSummary),
+  },
+  card: {
+    method: 'GET',
+    path: '/me/shops/:shopId',
+    access: 'member',
+    summary: 'Stamps, services, bookings, reminders, offers and codes at one shop',
+    params: atShop,
+    reply: wholeCard,
+  },
+  leave: {
+    method: 'DELETE',
+    path: '/me/shops/:shopId',
+    access: 'member',
+    summary: 'Leave a shop',
+    params: atShop,
+    reply: ok,
+  },
+  slots: {
+    method: 'GET',
+    path: '/me/shops/:shopId/slots',
+    access: 'member',
+    summary: 'A day’s free times for a service',
+    params: atShop,
+    query: z.object({ serviceId: id, date: day }),
+    reply: listOf(z.object({ startAt: instant, offerPct: z.int().nullable() })),
+  },
+  book: {
+    method: 'POST',
+    path: '/me/shops/:shopId/bookings',
+    access: 'member',
+    summary: 'Book a free time',
+    params: atShop,
+    body: bookingInput.omit({ memberId: true }),
+    reply: ownBooking,
+  },
+  cancel: {
+    method: 'POST',
+    path: '/me/bookings/:id/cancel',
+    access: 'member',
+    summary: 'Cancel a booking, until 2 hours before it',
+    params: byId,
+    reply: ownBooking,
+  },
+  claim: {
+    method: 'POST',
+    path: '/me/shops/:shopId/codes',
+    access: 'member',
+    summary: 'Get the code for an offer',
+    params: atShop,
+    body: z.object({ offerId: id }),
+    reply: code,
+  },
+} satisfies Endpoints;
+
+export type OwnCard = ReplyOf<typeof meApi.card>;
+export type OwnProfile = ReplyOf<typeof meApi.profile>;

@@ -1,0 +1,114 @@
+import * as z from 'zod';
+import { diaryEntry } from '../schemas/booking';
+import { byId, id, instant, line, listOf, ok, pageOf, pageQuery } from '../schemas/fields';
+import { contact, contactInput, member, stampAdjustment, stampEntry } from '../schemas/member';
+import { pet, petChanges, petInput, petInputs } from '../schemas/pet';
+import { purchase } from '../schemas/purchase';
+import type { Endpoints } from './endpoint';
+
+export const membersApi = {
+  search: {
+    method: 'GET',
+    path: '/members',
+    access: 'counter',
+    summary: 'Members by name, pet, phone or tag code, most recent first',
+    query: pageQuery,
+    reply: pageOf(member),
+  },
+  changes: {
+    method: 'GET',
+    path: '/members/changes',
+    access: 'counter',
+    summary: 'The members changed since a revision of the shop or, without one, all that a tablet keeps',
+    query: z.object({ since: z.coerce.number<number>().int().min(0).optional() }),
+    reply: listOf(member).extend({
+      shopId: id,
+      revision: z.int().describe('Goes up with every change to the shop’s records'),
+      whole: z.boolean().describe('Whether the items replace all that the caller holds'),
+      left: z.array(id),
+    }),
+  },
+  get: {
+    method: 'GET',
+    path: '/members/:id',
+    access: 'counter',
+    summary: 'One member',
+    params: byId,
+    reply: member,
+  },
+  create: {
+    method: 'POST',
+    path: '/members',
+    access: 'staff',
+    summary: 'Add a member at the counter',
+    keyed: true,
+    body: contactInput.extend({ pets: petInputs }),
+    reply: member,
+  },
+  byTag: {
+    method: 'GET',
+    path: '/tags/:code',
+    access: 'counter',
+    summary: 'The member and pet behind a tag',
+    params: z.object({ code: line('Scan a tag') }),
+    reply: z.object({ member, petId: id }),
+  },
+  history: {
+    method: 'GET',
+    path: '/members/:id/history',
+    access: 'counter',
+    summary: 'A member’s latest 100 stamps, bookings, purchases and phone links',
+    params: byId,
+    reply: z.object({
+      stamps: z.array(stampEntry),
+      bookings: z.array(diaryEntry),
+      purchases: z.array(purchase),
+      phoneLinks: z.array(z.object({ id, staffId: id, createdAt: instant, usedAt: instant.nullable() })),
+    }),
+  },
+  update: {
+    method: 'PATCH',
+    path: '/members/:id',
+    access: 'staff',
+    summary: 'Edit a member who has joined no other shop',
+    params: byId,
+    body: contact.partial(),
+    reply: member,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/members/:id',
+    access: 'owner',
+    summary: 'End a membership',
+    params: byId,
+    reply: ok,
+  },
+  addPet: {
+    method: 'POST',
+    path: '/members/:id/pets',
+    access: 'staff',
+    summary: 'Add a pet',
+    params: byId,
+    body: petInput,
+    reply: pet,
+  },
+  updatePet: {
+    method: 'PATCH',
+    path: '/pets/:id',
+    access: 'staff',
+    summary: 'Edit a pet, or mark it as gone',
+    params: byId,
+    body: petChanges,
+    reply: pet,
+  },
+  adjustStamps: {
+    method: 'POST',
+    path: '/members/:id/stamps',
+    access: 'owner',
+    summary: 'Add or remove stamps, with a reason',
+    keyed: true,
+    params: byId,
+    body: stampAdjustment,
+    reply: member,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+import { byId, id, listOf, removal } from '../schemas/fields';
+import { member } from '../schemas/member';
+import { code, codeDigits, offer, offerInput } from '../schemas/offer';
+import type { Endpoints } from './endpoint';
+
+export const offersApi = {
+  list: {
+    method: 'GET',
+    path: '/offers',
+    access: 'counter',
+    summary: 'Live offers and those of the past week, newest first',
+    reply: listOf(offer),
+  },
+  create: {
+    method: 'POST',
+    path: '/offers',
+    access: 'staff',
+    summary: 'Publish an offer for free slots today',
+    keyed: true,
+    body: offerInput,
+    reply: offer,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/offers/:id',
+    access: 'staff',
+    summary: 'Rename or withdraw an offer',
+    params: byId,
+    body: z
+      .strictObject(
+        { title: offerInput.shape.title, status: z.literal('withdrawn') },
+        'Only the title can change. Withdraw the offer and publish another.',
+      )
+      .partial(),
+    reply: offer,
+  },
+  remove: {
+    method: 'DELETE',
+    path: '/offers/:id',
+    access: 'owner',
+    summary: 'Delete an offer, or archive one that is referenced',
+    params: byId,
+    reply: removal,
+  },
+} satisfies Endpoints;
+
+const typed = z.object({ code: codeDigits });
+const found = z.object({ code, offer: offer.nullable(), member });
+
+export const codesApi = {
+  give: {
+    method: 'POST',
+    path: '/codes',
+    access: 'staff',
+    summary: 'Give a member a code for an offer, or for the member discount',
+    body: z.object({ memberId: id, offerId: id.nullish() }),
+    reply: code,
+  },
+  check: {
+    method: 'POST',
+    path: '/codes/check',
+    access: 'staff',
+    summary: 'Look a code up without using it',
+    readOnly: true,
+    body: typed,
+    reply: found,
+  },
+  redeem: {
+    method: 'POST',
+    path: '/codes/redeem',
+    access: 'staff',
+    summary: 'Redeem a code, once',
+    keyed: true,
+    body: typed,
+    reply: found,
+  },
+} satisfies Endpoints;

@@ -1,0 +1,65 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { byId } from '../schemas/fields';
+import { shop, shopFields, shopInput } from '../schemas/shop';
+import type { Endpoints } from './endpoint';
+
+export const shopApi = {
+  create: {
+    method: 'POST',
+    path: '/shop',
+    access: 'account',
+    summary: 'Set up the account’s shop',
+    body: shopInput,
+    reply: shop,
+  },
+  get: {
+    method: 'GET',
+    path: '/shop',
+    access: 'counter',
+    summary: 'The shop, or 404 before it is set up',
+    reply: shop,
+  },
+  update: {
+    method: 'PATCH',
+    path: '/shop',
+    access: 'owner',
+    summary: 'Change the shop',
+    body: shopFields.partial(),
+    reply: shop,
+  },
+  rotateJoinToken: {
+    method: 'POST',
+    path: '/shop/join-token',
+    access: 'owner',
+    summary: 'Make a new join QR, which ends the old one',
+    reply: shop,
+  },
+  setLogo: {
+    method: 'PUT',
+    path: '/shop/logo',
+    access: 'owner',
+    summary: 'Set the logo, a PNG or JPEG in base64, or remove it with null',
+    bodyBytes: LIMITS.logoBytes * 1.5,
+    body: z.object({ image: z.string('Give the picture in base64').nullable() }),
+    reply: shop,
+  },
+  logo: {
+    method: 'GET',
+    path: '/logos/:id',
+    access: 'public',
+    summary: 'The picture at a shop’s logoUrl',
+    params: byId,
+    reply: z.unknown(),
+  },
+  regions: {
+    method: 'GET',
+    path: '/regions',
+    access: 'account',
+    summary: 'The time zones and currencies that a shop can have',
+    reply: z.object({
+      timeZones: z.array(z.string()),
+      currencies: z.array(z.object({ code: z.string(), name: z.string() })),
+    }),
+  },
+} satisfies Endpoints;

@@ -1,0 +1,21 @@
+/** Every stated limit, shared by the forms and the server. */
+export const LIMITS = {
+  nameLength: 80,
+  emailLength: 254,
+  phoneLength: 30,
+  reasonLength: 200,
+  noteLength: 5000,
+  passwordLength: 200,
+  priceCents: 999_999_999,
+  quantity: 99,
+  packDays: 365,
+  petsPerMember: 20,
+  pageSize: 100,
+  cachedMembers: 2000,
+  offerSlots: 48,
+  closedDates: 366,
+  bodyBytes: 64 * 1024,
+  logoBytes: 1024 * 1024,
+  signInsPerMinute: 10,
+  joinsPerMinute: 30,
+} as const;

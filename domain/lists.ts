@@ -1,0 +1,30 @@
+/** The list with `record` in place of the one that has its id, or added at the end. */
+export function upsert<T extends { id: string }>(list: readonly T[], record: T): T[] {
+  const index = list.findIndex(({ id }) => id === record.id);
+  return index < 0 ? [...list, record] : list.map((each, at) => (at === index ? record : each));
+}
+
+export function sortBy<T>(
+  list: readonly T[],
+  key: (item: T) => string | number,
+  order: 'asc' | 'desc' = 'asc',
+): T[] {
+  const sign = order === 'asc' ? 1 : -1;
+  return list
+    .map((item) => ({ item, rank: key(item) }))
+    .sort((a, b) => (a.rank < b.rank ? -sign : a.rank > b.rank ? sign : 0))
+    .map(({ item }) => item);
+}
+
+export function groupBy<T>(list: readonly T[], key: (item: T) => string): Map<string, T[]> {
+  const groups = new Map<string, T[]>();
+  for (const item of list) {
+    const group = groups.get(key(item));
+    if (group) group.push(item);
+    else groups.set(key(item), [item]);
+  }
+  return groups;
+}
+
+export const indexById = <T extends { id: string }>(list: readonly T[]) =>
+  new Map(list.map((each) => [each.id, each]));

@@ -1,0 +1,61 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { booking } from './booking';
+import { id, instant, line, optionalEmail, phone, wholeNumber } from './fields';
+import { code } from './offer';
+import { pet } from './pet';
+
+export const contact = z.object({ name: line('Enter a name'), phone, email: optionalEmail });
+
+export const contactInput = contact.partial({ email: true });
+export type ContactInput = z.infer<typeof contactInput>;
+
+export const stampCard = z.object({ count: z.int(), freeEarned: z.int(), freeUsed: z.int() });
+export type StampCard = z.infer<typeof stampCard>;
+
+export const stampAdjustment = z.object({
+  stamps: wholeNumber(-100, 100).refine((stamps) => stamps !== 0, 'Choose how many stamps to add or remove'),
+  reason: line('Say why', LIMITS.reasonLength),
+});
+
+export const stampEntry = z.object({
+  id,
+  stamps: z.int(),
+  freeUsed: z.int(),
+  reason: z.string(),
+  staffId: id.nullable(),
+  at: instant,
+});
+
+/** A member as they see themselves. */
+export const person = contact.extend({ id, userId: z.string(), createdAt: instant });
+
+export const membership = z.object({
+  id,
+  shopId: id,
+  memberId: id,
+  joinedAt: instant,
+  status: z.enum(['active', 'left']),
+});
+
+/** All that a member's prices and stamps in one shop depend on, as it stood at one moment. */
+const ledger = z.object({
+  stampCard,
+  since: instant.describe('Visits, sales and codes are complete from this time on'),
+  visits: z.array(booking),
+  sales: z.array(z.object({ id, voidedAt: instant.nullable() })),
+  codes: z.array(code),
+  foodPets: z.record(z.string(), id).describe('The pet that each food was last bought for, by product'),
+});
+export type Ledger = z.infer<typeof ledger>;
+
+export const member = contact.extend({
+  id,
+  joinedAt: instant,
+  lastSeenAt: instant,
+  revision: z.int().describe('The shop’s revision when this member last changed'),
+  editable: z.boolean().describe('False once the member has joined another shop'),
+  pets: z.array(pet),
+  ...ledger.shape,
+});
+export type Member = z.infer<typeof member>;

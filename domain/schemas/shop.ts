@@ -1,0 +1,72 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import { day, id, instant, line, wholeNumber } from './fields';
+import { staffInput } from './staff';
+
+export const SHOP_TYPES = ['pet_shop', 'groomer', 'clinic', 'hotel', 'daycare'] as const;
+export type ShopType = (typeof SHOP_TYPES)[number];
+
+/** Whether this type of shop can have clinical and custody records. */
+export const keepsRecords = (type: ShopType) => type === 'clinic' || type === 'hotel' || type === 'daycare';
+
+const time = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time such as 09:00');
+
+const ranges = z
+  .array(
+    z
+      .object({ open: time, close: time })
+      .refine(({ open, close }) => open < close, 'Closing must come after opening'),
+  )
+  .max(4, 'A day can have at most 4 opening times')
+  .refine(
+    (list) => list.every((range, index) => range.open >= (list[index - 1]?.close ?? '')),
+    'Opening times must be in order and not overlap',
+  );
+
+export const hours = z.object({
+  weekly: z.object({
+    mon: ranges,
+    tue: ranges,
+    wed: ranges,
+    thu: ranges,
+    fri: ranges,
+    sat: ranges,
+    sun: ranges,
+  }),
+  closedDates: z.array(day).max(LIMITS.closedDates, `Keep at most ${LIMITS.closedDates} closed dates`),
+});
+export type Hours = z.infer<typeof hours>;
+
+export const shopFields = z.object({
+  name: line('Enter the shop’s name'),
+  type: z.enum(SHOP_TYPES, 'Choose the type of shop'),
+  hours,
+  slotMinutes: wholeNumber(5, 240),
+  memberDiscountPct: wholeNumber(0, 50),
+  timeZone: line('Choose a time zone'),
+  currency: z
+    .string('Choose a currency')
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Use a three-letter code such as EUR'),
+  clinicalEnabled: z.boolean(),
+  custodyEnabled: z.boolean(),
+  bathIntervalDays: wholeNumber(1, 365),
+});
+
+export const shopInput = shopFields
+  .partial({ clinicalEnabled: true, custodyEnabled: true, bathIntervalDays: true })
+  .extend({ owner: staffInput.pick({ name: true, pinHash: true }) });
+
+export const shop = shopFields.extend({
+  id,
+  logoUrl: z.string().nullable(),
+  joinToken: z.string(),
+  joinUrl: z.string(),
+  offsets: z.array(z.object({ from: instant, minutes: z.number() })),
+});
+export type Shop = z.infer<typeof shop>;
+
+/** What members and the public see of a shop. */
+export const shopFront = shop.omit({ joinToken: true, joinUrl: true, bathIntervalDays: true });
+export type ShopFront = z.infer<typeof shopFront>;

@@ -1,0 +1,59 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { type Day, dayOf, type Instant, shiftDay, timeOf, type Zoned } from './calendar';
+import type { BookingStatus } from './schemas/booking';
+import type { Pet, Species } from './schemas/pet';
+import type { Purchase } from './schemas/purchase';
+import type { ReminderKind } from './schemas/reminder';
+
+export const STATUS_WORDS: Record<BookingStatus, string> = {
+  booked: 'Booked',
+  done: 'Done',
+  no_show: 'No-show',
+  cancelled: 'Cancelled',
+};
+
+export const SPECIES_WORDS: Record<Species, string> = {
+  dog: 'Dog',
+  cat: 'Cat',
+  rabbit: 'Rabbit',
+  bird: 'Bird',
+  other: 'Other',
+};
+
+export const plural = (count: number, one: string, many = `${one}s`) =>
+  `${count} ${count === 1 ? one : many}`;
+
+export const firstName = (name: string) => name.split(' ')[0] ?? name;
+
+/** "Sat 9 Jan", or any other date-fns pattern. */
+export const formatDay = (day: Day, pattern = 'EEE d MMM') => format(parseISO(day), pattern);
+
+/** "Today", "Tomorrow", "Yesterday", "Sat 9 Jan" or, in another year, "9 Jan 2026". */
+export function nameDay(day: Day, today: Day): string {
+  if (day === today) return 'Today';
+  if (day === shiftDay(today, 1)) return 'Tomorrow';
+  if (day === shiftDay(today, -1)) return 'Yesterday';
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDay(day) : formatDay(day, 'd MMM yyyy');
+}
+
+/** "Today, 11:30" */
+export const nameMoment = (shop: Zoned, at: Instant, today: Day) =>
+  `${nameDay(dayOf(shop, at), today)}, ${timeOf(shop, at)}`;
+
+/** "Beagle · 4 years" */
+export function describePet(pet: Pick<Pet, 'species' | 'breed' | 'birthDate'>, today: Day): string {
+  const kind = pet.breed ?? (pet.species === 'other' ? 'Pet' : SPECIES_WORDS[pet.species]);
+  if (!pet.birthDate) return kind;
+  const months = differenceInMonths(parseISO(today), parseISO(pet.birthDate));
+  if (months < 1) return `${kind} · newborn`;
+  return `${kind} · ${months < 12 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year')}`;
+}
+
+/** "Bath for Nala" */
+export const saleTitle = ({ itemName, petName }: Pick<Purchase, 'itemName' | 'petName'>) =>
+  petName ? `${itemName} for ${petName}` : itemName;
+
+export const reminderSentence = (kind: ReminderKind, petName: string) =>
+  kind === 'food' ? `${petName}’s food is running low` : `${petName} is due for a bath`;
