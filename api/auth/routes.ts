@@ -1,0 +1,25 @@
+import { authApi } from '@/domain/endpoints/auth';
+import { Refusal } from '@/domain/refusal';
+import { OK, route } from '../http/route';
+
+export const authRoutes = [
+  route(authApi.health, async ({ parts }) => {
+    await parts.store.shops.find({}, { only: ['id'], limit: 1 }).catch(() => {
+      throw new Refusal(503, 'store_down', 'The database is not answering.');
+    });
+    return OK;
+  }),
+
+  route(authApi.openApi, ({ reply }) => reply.server.swagger()),
+
+  route(authApi.signIn, async ({ parts }, { body }) => {
+    const token = await parts.signIn.signIn(body.email, body.password);
+    if (!token) throw new Refusal(401, 'wrong_password', 'That email and password don’t match.');
+    return { token };
+  }),
+
+  route(authApi.signOut, async ({ parts, token }) => {
+    await parts.signIn.signOut(token);
+    return OK;
+  }),
+];

@@ -1,0 +1,51 @@
+import type { FastifyBaseLogger, FastifyReply } from 'fastify';
+import type { Instant } from '@/domain/calendar';
+import type { Endpoint, ParsedOf, ReplyOf } from '@/domain/endpoints/endpoint';
+import type { Desk } from '../desk';
+import type { Parts } from '../parts';
+import type { Rows } from '../store';
+
+export interface Caller {
+  parts: Parts;
+  now: Instant;
+  token: string | null;
+  reply: FastifyReply;
+  log: FastifyBaseLogger;
+}
+
+export interface MemberCaller extends Caller {
+  member: Rows['members'];
+}
+
+export interface StaffCaller extends Caller, Desk {
+  staff: Rows['staff'];
+  key: string | undefined;
+  /** Runs a write once for its Idempotency-Key, and answers with the id of the record that it made or changed. */
+  once(write: () => Promise<string>): Promise<string>;
+  /** Starts work once the write is safely stored, without holding up the reply. */
+  afterCommit(work: () => Promise<void>): void;
+}
+
+interface Callers {
+  public: Caller;
+  member: MemberCaller;
+  account: Caller & { accountId: string; token: string };
+  counter: Caller & Desk;
+  queued: StaffCaller;
+  staff: StaffCaller;
+  clinician: StaffCaller;
+  owner: StaffCaller;
+}
+
+export interface Route {
+  endpoint: Endpoint;
+  handle(caller: Caller, input: unknown): unknown;
+}
+
+/** Pairs an endpoint with its handler. The endpoint's access rule decides what the handler is told about its caller. */
+export const route = <E extends Endpoint>(
+  endpoint: E,
+  handle: (caller: Callers[E['access']], input: ParsedOf<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
+): Route => ({ endpoint, handle });
+
+export const OK = { ok: true };

@@ -1,0 +1,68 @@
+import { conflict, Refusal } from '@/domain/refusal';
+import type { ContactInput } from '@/domain/schemas/member';
+import type { PetInput } from '@/domain/schemas/pet';
+import { byName } from '@/domain/search';
+import { type Desk, deskAt, found } from '../desk';
+import { withProfile } from '../me/profile-lock';
+import { enrol, hasNamesake, startMembership } from '../members/enrol';
+import { announceProfile } from '../members/profile';
+import { activeMembership } from '../members/view';
+import type { Parts } from '../parts';
+import { newToken, sha256 } from '../secrets';
+import { shopFront } from '../shop/shop';
+import type { Records, Rows } from '../store';
+
+export async function shopToJoin(db: Records, joinToken: string) {
+  const shop = await db.shops.first({ joinToken });
+  if (!shop)
+    throw new Refusal(404, 'old_join_code', 'This code is out of date. Ask at the counter for the new one.');
+  return shop;
+}
+
+/** What a phone needs to keep a member's card. */
+export const welcome = async (desk: Desk, member: Rows['members'], token: string) => ({
+  token,
+  member,
+  pets: byName(await desk.db.pets.find({ memberId: member.id })),
+  membership: await activeMembership(desk, member.id),
+  shop: shopFront(desk.shop),
+});
+
+export const joinAsNew = (
+  { store, clock }: Parts,
+  shopId: string,
+  contact: ContactInput,
+  pets: readonly PetInput[],
+) =>
+  store.transact(async (db) => {
+    const desk = deskAt(db, found(await db.lockShop({ id: shopId }), 'Shop'), clock());
+    // Nobody has verified a name or a number, so knowing them must open nothing.
+    if (await hasNamesake(desk, contact))
+      throw conflict('already_member', 'Already a member? Ask at the counter to link this phone.');
+    const token = newToken();
+    return welcome(desk, await enrol(desk, contact, pets, sha256(token)), token);
+  });
+
+export const joinAsKnown = (parts: Parts, shopId: string, member: Rows['members'], token: string) =>
+  withProfile(
+    parts,
+    member.id,
+    async ({ db, desks, memberId, now }) => {
+      const desk = found(
+        desks.find(({ shop }) => shop.id === shopId),
+        'Shop',
+      );
+      if (await db.memberships.first({ memberId, shopId })) {
+        await db.memberships.update(
+          { memberId, shopId, status: 'left' },
+          { status: 'active', joinedAt: now, lastSeenAt: now },
+        );
+      } else {
+        await startMembership(desk, member);
+        await db.memberships.update({ memberId }, { shared: true });
+      }
+      await announceProfile(desks, memberId);
+      return welcome(desk, member, token);
+    },
+    shopId,
+  );

@@ -1,0 +1,4 @@
+import { stopWith } from './settings';
+import { start } from './start';
+
+start().catch(stopWith);

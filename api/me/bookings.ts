@@ -1,0 +1,33 @@
+import { randomUUID } from 'node:crypto';
+import { BOOK_AHEAD_DAYS, CANCEL_HOURS, cancelUntil, MOST_FUTURE_BOOKINGS } from '@/domain/bookings';
+import { plusDays } from '@/domain/calendar';
+import { conflict, invalid } from '@/domain/refusal';
+import type { BookingInput } from '@/domain/schemas/booking';
+import type { Desk } from '../desk';
+import { addBooking, diaryEntryOf } from '../diary/booking';
+import { setStatus } from '../diary/outcomes';
+
+export async function bookOwn(desk: Desk, input: BookingInput) {
+  const { db, shop, now } = desk;
+  if (input.startAt < now) throw invalid('startAt', 'That time has passed. Choose a later one.');
+  if (input.startAt > plusDays(now, BOOK_AHEAD_DAYS))
+    throw invalid('startAt', `You can book up to ${BOOK_AHEAD_DAYS} days ahead.`);
+  const held = await db.bookings.find(
+    { memberId: input.memberId, shopId: shop.id, status: 'booked', startAt: { gte: now } },
+    { only: ['id'] },
+  );
+  if (held.length >= MOST_FUTURE_BOOKINGS)
+    throw conflict(
+      'too_many_bookings',
+      `You can hold ${MOST_FUTURE_BOOKINGS} bookings at a time. Ask the shop for more.`,
+    );
+  return diaryEntryOf(desk, await addBooking(desk, null, input));
+}
+
+export async function cancelOwn(desk: Desk, id: string) {
+  if (desk.now > cancelUntil(await diaryEntryOf(desk, id))) {
+    throw conflict('too_late', `You can cancel until ${CANCEL_HOURS} hours before. Please call the shop.`);
+  }
+  await setStatus(desk, { id, staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
+  return diaryEntryOf(desk, id);
+}

@@ -1,0 +1,41 @@
+import { plusDays } from '@/domain/calendar';
+import { LIMITS } from '@/domain/limits';
+import { LEDGER_DAYS } from '@/domain/pricing';
+import type { Desk } from '../desk';
+import { viewMembers } from './view';
+
+export const MOST_RECENT = { orderBy: ['lastSeenAt', 'id'], descending: true } as const;
+
+/** The most recent members, and anyone else in the diary that a tablet keeps. */
+async function allKept(desk: Desk) {
+  const { db, shop, now } = desk;
+  const active = { shopId: shop.id, status: 'active' } as const;
+  const recent = await db.memberships.find(active, { ...MOST_RECENT, limit: LIMITS.cachedMembers });
+  const due = await db.bookings.find(
+    { shopId: shop.id, startAt: { gte: plusDays(now, -1), lt: plusDays(now, LEDGER_DAYS) } },
+    { only: ['memberId'] },
+  );
+  const missing = new Set(due.map(({ memberId }) => memberId));
+  for (const { memberId } of recent) missing.delete(memberId);
+  const others = await db.memberships.find({ ...active, memberId: { in: [...missing] } });
+  return { whole: true, items: await viewMembers(desk, [...recent, ...others]), left: [] };
+}
+
+export async function changesSince(desk: Desk, since: number | undefined) {
+  const { db, shop } = desk;
+  // A tablet is ahead of the shop only when the database was restored from a backup.
+  if (since === undefined || since > shop.revision) return allKept(desk);
+  const changed = await db.memberships.find(
+    { shopId: shop.id, revision: { gt: since } },
+    { orderBy: ['revision'], limit: LIMITS.cachedMembers },
+  );
+  if (changed.length === LIMITS.cachedMembers) return allKept(desk);
+  return {
+    whole: false,
+    items: await viewMembers(
+      desk,
+      changed.filter(({ status }) => status === 'active'),
+    ),
+    left: changed.filter(({ status }) => status === 'left').map(({ memberId }) => memberId),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Desk } from '../desk';
+import { cancelUpcoming } from '../diary/outcomes';
+import { activeMembership } from './view';
+
+/** Ends a membership. The stamps stay for a rejoin; the permissions don't. */
+export async function endMembership(desk: Desk, memberId: string) {
+  const { db, shop, now } = desk;
+  const { id } = await activeMembership(desk, memberId);
+  const theirs = { memberId, shopId: shop.id };
+  const pets = await db.pets.find({ memberId }, { only: ['id'] });
+  await cancelUpcoming(desk, { memberId });
+  await db.codes.update({ ...theirs, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
+  await db.phoneLinks.update({ ...theirs, expiresAt: { gt: now } }, { expiresAt: now });
+  await db.reminders.remove({ ...theirs, sentAt: null });
+  await db.permissions.update(
+    { shopId: shop.id, petId: { in: pets.map((pet) => pet.id) }, granted: true },
+    { granted: false, changedAt: now, lastCustody: null },
+  );
+  await db.memberships.update({ id }, { status: 'left', revision: shop.revision });
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import { type Instant, plusMinutes } from '@/domain/calendar';
+import { LIMITS } from '@/domain/limits';
+import { invalid } from '@/domain/refusal';
+import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
+import { REMINDER_KINDS } from '@/domain/schemas/reminder';
+import { memberSearchText } from '@/domain/search';
+import { type Desk, found } from '../desk';
+import { cancelUpcoming } from '../diary/outcomes';
+import { refreshReminder } from '../reminders/refresh';
+import { newTagCode } from '../secrets';
+import { viewAnyMember } from './view';
+
+/** A member's own details, with a locked desk at each shop that sees them. */
+export interface Profile extends Pick<Desk, 'db' | 'now'> {
+  memberId: string;
+  desks: readonly Desk[];
+}
+
+/** Tells each shop's search and tablets that the member's details or pets changed. */
+export async function announceProfile(desks: readonly Desk[], memberId: string) {
+  for (const { db, shop } of desks) {
+    const { name, phone, email } = found(await db.members.first({ id: memberId }), 'Member');
+    const searchText = memberSearchText({ name, phone }, await db.pets.find({ memberId }));
+    await db.memberships.update(
+      { memberId, shopId: shop.id, status: 'active' },
+      { name, phone, email, searchText, revision: shop.revision },
+    );
+  }
+}
+
+function checkBirthDate(birthDate: string | null | undefined, now: Instant, field: string) {
+  const latestDateOnEarth = plusMinutes(now, 14 * 60).slice(0, 10);
+  if (birthDate && birthDate > latestDateOnEarth)
+    throw invalid(field, 'A birth date cannot be in the future');
+}
+
+export async function insertPets(
+  { db, now }: Pick<Desk, 'db' | 'now'>,
+  memberId: string,
+  inputs: readonly PetInput[],
+) {
+  const pets: Pet[] = [];
+  for (const [index, { name, species, breed, birthDate = null }] of inputs.entries()) {
+    checkBirthDate(birthDate, now, `pets.${index}.birthDate`);
+    const pet = {
+      id: randomUUID(),
+      memberId,
+      name,
+      species,
+      breed: breed || null,
+      birthDate,
+      tagCode: newTagCode(),
+      gone: false,
+    };
+    await db.pets.insert(pet);
+    pets.push(pet);
+  }
+  return pets;
+}
+
+export async function addPet(profile: Profile, input: PetInput): Promise<Pet> {
+  const { db, memberId, desks, now } = profile;
+  checkBirthDate(input.birthDate, now, 'birthDate');
+  const pets = await db.pets.find({ memberId });
+  // Sending the form again after a lost reply must not make a second pet.
+  const same = pets.find(
+    ({ name, species, gone }) => name === input.name && species === input.species && !gone,
+  );
+  if (same) throw invalid('name', `${same.name} is already on this card`);
+  if (pets.length >= LIMITS.petsPerMember)
+    throw invalid('name', `A member can have at most ${LIMITS.petsPerMember} pets`);
+  const [pet] = await insertPets(profile, memberId, [input]);
+  await announceProfile(desks, memberId);
+  return found(pet, 'Pet');
+}
+
+export async function changePet(
+  { db, now, memberId, desks }: Profile,
+  id: string,
+  input: PetChanges,
+): Promise<Pet> {
+  const before = found(await db.pets.first({ id, memberId }), 'Pet');
+  checkBirthDate(input.birthDate, now, 'birthDate');
+  const changes = input.breed === '' ? { ...input, breed: null } : input;
+  const pet = { ...before, ...changes };
+  await db.pets.update({ id }, changes);
+  for (const desk of pet.gone === before.gone ? [] : desks) {
+    if (pet.gone) await cancelUpcoming(desk, { memberId, petId: id });
+    const member = await viewAnyMember(desk, memberId);
+    for (const kind of REMINDER_KINDS) await refreshReminder(desk, member, id, kind);
+  }
+  await announceProfile(desks, memberId);
+  return pet;
+}

@@ -1,0 +1,96 @@
+import { earlier, type Instant, plusDays } from '@/domain/calendar';
+import { groupBy } from '@/domain/lists';
+import { LEDGER_DAYS } from '@/domain/pricing';
+import type { Member } from '@/domain/schemas/member';
+import { byName } from '@/domain/search';
+import { cardOf } from '@/domain/stamps';
+import { type Desk, found } from '../desk';
+import type { Caller } from '../http/route';
+import type { Rows } from '../store';
+
+type Membership = Rows['memberships'];
+
+export interface MemberView extends Member {
+  active: boolean;
+}
+
+const byMember = <Row extends { memberId: string }>(rows: Row[]) => groupBy(rows, (row) => row.memberId);
+
+/** Members as one shop sees them. The ledgers reach a week back from `from`, or from now if that is earlier. */
+export async function viewMembers(
+  { db, shop, now }: Desk,
+  memberships: readonly Membership[],
+  from: Instant = now,
+): Promise<MemberView[]> {
+  if (memberships.length === 0) return [];
+  const since = plusDays(earlier(from, now), -LEDGER_DAYS);
+  const ids = { in: memberships.map(({ memberId }) => memberId) };
+  const theirs = { memberId: ids, shopId: shop.id };
+  const pets = byMember(await db.pets.find({ memberId: ids }));
+  const visits = byMember(await db.bookings.find({ ...theirs, startAt: { gte: since } }));
+  const sales = byMember(
+    await db.purchases.find(
+      { ...theirs, createdAt: { gte: since } },
+      { only: ['id', 'memberId', 'voidedAt'] },
+    ),
+  );
+  const codes = byMember(await db.codes.find({ ...theirs, expiresAt: { gte: since } }));
+
+  return memberships.map(
+    ({
+      memberId,
+      name,
+      phone,
+      email,
+      joinedAt,
+      lastSeenAt,
+      revision,
+      shared,
+      status,
+      stamps,
+      freeUsed,
+      foodPets,
+    }) => ({
+      id: memberId,
+      name,
+      phone,
+      email,
+      joinedAt,
+      lastSeenAt,
+      revision,
+      editable: !shared,
+      active: status === 'active',
+      pets: byName(pets.get(memberId) ?? []),
+      stampCard: cardOf(stamps, freeUsed),
+      since,
+      visits: visits.get(memberId) ?? [],
+      sales: sales.get(memberId) ?? [],
+      codes: codes.get(memberId) ?? [],
+      foodPets,
+    }),
+  );
+}
+
+export const activeMembership = async ({ db, shop }: Desk, memberId: string) =>
+  found(await db.memberships.first({ memberId, shopId: shop.id, status: 'active' }), 'Member');
+
+/** A member or a former one, whose queued sales still count. */
+export async function viewAnyMember(desk: Desk, memberId: string, from?: Instant): Promise<MemberView> {
+  const [member] = await viewMembers(
+    desk,
+    await desk.db.memberships.find({ memberId, shopId: desk.shop.id }),
+    from,
+  );
+  return found(member, 'Member');
+}
+
+export async function viewMember(desk: Desk, memberId: string): Promise<MemberView> {
+  const member = await viewAnyMember(desk, memberId);
+  return found(member.active ? member : null, 'Member');
+}
+
+/** For reading members outside the shop's lock: a card must agree with the visits and sales beside it. */
+export const atOneMoment = <Result>(
+  desk: Desk & Pick<Caller, 'parts'>,
+  read: (desk: Desk) => Promise<Result>,
+) => desk.parts.store.snapshot((db) => read({ ...desk, db }));

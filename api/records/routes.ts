@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { recordsApi } from '@/domain/endpoints/records';
+import { indexById } from '@/domain/lists';
+import { conflict } from '@/domain/refusal';
+import { CUSTODY_KINDS } from '@/domain/schemas/record';
+import { byName } from '@/domain/search';
+import { type Desk, found } from '../desk';
+import { route, type StaffCaller } from '../http/route';
+import { grantFor } from './permissions';
+
+const NEWEST = { orderBy: ['revision'], descending: true } as const;
+
+const newEntry = ({ shop, staff }: StaffCaller, petId: string) => ({
+  id: randomUUID(),
+  petId,
+  shopId: shop.id,
+  staffId: staff.id,
+  revision: shop.revision,
+});
+
+async function signed<Entry extends { staffId: string }>({ db, shop }: Desk, entries: Entry[]) {
+  const staff = indexById(await db.staff.find({ shopId: shop.id }, { only: ['id', 'name'] }));
+  return entries.map((entry) => ({
+    ...entry,
+    staffName: found(staff.get(entry.staffId), 'Staff member').name,
+  }));
+}
+
+async function notesOf(desk: Desk, petId: string) {
+  const notes = await signed(desk, await desk.db.clinicalNotes.find({ petId, shopId: desk.shop.id }, NEWEST));
+  const corrected = new Set(notes.map(({ corrects }) => corrects));
+  return notes.map((note) => ({ ...note, struck: corrected.has(note.id) }));
+}
+
+const custodyOf = async (desk: Desk, petId: string) =>
+  signed(desk, await desk.db.custodyEvents.find({ petId, shopId: desk.shop.id }, NEWEST));
+
+export const recordRoutes = [
+  route(recordsApi.inCare, async ({ db, shop }) => {
+    const grants = shop.custodyEnabled
+      ? await db.permissions.find({ shopId: shop.id, granted: true, lastCustody: 'check_in' })
+      : [];
+    const pets = byName(await db.pets.find({ id: { in: grants.map(({ petId }) => petId) } }));
+    const members = indexById(await db.members.find({ id: { in: pets.map(({ memberId }) => memberId) } }));
+    return { items: pets.map((pet) => ({ pet, member: found(members.get(pet.memberId), 'Member') })) };
+  }),
+
+  route(recordsApi.notes, async (desk, { params }) => {
+    await grantFor(desk, params.id, 'clinical');
+    return { items: await notesOf(desk, params.id) };
+  }),
+
+  route(recordsApi.addNote, async (desk, { params, body: { text, weightKg = null, corrects = null } }) => {
+    const { petId } = await grantFor(desk, params.id, 'clinical');
+    const noteOf = async (id: string) =>
+      found(
+        (await notesOf(desk, petId)).find((note) => note.id === id),
+        'Note',
+      );
+    const id = await desk.once(async () => {
+      if (corrects && (await noteOf(corrects)).struck)
+        throw conflict('already_corrected', 'Someone has already corrected this note.');
+      const note = { ...newEntry(desk, petId), createdAt: desk.now, text, weightKg, corrects };
+      await desk.db.clinicalNotes.insert(note);
+      return note.id;
+    });
+    return noteOf(id);
+  }),
+
+  route(recordsApi.custody, async (desk, { params }) => {
+    const { petId, lastCustody } = await grantFor(desk, params.id, 'custody');
+    return {
+      items: await custodyOf(desk, petId),
+      allowed: CUSTODY_KINDS.filter((kind) => kind !== lastCustody),
+    };
+  }),
+
+  route(recordsApi.addCustody, async (desk, { params, body: { kind, note } }) => {
+    const grant = await grantFor(desk, params.id, 'custody');
+    const id = await desk.once(async () => {
+      if (grant.lastCustody === kind)
+        throw conflict('out_of_turn', `This pet is already checked ${kind === 'check_in' ? 'in' : 'out'}.`);
+      const event = { ...newEntry(desk, grant.petId), kind, at: desk.now, note: note || null };
+      await desk.db.custodyEvents.insert(event);
+      await desk.db.permissions.update({ id: grant.id }, { lastCustody: kind });
+      return event.id;
+    });
+    return found(
+      (await custodyOf(desk, grant.petId)).find((event) => event.id === id),
+      'Event',
+    );
+  }),
+];

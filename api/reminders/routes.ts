@@ -1,0 +1,39 @@
+import { plusDays } from '@/domain/calendar';
+import { remindersApi } from '@/domain/endpoints/reminders';
+import { indexById } from '@/domain/lists';
+import { found } from '../desk';
+import { readPage } from '../http/page';
+import { route } from '../http/route';
+import { activeMembership } from '../members/view';
+import { pendingReminders } from './refresh';
+
+export const reminderRoutes = [
+  route(remindersApi.pending, async (desk, { query }) => {
+    const { memberId } = await activeMembership(desk, query.memberId);
+    return { items: await pendingReminders(desk, { memberId }) };
+  }),
+
+  route(remindersApi.due, async (desk, { query }) => {
+    const { db, now } = desk;
+    const { rows, next } = await readPage(query, (range) =>
+      pendingReminders(desk, { dueAt: { gte: plusDays(now, -7), lt: plusDays(now, 7) } }, range),
+    );
+    const members = indexById(
+      await db.members.find(
+        { id: { in: rows.map(({ memberId }) => memberId) } },
+        { only: ['id', 'name', 'phone'] },
+      ),
+    );
+    const pets = indexById(
+      await db.pets.find({ id: { in: rows.map(({ petId }) => petId) } }, { only: ['id', 'name'] }),
+    );
+    return {
+      items: rows.map((row) => ({
+        ...row,
+        member: found(members.get(row.memberId), 'Member'),
+        pet: found(pets.get(row.petId), 'Pet'),
+      })),
+      next,
+    };
+  }),
+];

@@ -1,0 +1,17 @@
+import type { StaffCaller } from '../http/route';
+import type { MemberView } from '../members/view';
+
+/** Applies a queued write once. A repeat changes nothing and gets the records as they now stand. */
+export async function answerTap<Outcome extends { member: MemberView }>(
+  desk: StaffCaller,
+  id: string,
+  steps: { apply(): Promise<Outcome>; reread(id: string): Promise<Outcome> },
+) {
+  let applied: Outcome | undefined;
+  const recordId = await desk.once(async () => {
+    applied = await steps.apply();
+    return id;
+  });
+  const { member, ...records } = applied ?? (await steps.reread(recordId));
+  return { ...records, stampCard: member.stampCard, member: member.active ? member : null };
+}

@@ -1,0 +1,71 @@
+import compress from '@fastify/compress';
+import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import Fastify, { type FastifyServerOptions } from 'fastify';
+import { SERVER_TIME_HEADER } from '@/domain/endpoints/endpoint';
+import { LIMITS } from '@/domain/limits';
+import { Refusal } from '@/domain/refusal';
+import { sendError } from './http/errors';
+import { registerRoutes } from './http/register';
+import { serveWebApp } from './http/web-app';
+import type { Parts } from './parts';
+import { scheduleReminders } from './reminders/send-due';
+import { routes } from './routes';
+
+export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
+  /** The folder of the web build, to serve beside the API. */
+  webRoot?: string;
+  /** Origins of web apps that are served from somewhere else. */
+  appOrigins?: string[];
+}
+
+export async function buildServer(parts: Parts, { webRoot, appOrigins, ...options }: ServerOptions = {}) {
+  const app = Fastify({
+    ...options,
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 60_000,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.addHook('onRequest', (request, reply, done) => {
+    // no-store also keeps clinical records out of the device's HTTP cache.
+    if (request.url.startsWith('/api/'))
+      reply.header(SERVER_TIME_HEADER, parts.clock()).header('cache-control', 'no-store');
+    done();
+  });
+
+  await app.register(helmet, {
+    crossOriginResourcePolicy: { policy: 'cross-origin' },
+    contentSecurityPolicy: {
+      directives: {
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        fontSrc: ["'self'", 'data:'],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", 'data:', 'blob:'],
+        // Members' pages also work over plain HTTP on a shop's own network.
+        upgradeInsecureRequests: null,
+      },
+    },
+  });
+  if (appOrigins) {
+    await app.register(cors, {
+      origin: appOrigins,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      exposedHeaders: [SERVER_TIME_HEADER],
+      maxAge: 600,
+    });
+  }
+  await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
+  await app.register(rateLimit, {
+    global: false,
+    errorResponseBuilder: () =>
+      new Refusal(429, 'too_many_tries', 'Too many tries. Wait a minute and try again.'),
+  });
+
+  await registerRoutes(app, parts, routes);
+  await app.register((scope) => serveWebApp(scope, webRoot));
+  scheduleReminders(app, parts);
+  return app;
+}

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import type * as z from 'zod';
+import { plusDays } from '@/domain/calendar';
+import { conflict, invalid } from '@/domain/refusal';
+import {
+  keepsRecords,
+  type Shop,
+  type shopFields,
+  type shopInput,
+  type ShopType,
+} from '@/domain/schemas/shop';
+import type { Desk } from '../desk';
+import { newLinkToken } from '../secrets';
+import type { Records, Rows } from '../store';
+import { repriceCatalogue } from '../catalogue/reprice';
+import { isTimeZone } from './offsets';
+
+type Fields = Partial<z.output<typeof shopFields>>;
+
+/** What anyone may see of a shop. The reply's schema leaves out the rest. */
+export const shopFront = (shop: Desk['shop']) => ({
+  ...shop,
+  logoUrl: shop.logoId && `/api/logos/${shop.logoId}`,
+});
+
+export const shopView = (shop: Desk['shop'], publicUrl: string): Shop => ({
+  ...shopFront(shop),
+  joinUrl: `${publicUrl}/join/${shop.joinToken}`,
+});
+
+function checkFields(fields: Fields, type: ShopType) {
+  if (fields.timeZone && !isTimeZone(fields.timeZone))
+    throw invalid('timeZone', 'Choose a time zone such as Europe/London');
+  if (fields.currency && !Intl.supportedValuesOf('currency').includes(fields.currency))
+    throw invalid('currency', `${fields.currency} is not a currency code`);
+  for (const feature of ['clinicalEnabled', 'custodyEnabled'] as const) {
+    if (fields[feature] && !keepsRecords(type))
+      throw invalid(feature, 'Only clinics, hotels and daycares keep these records');
+  }
+}
+
+export async function createShop(
+  db: Records,
+  accountId: string,
+  { owner, ...fields }: z.output<typeof shopInput>,
+) {
+  checkFields(fields, fields.type);
+  // There is no shop to lock yet, so two tablets in setup take turns on the account's row.
+  await db.accounts.update({ id: accountId }, { id: accountId });
+  if (await db.shops.first({ accountId })) throw conflict('shop_exists', 'This account already has a shop.');
+  const records = keepsRecords(fields.type);
+  const shop: Rows['shops'] = {
+    clinicalEnabled: records,
+    custodyEnabled: records,
+    bathIntervalDays: 30,
+    ...fields,
+    id: randomUUID(),
+    accountId,
+    logoId: null,
+    joinToken: newLinkToken(),
+    revision: 1,
+  };
+  await db.shops.insert(shop);
+  await db.staff.insert({
+    ...owner,
+    id: randomUUID(),
+    shopId: shop.id,
+    role: 'owner',
+    active: true,
+    deleted: false,
+  });
+  return shop;
+}
+
+export async function updateShop(desk: Desk, fields: Fields): Promise<Rows['shops']> {
+  const { db, shop } = desk;
+  const { type = shop.type, currency = shop.currency, bathIntervalDays = shop.bathIntervalDays } = fields;
+  checkFields(fields, type);
+  if (currency !== shop.currency) {
+    if (await db.purchases.first({ shopId: shop.id }))
+      throw conflict('currency_fixed', 'The currency cannot change once there is a sale.', 'currency');
+    await repriceCatalogue(desk, currency);
+  }
+  if (bathIntervalDays !== shop.bathIntervalDays) {
+    for (const { id, dueAt } of await db.reminders.find({ shopId: shop.id, kind: 'bath', sentAt: null })) {
+      await db.reminders.update({ id }, { dueAt: plusDays(dueAt, bathIntervalDays - shop.bathIntervalDays) });
+    }
+  }
+  const changes = keepsRecords(type) ? fields : { ...fields, clinicalEnabled: false, custodyEnabled: false };
+  await db.shops.update({ id: shop.id }, changes);
+  return { ...shop, ...changes };
+}

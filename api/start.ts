@@ -1,0 +1,42 @@
+import { resolve } from 'node:path';
+import { createAccounts } from './auth/accounts';
+import { systemClock } from './parts';
+import { openPostgres } from './postgres/store';
+import type { PushSender } from './reminders/push-sender';
+import { randomCode } from './secrets';
+import { buildServer } from './server';
+import { readSettings } from './settings';
+
+/** The production server: PostgreSQL, real accounts and the web build. */
+export async function start(push?: PushSender) {
+  const {
+    DATABASE_URL,
+    HOST,
+    PORT,
+    PUBLIC_URL = `http://localhost:${PORT}`,
+    TRUST_PROXY,
+  } = readSettings(process.env);
+  const store = await openPostgres(DATABASE_URL);
+  const app = await buildServer(
+    {
+      store,
+      signIn: createAccounts(store, systemClock),
+      clock: systemClock,
+      drawCode: randomCode,
+      push,
+      publicUrl: PUBLIC_URL,
+    },
+    // Below this level Fastify logs each address, and those hold join tokens and searches.
+    { logger: { level: 'warn' }, trustProxy: TRUST_PROXY, webRoot: resolve('dist/web') },
+  );
+  await app.listen({ host: HOST, port: PORT });
+
+  // Requests under way are finished first.
+  const drain = () =>
+    void app
+      .close()
+      .then(store.close)
+      .then(() => process.exit(0));
+  process.once('SIGTERM', drain).once('SIGINT', drain);
+  console.log(`Wagtill is listening on ${HOST}:${PORT}. Join links point to ${PUBLIC_URL}`);
+}

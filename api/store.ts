@@ -1,0 +1,79 @@
+import type { DiaryEntry } from '@/domain/schemas/booking';
+import type { tables } from './postgres/tables';
+
+export type Rows = { [Name in keyof typeof tables]: (typeof tables)[Name]['$inferSelect'] };
+
+export interface Tests<Value> {
+  in?: readonly Value[];
+  gt?: Value;
+  gte?: Value;
+  lt?: Value;
+  /** Null, or at most this. */
+  notAfter?: Value;
+  containsAll?: readonly string[];
+}
+
+/** Each field equals its value or passes its tests. */
+export type Where<Row> = { [Field in keyof Row]?: Row[Field] | Tests<NonNullable<Row[Field]>> };
+
+export interface Range<Row> {
+  orderBy?: readonly (keyof Row & string)[];
+  descending?: boolean;
+  limit?: number;
+  offset?: number;
+}
+
+export interface Table<Row> {
+  find<Field extends keyof Row & string = keyof Row & string>(
+    where: Where<Row>,
+    range?: Range<Row> & { only?: readonly Field[] },
+  ): Promise<Pick<Row, Field>[]>;
+  first(where: Where<Row>, range?: Range<Row>): Promise<Row | undefined>;
+  insert(row: Row): Promise<void>;
+  /** Answers with how many rows it changed. */
+  update(where: Where<Row>, values: Partial<Row>): Promise<number>;
+  remove(where: Where<Row>): Promise<void>;
+}
+
+export type Tables = { [Name in keyof Rows]: Table<Rows[Name]> };
+
+/** A store only keeps and finds records. The rules live in the use cases, so they exist once. */
+export interface Records extends Tables {
+  /** Bookings, each with its pet, member and service. */
+  diary(where: Where<Rows['bookings']>, range?: Range<Rows['bookings']>): Promise<DiaryEntry[]>;
+}
+
+export interface Transaction extends Records {
+  /** Waits for the shop's other writers and raises its revision. */
+  lockShop(where: { id: string } | { accountId: string }): Promise<Rows['shops'] | undefined>;
+}
+
+export interface Store extends Records {
+  /** Keeps all of the work's writes or, if it throws, none. */
+  transact<Result>(work: (db: Transaction) => Promise<Result>): Promise<Result>;
+  /** Reads that all see the same moment. */
+  snapshot<Result>(work: (db: Records) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export type Condition = { field: string; test: keyof Tests<unknown> | 'is' | 'isNull'; value: unknown };
+
+/** A filter as a flat list, for the stores. An undefined value throws, since skipping it would widen the filter. */
+export function conditionsOf(where: object): Condition[] {
+  return Object.entries(where).flatMap(([field, value]: [string, unknown]): Condition[] => {
+    if (value === undefined) throw new Error(`The filter on ${field} has no value`);
+    if (value === null) return [{ field, test: 'isNull', value }];
+    if (typeof value !== 'object') return [{ field, test: 'is', value }];
+    return (Object.entries(value) as [keyof Tests<unknown>, unknown][]).flatMap(([test, operand]) =>
+      (test === 'containsAll' ? (operand as unknown[]) : [operand]).map((each) => ({
+        field,
+        test,
+        value: each,
+      })),
+    );
+  });
+}
+
+/** The values of an update that were really given. */
+export const givenOf = (values: object) =>
+  Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
