@@ -1,0 +1,76 @@
+import { execFileSync } from 'node:child_process';
+import { cp, readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
+import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
+import { copyScannerEngine } from './scanner-engine';
+
+const WEB = 'dist/web';
+
+async function buildWebApp() {
+  await copyScannerEngine();
+  execFileSync(
+    process.execPath,
+    [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', WEB],
+    {
+      stdio: 'inherit',
+      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+    },
+  );
+  await cp(require.resolve('@expo-google-fonts/figtree/LICENSE_FONT'), join(WEB, 'figtree-licence.txt'));
+}
+
+/** Lets the counter open with no network. A new release takes over as soon as it is downloaded. */
+const buildServiceWorker = () =>
+  generateSW({
+    swDest: join(WEB, 'sw.js'),
+    globDirectory: WEB,
+    globPatterns: ['**/*.{html,js,css,ttf,ico,wasm}'],
+    // Expo keeps the fonts under assets/node_modules, which Workbox ignores by default.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api\//],
+    runtimeCaching: [
+      {
+        urlPattern: /\/api\/logos\//,
+        handler: 'CacheFirst',
+        options: { cacheName: 'logos', expiration: { maxEntries: 4 } },
+      },
+    ],
+    skipWaiting: true,
+    clientsClaim: true,
+    cleanupOutdatedCaches: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+
+async function compressFiles() {
+  const names = (await readdir(WEB, { recursive: true })).filter((name) =>
+    /\.(js|css|ttf|wasm|ico)$/.test(name),
+  );
+  await Promise.all(
+    names.map(async (name) => {
+      const bytes = await readFile(join(WEB, name));
+      await writeFile(join(WEB, `${name}.br`), await promisify(brotliCompress)(bytes));
+      await writeFile(join(WEB, `${name}.gz`), await promisify(gzip)(bytes));
+    }),
+  );
+}
+
+async function main() {
+  await build({
+    entryPoints: ['api/main.ts', 'api/owner.ts', 'api/start.ts'],
+    outdir: 'dist/api',
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+  });
+  await buildWebApp();
+  await buildServiceWorker();
+  await compressFiles();
+}
+
+void main();

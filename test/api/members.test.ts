@@ -1,0 +1,191 @@
+import { expect } from 'vitest';
+import { joinApi } from '@/domain/endpoints/join';
+import { meApi } from '@/domain/endpoints/me';
+import { membersApi } from '@/domain/endpoints/members';
+import { shopApi } from '@/domain/endpoints/shop';
+import { refusal, test } from '../support/api-test';
+
+const rejoin = (member, { joinToken }) => member.me(joinApi.join, { body: { joinToken } });
+const scan = (shop, member) => shop.tablet(membersApi.byTag, { params: { code: member.pets[0].tagCode } });
+const search = async (shop, q) =>
+  (await shop.tablet(membersApi.search, { query: { q } })).items.map(({ name }) => name);
+const offerLink = async (shop, { id }) => ({
+  linkToken: (await shop.owner(joinApi.offerLink, { params: { id } })).url.split('/').pop(),
+});
+
+test('search ignores case, accents and a number’s punctuation', async ({ shop, zoe }) => {
+  await shop.addMember('Bjørn O’Dahl', ['Łatek'], '06 12 34 56 78');
+  for (const q of ['zoe', 'ZOË', 'Zoe\u0308', ' martin  zo ', 'nala', zoe.pets[0].tagCode.toLowerCase()])
+    expect(await search(shop, q), q).toEqual(['Zoë Martin']);
+  for (const q of ['bjorn', 'latek', "o'dahl", '0612345678', '06.12.34', '(06) 12-34', 'bjorn 06 12'])
+    expect(await search(shop, q), q).toEqual(['Bjørn O’Dahl']);
+  for (const q of ['%', '_', '\\', "'; drop table members; --"]) expect(await search(shop, q), q).toEqual([]);
+});
+
+test('members page, most recent first', async ({ world, shop }) => {
+  for (const name of ['A', 'B', 'C']) await shop.addMember(name).then(() => world.pass(1));
+  const first = await shop.tablet(membersApi.search, { query: { limit: 2 } });
+  const second = await shop.tablet(membersApi.search, { query: { limit: 2, cursor: first.next } });
+  expect([...first.items, ...second.items].map(({ name }) => name)).toEqual(['C', 'B', 'A']);
+  expect(second.next).toBeUndefined();
+});
+
+test('a tablet hears only of the members that changed', async ({ shop, zoe }) => {
+  const sam = await shop.addMember('Sam');
+  await shop.addMember('Tom');
+  const changes = (since) => shop.tablet(membersApi.changes, { query: { since } });
+  const { revision, items } = await changes();
+  expect(items).toHaveLength(3);
+  expect(await changes(revision)).toEqual({ revision, whole: false, items: [], left: [] });
+  await shop.sell(zoe, shop.bath);
+  await shop.owner(membersApi.remove, { params: { id: sam.id } });
+  expect(await changes(revision)).toMatchObject({
+    whole: false,
+    items: [{ id: zoe.id, stampCard: { count: 1 } }],
+    left: [sam.id],
+  });
+  expect((await changes(revision + 1000)).whole).toBe(true);
+});
+
+test('details are tidied as people type or paste them', async ({ shop }) => {
+  const body = {
+    name: '  Zoe\u0308   Martin ',
+    phone: '\u202a+44 7700\u00a0900\u2011123\u202c',
+    email: ' Zoe@Example.COM ',
+    pets: [{ name: 'Nala', species: 'dog', breed: ' ' }],
+  };
+  expect(await shop.staff(membersApi.create, { body })).toMatchObject({
+    name: 'Zoë Martin',
+    phone: '+44 7700 900-123',
+    email: 'zoe@example.com',
+    pets: [{ breed: null }],
+  });
+  const bad = {
+    name: ' ',
+    phone: 'none',
+    email: 'zoe@',
+    pets: [{ name: '', species: 'dog', birthDate: '2026-02-30' }],
+  };
+  expect(Object.keys((await refusal(shop.staff(membersApi.create, { body: bad }))).fields)).toEqual([
+    'name',
+    'phone',
+    'email',
+    'pets.0.name',
+    'pets.0.birthDate',
+  ]);
+});
+
+test('joining twice keeps one membership, and a new phone with the same name and number gets nothing', async ({
+  shop,
+  zoe,
+}) => {
+  expect((await rejoin(zoe, shop)).membership).toEqual(zoe.membership);
+  expect(await refusal(shop.join('ZOE martin', ['Rex'], zoe.phone.replace(' ', '-')))).toMatchObject({
+    status: 409,
+    message: 'Already a member? Ask at the counter to link this phone.',
+  });
+  await shop.join('Luc Martin', ['Rex'], zoe.phone);
+  expect((await search(shop, '')).sort()).toEqual(['Luc Martin', 'Zoë Martin']);
+});
+
+test('a new join QR ends the old one and leaves tags working, in this shop only', async ({
+  shop,
+  clinic,
+  zoe,
+}) => {
+  const { joinToken, joinUrl } = await shop.owner(shopApi.rotateJoinToken);
+  expect(joinUrl).toBe(`https://wagtill.test/join/${joinToken}`);
+  expect((await refusal(shop.join('Sam'))).code).toBe('old_join_code');
+  expect(zoe.pets[0].tagCode).toMatch(/^[^01OIL]{10}$/);
+  expect(await scan(shop, zoe)).toMatchObject({ member: { id: zoe.id }, petId: zoe.pets[0].id });
+  expect((await refusal(scan(clinic, zoe))).code).toBe('unknown_tag');
+});
+
+test('removal ends bookings, codes, reminders and permissions; rejoining restores the stamps alone', async ({
+  clinic,
+}) => {
+  const zoe = await clinic.join();
+  await clinic.sell(zoe, clinic.bath);
+  await clinic.sell(zoe, clinic.food);
+  await clinic.permit(zoe, 'clinical');
+  const [booking, code] = [await clinic.book(zoe, '15:00'), await clinic.giveCode(zoe)];
+  await clinic.owner(membersApi.remove, { params: { id: zoe.id } });
+  expect((await refusal(scan(clinic, zoe))).code).toBe('former_member');
+  expect((await refusal(clinic.mark(booking, 'booked'))).code).toBe('member_left');
+  expect(await search(clinic, '')).toEqual([]);
+
+  expect((await rejoin(zoe, clinic)).membership.id).toBe(zoe.membership.id);
+  expect((await clinic.card(zoe)).count).toBe(1);
+  expect(await clinic.diary()).toMatchObject([{ status: 'cancelled' }]);
+  expect((await refusal(clinic.redeem(code))).status).toBe(404);
+  expect(await clinic.reminders(zoe)).toEqual([]);
+  expect((await zoe.me(meApi.profile)).permissions).toMatchObject([{ granted: false }]);
+});
+
+test('one shop cannot change what another sees of a shared member, but the member can', async ({
+  shop,
+  clinic,
+  zoe,
+}) => {
+  const params = { id: zoe.id };
+  await shop.staff(membersApi.update, { params, body: { name: 'Zoë Marsh' } });
+  await rejoin(zoe, clinic);
+  const before = await shop.tablet(membersApi.get, { params });
+  expect(before.editable).toBe(false);
+  const edits = [
+    clinic.staff(membersApi.update, { params, body: { phone: '999 999' } }),
+    clinic.staff(membersApi.addPet, { params, body: { name: 'Rex', species: 'dog' } }),
+    clinic.staff(membersApi.updatePet, { params: { id: zoe.pets[0].id }, body: { gone: true } }),
+  ];
+  expect(await Promise.all(edits.map(refusal))).toMatchObject(Array(3).fill({ code: 'shared_member' }));
+  await clinic.sell(zoe, clinic.bath);
+  await clinic.owner(membersApi.remove, { params });
+  expect(await shop.tablet(membersApi.get, { params })).toEqual(before);
+
+  await zoe.me(meApi.update, { body: { name: 'Zoë Quill' } });
+  expect(await search(shop, 'quill')).toEqual(['Zoë Quill']);
+});
+
+test('a shop that a member has left does not learn their new number from its old diary', async ({
+  shop,
+  zoe,
+}) => {
+  await shop.book(zoe, '09:00');
+  await zoe.me(meApi.leave, { params: { shopId: shop.id } });
+  await zoe.me(meApi.update, { body: { name: 'Zoë Quill', phone: '0200 111 222' } });
+  expect((await shop.diary())[0].member).toEqual({ id: zoe.id, name: 'Zoë Martin', phone: zoe.phone });
+});
+
+test('Link phone works once, for 10 minutes, signs the earlier phone out and is recorded', async ({
+  world,
+  shop,
+  zoe,
+}) => {
+  const claim = (body) => world.stranger(joinApi.claimLink, { body });
+  const stale = await offerLink(shop, zoe);
+  world.pass(10);
+  expect((await refusal(claim(stale))).code).toBe('old_link');
+  const link = await offerLink(shop, zoe);
+  const { token } = await claim(link);
+  expect((await world.stranger(meApi.profile, { token })).member.id).toBe(zoe.id);
+  expect((await refusal(zoe.me(meApi.profile))).status).toBe(401);
+  expect((await refusal(claim(link))).code).toBe('old_link');
+  const { phoneLinks } = await shop.tablet(membersApi.history, { params: { id: zoe.id } });
+  expect(phoneLinks).toMatchObject([{ staffId: shop.ana.id, usedAt: world.clock() }, { usedAt: null }]);
+});
+
+test('Link phone is refused after a withdrawn permission or another shop, even with a link in hand', async ({
+  world,
+  shop,
+  clinic,
+}) => {
+  const [zoe, sam] = [await clinic.join(), await clinic.join('Sam')];
+  const links = [await offerLink(clinic, zoe), await offerLink(clinic, sam)];
+  await clinic.permit(zoe, 'clinical');
+  await clinic.permit(zoe, 'clinical', false);
+  await rejoin(sam, shop);
+  for (const member of [zoe, sam])
+    expect((await refusal(offerLink(clinic, member))).code).toBe('link_refused');
+  for (const body of links)
+    expect((await refusal(world.stranger(joinApi.claimLink, { body }))).code).toBe('link_refused');
+});

@@ -1,0 +1,148 @@
+import { randomUUID } from 'node:crypto';
+import { expect } from 'vitest';
+import { productsApi } from '@/domain/endpoints/catalogue';
+import { membersApi } from '@/domain/endpoints/members';
+import { salesApi } from '@/domain/endpoints/sales';
+import { shopApi } from '@/domain/endpoints/shop';
+import { staffApi } from '@/domain/endpoints/staff';
+import { takings } from '@/domain/sales';
+import { refusal, test } from '../support/api-test';
+
+test('a sale gets the member discount, and keeps its item’s name and price', async ({ shop, zoe }) => {
+  await shop.sell(zoe, shop.toy, { quantity: 3 });
+  await shop.staff(productsApi.update, {
+    params: { id: shop.toy.id },
+    body: { name: 'Ball', priceCents: 1 },
+  });
+  expect(await shop.sales()).toMatchObject([
+    {
+      itemName: 'Rope toy',
+      unitPriceCents: 800,
+      discountPct: 10,
+      totalCents: 2160,
+      chargedCents: 2160,
+      check: null,
+      staffId: shop.ben.id,
+    },
+  ]);
+});
+
+test('"Other price" replaces the unit price for one sale', async ({ shop, zoe }) => {
+  expect((await shop.sell(zoe, shop.bath, { unitPriceCents: 5000 })).purchase.totalCents).toBe(4500);
+  expect((await shop.sell(zoe, shop.bath)).purchase.totalCents).toBe(3600);
+});
+
+test('a service is sold one at a time', async ({ shop, zoe }) => {
+  expect(await refusal(shop.sell(zoe, shop.bath, { quantity: 2 }))).toMatchObject({
+    status: 400,
+    fields: { quantity: expect.any(String) },
+  });
+});
+
+test('a repeated key or id is one sale, and two identical sales are two', async ({ shop, zoe }) => {
+  const send = (key, id) =>
+    shop.staff(salesApi.create, { key, body: { id, memberId: zoe.id, serviceId: shop.bath.id } });
+  expect((await send('one')).purchase).toEqual((await send('one')).purchase);
+  const id = randomUUID();
+  expect((await send('two', id)).purchase).toEqual((await send(undefined, id)).purchase);
+  expect((await refusal(shop.sell(zoe, shop.toy, { id }))).code).toBe('id_reused');
+  expect(await shop.sales()).toHaveLength(2);
+  expect((await shop.card(zoe)).count).toBe(2);
+});
+
+test('a sale that happened is kept though its product, staff member and member are all gone', async ({
+  shop,
+  zoe,
+}) => {
+  expect(await shop.owner(productsApi.remove, { params: { id: shop.food.id } })).toEqual({
+    outcome: 'deleted',
+  });
+  expect(await shop.owner(staffApi.remove, { params: { id: shop.ben.id } })).toEqual({ outcome: 'deleted' });
+  await shop.owner(membersApi.remove, { params: { id: zoe.id } });
+  expect((await refusal(shop.sell(zoe, shop.food))).status).toBe(409);
+  expect(await shop.sell(zoe, shop.food, { chargedCents: 4500 })).toMatchObject({
+    purchase: { totalCents: 4500, check: null },
+    member: null,
+  });
+  expect(await shop.sales()).toHaveLength(1);
+});
+
+test('a sale at a stale discount is marked Check, and the day adds up what was charged', async ({
+  shop,
+  zoe,
+}) => {
+  await shop.owner(shopApi.update, { body: { memberDiscountPct: 25 } });
+  const { purchase } = await shop.sell(zoe, shop.bath, { chargedCents: 3600 });
+  expect(purchase).toMatchObject({
+    totalCents: 3000,
+    check: 'The price or discount had changed to £40.00 with 25% off. Charged £36.00 instead of £30.00.',
+  });
+  expect(takings(await shop.sales())).toBe(3600);
+});
+
+test('a free one spent on two tablets is used once, and the second sale is marked Check', async ({
+  shop,
+  zoe,
+}) => {
+  await shop.giveStamps(zoe, 10);
+  await shop.sell(zoe, shop.bath, { useFree: true, chargedCents: 0 });
+  expect(await shop.sell(zoe, shop.bath, { useFree: true, chargedCents: 0 })).toMatchObject({
+    purchase: { totalCents: 3600, chargedCents: 0, check: expect.stringContaining('no free one left') },
+    stampCard: { count: 2, freeUsed: 1 },
+  });
+});
+
+test('a visit charged on two tablets has one stamp, and stays paid when one sale is undone', async ({
+  shop,
+  zoe,
+}) => {
+  const charge = { bookingId: (await shop.book(zoe, '10:00')).id, chargedCents: 3600 };
+  const first = await shop.sell(zoe, shop.bath, charge);
+  expect(await shop.sell(zoe, shop.bath, charge)).toMatchObject({
+    purchase: { check: 'This visit had already been paid for.' },
+    stampCard: { count: 1 },
+  });
+  expect((await shop.undoSale(first.purchase)).stampCard.count).toBe(1);
+});
+
+test('staff can undo a sale for 10 minutes and the owner after that; it stays in the list', async ({
+  world,
+  shop,
+  zoe,
+}) => {
+  const { purchase } = await shop.sell(zoe, shop.bath);
+  world.pass(11);
+  expect((await refusal(shop.undoSale(purchase))).status).toBe(403);
+  await shop.giveStamps(zoe, 2);
+  await shop.undoSale(purchase, shop.owner);
+  expect((await shop.undoSale(purchase, shop.owner)).stampCard.count).toBe(2);
+  expect(await shop.sales()).toMatchObject([{ voidedAt: world.clock(), voidedBy: shop.ana.id }]);
+  expect(takings(await shop.sales())).toBe(0);
+  expect(await shop.reminders(zoe)).toEqual([]);
+});
+
+test('a sale and its undo that arrive a month late still move the card', async ({ shop, zoe }) => {
+  const { purchase, stampCard } = await shop.sell(zoe, shop.bath, {
+    occurredAt: shop.at('10:00', -30),
+    chargedCents: 3600,
+  });
+  expect(stampCard.count).toBe(1);
+  const undone = await shop.staff(salesApi.void, {
+    params: { id: purchase.id },
+    body: { occurredAt: shop.at('10:05', -30) },
+  });
+  expect(undone.stampCard.count).toBe(0);
+});
+
+test('food goes to the pet that it was last bought for', async ({ world, shop }) => {
+  const marta = await shop.addMember('Marta Silva', ['Luna', 'Pip']);
+  const sell = async (pet, occurredAt) => {
+    world.pass(1);
+    return (await shop.sell(marta, shop.food, { petId: marta.pets[pet]?.id, occurredAt })).purchase;
+  };
+  await sell(1);
+  expect((await sell()).petName).toBe('Pip');
+  await shop.undoSale(await sell(0));
+  await sell(0, shop.at('10:00', -3));
+  expect((await sell()).petName).toBe('Pip');
+});

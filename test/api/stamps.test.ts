@@ -1,0 +1,113 @@
+import { expect } from 'vitest';
+import { servicesApi } from '@/domain/endpoints/catalogue';
+import { membersApi } from '@/domain/endpoints/members';
+import { freeOnes } from '@/domain/stamps';
+import { refusal, test } from '../support/api-test';
+
+test('card at 3, Done, then Charge: 4', async ({ shop, zoe }) => {
+  await shop.giveStamps(zoe, 3);
+  const booking = await shop.book(zoe, '10:00');
+  expect((await shop.mark(booking, 'done')).stampCard.count).toBe(4);
+  expect((await shop.sell(zoe, shop.bath, { bookingId: booking.id })).stampCard.count).toBe(4);
+});
+
+test('card at 3, pay at drop-off, then Done: 4', async ({ shop, zoe }) => {
+  await shop.giveStamps(zoe, 3);
+  const booking = await shop.book(zoe, '10:00');
+  expect(await shop.sell(zoe, shop.bath)).toMatchObject({
+    purchase: { bookingId: booking.id },
+    stampCard: { count: 4 },
+  });
+  expect((await shop.mark(booking, 'done')).stampCard.count).toBe(4);
+});
+
+test('a visit keeps its stamp until it is neither done nor paid', async ({ shop, zoe }) => {
+  const booking = await shop.book(zoe, '10:00');
+  await shop.mark(booking, 'done');
+  const { purchase } = await shop.sell(zoe, shop.bath);
+  expect((await shop.mark(booking, 'booked')).stampCard.count).toBe(1);
+  expect((await shop.undoSale(purchase)).stampCard.count).toBe(0);
+});
+
+test('card at 9, Done: 0 and one free, which pays for that bath', async ({ shop, zoe }) => {
+  await shop.giveStamps(zoe, 9);
+  expect((await shop.mark(await shop.book(zoe, '10:00'), 'done')).stampCard).toEqual({
+    count: 0,
+    freeEarned: 1,
+    freeUsed: 0,
+  });
+  const sale = await shop.sell(zoe, shop.bath, { useFree: true });
+  expect(sale).toMatchObject({
+    purchase: { totalCents: 0, reason: 'free' },
+    stampCard: { count: 0, freeEarned: 1, freeUsed: 1 },
+  });
+  expect((await shop.undoSale(sale.purchase)).stampCard).toEqual({ count: 0, freeEarned: 1, freeUsed: 0 });
+});
+
+test('card at 9, Done, Undo: 9, none free, and the earlier bath reminder is back', async ({
+  world,
+  shop,
+  zoe,
+}) => {
+  await shop.giveStamps(zoe, 8);
+  await shop.sell(zoe, shop.bath, { occurredAt: shop.at('10:00', -20) });
+  const [{ dueAt }] = await shop.reminders(zoe);
+  const booking = await shop.book(zoe, '10:00');
+  await shop.mark(booking, 'done');
+  expect(await shop.reminders(zoe)).toMatchObject([{ dueAt: shop.at('10:00', 30) }]);
+  world.pass(1);
+  expect((await shop.mark(booking, 'booked')).stampCard).toEqual({ count: 9, freeEarned: 0, freeUsed: 0 });
+  expect(await shop.reminders(zoe)).toMatchObject([{ kind: 'bath', dueAt }]);
+});
+
+test('the next reward repays a free one that an undo took back', async ({ shop, zoe }) => {
+  await shop.giveStamps(zoe, 10);
+  expect((await shop.sell(zoe, shop.bath, { useFree: true })).stampCard).toEqual({
+    count: 1,
+    freeEarned: 1,
+    freeUsed: 1,
+  });
+  expect(freeOnes((await shop.giveStamps(zoe, -2)).stampCard)).toBe(0);
+  expect(freeOnes((await shop.sell(zoe, shop.bath)).stampCard)).toBe(0);
+  expect(await refusal(shop.sell(zoe, shop.bath, { useFree: true }))).toMatchObject({
+    status: 409,
+    code: 'no_free_one',
+  });
+});
+
+test('Undo takes back the stamp even if the service has stopped earning one', async ({ shop, zoe }) => {
+  const booking = await shop.book(zoe, '10:00');
+  await shop.mark(booking, 'done');
+  await shop.staff(servicesApi.update, { params: { id: shop.bath.id }, body: { earnsStamp: false } });
+  expect((await shop.mark(booking, 'booked')).stampCard.count).toBe(0);
+});
+
+test('a sale pays for the same service first, then any stamp-earning one, for the named pet', async ({
+  shop,
+}) => {
+  const marta = await shop.addMember('Marta Silva', ['Luna', 'Pip']);
+  const groom = await shop.book(marta, '10:00', { service: shop.groom });
+  const [luna, pip] = [await shop.book(marta, '11:00'), await shop.book(marta, '12:00', { pet: 1 })];
+  await shop.book(marta, '11:00', { days: 1 });
+  const paysFor = async (item, extra) => (await shop.sell(marta, item, extra)).purchase.bookingId;
+  expect(await paysFor(shop.nails)).toBeNull();
+  expect(await paysFor(shop.bath, { petId: marta.pets[1].id })).toBe(pip.id);
+  expect([await paysFor(shop.bath), await paysFor(shop.bath), await paysFor(shop.bath)]).toEqual([
+    luna.id,
+    groom.id,
+    null,
+  ]);
+  expect((await shop.card(marta)).count).toBe(4);
+});
+
+test('the history adds up to the card, which never goes below 0', async ({ shop, zoe }) => {
+  const { purchase } = await shop.sell(zoe, shop.bath);
+  expect((await refusal(shop.giveStamps(zoe, -2))).fields).toEqual({ stamps: 'Zoë Martin has only 1 stamp' });
+  await shop.giveStamps(zoe, -1);
+  expect((await shop.undoSale(purchase)).stampCard.count).toBe(0);
+  const { stamps } = await shop.tablet(membersApi.history, { params: { id: zoe.id } });
+  expect(stamps).toMatchObject([
+    { stamps: -1, reason: 'Paper card', staffId: shop.ana.id },
+    { stamps: 1, reason: 'Bath for Nala' },
+  ]);
+});
