@@ -19,6 +19,12 @@ async function buildWebApp() {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
+  // Only a built page names a service worker, so the dev server's pages are never cached.
+  const page = join(WEB, 'index.html');
+  await writeFile(
+    page,
+    (await readFile(page, 'utf8')).replace('</head>', '<meta name="service-worker" content="/sw.js"></head>'),
+  );
   await cp(require.resolve('@expo-google-fonts/figtree/LICENSE_FONT'), join(WEB, 'figtree-licence.txt'));
 }
 
@@ -62,7 +68,7 @@ async function compressFiles() {
 
 async function main() {
   await build({
-    entryPoints: ['api/main.ts', 'api/owner.ts', 'api/start.ts'],
+    entryPoints: ['api/main.ts'],
     outdir: 'dist/api',
     bundle: true,
     platform: 'node',

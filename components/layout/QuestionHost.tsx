@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useLook } from '@/contexts/look';
+import { useQuestion } from '@/contexts/question';
+import { PinPad } from '../access/PinPad';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Text } from '../ui/Text';
+
+/** Shows whatever `ask` is asking. */
+export function QuestionHost() {
+  const { colors } = useLook();
+  const question = useQuestion(({ open }) => open);
+  useEffect(() => () => useQuestion.getState().open?.answer(), []);
+  if (!question) return null;
+  const { title, body, figure, answers = [], pinOf, dismiss, answer } = question;
+  return (
+    <Dialog title={title} dismiss={dismiss} onClose={() => answer()}>
+      {figure && (
+        <Text kind="total" center color={colors.blue.ink} style={{ letterSpacing: 12 }}>
+          {figure}
+        </Text>
+      )}
+      {body && (
+        <Text quiet center>
+          {body}
+        </Text>
+      )}
+      {pinOf && <PinPad role={pinOf} onPass={() => answer(true)} />}
+      {answers.map(({ value, ...button }) => (
+        <Button
+          key={String(value)}
+          {...button}
+          size={answers.length > 3 ? 'normal' : 'large'}
+          commits
+          onPress={() => answer(value)}
+        />
+      ))}
+    </Dialog>
+  );
+}

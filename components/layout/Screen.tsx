@@ -1,0 +1,119 @@
+import { router, useIsFocused } from 'expo-router';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
+import { Animated, BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLook } from '@/contexts/look';
+import { confirm } from '@/contexts/question';
+import { useEntrance } from '@/hooks/useEntrance';
+import { Notice } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Flow';
+import { Text } from '../ui/Text';
+import { ToastHost } from './ToastHost';
+
+/** After a reload there is nothing to go back to, so Back goes home. */
+export const goBack = (home = '/') => (router.canGoBack() ? router.back() : router.replace(home));
+
+export interface ScreenProps {
+  title: string;
+  /** In place of Back, on a screen that has none. */
+  lead?: ReactNode;
+  onBack?(): void;
+  /** Badges and buttons at the right of the title. */
+  actions?: ReactNode;
+  /** The main buttons, always in view. */
+  footer?: ReactNode;
+  problem?: string | false;
+  /** Makes Back ask before typed text is lost. */
+  unsaved?: boolean;
+  /** For a screen whose own List does the scrolling. */
+  fixed?: boolean;
+}
+
+export function Screen({
+  title,
+  lead,
+  onBack = goBack,
+  actions,
+  footer,
+  problem,
+  unsaved,
+  fixed,
+  children,
+}: PropsWithChildren<ScreenProps>) {
+  const { colors, gutter, narrow } = useLook();
+  const insets = useSafeAreaInsets();
+  const opacity = useEntrance(140).interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] });
+
+  async function back() {
+    if (
+      !unsaved ||
+      (await confirm('Leave without saving?', 'What you entered here will be lost.', 'Leave', 'Keep editing'))
+    )
+      onBack();
+  }
+
+  useHardwareBack(lead ? undefined : back);
+
+  const sides = { paddingLeft: gutter + insets.left, paddingRight: gutter + insets.right };
+  const body = { ...sides, paddingTop: gutter, paddingBottom: footer ? 16 : gutter, gap: 16 };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
+      <View role="main" style={{ flex: 1, paddingBottom: insets.bottom }}>
+        <Row
+          wrap
+          style={[
+            sides,
+            {
+              paddingTop: 16 + insets.top,
+              paddingBottom: 15,
+              backgroundColor: colors.card,
+              borderBottomWidth: 1,
+              borderColor: colors.edge,
+            },
+          ]}
+        >
+          <Row style={{ flex: 1, minWidth: narrow ? 280 : 320, gap: 20 }}>
+            {lead ?? <Button look="quiet" icon="arrow-back" label="Back" iconOnly={narrow} onPress={back} />}
+            <Text kind="title" role="heading" lines={narrow ? 2 : 1}>
+              {title}
+            </Text>
+          </Row>
+          {actions && <Row wrap>{actions}</Row>}
+        </Row>
+        <Animated.View style={{ flex: 1, opacity, overflow: 'hidden' }}>
+          {fixed ? (
+            <View style={[body, { flex: 1 }]}>{children}</View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[body, { flexGrow: 1 }]}
+            >
+              {children}
+            </ScrollView>
+          )}
+          <ToastHost />
+        </Animated.View>
+        {footer && (
+          <Column gap={12} style={[sides, { paddingBottom: gutter }]}>
+            <Notice text={problem} />
+            <Row wrap={narrow} gap={narrow ? 8 : 16} style={{ alignItems: 'stretch' }}>
+              {footer}
+            </Row>
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Android's own Back does what the button does. */
+function useHardwareBack(back?: () => unknown) {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused || !back || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => Boolean(back()));
+    return () => subscription.remove();
+  });
+}

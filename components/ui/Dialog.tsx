@@ -1,0 +1,45 @@
+import { type PropsWithChildren, useState } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import { useLook } from '@/contexts/look';
+import { ProblemContext } from '@/contexts/toast';
+import { radii } from '@/theme/tokens';
+import { Notice } from './Badge';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Text } from './Text';
+
+/** Shown for as long as it is rendered. A tap inside it that fails is explained inside it. */
+export function Dialog({
+  title,
+  dismiss = 'Go back',
+  onClose,
+  children,
+}: PropsWithChildren<{ title: string; dismiss?: string; onClose(): void }>) {
+  const { colors } = useLook();
+  const [problem, setProblem] = useState<string>();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.scrim }}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ flexGrow: 1, padding: 16, alignItems: 'center', justifyContent: 'center' }}
+        >
+          <Card style={{ width: 620, maxWidth: '100%', borderRadius: radii.banner }}>
+            <Text kind="title" role="heading" center>
+              {title}
+            </Text>
+            <ProblemContext value={setProblem}>{children}</ProblemContext>
+            <Notice text={problem} />
+            <Button look="quiet" label={dismiss} commits onPress={onClose} />
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}

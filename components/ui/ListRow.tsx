@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { useLook } from '@/contexts/look';
+import { cardSurface } from './Card';
+import { Fill, Row } from './Flow';
+import { Icon } from './Icon';
+import { Press } from './Press';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  detail?: string;
+  lead?: ReactNode;
+  /** Badges or a button, at the end of the row. On a narrow screen they go below. */
+  children?: ReactNode;
+  below?: ReactNode;
+  struck?: boolean;
+  chevron?: boolean;
+  onPress?(): unknown;
+  commits?: boolean;
+  /** Set when a row that can be pressed holds a button too, so that a screen reader reaches both. */
+  holdsButton?: boolean;
+}
+
+export function ListRow({
+  title,
+  detail,
+  lead,
+  children,
+  below,
+  struck,
+  chevron,
+  onPress,
+  commits,
+  holdsButton,
+}: Props) {
+  const { colors, narrow, control } = useLook();
+  const lines = narrow || !onPress ? 3 : 1;
+  const words = (
+    <>
+      <Text kind="heading" lines={lines} struck={struck} quiet={struck}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text quiet lines={lines}>
+          {detail}
+        </Text>
+      ) : null}
+    </>
+  );
+  const content = (
+    <>
+      <Row wrap={narrow} style={{ minHeight: control, rowGap: 8 }}>
+        {lead}
+        <Fill style={narrow && { minWidth: 130 }}>
+          {holdsButton ? (
+            <Pressable role="button" onPress={onPress}>
+              {words}
+            </Pressable>
+          ) : (
+            words
+          )}
+        </Fill>
+        {children}
+        {chevron && !(narrow && children) && <Icon name="chevron-forward" color={colors.quiet} />}
+      </Row>
+      {below}
+    </>
+  );
+  const style = [cardSurface(colors), { paddingVertical: 12, paddingHorizontal: 16, gap: 8 }];
+  if (!onPress) return <View style={style}>{content}</View>;
+  return (
+    <Press
+      onPress={onPress}
+      commits={commits}
+      style={style}
+      {...(holdsButton && { role: undefined, accessible: false, tabIndex: -1 })}
+    >
+      {content}
+    </Press>
+  );
+}

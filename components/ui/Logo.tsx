@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { SERVER_URL } from '@/services/connection';
+import { brand } from '@/theme/tokens';
+import { Banner, Paw } from './Banner';
+
+/** The shop's logo or, with none that loads, Wagtill's paw. */
+export function Logo({ url, size }: { url?: string | null; size: number }) {
+  const [broken, setBroken] = useState<string>();
+  const box = { width: size, height: size, borderRadius: size * 0.25 };
+  if (!url || url === broken) {
+    return (
+      <Banner
+        paw={null}
+        style={[
+          box,
+          {
+            padding: 0,
+            alignItems: 'center',
+            justifyContent: 'center',
+            borderWidth: 1,
+            borderColor: brand.frost,
+          },
+        ]}
+      >
+        <Paw size={size * 0.58} color={brand.white} />
+      </Banner>
+    );
+  }
+  const uri = url.startsWith('/') ? SERVER_URL + url : url;
+  return (
+    <Image
+      accessibilityLabel="Shop logo"
+      source={{ uri }}
+      contentFit="contain"
+      onError={() => setBroken(url)}
+      style={[box, { backgroundColor: brand.white }]}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { type ReactNode, useContext, useRef, useState } from 'react';
+import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { explain, ProblemContext } from '@/contexts/toast';
+import { feelTap } from '@/services/haptics';
+
+export interface PressProps extends AccessibilityProps {
+  /** While a promise from it is under way, further presses are ignored. If that rejects, the reason is shown. */
+  onPress(): unknown;
+  disabled?: boolean;
+  /** For a press that saves and moves on: the second half of a double tap must not land on whatever comes next. */
+  commits?: boolean;
+  style?: StyleProp<ViewStyle>;
+  tabIndex?: 0 | -1;
+}
+
+const DOUBLE_TAP_MS = 500;
+const FINGER = 40;
+
+let lastCommit = { at: -Infinity, x: 0, y: 0 };
+
+function isEcho(event: GestureResponderEvent | undefined, commits?: boolean): boolean {
+  const { pageX: x = NaN, pageY: y = NaN } = event?.nativeEvent ?? {};
+  const at = performance.now();
+  if (at - lastCommit.at < DOUBLE_TAP_MS && Math.hypot(x - lastCommit.x, y - lastCommit.y) < FINGER)
+    return true;
+  lastCommit = { at: commits ? at : -Infinity, x, y };
+  return false;
+}
+
+/** Under every button, chip, key, row and tile. */
+export function Press({
+  onPress,
+  disabled,
+  commits,
+  style,
+  children,
+  ...rest
+}: PressProps & { children: ReactNode | ((busy: boolean) => ReactNode) }) {
+  const report = useContext(ProblemContext);
+  const [down, setDown] = useState(false);
+  const [busy, setBusy] = useState(false);
+  const working = useRef(false);
+
+  async function press(event?: GestureResponderEvent) {
+    if (working.current || isEcho(event, commits)) return;
+    feelTap();
+    // Only a wait long enough to notice gets a spinner.
+    const spinner = setTimeout(() => setBusy(true), 200);
+    try {
+      const outcome = onPress();
+      working.current = outcome instanceof Promise;
+      await outcome;
+    } catch (error) {
+      report(explain(error));
+    } finally {
+      clearTimeout(spinner);
+      if (working.current) setBusy(false);
+      working.current = false;
+    }
+  }
+
+  return (
+    <TouchableRipple
+      role="button"
+      aria-busy={busy}
+      borderless
+      disabled={disabled}
+      onPress={(event) => void press(event)}
+      onPressIn={() => setDown(true)}
+      onPressOut={() => setDown(false)}
+      style={[style, disabled && { opacity: 0.4 }, down && { transform: [{ scale: 0.98 }] }]}
+      {...rest}
+    >
+      <>{typeof children === 'function' ? children(busy) : children}</>
+    </TouchableRipple>
+  );
+}

@@ -1,0 +1,42 @@
+import { Button } from './Button';
+import { Row } from './Flow';
+import { Text } from './Text';
+
+interface Props {
+  /** What is being set, for a screen reader. */
+  label: string;
+  value: number;
+  onChange(value: number): void;
+  min: number;
+  max: number;
+  step?: number;
+  show?(value: number): string;
+  /** Room for the widest value, so that the buttons stay under the finger. */
+  width?: number;
+}
+
+export function Stepper({ label, value, onChange, min, max, step = 1, show = String, width = 120 }: Props) {
+  return (
+    <Row gap={8}>
+      <Button
+        look="plain"
+        iconOnly
+        icon="remove"
+        label={`${label}: less`}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text kind="title" center aria-live="polite" style={{ minWidth: width }}>
+        {show(value)}
+      </Text>
+      <Button
+        look="plain"
+        iconOnly
+        icon="add"
+        label={`${label}: more`}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,87 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { useLook } from '@/contexts/look';
+import { radii } from '@/theme/tokens';
+import { Button } from './Button';
+import { Row } from './Flow';
+import { Icon, type IconName } from './Icon';
+import { MOST_FONT_SCALE, withFallback } from './Text';
+
+export interface TextBoxProps extends TextInputProps {
+  label: string;
+  icon?: IconName;
+  wrong?: boolean;
+  end?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextBox({ label, icon, wrong, end, multiline, ...rest }: TextBoxProps) {
+  const { colors, control, type } = useLook();
+  const [focused, setFocused] = useState(false);
+  const borderColor = wrong ? colors.red.ink : focused ? colors.main : colors.edge;
+  return (
+    <Row
+      gap={0}
+      style={{
+        borderWidth: 2,
+        borderColor,
+        borderRadius: radii.control,
+        backgroundColor: colors.card,
+        paddingLeft: icon ? 20 : 0,
+        paddingRight: 2,
+      }}
+    >
+      {icon && <Icon name={icon} color={colors.quiet} />}
+      <TextInput
+        aria-label={label}
+        autoCorrect={Boolean(multiline)}
+        multiline={multiline}
+        maxFontSizeMultiplier={MOST_FONT_SCALE}
+        placeholderTextColor={colors.quiet}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[
+          {
+            flex: 1,
+            minWidth: 0,
+            minHeight: control - 4,
+            paddingHorizontal: 16,
+            color: colors.ink,
+            outlineWidth: 0,
+            outlineStyle: 'solid',
+          },
+          { fontFamily: withFallback(type.body.fontFamily), fontSize: type.button.fontSize },
+          multiline && { minHeight: control * 3, paddingVertical: 16, textAlignVertical: 'top' },
+        ]}
+        {...rest}
+      />
+      {end}
+    </Row>
+  );
+}
+
+export const SearchBox = ({
+  onChangeText,
+  ...rest
+}: TextBoxProps & { value: string; onChangeText(text: string): void }) => (
+  <TextBox
+    icon="search-outline"
+    placeholder={rest.label}
+    autoCapitalize="none"
+    returnKeyType="search"
+    onChangeText={onChangeText}
+    end={
+      rest.value !== '' && (
+        <Button
+          look="quiet"
+          size="small"
+          iconOnly
+          icon="close"
+          label="Clear search"
+          onPress={() => onChangeText('')}
+        />
+      )
+    }
+    {...rest}
+  />
+);

@@ -1,0 +1,43 @@
+const expo = require('eslint-config-expo/flat');
+const prettier = require('eslint-config-prettier/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+const APP = ['app', 'components', 'hooks', 'contexts', 'repositories', 'services'];
+const TOOLING = ['dev', 'test', 'bench', 'scripts'];
+
+// Imports run one way: app → components → hooks, contexts → repositories → services → domain, and api → domain.
+const zones = [
+  ...APP.map((layer, depth) => [layer, [...APP.slice(0, depth), 'api', ...TOOLING]]),
+  ['domain', [...APP, 'api', 'theme', ...TOOLING]],
+  ['theme', [...APP, 'api', ...TOOLING]],
+  ['api', [...APP, 'theme', ...TOOLING]],
+  ['scripts', ['dev', 'test', 'bench']],
+  ['dev', ['test', 'bench']],
+].map(([target, from]) => ({ target, from }));
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'test-results'] },
+  expo,
+  prettier,
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': ['error', { zones }],
+      'import/order': [
+        'error',
+        {
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+        },
+      ],
+    },
+  },
+  {
+    files: ['{test,bench,dev,scripts}/**', '*.config.*'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+  },
+  // Vitest and Playwright read a fixture's needs from its first parameter, which may be none.
+  { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
+]);
