@@ -1,4 +1,5 @@
 import { type Instant, minutesBetween, plusMinutes } from './calendar';
+import { sortBy } from './lists';
 import { conflict } from './refusal';
 import type { Booking, BookingStatus, OutcomeInput } from './schemas/booking';
 import { STATUS_WORDS } from './wording';
@@ -32,6 +33,12 @@ export const paidCents = (booking: Booking) => standing(booking).reduce((sum, { 
 /** One visit, one stamp: it is held while the visit is done or paid. */
 export const holdsStamp = (booking: Booking) =>
   booking.doneStamp || standing(booking).some(({ earnsStamp }) => earnsStamp);
+
+/** The members in a day's diary, those most likely to be at the till first: done and unpaid, then expected, then paid. */
+export const likelyBuyers = (bookings: readonly Booking[]) =>
+  sortBy(bookings.filter(isLive), (booking) => (isPaid(booking) ? 2 : booking.status === 'done' ? 0 : 1)).map(
+    ({ memberId }) => memberId,
+  );
 
 const MOVES: Record<BookingStatus, readonly BookingStatus[]> = {
   booked: ['done', 'no_show', 'cancelled'],

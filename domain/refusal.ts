@@ -12,6 +12,9 @@ export class Refusal extends Error {
   }
 }
 
+export const isRefusal = (error: unknown, code: string): error is Refusal =>
+  error instanceof Refusal && error.code === code;
+
 export const invalid = (field: string, message: string) =>
   new Refusal(400, 'invalid', message, { [field]: message });
 

@@ -45,6 +45,7 @@ export const memberSearchText = (
 
 /** The items whose name has every word of the query. */
 export function searchByName<T extends { name: string }>(items: readonly T[], query: string): T[] {
+  if (!query.trim()) return [...items];
   const plain = (text: string) => fold(text).replace(/,/g, '.');
   const terms = plain(query).split(/\s+/);
   return items.filter((item) => matches(plain(item.name), terms));

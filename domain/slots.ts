@@ -1,5 +1,5 @@
 import { endOf, isLive } from './bookings';
-import { type Day, dayOf, type Instant, instantAt, toMinutes, weekdayOf } from './calendar';
+import { type Day, dayOf, type Instant, instantAt, shiftDay, toMinutes, weekdayOf } from './calendar';
 import { conflict, invalid } from './refusal';
 import type { Booking } from './schemas/booking';
 import type { Hours, Shop } from './schemas/shop';
@@ -29,6 +29,12 @@ export function startsOn(shop: Timetable, day: Day, durationMin: number): Instan
     }
   }
   return [...starts].sort();
+}
+
+/** The first day from this one on which the shop still has a start to come, looking a month ahead. */
+export function nextOpenDay(shop: Timetable, from: Day, durationMin: number, earliest: Instant): Day {
+  const days = Array.from({ length: 31 }, (_, ahead) => shiftDay(from, ahead));
+  return days.find((day) => startsOn(shop, day, durationMin).some((start) => start >= earliest)) ?? from;
 }
 
 export function slotsOn(shop: Timetable, day: Day, service: Fitting, bookings: readonly Held[]): Slot[] {

@@ -3,11 +3,12 @@ import type { Instant } from './calendar';
 import { diaryApi } from './endpoints/diary';
 import { type Call, toCall } from './endpoints/endpoint';
 import { salesApi } from './endpoints/sales';
-import type { Change, OutcomeChange, SaleChange } from './ledger';
+import { applyToLedger, type Change, type OutcomeChange, type SaleChange } from './ledger';
 import { formatMoney } from './money';
 import type { SaleChoice, Till } from './pricing';
 import { ringUp } from './sales';
 import type { BookingStatus, DiaryEntry } from './schemas/booking';
+import { isService } from './schemas/catalogue';
 import type { Purchase } from './schemas/purchase';
 import { STATUS_WORDS } from './wording';
 
@@ -53,6 +54,24 @@ export function saleTap(tapper: Tapper, till: Omit<Till, 'at'>, choice: SaleChoi
     call: toCall(salesApi.create, { body }),
     change: { kind: 'sale', purchase, booking },
   };
+}
+
+/** What selling this would record, before any question is asked. Each service is priced after the one before. */
+export function previewSales(till: Till, { quantity = 1, ...choice }: SaleChoice): SaleChange[] {
+  const times = isService(choice.item) ? quantity : 1;
+  let { member } = till;
+  return Array.from({ length: times }, (_, index) => {
+    const change = {
+      kind: 'sale',
+      ...ringUp(
+        { ...till, member },
+        { ...choice, quantity: quantity / times },
+        { id: `preview ${index}`, staffId: '' },
+      ),
+    } as const;
+    member = applyToLedger(member, change);
+    return change;
+  });
 }
 
 export const voidTap = (tapper: Tapper, purchase: Purchase): Tap<SaleChange> => ({

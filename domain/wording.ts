@@ -6,6 +6,7 @@ import type { BookingStatus } from './schemas/booking';
 import type { Pet, Species } from './schemas/pet';
 import type { Purchase } from './schemas/purchase';
 import type { ReminderKind } from './schemas/reminder';
+import type { Role } from './schemas/staff';
 
 export const STATUS_WORDS: Record<BookingStatus, string> = {
   booked: 'Booked',
@@ -22,10 +23,22 @@ export const SPECIES_WORDS: Record<Species, string> = {
   other: 'Other',
 };
 
+export const ROLE_WORDS: Record<Role, { label: string; hint: string }> = {
+  owner: { label: 'Owner', hint: 'Everything, with Settings' },
+  staff: { label: 'Staff', hint: 'Diary, sales, members and offers' },
+  clinician: { label: 'Clinician', hint: 'The counter, and clinical notes' },
+};
+
 export const plural = (count: number, one: string, many = `${one}s`) =>
   `${count} ${count === 1 ? one : many}`;
 
-export const firstName = (name: string) => name.split(' ')[0] ?? name;
+/** What to call someone: "Zoë", but "Dr Osei". */
+export const firstName = (name: string) =>
+  name.split(' ', /^(dr|mr|mrs|ms|miss)\b\.? /i.test(name) ? 2 : 1).join(' ');
+
+/** "45 min", "1 h 30" */
+export const nameDuration = (minutes: number) =>
+  minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60 || ''}`.trim();
 
 /** "Sat 9 Jan", or any other date-fns pattern. */
 export const formatDay = (day: Day, pattern = 'EEE d MMM') => format(parseISO(day), pattern);
@@ -42,6 +55,10 @@ export function nameDay(day: Day, today: Day): string {
 export const nameMoment = (shop: Zoned, at: Instant, today: Day) =>
   `${nameDay(dayOf(shop, at), today)}, ${timeOf(shop, at)}`;
 
+/** "17:00" today, and otherwise "Sun 10 Jan, 17:00". */
+export const nameTime = (shop: Zoned, at: Instant, today: Day) =>
+  dayOf(shop, at) === today ? timeOf(shop, at) : `${formatDay(dayOf(shop, at))}, ${timeOf(shop, at)}`;
+
 /** "Beagle · 4 years" */
 export function describePet(pet: Pick<Pet, 'species' | 'breed' | 'birthDate'>, today: Day): string {
   const kind = pet.breed ?? (pet.species === 'other' ? 'Pet' : SPECIES_WORDS[pet.species]);
@@ -57,3 +74,12 @@ export const saleTitle = ({ itemName, petName }: Pick<Purchase, 'itemName' | 'pe
 
 export const reminderSentence = (kind: ReminderKind, petName: string) =>
   kind === 'food' ? `${petName}’s food is running low` : `${petName} is due for a bath`;
+
+export const memberPerks = (discountPct: number) => [
+  ...(discountPct ? [`${discountPct}% off, every time`] : []),
+  'Ten stamps earn a free one',
+  'A free tag for your pet',
+];
+
+export const petNames = (pets: readonly Pet[]) =>
+  pets.flatMap(({ name, gone }) => (gone ? [] : [name])).join(', ');

@@ -8,7 +8,7 @@ import { permission, permissionInput } from '../schemas/permission';
 import { pet, petChanges, petInput } from '../schemas/pet';
 import { reminder } from '../schemas/reminder';
 import { shopFront } from '../schemas/shop';
-import type { Endpoints, ReplyOf } from './endpoint';
+import type { Endpoints } from './endpoint';
 
 const atShop = z.object({ shopId: id });
 
@@ -148,6 +148,3 @@ export const meApi = {
     reply: code,
   },
 } satisfies Endpoints;
-
-export type OwnCard = ReplyOf<typeof meApi.card>;
-export type OwnProfile = ReplyOf<typeof meApi.profile>;

@@ -1,0 +1,77 @@
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useState } from 'react';
+import { membersApi } from '@/domain/endpoints/members';
+import { applyToLedger, memberIdOf } from '@/domain/ledger';
+import { LIMITS } from '@/domain/limits';
+import type { Member } from '@/domain/schemas/member';
+import { matches, memberSearchText, searchTerms } from '@/domain/search';
+import { keepMember, rosterQuery } from '@/repositories/roster';
+import { read } from '@/repositories/server';
+import { usePendingChanges } from './useQueue';
+import { usePages } from './useRead';
+
+/** Watches the roster that useKeepFresh polls, without polling it again. */
+export const useRoster = <Picked>(select: (members: Member[]) => Picked) =>
+  useQuery({ ...rosterQuery, enabled: false, select: ({ members }) => select(members) });
+
+/** The member with this tablet's unsent taps laid over them. */
+export function useWithPending<Held extends Member | undefined>(member: Held): Held {
+  const changes = usePendingChanges((change) => memberIdOf(change) === member?.id);
+  return useMemo(() => (member && changes.reduce<Member>(applyToLedger, member)) as Held, [member, changes]);
+}
+
+/** From the roster or, for someone whom it lacks, from the server. */
+export function useMember(id: string) {
+  const { data: held } = useRoster((members) => members.find((member) => member.id === id));
+  const { error, refetch } = useQuery({
+    queryKey: ['member', id],
+    enabled: !held,
+    gcTime: 0,
+    queryFn: async () => Boolean(keepMember(await read(membersApi.get, { params: { id } }))),
+  });
+  return { data: useWithPending(held), error, refetch };
+}
+
+const searchTexts = new WeakMap<Member, string>();
+
+function searchTextOf(member: Member) {
+  const text = searchTexts.get(member) ?? memberSearchText(member, member.pets);
+  searchTexts.set(member, text);
+  return text;
+}
+
+const everyone = (members: Member[]) => members;
+
+/** Answers at once from the roster. Where the shop has more members than that holds, the server's finds follow. */
+export function useMemberSearch(typed: string) {
+  const { data: members, error, refetch } = useRoster(everyone);
+  const [q, setQ] = useState('');
+  const query = typed.trim().slice(0, LIMITS.nameLength);
+  useEffect(() => {
+    const timer = setTimeout(() => setQ(query), 200);
+    return () => clearTimeout(timer);
+  }, [query]);
+
+  const beyondRoster = query !== '' && (members?.length ?? 0) >= LIMITS.cachedMembers / 2;
+  const server = usePages(
+    ['search', q],
+    (cursor) => read(membersApi.search, { query: { q, cursor } }),
+    beyondRoster && q === query,
+  );
+  const held = useMemo(() => {
+    const terms = searchTerms(query);
+    return terms.length > 0 ? members?.filter((member) => matches(searchTextOf(member), terms)) : members;
+  }, [members, query]);
+
+  const further =
+    beyondRoster && q === query
+      ? (server.data ?? []).filter(({ id }) => !held?.some((member) => member.id === id))
+      : [];
+  const stillLooking = beyondRoster && held?.length === 0 && (q !== query || server.isLoading);
+  return {
+    data: stillLooking ? undefined : further.length > 0 ? held?.concat(further) : held,
+    error: members ? null : error,
+    refetch,
+    more: server.more,
+  };
+}

@@ -1,0 +1,33 @@
+import { randomUUID } from 'expo-crypto';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+import { useCounter } from '@/contexts/counter';
+import type { Change } from '@/domain/ledger';
+import { forbidden } from '@/domain/refusal';
+import type { Tapper } from '@/domain/taps';
+import { useSession } from '@/repositories/session';
+import { now } from '@/services/connection';
+
+/** The changes that are still on their way to the server, in order, to lay over what it last said. */
+export const usePendingChanges = (concerns: (change: Change) => unknown = () => true) =>
+  useStore(
+    useCounter().queue.state,
+    useShallow(({ items }) =>
+      items.filter(({ refusal, change }) => refusal === null && concerns(change)).map(({ change }) => change),
+    ),
+  );
+
+export function useQueueItems() {
+  const { items, serverErrors } = useStore(useCounter().queue.state);
+  return {
+    pending: items.filter(({ refusal }) => refusal === null),
+    notSaved: items.filter(({ refusal }) => refusal !== null),
+    serverErrors,
+  };
+}
+
+export function newTapper(): Tapper {
+  const { atTill } = useSession.getState();
+  if (!atTill) throw forbidden('no_staff', 'Enter a staff PIN first.');
+  return { key: randomUUID(), staffId: atTill.staffId, at: now() };
+}

@@ -1,0 +1,48 @@
+import { useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
+import { useCounter } from '@/contexts/counter';
+import { showToast } from '@/contexts/toast';
+import { type Day, dayRange } from '@/domain/calendar';
+import { applyToSales } from '@/domain/ledger';
+import { sortBy } from '@/domain/lists';
+import { roleToVoid, takings } from '@/domain/sales';
+import type { Purchase } from '@/domain/schemas/purchase';
+import { voidTap } from '@/domain/taps';
+import { salesQuery } from '@/repositories/shop';
+import { now } from '@/services/connection';
+import { newTapper, usePendingChanges } from './useQueue';
+import { useRole } from './useRole';
+
+/** Sales with the unsent ones that belong among them, newest first, and the ids of those still on their way. */
+export function useWithPendingSales(known: Purchase[] | undefined, belongs: (sale: Purchase) => boolean) {
+  const changes = usePendingChanges((change) => change.kind !== 'outcome' && belongs(change.purchase));
+  return useMemo(
+    () => ({
+      sales: sortBy(applyToSales(known ?? [], changes), ({ createdAt }) => createdAt, 'desc'),
+      pendingIds: new Set(changes.map((change) => change.kind !== 'outcome' && change.purchase.id)),
+    }),
+    [known, changes],
+  );
+}
+
+/** `whole` is false while the tablet knows only of its own sales. */
+export function useSales(day: Day) {
+  const { data } = useQuery(salesQuery(day));
+  const { gte, lt } = dayRange(useCounter().shop, day);
+  return {
+    ...useWithPendingSales(data, ({ createdAt }) => createdAt >= gte && createdAt < lt),
+    whole: data !== undefined,
+  };
+}
+
+/** Undoes sales, after the owner's PIN if any is over 10 minutes old. Answers whether it did. */
+export function useUndoSales() {
+  const { queue, money } = useCounter();
+  const { obtain } = useRole();
+  return async (sales: readonly Purchase[]) => {
+    if (sales.some((sale) => roleToVoid(sale, now()) === 'owner') && !(await obtain('owner'))) return false;
+    await queue.add(sales.map((sale) => voidTap(newTapper(), sale)));
+    showToast(`Sale of ${money(takings(sales))} undone.`);
+    return true;
+  };
+}

@@ -1,0 +1,74 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { type Query, QueryClient } from '@tanstack/react-query';
+import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
+import { type Day, dayOf, shiftDay } from '@/domain/calendar';
+import type { Shop } from '@/domain/schemas/shop';
+import { cacheStorage } from '@/services/cache-storage';
+import { now } from '@/services/connection';
+import { isFinal } from '@/services/http';
+
+export const POLL_MS = 2000;
+const SAVE_AFTER_MS = 1000;
+
+export const cache = new QueryClient({
+  defaultOptions: {
+    queries: {
+      // Whether the server answers is the only test of a connection.
+      networkMode: 'always',
+      retry: false,
+      refetchInterval: ({ state }) => (state.error && !isFinal(state.error) ? POLL_MS : false),
+    },
+    hydrate: { queries: { gcTime: Infinity } },
+  },
+});
+
+/** For what the tablet keeps. It stays fresh until the shop's revision moves. */
+export const KEPT = { staleTime: Infinity, gcTime: Infinity };
+
+/** Yesterday, today and the six days after. */
+export const keptDays = (today: Day) => [-1, 0, 1, 2, 3, 4, 5, 6].map((days) => shiftDay(today, days));
+
+/** The allow-list. Nothing else reaches the tablet's storage, and so no clinical or custody record does. */
+function isKept({ queryKey: [name, day], state }: Query): boolean {
+  const shop = cache.getQueryData<Shop | null>(['shop']);
+  if (!shop || state.data === undefined) return false;
+  if (name === 'diary') return keptDays(dayOf(shop, now())).includes(String(day));
+  if (name === 'sales') return day === dayOf(shop, now());
+  return ['shop', 'staff', 'services', 'products', 'offers', 'roster'].includes(String(name));
+}
+
+const persistence = {
+  queryClient: cache,
+  persister: createAsyncStoragePersister({ storage: cacheStorage, throttleTime: 0 }),
+  // Raise this when the shape of a kept reply changes. The cache is then fetched afresh; the queue is not touched.
+  buster: '1',
+};
+
+let nextSave: Promise<void> | null = null;
+
+/** Writes the cache a moment from now, once for all that changes meanwhile. */
+export function saveCacheSoon(): Promise<void> {
+  nextSave ??= new Promise((resolve) => setTimeout(resolve, SAVE_AFTER_MS)).then(() => {
+    nextSave = null;
+    return persistQueryClientSave({ ...persistence, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+  });
+  return nextSave;
+}
+
+const lastSeen = new WeakMap<Query, unknown>();
+
+// A poll that brings nothing new writes nothing.
+cache.getQueryCache().subscribe(({ type, query }) => {
+  if (type !== 'updated' || lastSeen.get(query) === query.state.data) return;
+  lastSeen.set(query, query.state.data);
+  if (isKept(query)) void saveCacheSoon();
+});
+
+/** A cache that cannot be read is dropped by the library, and the server has it all. */
+export const restoreCache = () =>
+  persistQueryClientRestore({ ...persistence, maxAge: Infinity }).catch(() => undefined);
+
+export async function clearCache() {
+  cache.clear();
+  await cacheStorage.removeItem();
+}

@@ -1,0 +1,75 @@
+import { queryOptions } from '@tanstack/react-query';
+import { minutesBetween } from '@/domain/calendar';
+import { membersApi } from '@/domain/endpoints/members';
+import { indexById, sortBy } from '@/domain/lists';
+import { isRefusal, notFound } from '@/domain/refusal';
+import type { Member } from '@/domain/schemas/member';
+import { now } from '@/services/connection';
+import { cache, POLL_MS } from './cache';
+import { read } from './server';
+import { shopQuery } from './shop';
+
+/** The members that the tablet keeps, most recent first, as of a revision of the shop. */
+interface Roster {
+  revision: number;
+  members: Member[];
+}
+
+const KEY = ['roster'];
+/** The whole roster is fetched at each start and this often, which bounds it and trims old visits. */
+const RENEW_MINUTES = 6 * 60;
+
+let renewedAt = '';
+
+/** Replies can overtake each other, so each member's later revision wins. */
+function merge(held: Member[], heard: readonly Member[], left: readonly string[] = []): Member[] {
+  if (heard.length + left.length === 0) return held;
+  const byId = indexById(held);
+  for (const member of heard)
+    if (member.revision >= (byId.get(member.id)?.revision ?? 0)) byId.set(member.id, member);
+  for (const id of left) byId.delete(id);
+  return sortBy([...byId.values()], ({ lastSeenAt }) => lastSeenAt, 'desc');
+}
+
+async function readChanges(since: number | undefined) {
+  const changes = await read(membersApi.changes, { query: { since } }).catch((error) =>
+    isRefusal(error, 'no_shop') ? null : Promise.reject(error),
+  );
+  if (changes && changes.shopId === cache.getQueryData(shopQuery.queryKey)?.id) return changes;
+  void cache.invalidateQueries(shopQuery);
+  throw notFound('Shop');
+}
+
+/** The one poll. Every write to the shop raises its revision, and then all that is on screen is read again. */
+export const rosterQuery = queryOptions({
+  queryKey: KEY,
+  gcTime: Infinity,
+  refetchInterval: POLL_MS,
+  structuralSharing: false,
+  async queryFn(): Promise<Roster> {
+    const before = cache.getQueryData<Roster>(KEY);
+    const { revision, whole, items, left } = await readChanges(
+      minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined,
+    );
+    const held = cache.getQueryData<Roster>(KEY) ?? { revision: 0, members: [] };
+    if (!whole && revision === held.revision) return held;
+
+    void cache.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== KEY[0] });
+    if (!whole) return { revision, members: merge(held.members, items, left) };
+    renewedAt = now();
+    const old = new Set(before?.members);
+    return {
+      revision,
+      members: merge(
+        items,
+        held.members.filter((member) => !old.has(member)),
+      ),
+    };
+  },
+});
+
+export const keepMember = (member: Member) =>
+  cache.setQueryData<Roster>(KEY, (held = { revision: 0, members: [] }) => ({
+    ...held,
+    members: merge(held.members, [member]),
+  }));

@@ -1,0 +1,74 @@
+import { queryOptions } from '@tanstack/react-query';
+import type { Day } from '@/domain/calendar';
+import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
+import { diaryApi } from '@/domain/endpoints/diary';
+import { offersApi } from '@/domain/endpoints/offers';
+import { salesApi } from '@/domain/endpoints/sales';
+import { shopApi } from '@/domain/endpoints/shop';
+import { staffApi } from '@/domain/endpoints/staff';
+import { isRefusal } from '@/domain/refusal';
+import type { Shop } from '@/domain/schemas/shop';
+import { usePreferences } from '@/services/preferences';
+import { cache, KEPT, POLL_MS, saveCacheSoon } from './cache';
+import { read } from './server';
+import { lockTill } from './session';
+
+const itemsOf = <Item>({ items }: { items: Item[] }) => items;
+
+/** Null until the shop is set up. If the server now has another shop for this token, nothing of the old one is shown. */
+export const shopQuery = queryOptions<Shop | null>({
+  queryKey: ['shop'],
+  gcTime: Infinity,
+  refetchInterval: ({ state }) => (state.data && !state.error ? false : POLL_MS),
+  async queryFn({ queryKey }) {
+    const shop = await read(shopApi.get).catch((error) =>
+      isRefusal(error, 'no_shop') ? null : Promise.reject(error),
+    );
+    const held = cache.getQueryData<Shop | null>(queryKey);
+    if (held && held.id !== shop?.id) {
+      cache.removeQueries({ predicate: (query) => query.queryKey[0] !== 'shop' });
+      lockTill();
+      usePreferences.setState({ counterMode: false });
+      void saveCacheSoon();
+    }
+    return shop;
+  },
+});
+
+export const staffQuery = queryOptions({
+  ...KEPT,
+  queryKey: ['staff'],
+  queryFn: () => read(staffApi.list).then(itemsOf),
+});
+
+export const servicesQuery = queryOptions({
+  ...KEPT,
+  queryKey: ['services'],
+  queryFn: () => read(servicesApi.list).then(itemsOf),
+});
+
+export const productsQuery = queryOptions({
+  ...KEPT,
+  queryKey: ['products'],
+  queryFn: () => read(productsApi.list).then(itemsOf),
+});
+
+export const offersQuery = queryOptions({
+  ...KEPT,
+  queryKey: ['offers'],
+  queryFn: () => read(offersApi.list).then(itemsOf),
+});
+
+export const diaryQuery = (date: Day) =>
+  queryOptions({
+    ...KEPT,
+    queryKey: ['diary', date],
+    queryFn: () => read(diaryApi.day, { query: { date } }).then(itemsOf),
+  });
+
+export const salesQuery = (date: Day) =>
+  queryOptions({
+    ...KEPT,
+    queryKey: ['sales', date],
+    queryFn: () => read(salesApi.day, { query: { date } }).then(itemsOf),
+  });

@@ -1,0 +1,43 @@
+import type { QueryKey } from '@tanstack/react-query';
+import { dayOf } from '@/domain/calendar';
+import type { TapReply } from '@/domain/endpoints/tap-reply';
+import { upsert } from '@/domain/lists';
+import type { DiaryEntry } from '@/domain/schemas/booking';
+import type { Purchase } from '@/domain/schemas/purchase';
+import { queueStorage } from '@/services/cache-storage';
+import { createQueue } from '@/services/queue';
+import { cache, saveCacheSoon } from './cache';
+import { keepMember } from './roster';
+import { sendAsCounter } from './server';
+import { diaryQuery, salesQuery, shopQuery } from './shop';
+
+function patch<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]) {
+  // A read that set off before the tap landed must not bring the old list back.
+  void cache.cancelQueries({ queryKey });
+  const held = cache.getQueryData<Item[]>(queryKey);
+  if (held) cache.setQueryData(queryKey, change(held));
+  else void cache.invalidateQueries({ queryKey });
+}
+
+function absorb({ member, booking, purchase }: TapReply) {
+  const shop = cache.getQueryData(shopQuery.queryKey);
+  if (!shop) return;
+  if (member) keepMember(member);
+  if (purchase)
+    patch<Purchase>(salesQuery(dayOf(shop, purchase.createdAt)).queryKey, (sales) => upsert(sales, purchase));
+  if (booking) {
+    patch<DiaryEntry>(diaryQuery(dayOf(shop, booking.startAt)).queryKey, (entries) =>
+      entries.map((entry) => (entry.id === booking.id ? { ...entry, ...booking } : entry)),
+    );
+  }
+}
+
+/** The queue sends with the token that it was opened under, so a shop's taps can never go to another. */
+export const openQueue = (shopId: string, token: string | null) =>
+  createQueue({
+    shopId,
+    storage: queueStorage,
+    send: ({ call, key, staffId }) => sendAsCounter(call, { token, key, staffId }) as Promise<TapReply>,
+    absorb,
+    whenKept: saveCacheSoon,
+  });

@@ -1,0 +1,21 @@
+const CHECK_FOR_RELEASE_MS = 60 * 60_000;
+
+/** A browser offers hashing, the camera and the wake lock only over HTTPS or on localhost. */
+export const isSecureHost = () => window.isSecureContext;
+
+export function onOtherWindowWrite(listener: (key: string) => void) {
+  const heard = ({ key }: StorageEvent) => listener(key ?? '');
+  window.addEventListener('storage', heard);
+  return () => window.removeEventListener('storage', heard);
+}
+
+/** Installs the service worker that the build names. A new release shows at the next load, never in the middle of a sale. */
+export function keepAppOffline() {
+  const worker = document.querySelector<HTMLMetaElement>('meta[name="service-worker"]')?.content;
+  if (!worker) return;
+  const whenOffline = () => undefined;
+  navigator.serviceWorker
+    ?.register(worker)
+    .then((registration) => setInterval(() => registration.update().catch(whenOffline), CHECK_FOR_RELEASE_MS))
+    .catch(whenOffline);
+}

@@ -1,0 +1,34 @@
+import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+import * as Print from 'expo-print';
+import * as Sharing from 'expo-sharing';
+import { type Drawing, toPoints } from '@/domain/print/drawing';
+import { toHtml } from '@/domain/print/markup';
+
+async function pageOf(drawing: Drawing) {
+  const font = await Asset.fromModule(Figtree_800ExtraBold).downloadAsync();
+  return {
+    html: toHtml(drawing, `data:font/ttf;base64,${await new File(font.localUri ?? font.uri).base64()}`),
+    width: Math.ceil(toPoints(drawing.paper.width)),
+    height: Math.ceil(toPoints(drawing.paper.height)),
+    margins: { top: 0, right: 0, bottom: 0, left: 0 },
+  };
+}
+
+/** Opens the system's print dialog. Closing it without printing is not a failure, though iOS reports it as one. */
+export async function print(drawing: Drawing): Promise<void> {
+  await Print.printAsync(await pageOf(drawing)).catch((error: Error & { code?: string }) => {
+    if (!/PRINT_INCOMPLETE|PrintIncomplete|did not complete/.test(`${error.code} ${error.message}`))
+      throw error;
+  });
+}
+
+export async function sharePdf(drawing: Drawing): Promise<void> {
+  const { uri } = await Print.printToFileAsync(await pageOf(drawing));
+  await Sharing.shareAsync(uri, {
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+    dialogTitle: drawing.title,
+  });
+}

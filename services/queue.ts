@@ -1,0 +1,159 @@
+import { createStore } from 'zustand/vanilla';
+import { sortBy } from '@/domain/lists';
+import { Refusal } from '@/domain/refusal';
+import type { Tap } from '@/domain/taps';
+import { isFinal } from './http';
+
+const FORMAT_VERSION = 1;
+const LONGEST_WAIT_MS = 30_000;
+/** After this many server errors in a row, the first tap is shown as stuck. */
+export const STUCK_AFTER = 3;
+
+export interface Queued extends Tap {
+  version: typeof FORMAT_VERSION;
+  order: number;
+  /** Why it stands in "Not saved". Null while it waits to be sent. */
+  refusal: string | null;
+}
+
+export interface QueueStorage {
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
+}
+
+interface QueueParts<Reply> {
+  shopId: string;
+  storage: QueueStorage;
+  send(tap: Tap): Promise<Reply>;
+  /** Puts the server's answer where the screens read it. */
+  absorb(reply: Reply): void;
+  /** Settles once what was absorbed would survive a restart. */
+  whenKept(): Promise<unknown>;
+}
+
+export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
+
+/**
+ * One shop's taps on their way to the server, in order. Each is stored under a key of its own, so two windows cannot
+ * overwrite each other's. Sending one twice is harmless, so whenever there is doubt it is kept.
+ */
+export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: QueueParts<Reply>) {
+  const state = createStore(() => ({ items: [] as Queued[], serverErrors: 0 }));
+  const keyOf = ({ key }: Tap) => queuePrefix(shopId) + key;
+  const sent = new Set<string>();
+  let lastOrder = 0;
+  let failures = 0;
+  let running: Promise<void> | null = null;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let stopped = false;
+
+  const others = (taps: readonly Tap[]) =>
+    state.getState().items.filter((item) => !taps.some(({ key }) => key === item.key));
+  const show = (items: Queued[]) => state.setState({ items: sortBy(items, ({ order }) => order) });
+  const next = () => (stopped ? undefined : state.getState().items.find(({ refusal }) => refusal === null));
+
+  async function keep(items: Queued[]) {
+    await storage.multiSet(items.map((item) => [keyOf(item), JSON.stringify(item)]));
+    show([...others(items), ...items.filter(({ key }) => !sent.has(key))]);
+  }
+
+  async function deliver(item: Queued) {
+    let reply: Reply;
+    try {
+      reply = await send(item);
+    } catch (error) {
+      if (!isFinal(error) || stopped) throw error;
+      return keep([{ ...item, refusal: error.message }]);
+    }
+    if (stopped) return;
+    absorb(reply);
+    sent.add(item.key);
+    show(others([item]));
+    // Until the answer is on disk, the stored tap is what a restart with no network would show. If it stays, it is sent again.
+    const forget = () => storage.multiRemove([keyOf(item)]).catch(() => undefined);
+    void whenKept().then(forget, forget);
+  }
+
+  async function drain() {
+    try {
+      for (let item = next(); item; item = next()) {
+        await deliver(item);
+        failures = 0;
+        if (state.getState().serverErrors) state.setState({ serverErrors: 0 });
+      }
+    } catch (error) {
+      if (error instanceof Refusal && error.status >= 500)
+        state.setState(({ serverErrors }) => ({ serverErrors: serverErrors + 1 }));
+      if (!stopped) retryTimer = setTimeout(run, Math.min(LONGEST_WAIT_MS, 1000 * 2 ** failures++));
+    } finally {
+      running = null;
+    }
+  }
+
+  /** Sends what is waiting, now. There is only ever one runner. */
+  async function run(): Promise<void> {
+    clearTimeout(retryTimer);
+    if (next()) running ??= drain();
+    await running;
+  }
+
+  return {
+    state,
+    run,
+
+    /** Reads what is stored: at the start, and when another window has written. */
+    async load() {
+      const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(queuePrefix(shopId)));
+      const stored = (await storage.multiGet(keys)).flatMap(([, text]) =>
+        text ? [JSON.parse(text) as Queued] : [],
+      );
+      lastOrder = Math.max(lastOrder, ...stored.map(({ order }) => order));
+      // A tap that another window has sent stays here until this one has heard the server's answer too.
+      const waiting = others(stored).filter(({ refusal }) => refusal === null);
+      show([
+        ...waiting,
+        ...stored.filter(({ key, version }) => version === FORMAT_VERSION && !sent.has(key)),
+      ]);
+    },
+
+    /** Resolves once the taps are stored. If it rejects, they will not be sent. */
+    async add(taps: readonly Tap[]) {
+      const items = taps.map((tap): Queued => ({
+        ...tap,
+        version: FORMAT_VERSION,
+        order: (lastOrder = Math.max(lastOrder + 1, Date.now())),
+        refusal: null,
+      }));
+      try {
+        await keep(items);
+      } catch {
+        await storage.multiRemove(items.map(keyOf)).catch(() => undefined);
+        throw new Refusal(
+          507,
+          'tablet_full',
+          'Not saved: the tablet could not store it. Free some space and try again.',
+        );
+      }
+      void run();
+    },
+
+    retry: (item: Queued) => keep([{ ...item, refusal: null }]).then(() => void run()),
+
+    async setAside(item: Queued) {
+      await keep([{ ...item, refusal: 'The server kept failing on this one.' }]);
+      state.setState({ serverErrors: 0 });
+      void run();
+    },
+
+    dismiss: (item: Queued) => storage.multiRemove([keyOf(item)]).then(() => show(others([item]))),
+
+    stop() {
+      stopped = true;
+      clearTimeout(retryTimer);
+    },
+  };
+}
+
+export type Queue = ReturnType<typeof createQueue>;

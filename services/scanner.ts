@@ -1,0 +1,2 @@
+/** The phone's own camera stack decodes QR codes, so there is nothing to load. */
+export const prepareScanner = async (): Promise<void> => undefined;
