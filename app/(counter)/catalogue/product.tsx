@@ -1,0 +1,63 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useWatch } from 'react-hook-form';
+import { ItemEditor } from '@/components/catalogue/ItemEditor';
+import { PackDays } from '@/components/catalogue/PackDays';
+import { PriceField, typedPrice } from '@/components/catalogue/PriceField';
+import { goBack } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
+import { Choice, Field } from '@/components/ui/Field';
+import { Split } from '@/components/ui/Flow';
+import { Tick } from '@/components/ui/Tick';
+import { useCounter } from '@/contexts/counter';
+import { productsApi } from '@/domain/endpoints/catalogue';
+import { moneyText } from '@/domain/money';
+import { packDays, productFields } from '@/domain/schemas/catalogue';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { save } from '@/repositories/server';
+
+export default function ProductForm() {
+  const { shop, products } = useCounter();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const item = products.find((product) => product.id === id);
+  const form = useCheckedForm(
+    productFields.extend({ ...typedPrice(shop.currency), defaultPackDays: packDays }),
+    {
+      name: item?.name ?? '',
+      priceCents: item ? moneyText(item.priceCents, shop.currency) : '',
+      isFood: item?.isFood ?? false,
+      defaultPackDays: item?.defaultPackDays ?? 30,
+    },
+  );
+  const isFood = useWatch({ control: form.control, name: 'isFood' });
+
+  const submit = form.submit(async (fields) => {
+    const body = isFood ? fields : { ...fields, defaultPackDays: null };
+    await (item
+      ? save(productsApi.update, { params: { id: item.id }, body })
+      : save(productsApi.create, { body }));
+    goBack();
+  });
+
+  return (
+    <ItemEditor shelf="product" item={item} onSave={submit} {...form.screen}>
+      <Split>
+        <Card grow style={{ gap: 24 }}>
+          <Field form={form} name="name" label="Name" />
+          <PriceField form={form} />
+        </Card>
+        <Card grow style={{ gap: 24 }}>
+          <Choice form={form} name="isFood">
+            {(field) => (
+              <Tick {...field} label="This is pet food" hint="Reminds members before it runs out" />
+            )}
+          </Choice>
+          {isFood && (
+            <Choice form={form} name="defaultPackDays" label="A pack usually lasts">
+              {(field) => <PackDays {...field} />}
+            </Choice>
+          )}
+        </Card>
+      </Split>
+    </ItemEditor>
+  );
+}

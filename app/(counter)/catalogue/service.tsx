@@ -1,0 +1,77 @@
+import { useLocalSearchParams } from 'expo-router';
+import { ItemEditor } from '@/components/catalogue/ItemEditor';
+import { PriceField, typedPrice } from '@/components/catalogue/PriceField';
+import { goBack } from '@/components/layout/Screen';
+import { Card } from '@/components/ui/Card';
+import { Chips, optionsOf } from '@/components/ui/Chips';
+import { Choice, Field } from '@/components/ui/Field';
+import { Split } from '@/components/ui/Flow';
+import { Stepper } from '@/components/ui/Stepper';
+import { Tick } from '@/components/ui/Tick';
+import { useCounter } from '@/contexts/counter';
+import { servicesApi } from '@/domain/endpoints/catalogue';
+import { moneyText } from '@/domain/money';
+import { BATH_KINDS, serviceFields, type ServiceKind } from '@/domain/schemas/catalogue';
+import { nameDuration } from '@/domain/wording';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { save } from '@/repositories/server';
+
+const KINDS = optionsOf({ bath: 'Bath', grooming: 'Grooming', consultation: 'Consultation', other: 'Other' });
+const BLANK = { name: '', kind: 'bath', durationMin: 45, priceCents: '', earnsStamp: true } as const;
+
+export default function ServiceForm() {
+  const {
+    shop: { currency },
+    services,
+  } = useCounter();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const item = services.find((service) => service.id === id);
+  const form = useCheckedForm(
+    serviceFields.extend(typedPrice(currency)),
+    item ? { ...item, priceCents: moneyText(item.priceCents, currency) } : BLANK,
+  );
+
+  const submit = form.submit(async (body) => {
+    await (item
+      ? save(servicesApi.update, { params: { id: item.id }, body })
+      : save(servicesApi.create, { body }));
+    goBack();
+  });
+
+  function setKind(kind: ServiceKind) {
+    form.setValue('kind', kind, { shouldDirty: true });
+    form.setValue('earnsStamp', BATH_KINDS.includes(kind));
+  }
+
+  return (
+    <ItemEditor shelf="service" item={item} onSave={submit} {...form.screen}>
+      <Split>
+        <Card grow style={{ gap: 24 }}>
+          <Field form={form} name="name" label="Name" />
+          <PriceField form={form} />
+          <Choice form={form} name="durationMin" label="How long it takes">
+            {(field) => (
+              <Stepper
+                {...field}
+                label="Duration"
+                min={5}
+                max={1440}
+                step={field.value < 60 ? 5 : 15}
+                width={160}
+                show={nameDuration}
+              />
+            )}
+          </Choice>
+        </Card>
+        <Card grow style={{ gap: 24 }}>
+          <Choice form={form} name="kind" label="Kind">
+            {({ value }) => <Chips fill options={KINDS} value={value} onChange={setKind} />}
+          </Choice>
+          <Choice form={form} name="earnsStamp">
+            {(field) => <Tick {...field} label="Earns a stamp" hint="Ten stamps earn a free one" />}
+          </Choice>
+        </Card>
+      </Split>
+    </ItemEditor>
+  );
+}

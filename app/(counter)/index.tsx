@@ -1,0 +1,30 @@
+import { Redirect } from 'expo-router';
+import { DayBanner } from '@/components/home/DayBanner';
+import { HomeTiles } from '@/components/home/HomeTiles';
+import { BrandScreen } from '@/components/layout/BrandScreen';
+import { SyncButton } from '@/components/sync/SyncStatus';
+import { Button } from '@/components/ui/Button';
+import { useCounter } from '@/contexts/counter';
+import { firstName } from '@/domain/wording';
+import { useRole } from '@/hooks/useRole';
+import { lockTill, useSession } from '@/repositories/session';
+
+export default function Home() {
+  const { shop } = useCounter();
+  const name = firstName(useRole().me?.name ?? '');
+  if (useSession(({ firstRun }) => firstRun)) return <Redirect href="/catalogue" />;
+  return (
+    <BrandScreen
+      shop={shop}
+      actions={
+        <>
+          <SyncButton />
+          <Button look="quiet" icon="lock-closed-outline" label={`${name} · Lock`} onPress={lockTill} />
+        </>
+      }
+    >
+      <DayBanner name={name} />
+      <HomeTiles />
+    </BrandScreen>
+  );
+}

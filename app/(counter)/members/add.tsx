@@ -1,0 +1,47 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import * as z from 'zod';
+import { Screen } from '@/components/layout/Screen';
+import { ContactFields, PetFields } from '@/components/members/PersonFields';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Split } from '@/components/ui/Flow';
+import { showToast } from '@/contexts/toast';
+import { membersApi } from '@/domain/endpoints/members';
+import { draftOf, petDraft } from '@/domain/pet-draft';
+import { contact } from '@/domain/schemas/member';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { keepMember } from '@/repositories/roster';
+import { write } from '@/repositories/server';
+
+const schema = contact.extend({ pets: z.array(petDraft) });
+
+export default function AddMember() {
+  const { then, day } = useLocalSearchParams<{ then?: 'purchase' | 'booking'; day?: string }>();
+  const form = useCheckedForm(schema, { name: '', phone: '', email: '', pets: [draftOf()] });
+
+  const submit = form.submit(async (body) => {
+    const member = await write(membersApi.create, { body });
+    keepMember(member);
+    showToast(`${member.name} is a member.`);
+    if (then === 'booking')
+      router.replace({ pathname: '/booking/new', params: { memberId: member.id, day } });
+    else router.replace(`/${then ? 'purchase' : 'members'}/${member.id}`);
+  });
+
+  return (
+    <Screen
+      title="Add a member"
+      {...form.screen}
+      footer={<Button label="Add member" grow={1} commits onPress={submit} />}
+    >
+      <Split shares={[2, 3]}>
+        <Card grow>
+          <ContactFields form={form} />
+        </Card>
+        <Card grow>
+          <PetFields form={form} at="pets.0." />
+        </Card>
+      </Split>
+    </Screen>
+  );
+}

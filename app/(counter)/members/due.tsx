@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { Screen } from '@/components/layout/Screen';
+import { ReminderIcon } from '@/components/members/ReminderIcon';
+import { Badge } from '@/components/ui/Badge';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Blank, Loaded } from '@/components/ui/States';
+import { useCounter } from '@/contexts/counter';
+import { dayOf } from '@/domain/calendar';
+import { remindersApi } from '@/domain/endpoints/reminders';
+import { nameDay, reminderSentence } from '@/domain/wording';
+import { usePages } from '@/hooks/useRead';
+import { read } from '@/repositories/server';
+
+export default function DueThisWeek() {
+  const { shop, today } = useCounter();
+  const due = usePages(['due'], (cursor) => read(remindersApi.due, { query: { cursor } }));
+  return (
+    <Screen title="Due this week" fixed>
+      <Loaded from={due}>
+        {(reminders) => (
+          <List
+            data={reminders}
+            onEndReached={due.more}
+            renderItem={({ item: { kind, pet, member, dueAt } }) => (
+              <ListRow
+                title={reminderSentence(kind, pet.name)}
+                detail={`${member.phone} · ${member.name}`}
+                lead={<ReminderIcon kind={kind} />}
+                chevron
+                onPress={() => router.push(`/members/${member.id}`)}
+              >
+                <Badge
+                  tone={dayOf(shop, dueAt) <= today ? 'gold' : 'grey'}
+                  icon="time-outline"
+                  label={nameDay(dayOf(shop, dueAt), today)}
+                />
+              </ListRow>
+            )}
+            ListEmptyComponent={
+              <Blank
+                icon="notifications-outline"
+                title="Nobody is due"
+                body="Pets show up here when their food is running low or a bath is due, with a number to call."
+              />
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

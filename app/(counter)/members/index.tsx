@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { Screen } from '@/components/layout/Screen';
+import { MemberFinder } from '@/components/members/MemberFinder';
+import { Button } from '@/components/ui/Button';
+import { useLook } from '@/contexts/look';
+
+export default function Members() {
+  const { wide } = useLook();
+  return (
+    <Screen
+      title="Members"
+      fixed
+      actions={
+        <>
+          <Button
+            look="plain"
+            icon="notifications-outline"
+            label="Due this week"
+            onPress={() => router.push('/members/due')}
+          />
+          <Button
+            look="soft"
+            icon="person-add-outline"
+            label="Add a member"
+            iconOnly={!wide}
+            onPress={() => router.push('/members/add')}
+          />
+        </>
+      }
+    >
+      <MemberFinder onPick={(id) => router.push(`/members/${id}`)} />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { goBack, Screen } from '@/components/layout/Screen';
+import { offerDraft, OfferTerms, OfferTimes } from '@/components/offers/OfferFields';
+import { Button } from '@/components/ui/Button';
+import { useCounter } from '@/contexts/counter';
+import { showToast } from '@/contexts/toast';
+import { instantAt, toMinutes } from '@/domain/calendar';
+import { offersApi } from '@/domain/endpoints/offers';
+import { freeTimesToday } from '@/domain/offers';
+import { openingOn } from '@/domain/slots';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useShopToday } from '@/hooks/useOffers';
+import { save } from '@/repositories/server';
+
+export default function NewOffer() {
+  const { shop, services, today } = useCounter();
+  const [timing, setTiming] = useState(false);
+  const form = useCheckedForm(offerDraft, {
+    title: '',
+    serviceId: services.find(({ archived }) => !archived)?.id ?? null,
+    discountPct: Math.max(20, shop.memberDiscountPct + 10),
+    slotTimes: [],
+    endsAt: toMinutes(openingOn(shop.hours, today).at(-1)?.close ?? '24:00'),
+  });
+  const [serviceId, ticked] = useWatch({ control: form.control, name: ['serviceId', 'slotTimes'] });
+  const free = freeTimesToday(useShopToday(), serviceId);
+  const slotTimes = free.filter((time) => ticked.includes(time));
+
+  const publish = form.submit(async ({ endsAt, ...terms }) => {
+    await save(offersApi.create, {
+      body: { ...terms, slotTimes, expiresAt: instantAt(shop, today, endsAt) },
+    });
+    showToast(`${terms.title} is live.`);
+    goBack();
+  });
+
+  if (!timing) {
+    return (
+      <Screen
+        title="New offer"
+        {...form.screen}
+        footer={<Button label="Choose times" grow={1} onPress={form.submit(async () => setTiming(true))} />}
+      >
+        <OfferTerms form={form} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      title="Which times?"
+      problem={form.screen.problem}
+      onBack={() => setTiming(false)}
+      footer={
+        <Button
+          icon="flash"
+          label="Publish to members"
+          disabled={slotTimes.length === 0}
+          grow={1}
+          commits
+          onPress={publish}
+        />
+      }
+    >
+      <OfferTimes form={form} free={free} />
+    </Screen>
+  );
+}

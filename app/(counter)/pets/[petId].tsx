@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { RoleGate } from '@/components/access/RoleGate';
+import { WithPet } from '@/components/members/WithMember';
+import { Clinical } from '@/components/records/Clinical';
+import { Custody } from '@/components/records/Custody';
+import { Chips } from '@/components/ui/Chips';
+import { useCounter } from '@/contexts/counter';
+import { type Scope, scopesOf } from '@/domain/schemas/permission';
+import { useRole } from '@/hooks/useRole';
+
+const TABS = {
+  clinical: { label: 'Clinical', icon: 'medkit-outline' },
+  custody: { label: 'Custody', icon: 'home-outline' },
+} as const;
+
+export default function PetScreen() {
+  const { shop } = useCounter();
+  const { holds, obtain } = useRole();
+  const [scope, setScope] = useState<Scope>(() =>
+    !shop.custodyEnabled || (shop.clinicalEnabled && holds('clinician')) ? 'clinical' : 'custody',
+  );
+  const open = async (wanted: Scope) =>
+    (wanted === 'custody' || (await obtain('clinician'))) && setScope(wanted);
+  const tabs = (
+    <Chips
+      fill
+      options={scopesOf(shop).map((value) => ({ value, ...TABS[value] }))}
+      value={scope}
+      onChange={open}
+    />
+  );
+  return (
+    <WithPet>
+      {(pet, member) =>
+        scope === 'custody' ? (
+          <Custody pet={pet} member={member} tabs={tabs} />
+        ) : (
+          <RoleGate role="clinician">
+            <Clinical pet={pet} member={member} tabs={tabs} />
+          </RoleGate>
+        )
+      }
+    </WithPet>
+  );
+}

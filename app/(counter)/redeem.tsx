@@ -1,0 +1,74 @@
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { goBack, Screen } from '@/components/layout/Screen';
+import { CodeResult } from '@/components/offers/CodeResult';
+import { Card } from '@/components/ui/Card';
+import { Split } from '@/components/ui/Flow';
+import { Keypad } from '@/components/ui/Keypad';
+import { Blank, Loaded } from '@/components/ui/States';
+import { codesApi } from '@/domain/endpoints/offers';
+import { isRefusal } from '@/domain/refusal';
+import { useCodeLookup } from '@/hooks/useCodeLookup';
+import { keepMember } from '@/repositories/roster';
+import { write } from '@/repositories/server';
+import { useOfflineNotice } from '@/services/connection';
+
+export default function RedeemCode() {
+  const { buyer } = useLocalSearchParams<{ buyer?: string }>();
+  const [code, setCode] = useState('');
+  const lookup = useCodeLookup(code);
+  const offline = useOfflineNotice();
+
+  async function redeem() {
+    const { member } = await write(codesApi.redeem, { body: { code } });
+    keepMember(member);
+    if (member.id === buyer) goBack();
+    else router.replace(`/purchase/${member.id}`);
+  }
+
+  function answer() {
+    if (offline)
+      return (
+        <Blank
+          icon="cloud-offline-outline"
+          tone="gold"
+          title={offline}
+          body="Codes are checked online. Sales still work, with the member discount."
+        />
+      );
+    if (code.length < 4)
+      return (
+        <Blank
+          icon="ticket-outline"
+          tone="gold"
+          title="Enter the 4 digits"
+          body="The member has them on their phone."
+        />
+      );
+    if (isRefusal(lookup.error, 'code_not_valid'))
+      return (
+        <Blank
+          icon="close-circle-outline"
+          tone="red"
+          title="Code not valid"
+          body="It may be mistyped, used or expired. Type it again to retry."
+        />
+      );
+    return (
+      <Loaded key={code} from={lookup}>
+        {(found) => <CodeResult found={found} onConfirm={redeem} />}
+      </Loaded>
+    );
+  }
+
+  return (
+    <Screen title="Redeem Code">
+      <Split>
+        <Keypad value={code} onChange={setCode} listening={useIsFocused()} />
+        <Card grow aria-live="polite">
+          {answer()}
+        </Card>
+      </Split>
+    </Screen>
+  );
+}

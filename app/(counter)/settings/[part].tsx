@@ -1,0 +1,21 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { ClosedDateFields } from '@/components/shop/ClosedDateFields';
+import { HoursFields } from '@/components/shop/HoursFields';
+import { RegionFields } from '@/components/shop/RegionFields';
+import { ShopEditor } from '@/components/shop/ShopEditor';
+import { IdentityFields, ReminderFields } from '@/components/shop/ShopFields';
+
+const PARTS = [
+  { name: 'shop', title: 'Shop details', Fields: IdentityFields },
+  { name: 'hours', title: 'Opening hours', Fields: HoursFields },
+  { name: 'closed', title: 'Closed dates', Fields: ClosedDateFields },
+  { name: 'region', title: 'Time and money', Fields: RegionFields },
+  { name: 'reminders', title: 'Reminders', Fields: ReminderFields },
+];
+
+export default function ShopSetting() {
+  const params = useLocalSearchParams<{ part: string }>();
+  const part = PARTS.find(({ name }) => name === params.part);
+  if (!part) return <Redirect href="/settings" />;
+  return <ShopEditor title={part.title}>{(form) => <part.Fields form={form} />}</ShopEditor>;
+}

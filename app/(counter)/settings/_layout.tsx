@@ -1,0 +1,10 @@
+import { RoleGate } from '@/components/access/RoleGate';
+import { Routes } from '@/components/layout/Routes';
+
+export default function SettingsLayout() {
+  return (
+    <RoleGate role="owner">
+      <Routes />
+    </RoleGate>
+  );
+}

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { Screen } from '@/components/layout/Screen';
+import { Tiles, tileTo } from '@/components/ui/Tile';
+import { useCounter } from '@/contexts/counter';
+import { confirm } from '@/contexts/question';
+import { showToast } from '@/contexts/toast';
+import { shopApi } from '@/domain/endpoints/shop';
+import { plural } from '@/domain/wording';
+import { save, signOut } from '@/repositories/server';
+
+async function rotateJoinQr() {
+  const warning =
+    'Every poster and print of the old QR stops working. Members and pet tags are not affected.';
+  if (!(await confirm('Make a new join QR?', warning, 'Make a new QR'))) return;
+  await save(shopApi.rotateJoinToken);
+  showToast('The new join QR is ready. Print a poster from New Member.');
+}
+
+export default function Settings() {
+  const { shop, staff, queue } = useCounter();
+
+  async function leave() {
+    const unsent = queue.state.getState().items.length;
+    const warning = unsent
+      ? `${plural(unsent, 'item has', 'items have')} not reached the server. Nothing is lost, but nothing is sent until this shop signs in here again.`
+      : 'The members and the diary are cleared from this tablet. Signing in again takes the owner’s password.';
+    if (!(await confirm('Sign out?', warning, 'Sign out'))) return;
+    router.dismissTo('/');
+    await signOut();
+  }
+
+  return (
+    <Screen title="Settings">
+      <Tiles
+        tiles={[
+          tileTo('/settings/shop', 'Shop details', 'Name, type, logo', 'storefront-outline', 'blue'),
+          tileTo('/settings/hours', 'Opening hours', 'For each weekday', 'time-outline', 'teal'),
+          tileTo('/settings/closed', 'Closed dates', 'Holidays', 'sunny-outline', 'gold'),
+          tileTo('/catalogue', 'Services', 'And products', 'cut-outline', 'violet'),
+          tileTo(
+            '/settings/staff',
+            'Staff and PINs',
+            plural(staff.filter(({ active }) => active).length, 'person', 'people'),
+            'people-outline',
+            'green',
+          ),
+          tileTo(
+            '/offers/discount',
+            'Discount',
+            `${shop.memberDiscountPct}% for members`,
+            'pricetag-outline',
+            'red',
+          ),
+          tileTo('/settings/reminders', 'Reminders', 'Baths and food', 'notifications-outline', 'gold'),
+          tileTo('/settings/region', 'Time, money', 'And slot length', 'globe-outline', 'teal'),
+          tileTo('/settings/features', 'Features', 'Pets’ records', 'toggle-outline', 'green'),
+          tileTo('/settings/appearance', 'Appearance', 'Light or dark', 'contrast-outline', 'violet'),
+          {
+            title: 'New join QR',
+            hint: 'Ends the old one',
+            icon: 'qr-code-outline',
+            tone: 'blue',
+            onPress: rotateJoinQr,
+          },
+          {
+            title: 'Sign out',
+            hint: 'On this tablet',
+            icon: 'log-out-outline',
+            tone: 'grey',
+            onPress: leave,
+          },
+        ]}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { PickTime } from '@/components/card/PickTime';
+import { WithCard } from '@/components/card/WithCard';
+import { ItemIcon } from '@/components/catalogue/ItemRow';
+import { goBack, Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { Avatar } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Blank } from '@/components/ui/States';
+import { formatMoney, lineTotal } from '@/domain/money';
+import { petsAtHome } from '@/domain/sales';
+import { nameDuration } from '@/domain/wording';
+import type { OwnCard } from '@/hooks/useOwnCard';
+
+function Steps({ card }: { card: OwnCard }) {
+  const { shop, services } = card;
+  const pets = petsAtHome(card);
+  const [petId, setPetId] = useState<string>();
+  const [serviceId, setServiceId] = useState(useLocalSearchParams<{ serviceId?: string }>().serviceId);
+  const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
+  const service = services.find(({ id }) => id === serviceId);
+  const priceOf = (cents: number) => formatMoney(lineTotal(cents, 1, shop.memberDiscountPct), shop.currency);
+
+  function question() {
+    if (services.length === 0)
+      return (
+        <Blank
+          icon="calendar-outline"
+          title="Nothing to book yet"
+          body="This shop has no services to book. Ask at the counter."
+        />
+      );
+    if (pets.length === 0) {
+      return (
+        <Blank icon="paw-outline" title="Add a pet first" body="A booking is for one of your pets.">
+          <Button label="Pets and privacy" onPress={() => router.replace('/card/pets')} />
+        </Blank>
+      );
+    }
+    if (!pet)
+      return (
+        <Section title="Which pet?">
+          {pets.map(({ id, name }) => (
+            <ListRow
+              key={id}
+              title={name}
+              lead={<Avatar pet name={name} />}
+              chevron
+              onPress={() => setPetId(id)}
+            />
+          ))}
+        </Section>
+      );
+    return (
+      <Section title={`What does ${pet.name} need?`}>
+        {services.map((item) => (
+          <ListRow
+            key={item.id}
+            title={item.name}
+            detail={`${priceOf(item.priceCents)} · ${nameDuration(item.durationMin)}`}
+            lead={<ItemIcon item={item} />}
+            chevron
+            onPress={() => setServiceId(item.id)}
+          />
+        ))}
+      </Section>
+    );
+  }
+
+  if (pet && service)
+    return <PickTime card={card} pet={pet} service={service} onBack={() => setServiceId(undefined)} />;
+  return (
+    <Screen title="Book" onBack={() => (petId ? setPetId(undefined) : goBack('/card'))}>
+      {question()}
+    </Screen>
+  );
+}
+
+export default function Book() {
+  return <WithCard>{(card) => <Steps card={card} />}</WithCard>;
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { PetPrivacy } from '@/components/card/PetPrivacy';
+import { WithCard } from '@/components/card/WithCard';
+import { goBack, Screen } from '@/components/layout/Screen';
+import { ContactEditor } from '@/components/members/ContactEditor';
+import { PetEditor } from '@/components/members/PetEditor';
+import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { confirm } from '@/contexts/question';
+import { meApi } from '@/domain/endpoints/me';
+import { scopesOf } from '@/domain/schemas/permission';
+import type { Pet } from '@/domain/schemas/pet';
+import type { OwnCard } from '@/hooks/useOwnCard';
+import { callAsMember } from '@/repositories/wallet';
+
+function Details({ card }: { card: OwnCard }) {
+  const { shop, member, pets, token } = card;
+  const [editing, setEditing] = useState<'contact' | { pet?: Pet }>();
+  const close = () => setEditing(undefined);
+  const leave = async () =>
+    (await confirm(
+      `Leave ${shop.name}?`,
+      'Your bookings, codes, reminders and permissions there end. Your stamps are kept in case you come back.',
+      'Leave the shop',
+    )) && callAsMember(token, meApi.leave, { params: { shopId: shop.id } });
+
+  if (editing === 'contact')
+    return (
+      <ContactEditor
+        own
+        member={member}
+        onSave={(body) => callAsMember(token, meApi.update, { body })}
+        onClose={close}
+      />
+    );
+  if (editing) {
+    const { pet } = editing;
+    return (
+      <PetEditor
+        pet={pet}
+        onSave={(body) =>
+          pet
+            ? callAsMember(token, meApi.updatePet, { params: { id: pet.id }, body })
+            : callAsMember(token, meApi.addPet, { body })
+        }
+        onClose={close}
+      />
+    );
+  }
+  return (
+    <Screen
+      title="Pets and privacy"
+      onBack={() => goBack('/card')}
+      footer={<Button icon="add" label="Add a pet" grow={1} onPress={() => setEditing({})} />}
+    >
+      {pets.map((pet) => (
+        <PetPrivacy key={pet.id} card={card} pet={pet} onEdit={() => setEditing({ pet })} />
+      ))}
+      {scopesOf(shop).length > 0 && (
+        <Text
+          quiet
+        >{`${shop.name} can keep and read these records only while you allow it. Withdrawing hides them at once.`}</Text>
+      )}
+      <Section title="Your details">
+        <ListRow title={member.name} detail={[member.phone, member.email].filter(Boolean).join('\n')}>
+          <Button
+            look="quiet"
+            iconOnly
+            icon="create-outline"
+            label="Edit your details"
+            onPress={() => setEditing('contact')}
+          />
+        </ListRow>
+      </Section>
+      <Button look="warning" label="Leave this shop" onPress={leave} />
+    </Screen>
+  );
+}
+
+export default function PetsAndPrivacy() {
+  return <WithCard>{(card) => <Details card={card} />}</WithCard>;
+}

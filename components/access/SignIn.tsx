@@ -1,0 +1,45 @@
+import { authApi } from '@/domain/endpoints/auth';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { signIn } from '@/repositories/server';
+import { useSession } from '@/repositories/session';
+import { Doorway } from '../layout/Doorway';
+import { Notice } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { Column } from '../ui/Flow';
+import { Text } from '../ui/Text';
+import { PasswordField } from './PasswordField';
+
+export function SignIn() {
+  const expired = useSession((session) => session.expired);
+  const form = useCheckedForm(authApi.signIn.body, { email: '', password: '' });
+  const submit = form.submit(signIn);
+  return (
+    <Doorway name="Wagtill" motto="The diary, sales, stamps and tags for your counter.">
+      <Column gap={24}>
+        <Column gap={8}>
+          <Text kind="display" role="heading">
+            Sign in
+          </Text>
+          <Text quiet>The owner signs in once on each tablet.</Text>
+        </Column>
+        <Notice
+          tone="gold"
+          text={expired && 'This tablet was signed out. Unsent sales are safe, and go when you sign in.'}
+        />
+        <Field
+          form={form}
+          name="email"
+          label="Email"
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <PasswordField form={form} label="Password" onSubmit={submit} />
+        <Notice text={form.screen.problem} />
+        <Button label="Sign in" size="large" onPress={submit} />
+      </Column>
+    </Doorway>
+  );
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+import { useCounter } from '@/contexts/counter';
+import { formatDay } from '@/domain/wording';
+import { PIN_TITLES } from '@/hooks/useRole';
+import { Doorway } from '../layout/Doorway';
+import { Button } from '../ui/Button';
+import { Text } from '../ui/Text';
+import { ForgotPin } from './ForgotPin';
+import { PinPad } from './PinPad';
+
+export function StaffPin() {
+  const { shop, today } = useCounter();
+  const [forgot, setForgot] = useState(false);
+  if (forgot) return <ForgotPin onBack={() => setForgot(false)} />;
+  return (
+    <Doorway name={shop.name} logoUrl={shop.logoUrl} motto={formatDay(today, 'EEEE d MMMM')}>
+      <Text kind="title" role="heading" center>
+        {PIN_TITLES.staff}
+      </Text>
+      <PinPad />
+      <Button look="quiet" label="Forgot PIN" onPress={() => setForgot(true)} />
+    </Doorway>
+  );
+}

@@ -1,0 +1,142 @@
+import { router } from 'expo-router';
+import { useLook } from '@/contexts/look';
+import { confirm } from '@/contexts/question';
+import { dayOf, timeOf } from '@/domain/calendar';
+import { meApi } from '@/domain/endpoints/me';
+import type { Code } from '@/domain/schemas/offer';
+import { nameDay, nameMoment, nameTime, reminderSentence } from '@/domain/wording';
+import type { OwnCard } from '@/hooks/useOwnCard';
+import { useMinute } from '@/hooks/useTicking';
+import { callAsMember } from '@/repositories/wallet';
+import { radii } from '@/theme/tokens';
+import { ReminderIcon } from '../members/ReminderIcon';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card, Section } from '../ui/Card';
+import { Column, Row } from '../ui/Flow';
+import { Avatar } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+type Props = { card: OwnCard };
+
+function Digits({ code }: { code: Code }) {
+  const { blue } = useLook().colors;
+  return (
+    <Column
+      gap={0}
+      role="status"
+      style={{ padding: 12, borderRadius: radii.control, backgroundColor: blue.tint }}
+    >
+      <Text kind="total" center color={blue.ink} style={{ letterSpacing: 10 }}>
+        {code.code}
+      </Text>
+      <Text kind="label" center color={blue.ink}>
+        Show this at the till
+      </Text>
+    </Column>
+  );
+}
+
+export function CardOffers({ card: { shop, offers, codes, services, token } }: Props) {
+  const today = dayOf(shop, useMinute());
+  const plain = codes.find(({ offerId }) => !offerId);
+  if (offers.length === 0 && !plain) return null;
+  return (
+    <Section title="Offers">
+      {offers.map(({ id, title, discountPct, serviceId, slotTimes, expiresAt, used }) => {
+        const code = codes.find(({ offerId }) => offerId === id);
+        const service = services.find((each) => each.id === serviceId)?.name ?? 'Any service';
+        return (
+          <Card key={id} style={{ gap: 12 }}>
+            <Row spread wrap gap={8}>
+              <Text kind="heading">{title}</Text>
+              <Badge tone="violet" icon="flash" label={`${discountPct}% off`} />
+            </Row>
+            <Text
+              quiet
+            >{`${service}, until ${nameTime(shop, expiresAt, today)}. ${slotTimes.length ? `Free at ${slotTimes.map((time) => timeOf(shop, time)).join(', ')}.` : 'No slots left.'}`}</Text>
+            {code && <Digits code={code} />}
+            {used && <Text kind="label">You have used this offer’s code.</Text>}
+            <Row gap={8}>
+              {slotTimes.length > 0 && (
+                <Button
+                  look="plain"
+                  label="Book a slot"
+                  grow={1}
+                  onPress={() =>
+                    router.push({ pathname: '/card/book', params: { serviceId: serviceId ?? undefined } })
+                  }
+                />
+              )}
+              {!code && !used && (
+                <Button
+                  look="soft"
+                  label="Get code"
+                  grow={1}
+                  onPress={() =>
+                    callAsMember(token, meApi.claim, { params: { shopId: shop.id }, body: { offerId: id } })
+                  }
+                />
+              )}
+            </Row>
+          </Card>
+        );
+      })}
+      {plain && (
+        <Card>
+          <Text kind="heading">Member discount</Text>
+          <Digits code={plain} />
+        </Card>
+      )}
+    </Section>
+  );
+}
+
+export function CardBookings({ card: { shop, bookings, token } }: Props) {
+  const now = useMinute();
+  return (
+    <Section title="Next bookings">
+      {bookings.length === 0 && <Text quiet>Nothing booked. Tap Book a visit to choose a time.</Text>}
+      {bookings.map(({ id, pet, service, startAt, offerPct, cancelUntil }) => {
+        const when = nameMoment(shop, startAt, dayOf(shop, now));
+        const what = `${service.name} for ${pet.name}`;
+        const cancel = async () =>
+          (await confirm('Cancel this booking?', `${what}. ${when}.`, 'Cancel booking', 'Keep it')) &&
+          callAsMember(token, meApi.cancel, { params: { id } });
+        return (
+          <ListRow
+            key={id}
+            title={when}
+            detail={offerPct ? `${what}, ${offerPct}% off` : what}
+            lead={<Avatar pet name={pet.name} />}
+            below={
+              now > cancelUntil ? (
+                <Text quiet>To cancel now, please call the shop.</Text>
+              ) : (
+                <Button look="quiet" size="small" label="Cancel" onPress={cancel} />
+              )
+            }
+          />
+        );
+      })}
+    </Section>
+  );
+}
+
+export function CardReminders({ card: { shop, reminders, pets } }: Props) {
+  const now = useMinute();
+  if (reminders.length === 0) return null;
+  return (
+    <Section title="Reminders">
+      {reminders.map(({ id, kind, petId, dueAt }) => {
+        const name = pets.find((pet) => pet.id === petId)?.name ?? 'Your pet';
+        const words =
+          dueAt <= now
+            ? { title: reminderSentence(kind, name) }
+            : { title: `${name}’s next ${kind}`, detail: nameDay(dayOf(shop, dueAt), dayOf(shop, now)) };
+        return <ListRow key={id} {...words} lead={<ReminderIcon kind={kind} />} />;
+      })}
+    </Section>
+  );
+}

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { type HeldCard, showCard, useWallet } from '@/repositories/wallet';
+import { BrandScreen } from '../layout/BrandScreen';
+import { Button } from '../ui/Button';
+import { Blank } from '../ui/States';
+
+function open(card: HeldCard) {
+  showCard(card);
+  router.dismissTo('/card');
+}
+
+/** The cards on this phone, to switch to. */
+export function OtherCards({ from }: { from: 0 | 1 }) {
+  const cards = useWallet((wallet) => wallet.cards);
+  const shared = new Set(cards.map(({ token }) => token)).size > 1;
+  return cards
+    .slice(from)
+    .map((card) => (
+      <Button
+        key={card.id}
+        look="plain"
+        icon="card-outline"
+        label={shared ? `${card.shopName} (${card.memberName})` : card.shopName}
+        onPress={() => open(card)}
+      />
+    ));
+}
+
+/** A member's page with nothing to show. It says what to do, and offers any cards that this phone has. */
+export const DeadEnd = ({ from = 0, ...words }: { title: string; body: string; from?: 0 | 1 }) => (
+  <BrandScreen>
+    <Blank icon="qr-code-outline" tone="gold" {...words} />
+    <OtherCards from={from} />
+  </BrandScreen>
+);

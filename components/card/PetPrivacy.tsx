@@ -1,0 +1,53 @@
+import { dayOf } from '@/domain/calendar';
+import { meApi } from '@/domain/endpoints/me';
+import { type Scope, SCOPES, scopesOf } from '@/domain/schemas/permission';
+import type { Pet } from '@/domain/schemas/pet';
+import { describePet } from '@/domain/wording';
+import type { OwnCard } from '@/hooks/useOwnCard';
+import { useMinute } from '@/hooks/useTicking';
+import { callAsMember } from '@/repositories/wallet';
+import { Button } from '../ui/Button';
+import { Avatar } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Tick } from '../ui/Tick';
+
+const WORDS = {
+  clinical: { label: 'Allow clinical records', hint: 'Health notes and weight' },
+  custody: { label: 'Allow custody records', hint: 'Check-ins and check-outs' },
+};
+
+export function PetPrivacy({
+  card: { shop, permissions, token },
+  pet,
+  onEdit,
+}: {
+  card: OwnCard;
+  pet: Pet;
+  onEdit(): void;
+}) {
+  const which = { petId: pet.id, shopId: shop.id };
+  const isGranted = (scope: Scope) =>
+    permissions.some(
+      (each) => each.granted && each.scope === scope && each.petId === pet.id && each.shopId === shop.id,
+    );
+  // A permission can always be withdrawn, even while the shop has that record turned off.
+  const ticks = SCOPES.filter((scope) => scopesOf(shop).includes(scope) || isGranted(scope)).map((scope) => (
+    <Tick
+      key={scope}
+      {...WORDS[scope]}
+      value={isGranted(scope)}
+      onChange={(granted) => callAsMember(token, meApi.setPermission, { body: { ...which, scope, granted } })}
+    />
+  ));
+  const today = dayOf(shop, useMinute());
+  return (
+    <ListRow
+      title={pet.name}
+      detail={pet.gone ? 'No longer with you' : describePet(pet, today)}
+      lead={<Avatar pet name={pet.name} />}
+      below={ticks}
+    >
+      <Button look="quiet" iconOnly icon="create-outline" label={`Edit ${pet.name}`} onPress={onEdit} />
+    </ListRow>
+  );
+}

@@ -1,0 +1,56 @@
+import type { PropsWithChildren } from 'react';
+import { showToast } from '@/contexts/toast';
+import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
+import type { Item } from '@/domain/schemas/catalogue';
+import { useRemove } from '@/hooks/useRemove';
+import { useRole } from '@/hooks/useRole';
+import { save } from '@/repositories/server';
+import { goBack, Screen, type ScreenProps } from '../layout/Screen';
+import { Button } from '../ui/Button';
+
+interface Props extends Pick<ScreenProps, 'unsaved' | 'problem'> {
+  shelf: 'service' | 'product';
+  item?: Item;
+  onSave(): unknown;
+}
+
+/** The frame around a service's or product's form: Save, Archive and, for the owner, Delete. */
+export function ItemEditor({ shelf, item, onSave, ...screen }: PropsWithChildren<Props>) {
+  const api = shelf === 'service' ? servicesApi : productsApi;
+  const remove = useRemove(api.remove);
+  const { me } = useRole();
+
+  async function toggleArchived({ id, name, archived }: Item) {
+    await save(api.update, { params: { id }, body: { archived: !archived } });
+    showToast(archived ? `${name} is back on sale.` : `${name} was archived.`);
+    goBack();
+  }
+
+  const actions = item && (
+    <>
+      <Button
+        look="plain"
+        icon="archive-outline"
+        label={item.archived ? 'Restore' : 'Archive'}
+        commits
+        onPress={() => toggleArchived(item)}
+      />
+      {me?.role === 'owner' && (
+        <Button
+          look="warning"
+          icon="trash-outline"
+          label="Delete"
+          onPress={async () => (await remove(item.id, item.name)) && goBack()}
+        />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      title={`${item ? 'Edit' : 'New'} ${shelf}`}
+      actions={actions}
+      footer={<Button label="Save" grow={1} commits onPress={onSave} />}
+      {...screen}
+    />
+  );
+}

@@ -1,0 +1,23 @@
+import type { Path } from 'react-hook-form';
+import { useCounter } from '@/contexts/counter';
+import { currencySign, readMoney } from '@/domain/money';
+import { typedNumber } from '@/domain/schemas/fields';
+import { Field, type InForm } from '../ui/Field';
+import type { TextBoxProps } from '../ui/TextBox';
+
+export const typedPrice = (currency: string) => ({
+  priceCents: typedNumber((text) => readMoney(text, currency)),
+});
+
+export function PriceField<Values extends { priceCents: string }>(
+  props: InForm<Values> & Partial<TextBoxProps>,
+) {
+  return (
+    <Field
+      name={'priceCents' as Path<Values>}
+      label={`Price (${currencySign(useCounter().shop.currency)})`}
+      inputMode="decimal"
+      {...props}
+    />
+  );
+}

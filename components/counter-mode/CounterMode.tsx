@@ -1,0 +1,122 @@
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { useStayAwake } from '@/hooks/useStayAwake';
+import { brand, SCHEMES } from '@/theme/tokens';
+import { Banner } from '../ui/Banner';
+import { Column, Row } from '../ui/Flow';
+import { Logo } from '../ui/Logo';
+import { QrCode } from '../ui/QrCode';
+import { Text } from '../ui/Text';
+import { ExitKeypad } from './ExitKeypad';
+import { Headline } from './Headline';
+
+const LONG_PRESS_MS = 800;
+
+/** White in dark too, for the cameras. */
+function Invitation() {
+  const { wide, narrow } = useLook();
+  const { height } = useWindowDimensions();
+  const { ink, quiet } = SCHEMES.light;
+  return (
+    <Column
+      center
+      gap={0}
+      style={[
+        { padding: narrow ? 8 : 24, borderRadius: 36, backgroundColor: brand.white },
+        wide && { width: '43%' },
+      ]}
+    >
+      <Text kind={narrow ? 'heading' : 'display'} color={ink}>
+        Scan to join
+      </Text>
+      <QrCode
+        url={useCounter().shop.joinUrl}
+        label="Join QR"
+        size={wide ? 420 : height * (narrow ? 0.24 : 0.3)}
+      />
+      {!narrow && (
+        <Text kind="button" color={ink} center>
+          A free tag for your pet
+        </Text>
+      )}
+      {!narrow && (
+        <Text color={quiet} center>
+          Ten stamps earn a free one
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+/** Faces the shop. It shows no member's data, and only a long press and a PIN lead out of it. */
+export function CounterMode() {
+  const { shop } = useCounter();
+  const { wide, narrow } = useLook();
+  const [leaving, setLeaving] = useState(false);
+  const [hinting, setHinting] = useState(true);
+  const { refused } = useStayAwake();
+  const stay = useCallback(() => setLeaving(false), []);
+  const longPress = useMemo(
+    () =>
+      Gesture.LongPress()
+        .minDuration(LONG_PRESS_MS)
+        .maxDistance(60)
+        .runOnJS(true)
+        .onStart(() => setLeaving(true)),
+    [],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHinting(false), 6000);
+    const back =
+      Platform.OS === 'android' ? BackHandler.addEventListener('hardwareBackPress', () => true) : undefined;
+    return () => {
+      clearTimeout(timer);
+      back?.remove();
+    };
+  }, []);
+
+  return (
+    <GestureHandlerRootView>
+      <StatusBar hidden />
+      <GestureDetector gesture={longPress}>
+        <View
+          role="main"
+          collapsable={false}
+          style={{ flex: 1 }}
+          accessibilityActions={[{ name: 'longpress', label: 'Leave Counter Mode' }]}
+          onAccessibilityAction={() => setLeaving(true)}
+        >
+          <Banner
+            paw={{ size: 420, bottom: -230, left: '33%' }}
+            style={{ flex: 1, borderRadius: 0, padding: narrow ? 16 : 52 }}
+          >
+            <SafeAreaView style={{ flex: 1, gap: narrow ? 12 : 32, flexDirection: wide ? 'row' : 'column' }}>
+              <Column gap={8} style={{ flex: 1, justifyContent: 'space-between', overflow: 'hidden' }}>
+                <Row style={{ gap: 20 }}>
+                  {shop.logoUrl && <Logo url={shop.logoUrl} size={narrow ? 56 : 112} />}
+                  <Text kind={narrow ? 'heading' : 'display'} role="heading" color={brand.white} lines={2}>
+                    {shop.name}
+                  </Text>
+                </Row>
+                <Headline />
+              </Column>
+              <Invitation />
+            </SafeAreaView>
+            {hinting && !narrow && (
+              <Text center color={brand.white} style={{ position: 'absolute', left: 0, right: 0, top: 10 }}>
+                {`To leave, press and hold anywhere.${refused ? ' Turn off this device’s auto-lock.' : ''}`}
+              </Text>
+            )}
+          </Banner>
+        </View>
+      </GestureDetector>
+      {leaving && <ExitKeypad onClose={stay} />}
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,71 @@
+import { useWindowDimensions, View } from 'react-native';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { timeOf } from '@/domain/calendar';
+import { remainingSlots } from '@/domain/offers';
+import { useOffers, useShopToday } from '@/hooks/useOffers';
+import { brand, radii } from '@/theme/tokens';
+import { Badge } from '../ui/Badge';
+import { Column, Row } from '../ui/Flow';
+import { Text } from '../ui/Text';
+
+const MOST_SLOTS = 6;
+
+/** The newest live offer, else the member discount, else the stamp card. */
+export function Headline() {
+  const { shop, services } = useCounter();
+  const { wide } = useLook();
+  const [offer] = useOffers().live;
+  const today = useShopToday();
+  const pct = offer?.discountPct ?? shop.memberDiscountPct;
+  const fontSize = Math.min(140, useWindowDimensions().width / (wide ? 8.8 : 4.6));
+  const service = services.find(({ id }) => id === offer?.serviceId)?.name ?? 'Any service';
+  const slots = offer ? remainingSlots(today, offer).slice(0, MOST_SLOTS) : [];
+
+  return (
+    <>
+      <Column gap={12}>
+        <Row>
+          <Badge
+            tone="stamp"
+            icon={offer ? 'flash' : 'paw'}
+            label={offer ? `Today only · ${service}` : 'Free to join'}
+          />
+        </Row>
+        <Text
+          kind="total"
+          color={brand.white}
+          allowFontScaling={false}
+          style={{ fontSize, lineHeight: fontSize * 1.05, letterSpacing: fontSize * -0.03 }}
+        >
+          {pct ? `${pct}% off` : '10th free'}
+        </Text>
+        <Text kind="display" color={brand.white} lines={2}>
+          {offer?.title ?? (pct ? 'for members, every time' : 'Every bath or groom earns a stamp')}
+        </Text>
+        <Row wrap gap={12}>
+          {slots.map((time) => (
+            <View
+              key={time}
+              style={{
+                paddingVertical: 16,
+                paddingHorizontal: 24,
+                borderRadius: radii.control,
+                backgroundColor: brand.glass,
+              }}
+            >
+              <Text kind="heading" color={brand.white}>
+                {timeOf(shop, time)}
+              </Text>
+            </View>
+          ))}
+        </Row>
+      </Column>
+      <Text kind="button" color={brand.white}>
+        {offer && shop.memberDiscountPct
+          ? `Members always save ${shop.memberDiscountPct}%`
+          : 'Join in half a minute'}
+      </Text>
+    </>
+  );
+}

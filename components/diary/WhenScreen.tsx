@@ -1,0 +1,112 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { showToast } from '@/contexts/toast';
+import { type Day, dayOf, type Instant, plusMinutes, timeOf } from '@/domain/calendar';
+import { offerAt } from '@/domain/offers';
+import type { Booking } from '@/domain/schemas/booking';
+import { nextOpenDay, openingOn, slotsOn } from '@/domain/slots';
+import { nameMoment } from '@/domain/wording';
+import { useDiary } from '@/hooks/useDiary';
+import { useOffers } from '@/hooks/useOffers';
+import { useMinute } from '@/hooks/useTicking';
+import { useOfflineNotice } from '@/services/connection';
+import { Screen } from '../layout/Screen';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chips';
+import { Grid, Split } from '../ui/Flow';
+import { MonthGrid } from '../ui/MonthGrid';
+import { Blank, Loaded } from '../ui/States';
+
+interface Props {
+  title: string;
+  verb: 'Book' | 'Move to';
+  from?: Day;
+  service: { id: string; durationMin: number };
+  /** The booking being moved, whose own slot is not in its way. */
+  movingId?: string;
+  onBack?(): void;
+  onSave(startAt: Instant): Promise<Booking>;
+}
+
+/** The day and time of a new or moved booking. Once saved, the diary opens on that day. */
+export function WhenScreen({ title, verb, from, service, movingId, onBack, onSave }: Props) {
+  const { shop, today, queue } = useCounter();
+  const { narrow, wide } = useLook();
+  const now = useMinute();
+  // A walk-in can still have the slot that has just begun.
+  const earliest = plusMinutes(now, -shop.slotMinutes);
+  const [day, setDay] = useState(() =>
+    nextOpenDay(shop, from && from > today ? from : today, service.durationMin, earliest),
+  );
+  const [picked, setPicked] = useState<Instant>();
+  const diary = useDiary(day);
+  const { live } = useOffers();
+
+  const others = diary.data?.filter(({ id }) => id !== movingId) ?? [];
+  const slots = slotsOn(shop, day, service, others).filter(
+    ({ state, startAt }) => state !== 'taken' && startAt >= earliest,
+  );
+  const startAt = slots.find((slot) => slot.startAt === picked)?.startAt;
+
+  async function confirm(time: Instant) {
+    // A cancellation that freed this slot may still be in the queue.
+    await queue.run();
+    const saved = dayOf(shop, (await onSave(time)).startAt);
+    showToast(`Booked: ${nameMoment(shop, time, today)}.`);
+    router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } });
+  }
+
+  return (
+    <Screen
+      title={title}
+      onBack={onBack}
+      problem={useOfflineNotice()}
+      footer={
+        <Button
+          label={startAt ? `${verb} ${nameMoment(shop, startAt, today)}` : 'Choose a time'}
+          disabled={!startAt}
+          grow={1}
+          commits
+          onPress={() => startAt && confirm(startAt)}
+        />
+      }
+    >
+      <Split>
+        <MonthGrid
+          today={today}
+          start={day}
+          chosen={[day]}
+          allows={(each) => openingOn(shop.hours, each).length > 0}
+          onPick={setDay}
+        />
+        <Loaded key={day} from={diary}>
+          {() =>
+            slots.length === 0 ? (
+              <Blank icon="time-outline" title="No free times" body="Try another day." />
+            ) : (
+              <Grid role="radiogroup" gap={8} columns={narrow ? 3 : wide ? 4 : 6}>
+                {slots.map((slot) => {
+                  const offer = offerAt(live, service.id, slot.startAt, now);
+                  const note = slot.state === 'overlaps' ? 'Overlaps' : offer && `${offer.discountPct}% off`;
+                  return (
+                    <Chip
+                      key={slot.startAt}
+                      tight
+                      label={timeOf(shop, slot.startAt)}
+                      note={note}
+                      noteTone={slot.state === 'overlaps' ? 'gold' : 'violet'}
+                      chosen={slot.startAt === startAt}
+                      onPress={() => setPicked(slot.startAt)}
+                    />
+                  );
+                })}
+              </Grid>
+            )
+          }
+        </Loaded>
+      </Split>
+    </Screen>
+  );
+}

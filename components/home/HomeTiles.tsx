@@ -1,0 +1,39 @@
+import { useCounter } from '@/contexts/counter';
+import { scopesOf } from '@/domain/schemas/permission';
+import { useDiary } from '@/hooks/useDiary';
+import { useOffers } from '@/hooks/useOffers';
+import { useRole } from '@/hooks/useRole';
+import { lockTill } from '@/repositories/session';
+import { usePreferences } from '@/services/preferences';
+import { type TileProps, Tiles, tileTo } from '../ui/Tile';
+
+function startCounterMode() {
+  usePreferences.setState({ counterMode: true });
+  lockTill();
+}
+
+export function HomeTiles() {
+  const { shop, today } = useCounter();
+  const toCome = useDiary(today).data?.filter(({ status }) => status === 'booked').length;
+  const live = useOffers().live.length;
+  const tiles: TileProps[] = [
+    tileTo('/today', 'Today', toCome ? `${toCome} still to come` : 'The diary', 'calendar-outline', 'blue'),
+    tileTo('/purchase', 'Purchase', 'Log a sale', 'bag-handle-outline', 'green'),
+    tileTo('/redeem', 'Redeem Code', 'Enter 4 digits', 'keypad-outline', 'gold'),
+    tileTo('/new-member', 'New Member', 'Show the join QR', 'person-add-outline', 'violet'),
+    tileTo('/offers', 'Offers', live ? `${live} live now` : 'Fill free slots', 'flash-outline', 'red'),
+    tileTo('/members', 'Members', 'Cards and tags', 'people-outline', 'teal'),
+    ...(scopesOf(shop).length > 0 ? [tileTo('/pets', 'Pets', 'Notes and care', 'paw-outline', 'green')] : []),
+    {
+      title: 'Counter Mode',
+      hint: 'Face the shop',
+      icon: 'tv-outline',
+      tone: 'blue',
+      onPress: startCounterMode,
+    },
+    ...(useRole().me?.role === 'owner'
+      ? [tileTo('/settings', 'Settings', 'Shop and staff', 'settings-outline', 'grey')]
+      : []),
+  ];
+  return <Tiles tiles={tiles} />;
+}

@@ -1,0 +1,65 @@
+import { useFieldArray } from 'react-hook-form';
+import * as z from 'zod';
+import { LIMITS } from '@/domain/limits';
+import { draftOf, petDraft } from '@/domain/pet-draft';
+import { contact, type ContactInput } from '@/domain/schemas/member';
+import type { PetInput } from '@/domain/schemas/pet';
+import type { ShopFront } from '@/domain/schemas/shop';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { brand } from '@/theme/tokens';
+import { BrandScreen } from '../layout/BrandScreen';
+import { ContactFields, PetFields } from '../members/PersonFields';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { Perks } from './Perks';
+
+const schema = contact.extend({ pets: z.array(petDraft) });
+
+export const JoinPitch = ({ shop }: { shop: ShopFront }) => (
+  <>
+    <Banner paw={{ size: 150, top: -14, right: -26 }} style={{ padding: 20, gap: 12 }}>
+      <Text kind="display" color={brand.white}>
+        Join for free
+      </Text>
+      <Perks discountPct={shop.memberDiscountPct} />
+    </Banner>
+    <Text
+      quiet
+    >{`Your contact details and pets go to ${shop.name}, for your bookings, stamps and reminders.`}</Text>
+  </>
+);
+
+export function JoinForm({
+  shop,
+  onJoin,
+}: {
+  shop: ShopFront;
+  onJoin(details: { member: ContactInput; pets: PetInput[] }): Promise<void>;
+}) {
+  const form = useCheckedForm(schema, { name: '', phone: '', email: '', pets: [draftOf()] });
+  const pets = useFieldArray({ control: form.control, name: 'pets' });
+  const submit = form.submit(({ pets: own, ...member }) => onJoin({ member, pets: own }));
+  return (
+    <BrandScreen
+      shop={shop}
+      problem={form.screen.problem}
+      footer={<Button label="Join" grow={1} onPress={submit} />}
+    >
+      <JoinPitch shop={shop} />
+      <Card>
+        <ContactFields form={form} own />
+      </Card>
+      {pets.fields.map(({ id }, index) => (
+        <Card key={id}>
+          <PetFields form={form} at={`pets.${index}.`} brief />
+          {index > 0 && <Button look="quiet" label="Remove this pet" onPress={() => pets.remove(index)} />}
+        </Card>
+      ))}
+      {pets.fields.length < LIMITS.petsPerMember && (
+        <Button look="soft" icon="add" label="Another pet" onPress={() => pets.append(draftOf())} />
+      )}
+    </BrandScreen>
+  );
+}

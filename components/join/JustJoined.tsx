@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { Animated } from 'react-native';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { plusMinutes } from '@/domain/calendar';
+import { sortBy } from '@/domain/lists';
+import { petsAtHome } from '@/domain/sales';
+import type { Member } from '@/domain/schemas/member';
+import { SPECIES_WORDS } from '@/domain/wording';
+import { useEntrance } from '@/hooks/useEntrance';
+import { useRoster } from '@/hooks/useMembers';
+import { now, useOfflineNotice } from '@/services/connection';
+import { brand, radii } from '@/theme/tokens';
+import { PrintTagButton } from '../tags/PrintTagButton';
+import { Banner } from '../ui/Banner';
+import { Column, Row } from '../ui/Flow';
+import { Avatar, Icon } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+import { Perks } from './Perks';
+
+/** Someone who joined at the poster or in Counter Mode is still waiting for their tag when this screen opens. */
+const RECENT_MINUTES = 10;
+
+function Welcome({ member }: { member: Member }) {
+  const { green } = useLook().colors;
+  return (
+    <Animated.View
+      role="status"
+      style={{
+        opacity: useEntrance(300),
+        padding: 16,
+        gap: 12,
+        borderRadius: radii.banner,
+        backgroundColor: green.tint,
+      }}
+    >
+      <Row gap={12}>
+        <Icon name="checkmark-circle" size={44} color={green.ink} />
+        <Text kind="heading" color={green.ink}>{`${member.name} has joined`}</Text>
+      </Row>
+      {petsAtHome(member).map((pet) => (
+        <ListRow
+          key={pet.id}
+          title={pet.name}
+          detail={SPECIES_WORDS[pet.species]}
+          lead={<Avatar pet name={pet.name} />}
+        >
+          <PrintTagButton pet={pet} />
+        </ListRow>
+      ))}
+    </Animated.View>
+  );
+}
+
+export function JustJoined() {
+  const { shop } = useCounter();
+  const offline = useOfflineNotice();
+  const [since] = useState(() => plusMinutes(now(), -RECENT_MINUTES));
+  const { data = [] } = useRoster((members) => members.filter(({ joinedAt }) => joinedAt >= since));
+  if (data.length > 0)
+    return (
+      <Column>
+        {sortBy(data, ({ joinedAt }) => joinedAt, 'desc')
+          .slice(0, 10)
+          .map((member) => (
+            <Welcome key={member.id} member={member} />
+          ))}
+      </Column>
+    );
+  return (
+    <Banner style={{ flexGrow: 1, justifyContent: 'center', gap: 24 }}>
+      <Text kind="display" color={brand.white}>
+        Members get
+      </Text>
+      <Perks discountPct={shop.memberDiscountPct} />
+      <Text color={brand.white}>
+        {offline
+          ? 'This tablet is offline. New members appear here once it is back.'
+          : 'New members appear here, ready for their tag.'}
+      </Text>
+    </Banner>
+  );
+}

@@ -1,0 +1,95 @@
+import { useCounter } from '@/contexts/counter';
+import type { ReplyOf } from '@/domain/endpoints/endpoint';
+import type { membersApi } from '@/domain/endpoints/members';
+import { applyToBooking, bookingIdOf } from '@/domain/ledger';
+import type { DiaryEntry } from '@/domain/schemas/booking';
+import { nameMoment, plural } from '@/domain/wording';
+import { usePendingChanges } from '@/hooks/useQueue';
+import { useWithPendingSales } from '@/hooks/useSales';
+import { OutcomeBadge } from '../diary/OutcomeBadge';
+import { openBooking } from '../diary/Timeline';
+import { SaleRow } from '../purchase/SaleRow';
+import { Badge } from '../ui/Badge';
+import { Avatar } from '../ui/Icon';
+import { List } from '../ui/List';
+import { ListRow } from '../ui/ListRow';
+import { Blank } from '../ui/States';
+
+type Props = ReplyOf<typeof membersApi.history> & { memberId: string };
+
+export function StampHistory({ stamps }: Props) {
+  const { shop, staff, today } = useCounter();
+  return (
+    <List
+      data={stamps}
+      renderItem={({ item }) => (
+        <ListRow
+          title={item.reason}
+          detail={[nameMoment(shop, item.at, today), staff.find(({ id }) => id === item.staffId)?.name]
+            .filter(Boolean)
+            .join(' · ')}
+        >
+          {item.freeUsed !== 0 && (
+            <Badge tone="green" icon="gift" label={item.freeUsed > 0 ? 'Free one used' : 'Free one back'} />
+          )}
+          {item.stamps !== 0 && (
+            <Badge
+              tone={item.stamps > 0 ? 'gold' : 'grey'}
+              icon="paw"
+              label={`${item.stamps > 0 ? '+' : '−'}${plural(Math.abs(item.stamps), 'stamp')}`}
+            />
+          )}
+        </ListRow>
+      )}
+      ListEmptyComponent={
+        <Blank icon="paw-outline" tone="gold" title="No stamps yet" body="Each bath or groom adds one." />
+      }
+    />
+  );
+}
+
+export function BookingHistory({ bookings }: Props) {
+  const { shop, today } = useCounter();
+  const changes = usePendingChanges(bookingIdOf);
+  return (
+    <List
+      data={bookings.map((entry) => changes.reduce<DiaryEntry>(applyToBooking, entry))}
+      renderItem={({ item }) => (
+        <ListRow
+          title={`${item.service.name} for ${item.pet.name}`}
+          detail={nameMoment(shop, item.startAt, today)}
+          lead={<Avatar pet name={item.pet.name} />}
+          chevron
+          onPress={() => openBooking(shop, item)}
+        >
+          <OutcomeBadge status={item.status} />
+        </ListRow>
+      )}
+      ListEmptyComponent={
+        <Blank
+          icon="calendar-outline"
+          title="No bookings yet"
+          body="Go back and tap Book to make the first."
+        />
+      }
+    />
+  );
+}
+
+export function PurchaseHistory({ purchases, memberId }: Props) {
+  const { sales, pendingIds } = useWithPendingSales(purchases, (sale) => sale.memberId === memberId);
+  return (
+    <List
+      data={sales}
+      renderItem={({ item }) => <SaleRow sale={item} pending={pendingIds.has(item.id)} />}
+      ListEmptyComponent={
+        <Blank
+          icon="receipt-outline"
+          tone="green"
+          title="No purchases yet"
+          body="Go back and tap Purchase to log the first."
+        />
+      }
+    />
+  );
+}

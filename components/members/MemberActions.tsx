@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { ask, confirm } from '@/contexts/question';
+import { showToast } from '@/contexts/toast';
+import { membersApi } from '@/domain/endpoints/members';
+import { codesApi } from '@/domain/endpoints/offers';
+import type { Member } from '@/domain/schemas/member';
+import { firstName, nameTime } from '@/domain/wording';
+import { useOffers } from '@/hooks/useOffers';
+import { useRole } from '@/hooks/useRole';
+import { saveAndLeave, write } from '@/repositories/server';
+import { goBack } from '../layout/Screen';
+import { Button } from '../ui/Button';
+import { Grid } from '../ui/Flow';
+
+export function MemberActions({ member: { id, name } }: { member: Member }) {
+  const { shop, today } = useCounter();
+  const { narrow } = useLook();
+  const { me, obtain } = useRole();
+  const { live } = useOffers();
+  const owner = me?.role === 'owner';
+  const open = (screen: string) => () => router.push(`/members/${id}/${screen}`);
+
+  async function giveCode() {
+    const offers = live.map((offer) => ({
+      label: `${offer.title}, ${offer.discountPct}% off`,
+      value: offer.id,
+      look: 'soft' as const,
+    }));
+    const offerId =
+      offers.length === 0
+        ? null
+        : await ask<string | null>({
+            title: 'A code for what?',
+            answers: [...offers, { label: 'Member discount', value: null, look: 'plain' }],
+          });
+    if (offerId === undefined) return;
+    const { code, expiresAt } = await write(codesApi.give, { body: { memberId: id, offerId } });
+    await ask({
+      title: `${firstName(name)}’s code`,
+      figure: code,
+      body: `Good once, until ${nameTime(shop, expiresAt, today)}.`,
+      dismiss: 'Done',
+    });
+  }
+
+  async function remove() {
+    const body =
+      'Their future bookings, codes and reminders end. If they rejoin from their own phone, their stamps come back.';
+    if (!(await obtain('owner')) || !(await confirm(`Remove ${name}?`, body, 'Remove member'))) return;
+    await saveAndLeave(membersApi.remove, { params: { id } });
+    showToast(`${name} is no longer a member.`);
+    goBack();
+  }
+
+  return (
+    <Grid columns={narrow ? 1 : 2} gap={12} stretchLast>
+      <Button look="plain" icon="time-outline" label="History" onPress={open('history')} />
+      <Button look="plain" icon="keypad-outline" label="Give a code" onPress={giveCode} />
+      {owner && (
+        <Button
+          look="plain"
+          icon="paw-outline"
+          label="Stamps"
+          aria-label="Adjust stamps"
+          onPress={open('stamps')}
+        />
+      )}
+      {owner && (
+        <Button look="plain" icon="phone-portrait-outline" label="Link phone" onPress={open('link')} />
+      )}
+      {owner && <Button look="warning" icon="person-remove-outline" label="Remove" onPress={remove} />}
+    </Grid>
+  );
+}

@@ -1,0 +1,9 @@
+import type { ReminderKind } from '@/domain/schemas/reminder';
+import { IconSquare } from '../ui/Icon';
+
+export const ReminderIcon = ({ kind }: { kind: ReminderKind }) =>
+  kind === 'food' ? (
+    <IconSquare name="fish-outline" tone="green" />
+  ) : (
+    <IconSquare name="water-outline" tone="blue" />
+  );

@@ -1,0 +1,60 @@
+import { useCounter } from '@/contexts/counter';
+import { confirm } from '@/contexts/question';
+import { timeOf } from '@/domain/calendar';
+import { offersApi } from '@/domain/endpoints/offers';
+import { remainingSlots } from '@/domain/offers';
+import type { Offer } from '@/domain/schemas/offer';
+import { nameTime } from '@/domain/wording';
+import { useShopToday } from '@/hooks/useOffers';
+import { useRemove } from '@/hooks/useRemove';
+import { useRole } from '@/hooks/useRole';
+import { save } from '@/repositories/server';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Flow';
+import { IconSquare } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+
+export function LiveOffer({ offer }: { offer: Offer }) {
+  const { shop, services, today } = useCounter();
+  const slots = remainingSlots(useShopToday(), offer);
+  const service = services.find(({ id }) => id === offer.serviceId)?.name ?? 'any service';
+  const withdraw = async () =>
+    (await confirm(
+      `Withdraw ${offer.title}?`,
+      'Its codes stop working. Bookings already made keep their discount.',
+      'Withdraw',
+    )) && save(offersApi.update, { params: { id: offer.id }, body: { status: 'withdrawn' } });
+  return (
+    <ListRow
+      title={offer.title}
+      detail={`${offer.discountPct}% off ${service}, until ${nameTime(shop, offer.expiresAt, today)}`}
+      lead={<IconSquare name="flash" tone="violet" />}
+      below={
+        <Row wrap gap={8} style={{ paddingVertical: 4 }}>
+          {slots.map((time) => (
+            <Badge key={time} tone="violet" label={timeOf(shop, time)} />
+          ))}
+          {slots.length === 0 && <Badge tone="grey" label="No slots left" />}
+        </Row>
+      }
+    >
+      <Button look="plain" label="Withdraw" onPress={withdraw} />
+    </ListRow>
+  );
+}
+
+export function EndedOffer({ offer }: { offer: Offer }) {
+  const remove = useRemove(offersApi.remove);
+  return (
+    <ListRow
+      title={offer.title}
+      detail={`${offer.discountPct}% off · ${offer.status === 'withdrawn' ? 'Withdrawn' : 'Ended'}`}
+      lead={<IconSquare name="flash-off-outline" tone="grey" />}
+    >
+      {useRole().me?.role === 'owner' && (
+        <Button look="plain" label="Delete" onPress={() => remove(offer.id, offer.title)} />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,114 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import * as z from 'zod';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { LIMITS } from '@/domain/limits';
+import type { SaleChoice } from '@/domain/pricing';
+import { petsAtHome } from '@/domain/sales';
+import type { Member } from '@/domain/schemas/member';
+import { plural } from '@/domain/wording';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { PackDays } from '../catalogue/PackDays';
+import { PriceField, typedPrice } from '../catalogue/PriceField';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chips';
+import { Dialog } from '../ui/Dialog';
+import { Row } from '../ui/Flow';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+
+export type Options = Pick<SaleChoice, 'petId' | 'quantity' | 'packDays' | 'unitPriceCents'>;
+
+type Setter = { onSet(value?: number): void };
+
+function OtherPrice({ onSet }: Setter) {
+  const form = useCheckedForm(z.object(typedPrice(useCounter().shop.currency)), { priceCents: '' });
+  const submit = form.submit(async ({ priceCents }) => onSet(priceCents));
+  return (
+    <Dialog title="Other price" dismiss="Use the usual price" onClose={() => onSet()}>
+      <PriceField form={form} autoFocus onSubmitEditing={submit} />
+      <Text quiet>For one item, this sale only. The discount still comes off.</Text>
+      <Button label="Use this price" commits onPress={submit} />
+    </Dialog>
+  );
+}
+
+function OtherPack({ days: first = 30, onSet }: Setter & { days?: number }) {
+  const [days, setDays] = useState(first);
+  return (
+    <Dialog title="How long will a pack last?" dismiss="Use the usual days" onClose={() => onSet()}>
+      <PackDays value={days} onChange={setDays} />
+      <Button label={`Use ${plural(days, 'day')}`} commits onPress={() => onSet(days)} />
+    </Dialog>
+  );
+}
+
+interface Props {
+  member: Member;
+  scannedPetId?: string;
+  options: Options;
+  onChange(options: Options): void;
+}
+
+/** All that is optional about a sale, set before the tile is tapped. */
+export function SaleOptions({ member, scannedPetId, options, onChange }: Props) {
+  const { money } = useCounter();
+  const { wide } = useLook();
+  const [open, setOpen] = useState<'packDays' | 'unitPriceCents'>();
+  const { petId, quantity = 1, packDays, unitPriceCents } = options;
+  const pets = petsAtHome(member);
+
+  function set(changes: Options) {
+    onChange({ ...options, ...changes });
+    setOpen(undefined);
+  }
+
+  const extra = (label: string, value: string | undefined, onPress: () => void) => (
+    <Button
+      look={value ? 'soft' : 'plain'}
+      label={value ?? label}
+      grow={wide ? undefined : 1}
+      onPress={onPress}
+    />
+  );
+
+  return (
+    <Row wrap gap={12}>
+      <Row wrap grow gap={12} role="radiogroup">
+        {pets.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            icon={id === scannedPetId ? 'scan' : 'paw'}
+            chosen={id === petId || pets.length === 1}
+            style={{ maxWidth: 280 }}
+            onPress={() => set({ petId: id === petId ? undefined : id })}
+          />
+        ))}
+      </Row>
+      <Row gap={12}>
+        <Text kind="label">Quantity</Text>
+        <Stepper
+          label="Quantity"
+          value={quantity}
+          min={1}
+          max={LIMITS.quantity}
+          width={44}
+          onChange={(value) => set({ quantity: value })}
+        />
+      </Row>
+      <Row wrap gap={12} grow={!wide}>
+        {extra('Pack days', packDays ? plural(packDays, 'day') : undefined, () => setOpen('packDays'))}
+        {extra('Code', undefined, () => router.push({ pathname: '/redeem', params: { buyer: member.id } }))}
+        {extra(
+          'Other price',
+          unitPriceCents === undefined ? undefined : `${money(unitPriceCents)} each`,
+          () => setOpen('unitPriceCents'),
+        )}
+      </Row>
+      {open === 'packDays' && <OtherPack days={packDays} onSet={(days) => set({ packDays: days })} />}
+      {open === 'unitPriceCents' && <OtherPrice onSet={(cents) => set({ unitPriceCents: cents })} />}
+    </Row>
+  );
+}

@@ -1,0 +1,60 @@
+import { useCounter } from '@/contexts/counter';
+import { confirm } from '@/contexts/question';
+import { describeReason, roleToVoid } from '@/domain/sales';
+import type { Purchase } from '@/domain/schemas/purchase';
+import { mayActAs } from '@/domain/schemas/staff';
+import { nameTime, saleTitle } from '@/domain/wording';
+import { useRole } from '@/hooks/useRole';
+import { useUndoSales } from '@/hooks/useSales';
+import { useTicking } from '@/hooks/useTicking';
+import { useLook } from '@/contexts/look';
+import { PendingBadge } from '../sync/SyncStatus';
+import { Badge, Notice } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Flow';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
+
+export function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
+  const { shop, today, money } = useCounter();
+  const { wide } = useLook();
+  const { me } = useRole();
+  const undo = useUndoSales();
+  const needed = useTicking((now) => roleToVoid(sale, now));
+  const voided = sale.voidedAt !== null;
+  const title = sale.quantity > 1 ? `${sale.quantity} × ${saleTitle(sale)}` : saleTitle(sale);
+  const when = nameTime(shop, sale.createdAt, today);
+  const askToUndo = async () =>
+    (await confirm(
+      'Undo this sale?',
+      `${title}, ${money(sale.chargedCents)}. Any stamp, free one or offer that it used goes back too.`,
+      'Undo sale',
+    )) && undo([sale]);
+
+  return (
+    <ListRow
+      title={title}
+      detail={`${when} · ${sale.memberName} · ${describeReason(sale)}`}
+      struck={voided}
+      below={
+        <>
+          {pending && !wide && (
+            <Row>
+              <PendingBadge />
+            </Row>
+          )}
+          <Notice text={!voided && sale.check && `Check: ${sale.check}`} />
+        </>
+      }
+    >
+      {pending && wide && <PendingBadge />}
+      <Text kind="heading" struck={voided} quiet={voided}>
+        {money(sale.chargedCents)}
+      </Text>
+      {voided && <Badge tone="grey" icon="arrow-undo" label="Undone" />}
+      {!voided && me && mayActAs(me.role, needed) && (
+        <Button look="plain" icon="arrow-undo" label="Undo" onPress={askToUndo} />
+      )}
+    </ListRow>
+  );
+}

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useCounter } from '@/contexts/counter';
+import { recordsApi } from '@/domain/endpoints/records';
+import type { ClinicalNote } from '@/domain/schemas/record';
+import { nameMoment } from '@/domain/wording';
+import { useRecord } from '@/hooks/useRecord';
+import { useRole } from '@/hooks/useRole';
+import { read } from '@/repositories/server';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Blank } from '../ui/States';
+import { Text } from '../ui/Text';
+import { NoteEditor } from './NoteEditor';
+import { PetProfile, type Profile } from './PetProfile';
+
+export function Clinical(profile: Profile) {
+  const { shop, today } = useCounter();
+  const { obtain } = useRole();
+  const { pet } = profile;
+  const notes = useRecord(`notes ${pet.id}`, () => read(recordsApi.notes, { params: { id: pet.id } }));
+  const [writing, setWriting] = useState<{ corrects?: ClinicalNote }>();
+  const start = async (corrects?: ClinicalNote) => (await obtain('clinician')) && setWriting({ corrects });
+
+  if (writing)
+    return (
+      <NoteEditor
+        pet={pet}
+        corrects={writing.corrects}
+        lock={notes.error}
+        onClose={() => setWriting(undefined)}
+      />
+    );
+  return (
+    <PetProfile
+      {...profile}
+      record={notes}
+      footer={<Button icon="add" label="New note" size="large" grow={1} onPress={() => start()} />}
+    >
+      {({ items }) =>
+        items.length === 0 ? (
+          <Blank icon="document-text-outline" title="No notes yet" body="Tap New note to write the first." />
+        ) : (
+          items.map((note) => (
+            <ListRow
+              key={note.id}
+              title={nameMoment(shop, note.createdAt, today)}
+              detail={`${note.corrects ? 'Correction by' : 'By'} ${note.staffName}`}
+              struck={note.struck}
+              below={
+                <Text struck={note.struck} quiet={note.struck}>
+                  {note.text}
+                </Text>
+              }
+            >
+              {note.weightKg !== null && (
+                <Badge tone={note.struck ? 'grey' : 'teal'} label={`${note.weightKg} kg`} />
+              )}
+              {note.struck ? (
+                <Badge tone="grey" label="Corrected" />
+              ) : (
+                <Button look="plain" label="Correct" onPress={() => start(note)} />
+              )}
+            </ListRow>
+          ))
+        )
+      }
+    </PetProfile>
+  );
+}

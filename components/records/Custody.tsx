@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import * as z from 'zod';
+import { useCounter } from '@/contexts/counter';
+import { recordsApi } from '@/domain/endpoints/records';
+import type { Pet } from '@/domain/schemas/pet';
+import { custodyInput, type CustodyKind } from '@/domain/schemas/record';
+import { nameMoment } from '@/domain/wording';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useRecord } from '@/hooks/useRecord';
+import { read, save } from '@/repositories/server';
+import { Notice } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Field } from '../ui/Field';
+import { IconSquare } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Blank } from '../ui/States';
+import { Text } from '../ui/Text';
+import { PetProfile, type Profile } from './PetProfile';
+
+const KINDS = {
+  check_in: { label: 'Check in', past: 'Checked in', icon: 'log-in-outline', tone: 'green', look: 'done' },
+  check_out: { label: 'Check out', past: 'Checked out', icon: 'log-out-outline', tone: 'blue', look: 'main' },
+} as const;
+
+const schema = z.object({ note: custodyInput.shape.note });
+
+function Handover({ pet, kind, onClose }: { pet: Pet; kind: CustodyKind; onClose(): void }) {
+  const form = useCheckedForm(schema, { note: '' });
+  const submit = form.submit(({ note }) =>
+    save(recordsApi.addCustody, { params: { id: pet.id }, body: { kind, note } }).then(onClose),
+  );
+  const { label, icon, look } = KINDS[kind];
+  return (
+    <Dialog title={`${label} ${pet.name}`} onClose={onClose}>
+      <Field
+        form={form}
+        name="note"
+        label="Note (optional)"
+        autoComplete="off"
+        placeholder={kind === 'check_in' ? 'What came with them' : 'Who collected them'}
+      />
+      <Notice text={form.screen.problem} />
+      <Button look={look} icon={icon} label={label} size="large" commits onPress={submit} />
+    </Dialog>
+  );
+}
+
+export function Custody(profile: Profile) {
+  const { shop, today } = useCounter();
+  const { pet } = profile;
+  const custody = useRecord(`custody ${pet.id}`, () => read(recordsApi.custody, { params: { id: pet.id } }));
+  const [recording, setRecording] = useState<CustodyKind>();
+  const footer = custody.data?.allowed.map((kind, index) => (
+    <Button
+      key={kind}
+      label={KINDS[kind].label}
+      icon={KINDS[kind].icon}
+      look={index ? 'plain' : KINDS[kind].look}
+      size="large"
+      grow={index ? 1 : 3}
+      onPress={() => setRecording(kind)}
+    />
+  ));
+
+  return (
+    <>
+      <PetProfile {...profile} record={custody} footer={footer}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <Blank
+              icon="home-outline"
+              tone="green"
+              title="No stays yet"
+              body={`Check ${pet.name} in on arrival.`}
+            />
+          ) : (
+            items.map(({ id, kind, at, staffName, note }) => (
+              <ListRow
+                key={id}
+                title={KINDS[kind].past}
+                detail={`${nameMoment(shop, at, today)} · ${staffName}`}
+                lead={<IconSquare name={KINDS[kind].icon} tone={KINDS[kind].tone} />}
+                below={note !== null && <Text>{note}</Text>}
+              />
+            ))
+          )
+        }
+      </PetProfile>
+      {recording && <Handover pet={pet} kind={recording} onClose={() => setRecording(undefined)} />}
+    </>
+  );
+}

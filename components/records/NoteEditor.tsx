@@ -1,0 +1,81 @@
+import * as z from 'zod';
+import { recordsApi } from '@/domain/endpoints/records';
+import { typedNumber } from '@/domain/schemas/fields';
+import type { Pet } from '@/domain/schemas/pet';
+import { type ClinicalNote, noteInput, weightKg } from '@/domain/schemas/record';
+import { readNumber } from '@/domain/typed-number';
+import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { save } from '@/repositories/server';
+import { Screen } from '../layout/Screen';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Field } from '../ui/Field';
+import { Blank } from '../ui/States';
+import { Text } from '../ui/Text';
+
+const typedWeight = typedNumber((text) => readNumber(text.replace(/kg/i, ''), 2))
+  .transform((hundredths) => hundredths / 100)
+  .pipe(weightKg);
+
+const schema = z.object({
+  text: noteInput.shape.text,
+  weightKg: z
+    .string()
+    .transform((text) => text.trim() || null)
+    .pipe(typedWeight.nullable()),
+});
+
+interface Props {
+  pet: Pet;
+  corrects?: ClinicalNote;
+  /** Why the record is closed at the moment, if it is. */
+  lock: Error | null;
+  onClose(): void;
+}
+
+/** The draft lives in memory only, and stays through a failed save. */
+export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
+  const form = useCheckedForm(schema, {
+    text: corrects?.text ?? '',
+    weightKg: String(corrects?.weightKg ?? ''),
+  });
+  const submit = form.submit((note) =>
+    save(recordsApi.addNote, { params: { id: pet.id }, body: { ...note, corrects: corrects?.id } }).then(
+      onClose,
+    ),
+  );
+  return (
+    <Screen
+      title={`${corrects ? 'Correct a note' : 'New note'} for ${pet.name}`}
+      onBack={onClose}
+      {...form.screen}
+      footer={<Button label="Save note" grow={1} commits onPress={submit} />}
+    >
+      {/* A correction holds the old note's words, so it hides whenever that note would. */}
+      {corrects && lock ? (
+        <Blank
+          icon="lock-closed-outline"
+          tone="gold"
+          title={lock.message}
+          body="Stay here and your correction is kept, for when the record opens again."
+        />
+      ) : (
+        <Card>
+          <Field form={form} name="text" label="Note" multiline />
+          <Field
+            form={form}
+            name="weightKg"
+            label="Weight in kg (optional)"
+            inputMode="decimal"
+            autoComplete="off"
+          />
+          <Text quiet>
+            {corrects
+              ? 'The old note stays, struck through.'
+              : 'A saved note can be corrected, but never changed or deleted.'}
+          </Text>
+        </Card>
+      )}
+    </Screen>
+  );
+}

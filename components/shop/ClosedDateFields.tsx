@@ -1,0 +1,44 @@
+import { useController } from 'react-hook-form';
+import { useCounter } from '@/contexts/counter';
+import type { Day } from '@/domain/calendar';
+import { formatDay } from '@/domain/wording';
+import { Button } from '../ui/Button';
+import { Column, Split } from '../ui/Flow';
+import { ListRow } from '../ui/ListRow';
+import { MonthGrid } from '../ui/MonthGrid';
+import { Blank } from '../ui/States';
+import { Text } from '../ui/Text';
+import type { ShopForm } from './ShopFields';
+
+export function ClosedDateFields({ form }: ShopForm) {
+  const { today } = useCounter();
+  const { value: hours, onChange } = useController({ control: form.control, name: 'hours' }).field;
+  const dates = hours.closedDates.filter((day) => day >= today);
+  const toggle = (day: Day) =>
+    onChange({
+      ...hours,
+      closedDates: dates.includes(day) ? dates.filter((each) => each !== day) : [...dates, day].sort(),
+    });
+  return (
+    <Split>
+      <MonthGrid today={today} chosen={dates} allows={() => true} onPick={toggle} />
+      {dates.length === 0 ? (
+        <Blank
+          icon="sunny-outline"
+          tone="gold"
+          title="No closed dates"
+          body="Tap a holiday on the calendar, and nobody can book that day."
+        />
+      ) : (
+        <Column gap={12}>
+          {dates.map((day) => (
+            <ListRow key={day} title={formatDay(day, 'EEE d MMM yyyy')}>
+              <Button look="plain" label="Reopen" onPress={() => toggle(day)} />
+            </ListRow>
+          ))}
+          <Text quiet>Bookings already made for these days stay in the diary.</Text>
+        </Column>
+      )}
+    </Split>
+  );
+}

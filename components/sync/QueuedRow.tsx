@@ -1,0 +1,35 @@
+import { useCounter } from '@/contexts/counter';
+import { confirm } from '@/contexts/question';
+import { nameMoment } from '@/domain/wording';
+import { useRole } from '@/hooks/useRole';
+import type { Queued } from '@/services/queue';
+import { Badge, Notice } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { PendingBadge } from './SyncStatus';
+
+export function QueuedRow({ item, stuck }: { item: Queued; stuck: boolean }) {
+  const { shop, today, queue } = useCounter();
+  const { obtain } = useRole();
+  const dismiss = async () =>
+    (await confirm('Dismiss this?', `${item.label} will not be recorded.`, 'Dismiss')) && queue.dismiss(item);
+  const trouble = item.refusal ? (
+    <Notice text={item.refusal}>
+      <Button look="plain" icon="refresh" label="Retry" onPress={() => queue.retry(item)} />
+      <Button look="plain" label="Dismiss" onPress={dismiss} />
+    </Notice>
+  ) : (
+    <Notice tone="gold" text={stuck && 'The server keeps failing on this one, and the rest wait behind it.'}>
+      <Button
+        look="plain"
+        label="Move to Not saved"
+        onPress={async () => (await obtain('owner')) && queue.setAside(item)}
+      />
+    </Notice>
+  );
+  return (
+    <ListRow title={item.label} detail={nameMoment(shop, item.at, today)} below={trouble}>
+      {item.refusal ? <Badge tone="red" icon="close-circle" label="Not saved" /> : <PendingBadge />}
+    </ListRow>
+  );
+}

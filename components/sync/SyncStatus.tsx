@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { useQueueItems } from '@/hooks/useQueue';
+import { useConnection } from '@/services/connection';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+
+export const PendingBadge = () => <Badge tone="gold" icon="cloud-upload-outline" label="Pending sync" />;
+
+/** Shows only when there is something to know. */
+export function SyncButton() {
+  const { pending, notSaved } = useQueueItems();
+  const online = useConnection((connection) => connection.online);
+  const open = () => router.push('/sync');
+  if (notSaved.length > 0)
+    return (
+      <Button
+        look="warning"
+        icon="alert-circle-outline"
+        label={`Not saved · ${notSaved.length}`}
+        onPress={open}
+      />
+    );
+  if (pending.length > 0)
+    return (
+      <Button
+        look="waiting"
+        icon="cloud-upload-outline"
+        label={`Pending sync · ${pending.length}`}
+        onPress={open}
+      />
+    );
+  return online ? null : (
+    <Button look="waiting" icon="cloud-offline-outline" label="Offline" onPress={open} />
+  );
+}
