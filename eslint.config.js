@@ -1,6 +1,6 @@
+const { defineConfig } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
-const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
 const APP = ['app', 'components', 'hooks', 'contexts', 'repositories', 'services'];
@@ -38,6 +38,8 @@ module.exports = defineConfig([
     files: ['{test,bench,dev,scripts}/**', '*.config.*'],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
   },
+  // These rules are about Metro's inlining of settings, and Node reads its own.
+  { files: ['{api,dev,bench}/**'], rules: { 'expo/no-env-var-destructuring': 'off' } },
   // Vitest and Playwright read a fixture's needs from its first parameter, which may be none.
   { files: ['test/**'], rules: { 'no-empty-pattern': 'off' } },
 ]);

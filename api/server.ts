@@ -22,6 +22,7 @@ export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'tr
 
 export async function buildServer(parts: Parts, { webRoot, appOrigins, ...options }: ServerOptions = {}) {
   const app = Fastify({
+    trustProxy: 'loopback',
     ...options,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 60_000,

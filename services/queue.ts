@@ -33,6 +33,16 @@ interface QueueParts<Reply> {
   whenKept(): Promise<unknown>;
 }
 
+/** An entry that is damaged, or from a later release, stays in storage untouched and must not hold up the rest. */
+function readStored(text: string | null): Queued[] {
+  try {
+    const item = JSON.parse(text ?? '') as Queued;
+    return item.version === FORMAT_VERSION ? [item] : [];
+  } catch {
+    return [];
+  }
+}
+
 export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
 
 /**
@@ -106,16 +116,11 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
     /** Reads what is stored: at the start, and when another window has written. */
     async load() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(queuePrefix(shopId)));
-      const stored = (await storage.multiGet(keys)).flatMap(([, text]) =>
-        text ? [JSON.parse(text) as Queued] : [],
-      );
+      const stored = (await storage.multiGet(keys)).flatMap(([, text]) => readStored(text));
       lastOrder = Math.max(lastOrder, ...stored.map(({ order }) => order));
       // A tap that another window has sent stays here until this one has heard the server's answer too.
       const waiting = others(stored).filter(({ refusal }) => refusal === null);
-      show([
-        ...waiting,
-        ...stored.filter(({ key, version }) => version === FORMAT_VERSION && !sent.has(key)),
-      ]);
+      show([...waiting, ...stored.filter(({ key }) => !sent.has(key))]);
     },
 
     /** Resolves once the taps are stored. If it rejects, they will not be sent. */

@@ -4,24 +4,31 @@ import { activeMembership } from '../members/view';
 import type { Parts } from '../parts';
 
 /** Changes a member's own details, holding the lock of every shop that sees them and of one that they are joining. */
-export const withProfile = <Result>(
-  { store, clock }: Parts,
+export async function withProfile<Result>(
+  parts: Parts,
   memberId: string,
   work: (profile: Profile) => Promise<Result>,
   joining?: string,
-) =>
-  store.transact(async (db) => {
-    const shopsNow = async () =>
-      (await db.memberships.find({ memberId }, { only: ['shopId'] })).map(({ shopId }) => shopId);
+): Promise<Result> {
+  const { store, clock } = parts;
+  const done = await store.transact(async (db) => {
+    const shopsNow = async () => {
+      const joined = await db.memberships.find({ memberId }, { only: ['shopId'] });
+      return new Set([...joined.map(({ shopId }) => shopId), ...(joining ? [joining] : [])].sort());
+    };
+    // Locks are always taken in the same order, so that two of these cannot wait for each other.
     const desks: Desk[] = [];
-    // Always in the same order, so that two of these cannot wait for each other. A join may finish while this one waits.
-    for (let wanted = [...(await shopsNow()), ...(joining ? [joining] : [])]; wanted.length > 0;) {
-      for (const id of new Set(wanted.sort()))
-        desks.push(deskAt(db, found(await db.lockShop({ id }), 'Shop'), clock()));
-      wanted = (await shopsNow()).filter((id) => !desks.some(({ shop }) => shop.id === id));
-    }
-    return work({ db, now: clock(), memberId, desks });
+    for (const id of await shopsNow())
+      desks.push(deskAt(db, found(await db.lockShop({ id }), 'Shop'), clock()));
+    // If the member joined another shop during the wait, its lock may be out of order now, so this starts again.
+    return (
+      (await shopsNow()).size === desks.length && {
+        result: await work({ db, now: clock(), memberId, desks }),
+      }
+    );
   });
+  return done ? done.result : withProfile(parts, memberId, work, joining);
+}
 
 /** Makes a change in one shop, for one of its active members. */
 export const withShop = <Result>(

@@ -1,5 +1,5 @@
-import { type Day, dayOf, plusDays } from '@/domain/calendar';
 import { BOOK_AHEAD_DAYS, cancelUntil } from '@/domain/bookings';
+import { type Day, dayOf, plusDays } from '@/domain/calendar';
 import { isCodeValid, offerAt, remainingSlots } from '@/domain/offers';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { byName } from '@/domain/search';

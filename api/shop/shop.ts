@@ -9,10 +9,10 @@ import {
   type shopInput,
   type ShopType,
 } from '@/domain/schemas/shop';
+import { repriceCatalogue } from '../catalogue/reprice';
 import type { Desk } from '../desk';
 import { newLinkToken } from '../secrets';
 import type { Records, Rows } from '../store';
-import { repriceCatalogue } from '../catalogue/reprice';
 import { isTimeZone } from './offsets';
 
 type Fields = Partial<z.output<typeof shopFields>>;

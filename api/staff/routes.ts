@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { staffApi } from '@/domain/endpoints/staff';
 import { conflict, invalid } from '@/domain/refusal';
+import { byName } from '@/domain/search';
 import { type Desk, found } from '../desk';
 import { route } from '../http/route';
 import type { Rows } from '../store';
-import { byName } from '@/domain/search';
 
 const staffOf = async ({ db, shop }: Desk, id: string) =>
   found(await db.staff.first({ id, shopId: shop.id, deleted: false }), 'Staff member');

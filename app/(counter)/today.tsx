@@ -14,7 +14,7 @@ import { useDiary } from '@/hooks/useDiary';
 
 export default function Today() {
   const { shop, today } = useCounter();
-  const { narrow } = useLook();
+  const { narrow, wide } = useLook();
   const day = useLocalSearchParams<{ day?: string }>().day || today;
   const diary = useDiary(day);
   // Today is "no day", so a tablet left on overnight moves on by itself.
@@ -49,8 +49,15 @@ export default function Today() {
       fixed
       actions={
         <>
-          {day !== today && <Button look="plain" label="Today" onPress={() => show(today)} />}
-          <Row gap={narrow ? 0 : 8}>
+          {day !== today && (
+            <Button
+              look="plain"
+              label="Today"
+              style={{ paddingHorizontal: 12 }}
+              onPress={() => show(today)}
+            />
+          )}
+          <Row gap={wide ? 8 : 0}>
             <Button
               look="quiet"
               iconOnly
@@ -58,7 +65,7 @@ export default function Today() {
               label="Day before"
               onPress={() => show(shiftDay(day, -1))}
             />
-            <Text kind="button" center style={{ minWidth: narrow ? 120 : 148 }}>
+            <Text kind="button" center style={{ minWidth: narrow ? 120 : 140 }}>
               {formatDay(day, narrow ? 'd MMM' : undefined)}
             </Text>
             <Button
@@ -73,7 +80,7 @@ export default function Today() {
             look="soft"
             icon="add"
             label="Add booking"
-            iconOnly={narrow}
+            iconOnly={!wide}
             onPress={() => router.push({ pathname: '/booking/new', params: { day } })}
           />
         </>

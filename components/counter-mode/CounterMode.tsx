@@ -22,33 +22,42 @@ function Invitation() {
   const { wide, narrow } = useLook();
   const { height } = useWindowDimensions();
   const { ink, quiet } = SCHEMES.light;
-  return (
-    <Column
-      center
-      gap={0}
-      style={[
-        { padding: narrow ? 8 : 24, borderRadius: 36, backgroundColor: brand.white },
-        wide && { width: '43%' },
-      ]}
-    >
-      <Text kind={narrow ? 'heading' : 'display'} color={ink}>
-        Scan to join
+  const card = { padding: narrow ? 8 : 24, borderRadius: 36, backgroundColor: brand.white };
+  const title = (
+    <Text kind={narrow ? 'heading' : 'display'} color={ink}>
+      Scan to join
+    </Text>
+  );
+  const code = (
+    <QrCode
+      url={useCounter().shop.joinUrl}
+      label="Join QR"
+      size={wide ? 420 : height * (narrow ? 0.24 : 0.29)}
+    />
+  );
+  const perks = !narrow && (
+    <>
+      <Text kind="button" color={ink}>
+        A free tag for your pet
       </Text>
-      <QrCode
-        url={useCounter().shop.joinUrl}
-        label="Join QR"
-        size={wide ? 420 : height * (narrow ? 0.24 : 0.3)}
-      />
-      {!narrow && (
-        <Text kind="button" color={ink} center>
-          A free tag for your pet
-        </Text>
-      )}
-      {!narrow && (
-        <Text color={quiet} center>
-          Ten stamps earn a free one
-        </Text>
-      )}
+      <Text color={quiet}>Ten stamps earn a free one</Text>
+    </>
+  );
+  if (!wide && !narrow)
+    return (
+      <Row style={card}>
+        {code}
+        <Column gap={8} style={{ flex: 1 }}>
+          {title}
+          {perks}
+        </Column>
+      </Row>
+    );
+  return (
+    <Column center gap={0} style={[card, wide && { width: '43%' }]}>
+      {title}
+      {code}
+      {perks}
     </Column>
   );
 }

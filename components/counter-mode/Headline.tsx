@@ -9,18 +9,18 @@ import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Flow';
 import { Text } from '../ui/Text';
 
-const MOST_SLOTS = 6;
+const MOST_SLOTS = 8;
 
 /** The newest live offer, else the member discount, else the stamp card. */
 export function Headline() {
   const { shop, services } = useCounter();
-  const { wide } = useLook();
+  const { wide, narrow } = useLook();
   const [offer] = useOffers().live;
   const today = useShopToday();
   const pct = offer?.discountPct ?? shop.memberDiscountPct;
   const fontSize = Math.min(140, useWindowDimensions().width / (wide ? 8.8 : 4.6));
   const service = services.find(({ id }) => id === offer?.serviceId)?.name ?? 'Any service';
-  const slots = offer ? remainingSlots(today, offer).slice(0, MOST_SLOTS) : [];
+  const slots = offer ? remainingSlots(today, offer).slice(0, narrow ? MOST_SLOTS / 2 : MOST_SLOTS) : [];
 
   return (
     <>

@@ -30,12 +30,13 @@ function moneyState(entry: DiaryEntry) {
 }
 
 const needsSecondLine = (entry: DiaryEntry, pending: boolean, wide: boolean) =>
-  !wide && (pending || moneyState(entry) !== null);
+  !wide && pending && moneyState(entry) !== null;
 
 const Entry = memo(function Entry({ entry, pending }: { entry: DiaryEntry; pending: boolean }) {
   const { shop, money } = useCounter();
   const { wide, narrow } = useLook();
   const state = moneyState(entry);
+  const stacked = narrow ? pending || state !== null : needsSecondLine(entry, pending, wide);
   const time = timeOf(shop, entry.startAt);
   const extras = (
     <>
@@ -56,19 +57,19 @@ const Entry = memo(function Entry({ entry, pending }: { entry: DiaryEntry; pendi
         <ListRow
           title={narrow ? `${time} ${entry.pet.name}` : entry.pet.name}
           detail={`${entry.service.name} · ${entry.member.name}`}
-          lead={!narrow && <Avatar pet name={entry.pet.name} />}
+          lead={wide && <Avatar pet name={entry.pet.name} />}
           below={
-            needsSecondLine(entry, pending, wide) && (
+            stacked && (
               <Row wrap style={!narrow && { minHeight: 72, justifyContent: 'flex-end' }}>
                 {extras}
               </Row>
             )
           }
-          chevron
+          chevron={wide}
           holdsButton={state === 'due'}
           onPress={() => openBooking(shop, entry)}
         >
-          {wide && extras}
+          {!stacked && extras}
           <OutcomeBadge status={entry.status} />
         </ListRow>
       </Fill>

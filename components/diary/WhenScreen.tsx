@@ -65,7 +65,9 @@ export function WhenScreen({ title, verb, from, service, movingId, onBack, onSav
       problem={useOfflineNotice()}
       footer={
         <Button
-          label={startAt ? `${verb} ${nameMoment(shop, startAt, today)}` : 'Choose a time'}
+          label={
+            startAt ? `${verb} ${nameMoment(shop, startAt, today).replace(/^To/, 'to')}` : 'Choose a time'
+          }
           disabled={!startAt}
           grow={1}
           commits

@@ -55,8 +55,10 @@ export function Screen({
 
   useHardwareBack(lead ? undefined : back);
 
+  // The actions drop to a second line rather than squeeze the title. A shop's name shortens instead.
+  const titleRoom = Math.min((narrow ? 96 : 170) + title.length * 19, narrow ? 280 : lead ? 220 : 500);
   const sides = { paddingLeft: gutter + insets.left, paddingRight: gutter + insets.right };
-  const body = { ...sides, paddingTop: gutter, paddingBottom: footer ? 16 : gutter, gap: 16 };
+  const body = { ...sides, paddingTop: gutter, paddingBottom: footer ? 4 : gutter, gap: 16 };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
       <View role="main" style={{ flex: 1, paddingBottom: insets.bottom }}>
@@ -73,13 +75,17 @@ export function Screen({
             },
           ]}
         >
-          <Row style={{ flex: 1, minWidth: narrow ? 280 : 320, gap: 20 }}>
+          <Row style={{ flex: 1, minWidth: titleRoom, gap: 20 }}>
             {lead ?? <Button look="quiet" icon="arrow-back" label="Back" iconOnly={narrow} onPress={back} />}
-            <Text kind="title" role="heading" lines={narrow ? 2 : 1}>
+            <Text kind="title" role="heading" lines={narrow ? 2 : 1} style={{ flex: 1, minWidth: 0 }}>
               {title}
             </Text>
           </Row>
-          {actions && <Row wrap>{actions}</Row>}
+          {actions && (
+            <Row wrap gap={narrow ? 8 : 16} style={!narrow && { marginLeft: 'auto' }}>
+              {actions}
+            </Row>
+          )}
         </Row>
         <Animated.View style={{ flex: 1, opacity, overflow: 'hidden' }}>
           {fixed ? (
@@ -96,7 +102,7 @@ export function Screen({
           <ToastHost />
         </Animated.View>
         {footer && (
-          <Column gap={12} style={[sides, { paddingBottom: gutter }]}>
+          <Column gap={12} style={[sides, { paddingTop: 12, paddingBottom: gutter }]}>
             <Notice text={problem} />
             <Row wrap={narrow} gap={narrow ? 8 : 16} style={{ alignItems: 'stretch' }}>
               {footer}

@@ -84,7 +84,7 @@ export function PetFields<Values extends FieldValues>({
       {!brief && (
         <>
           <Field form={form} name={path('breed')} label="Breed (optional)" autoCapitalize="words" />
-          <Choice form={form} name={path('birthDate')} label="Born (optional)">
+          <Choice form={form} name={path('birthDate')} label="Born: day, month, year (optional)">
             {({ value, onChange }) => (
               <DateBoxes value={value} onChange={(date) => onChange(date as Value)} />
             )}

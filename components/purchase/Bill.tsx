@@ -1,11 +1,12 @@
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { dayOf, plusDays } from '@/domain/calendar';
+import { dayOf } from '@/domain/calendar';
 import { groupBy } from '@/domain/lists';
-import { foodDue } from '@/domain/reminders';
+import { bathDue, foodDue } from '@/domain/reminders';
 import { describeReason, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { formatDay, plural, saleTitle } from '@/domain/wording';
+import { useMember } from '@/hooks/useMembers';
 import { useSales } from '@/hooks/useSales';
 import { Card, Fact, Rule } from '../ui/Card';
 import { Column, Fill, Row } from '../ui/Flow';
@@ -15,15 +16,15 @@ import { Text } from '../ui/Text';
 const listTotal = (sales: readonly Purchase[]) =>
   sales.reduce((sum, sale) => sum + sale.unitPriceCents * sale.quantity, 0);
 
-/** The reminder that a food sale or a walk-in bath has set. */
+/** The reminder that a food or bath sale has set. */
 function NextReminder({ sale }: { sale: Purchase }) {
   const { shop } = useCounter();
   const packs = useSales(dayOf(shop, sale.createdAt)).sales.filter(
     ({ petId, voidedAt }) => petId === sale.petId && !voidedAt,
   );
-  const bath =
-    sale.reminds === 'bath' && !sale.bookingId ? plusDays(sale.createdAt, shop.bathIntervalDays) : undefined;
-  const dueAt = sale.packDays ? foodDue(shop, packs)?.dueAt : bath;
+  const visit = useMember(sale.memberId).data?.visits.filter(({ id }) => id === sale.bookingId) ?? [];
+  const bath = sale.reminds === 'bath' ? bathDue(shop, visit, sale.bookingId ? [] : [sale]) : null;
+  const dueAt = (sale.packDays ? foodDue(shop, packs) : bath)?.dueAt;
   return sale.petId && dueAt ? (
     <Fact label={`Next ${sale.reminds} reminder`} value={formatDay(dayOf(shop, dueAt), 'd MMM')} />
   ) : null;

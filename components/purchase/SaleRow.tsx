@@ -1,4 +1,5 @@
 import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { describeReason, roleToVoid } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
@@ -7,7 +8,6 @@ import { nameTime, saleTitle } from '@/domain/wording';
 import { useRole } from '@/hooks/useRole';
 import { useUndoSales } from '@/hooks/useSales';
 import { useTicking } from '@/hooks/useTicking';
-import { useLook } from '@/contexts/look';
 import { PendingBadge } from '../sync/SyncStatus';
 import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';

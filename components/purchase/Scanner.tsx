@@ -38,15 +38,11 @@ function Viewfinder({ onScan, onProblem }: Props) {
     setCameraOn(false);
   }
 
-  const start = useEffectEvent(async () => {
-    try {
-      if (!(await Camera.requestCameraPermissionsAsync()).granted) return fail(REFUSED);
-      await prepareScanner();
-      setReady(true);
-    } catch {
-      fail(BROKEN);
-    }
-  });
+  const start = useEffectEvent(() =>
+    Camera.requestCameraPermissionsAsync()
+      .then(({ granted }) => (granted ? prepareScanner().then(() => setReady(true)) : fail(REFUSED)))
+      .catch(() => fail(BROKEN)),
+  );
   useEffect(() => void start(), []);
 
   return (

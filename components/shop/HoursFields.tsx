@@ -6,8 +6,8 @@ import type { Hours } from '@/domain/schemas/shop';
 import { radii } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { Column, Row, Split } from '../ui/Flow';
 import { Chips } from '../ui/Chips';
+import { Column, Row, Split } from '../ui/Flow';
 import { Press } from '../ui/Press';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
@@ -101,7 +101,7 @@ export function HoursFields({ form }: ShopForm) {
   } as const;
 
   return (
-    <Split>
+    <Split shares={[5, 6]}>
       <Column grow gap={8} role="radiogroup">
         {WEEKDAYS.map((each) => (
           <Press

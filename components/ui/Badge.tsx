@@ -13,6 +13,7 @@ export function Badge({ label, icon, tone }: { label: string; icon?: IconName; t
       gap={8}
       style={{
         minHeight: badge,
+        paddingVertical: 4,
         paddingHorizontal: badge / 3,
         borderRadius: badge / 2,
         backgroundColor: tint,

@@ -17,12 +17,14 @@ interface ChipProps extends PressProps {
 }
 
 export function Chip({ label, note, noteTone = 'violet', icon, chosen, tight, style, ...rest }: ChipProps) {
-  const { colors, control, gutter } = useLook();
+  const { colors, control, target, gutter } = useLook();
   const ink = chosen ? brand.white : colors.ink;
   const box = {
     minHeight: control,
+    minWidth: target,
     maxWidth: '100%',
-    paddingHorizontal: tight ? 0 : gutter - 4,
+    paddingHorizontal: tight ? 0 : gutter - 8,
+    paddingVertical: 4,
     borderRadius: radii.control,
     borderWidth: 2,
     borderColor: chosen ? colors.main : colors.edge,
@@ -69,7 +71,7 @@ export function Chips<Value>({
   fill?: boolean;
 }) {
   return (
-    <Row gap={12} wrap role="radiogroup">
+    <Row gap={8} wrap role="radiogroup">
       {options.map(({ value: own, ...option }) => (
         <Chip
           key={String(own)}

@@ -1,3 +1,4 @@
+import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { radii } from '@/theme/tokens';
@@ -23,11 +24,16 @@ interface Props {
 export function Keypad({ value, onChange, secret, disabled, listening = true }: Props) {
   const { colors, control } = useLook();
 
+  // A scanner or a quick typist can send the next key before the last one is drawn.
+  const typed = useRef(value);
+  useLayoutEffect(() => void (typed.current = value), [value]);
+
   function type(key: string): boolean {
     if (disabled || !KEYS.includes(key)) return false;
-    if (key === 'Clear') onChange('');
-    else if (key === 'Backspace') onChange(value.slice(0, -1));
-    else onChange(value.length < PLACES.length ? value + key : key);
+    const digits = typed.current;
+    if (key.length > 1) typed.current = key === 'Clear' ? '' : digits.slice(0, -1);
+    else typed.current = digits.length < PLACES.length ? digits + key : key;
+    onChange(typed.current);
     return true;
   }
 
@@ -51,9 +57,14 @@ export function Keypad({ value, onChange, secret, disabled, listening = true }: 
             key={place}
             style={[cell, { flex: 1, backgroundColor: value[place] ? colors.blue.tint : colors.well }]}
           >
-            <Text kind="figure" color={colors.blue.ink}>
-              {value[place] && (secret ? '•' : value[place])}
-            </Text>
+            {value[place] !== undefined &&
+              (secret ? (
+                <Icon name="ellipse" color={colors.blue.ink} />
+              ) : (
+                <Text kind="figure" color={colors.blue.ink}>
+                  {value[place]}
+                </Text>
+              ))}
           </View>
         ))}
       </Row>

@@ -18,7 +18,7 @@ export function List<Item>({ data, ...rest }: FlatListProps<Item>) {
       maxToRenderPerBatch={4}
       windowSize={3}
       // The list reaches a little past its column, so that it does not clip its rows' shadows.
-      style={{ flex: 1, marginHorizontal: -12, marginBottom: -16 }}
+      style={{ flex: 1, marginHorizontal: -12, marginBottom: -gutter }}
       contentContainerStyle={{
         flexGrow: 1,
         gap: LIST_GAP,

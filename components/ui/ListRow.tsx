@@ -35,7 +35,7 @@ export function ListRow({
   holdsButton,
 }: Props) {
   const { colors, narrow, control } = useLook();
-  const lines = narrow || !onPress ? 3 : 1;
+  const lines = narrow || !onPress ? 4 : 1;
   const words = (
     <>
       <Text kind="heading" lines={lines} struck={struck} quiet={struck}>
@@ -52,7 +52,7 @@ export function ListRow({
     <>
       <Row wrap={narrow} style={{ minHeight: control, rowGap: 8 }}>
         {lead}
-        <Fill style={narrow && { minWidth: 130 }}>
+        <Fill style={narrow && { minWidth: control * 2.7 }}>
           {holdsButton ? (
             <Pressable role="button" onPress={onPress}>
               {words}

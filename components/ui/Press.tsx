@@ -1,6 +1,7 @@
 import { type ReactNode, useContext, useRef, useState } from 'react';
 import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useQuestion } from '@/contexts/question';
 import { explain, ProblemContext } from '@/contexts/toast';
 import { feelTap } from '@/services/haptics';
 
@@ -45,8 +46,8 @@ export function Press({
   async function press(event?: GestureResponderEvent) {
     if (working.current || isEcho(event, commits)) return;
     feelTap();
-    // Only a wait long enough to notice gets a spinner.
-    const spinner = setTimeout(() => setBusy(true), 200);
+    // Only a wait long enough to notice gets a spinner, and waiting for an answer in a dialog is not one.
+    const spinner = setTimeout(() => setBusy(!useQuestion.getState().open), 200);
     try {
       const outcome = onPress();
       working.current = outcome instanceof Promise;

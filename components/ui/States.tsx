@@ -23,7 +23,7 @@ export function Blank({
       <Text kind="title" center>
         {title}
       </Text>
-      <Column style={{ maxWidth: 600, width: '100%' }}>
+      <Column style={{ maxWidth: 640, width: '100%', marginTop: -8, marginBottom: 12 }}>
         <Text quiet center>
           {body}
         </Text>

@@ -1,6 +1,6 @@
 import { Text as NativeText, Platform, type TextProps } from 'react-native';
 import { useLook } from '@/contexts/look';
-import type { TypeStyle } from '@/theme/tokens';
+import { FONTS, type TypeStyle } from '@/theme/tokens';
 
 interface Props extends TextProps {
   kind?: TypeStyle;
@@ -11,8 +11,15 @@ interface Props extends TextProps {
   lines?: number;
 }
 
-/** Without this, a browser sets letters that Figtree lacks in a serif. */
-export const withFallback = (family: string) => (Platform.OS === 'web' ? `${family}, sans-serif` : family);
+/** Without this, a browser sets letters that Figtree lacks in a thin serif. */
+export const fontOf = (fontFamily: string) =>
+  Platform.OS === 'web'
+    ? ({
+        fontFamily: `${fontFamily}, sans-serif`,
+        fontWeight: fontFamily === FONTS.medium ? 'normal' : 'bold',
+        fontSynthesis: 'none',
+      } as const)
+    : { fontFamily };
 
 /** The type is already large, so the system's text size adds only this much. */
 export const MOST_FONT_SCALE = 1.2;
@@ -21,7 +28,7 @@ export function Text({ kind = 'body', color, quiet, center, struck, lines, style
   const { colors, type } = useLook();
   const face = {
     ...type[kind],
-    fontFamily: withFallback(type[kind].fontFamily),
+    ...fontOf(type[kind].fontFamily),
     color: color ?? (quiet ? colors.quiet : colors.ink),
     flexShrink: 1,
     maxWidth: '100%',

@@ -5,7 +5,7 @@ import { radii } from '@/theme/tokens';
 import { Button } from './Button';
 import { Row } from './Flow';
 import { Icon, type IconName } from './Icon';
-import { MOST_FONT_SCALE, withFallback } from './Text';
+import { fontOf, MOST_FONT_SCALE } from './Text';
 
 export interface TextBoxProps extends TextInputProps {
   label: string;
@@ -50,7 +50,7 @@ export function TextBox({ label, icon, wrong, end, multiline, ...rest }: TextBox
             outlineWidth: 0,
             outlineStyle: 'solid',
           },
-          { fontFamily: withFallback(type.body.fontFamily), fontSize: type.button.fontSize },
+          { ...fontOf(type.body.fontFamily), fontSize: type.button.fontSize },
           multiline && { minHeight: control * 3, paddingVertical: 16, textAlignVertical: 'top' },
         ]}
         {...rest}

@@ -77,7 +77,7 @@ export const MEMBERS = [
   {
     name: 'Mei Tanaka',
     stamps: 3,
-    pets: [pet('Mochi', 'Shiba Inu', 1), pet('Clover', 'Mini Lop', 2, 'rabbit')],
+    pets: [pet('Mochi', 'Shiba Inu', 1), pet('Truffle', 'Mini Lop', 2, 'rabbit')],
   },
 ];
 

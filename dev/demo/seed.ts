@@ -20,8 +20,7 @@ import { seedRecords } from './records';
 export const DEMO_CODE = '4821';
 
 /** This machine's zone by day. At night, one where it is late morning, so that the diary has a past and a future. */
-function daytimeZone(now: Instant) {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+function daytimeZone(now: Instant, timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone) {
   const hour = parseInt(timeOf({ offsets: offsetsOf(timeZone, now) }, now), 10);
   if (hour >= 7 && hour <= 18) return { timeZone, hour };
   const behind = new Date(now).getUTCHours() - 11;
@@ -31,7 +30,7 @@ function daytimeZone(now: Instant) {
 const at = <T>(list: readonly T[], index: number) => found(list[index % list.length], 'Demo entry');
 
 /** Lives a few months in a new shop, through the real routes, on a clock of its own. */
-export async function seedDemo(parts: Parts, token: string, type: keyof typeof SHOPS) {
+export async function seedDemo(parts: Parts, token: string, type: keyof typeof SHOPS, zone?: string) {
   const now = parts.clock();
   const clock = { now: plusDays(now, -120) };
   const app = await buildServer({
@@ -40,7 +39,7 @@ export async function seedDemo(parts: Parts, token: string, type: keyof typeof S
     drawCode: () => DEMO_CODE,
     push: undefined,
   });
-  const { timeZone, hour } = daytimeZone(now);
+  const { timeZone, hour } = daytimeZone(now, zone);
   const quarter = new Date(Math.floor(Date.parse(now) / 900_000) * 900_000).toISOString();
   const cast = SHOPS[type];
   const staff = STAFF.filter(({ role }) => type === 'clinic' || role !== 'clinician');

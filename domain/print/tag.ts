@@ -10,7 +10,7 @@ function collarCuts(): string[] {
   );
   const turn = (x: number, y: number) => `a${corner} ${corner} 0 0 1 ${x * corner} ${y * corner}`;
   const outline = `M${corner + CUT_WIDTH / 2} ${CUT_WIDTH / 2}h${across}${turn(1, 1)}v${down}${turn(-1, 1)}h-${across}${turn(-1, -1)}v-${down}${turn(1, -1)}z`;
-  const ringHole = 'M13.4 3.9a1.6 1.6 0 1 0 3.2 0a1.6 1.6 0 1 0 -3.2 0z';
+  const ringHole = 'M13.4 3.6a1.6 1.6 0 1 0 3.2 0a1.6 1.6 0 1 0 -3.2 0z';
   return [outline, ringHole];
 }
 

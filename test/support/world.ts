@@ -57,8 +57,8 @@ export async function createWorld(store, { running = false, ...options } = {}) {
     async newAccount() {
       const [accountId, token] = [randomUUID(), newToken()];
       const email = `${accountId}@example.com`;
-      await store.accounts.insert({ id: accountId, email, passwordHash: '' });
-      await store.sessions.insert({
+      await parts.store.accounts.insert({ id: accountId, email, passwordHash: '' });
+      await parts.store.sessions.insert({
         id: randomUUID(),
         accountId,
         tokenHash: sha256(token),

@@ -6,10 +6,10 @@ import { JoinForm, JoinPitch } from '@/components/join/JoinForm';
 import { BrandScreen } from '@/components/layout/BrandScreen';
 import { Button } from '@/components/ui/Button';
 import { Missing } from '@/components/ui/States';
+import { showToast } from '@/contexts/toast';
 import { joinApi } from '@/domain/endpoints/join';
 import { isRefusal } from '@/domain/refusal';
 import { firstName } from '@/domain/wording';
-import { showToast } from '@/contexts/toast';
 import { callAsMember, keepCard, useWallet } from '@/repositories/wallet';
 
 export default function Join() {

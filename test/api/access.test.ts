@@ -1,0 +1,122 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { expect } from 'vitest';
+import { routes } from '@/api/routes';
+import { sha256 } from '@/api/secrets';
+import { joinApi } from '@/domain/endpoints/join';
+import { refusal, test } from '../support/api-test';
+import { credentialsFor, furnish, inject, nameOf, RULES } from '../support/route-rules';
+
+const SHOP_TABLES = [
+  'logos',
+  'staff',
+  'services',
+  'products',
+  'memberships',
+  'stampEntries',
+  'phoneLinks',
+  'offers',
+  'codes',
+  'bookings',
+  'purchases',
+  'reminders',
+  'permissions',
+  'clinicalNotes',
+  'custodyEvents',
+];
+
+const everythingOf = ({ store }, { id }) =>
+  Promise.all([
+    store.shops.find({ id: id.shop }),
+    store.members.find({ id: id.member }),
+    store.pets.find({ memberId: id.member }),
+    ...SHOP_TABLES.map((table) => store[table].find({ shopId: id.shop }, { orderBy: ['id'] })),
+  ]);
+
+test('every route has a rule, and no route is served from outside the table', async ({ world }) => {
+  const { paths } = (await world.app.inject('/api/openapi.json')).json();
+  const served = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.keys(methods).map(
+      (method) => `${method.toUpperCase()} ${path.slice(4).replace(/{(\w+)}/g, ':$1')}`,
+    ),
+  );
+  expect(served.sort()).toEqual(Object.keys(RULES).sort());
+});
+
+for (const { endpoint } of routes) {
+  test(`${nameOf(endpoint)} admits only whom it should, and leaks nothing`, async ({ world }) => {
+    const [access, sample = () => ({}), status = 200] = RULES[nameOf(endpoint)];
+    world.nextCodes.push('1111', '2222');
+    world.parts.signIn.isPassword = async (_, password) => password === 'right';
+    const [own, other] = [await furnish(world, 'Own'), await furnish(world, 'Other')];
+    const untouched = await everythingOf(world, other);
+    const rightful = credentialsFor(access, own);
+    const replies = [];
+    const statusOf = async (credentials, input = sample(own)) => {
+      const response = await inject(world, endpoint, input, credentials);
+      replies.push(response.body);
+      return response.statusCode;
+    };
+
+    expect(endpoint.access).toBe(access);
+    if (access !== 'public') {
+      const wrongKind = access === 'member' ? own.shop.token : own.member.token;
+      for (const token of [null, 'made-up', wrongKind, own.shop.joinToken, sha256(rightful.token)])
+        expect(await statusOf({ ...rightful, token })).toBe(401);
+
+      const valid = JSON.stringify(sample(own));
+      const foreign = Object.keys(own.id)
+        .map((kind) => valid.replace(own.id[kind], other.id[kind]))
+        .filter((input) => input !== valid);
+      if (foreign.length > 0 || /codes|tags/.test(endpoint.path)) foreign.push(JSON.stringify(sample(other)));
+      for (const input of foreign) expect(await statusOf(rightful, JSON.parse(input)), input).toBe(404);
+    }
+    if (['queued', 'staff', 'clinician', 'owner'].includes(access)) {
+      const unfit = [
+        null,
+        'nobody',
+        other.shop.ana.id,
+        ...(['clinician', 'owner'].includes(access) ? [own.id.staff] : []),
+      ];
+      for (const staffId of unfit) expect(await statusOf({ ...rightful, staffId })).toBe(403);
+    }
+    expect(
+      await statusOf(
+        ['queued', 'staff'].includes(access) ? { ...rightful, staffId: own.id.staff } : rightful,
+      ),
+    ).toBe(status);
+
+    expect(await everythingOf(world, other)).toEqual(untouched);
+    const tokens = [own.shop.token, own.member.token];
+    for (const secret of [
+      ...Object.values(other.id),
+      own.pushToken,
+      ...tokens,
+      ...tokens.map(sha256),
+      'passwordHash',
+      'tokenHash',
+    ]) {
+      expect([...replies, ...world.logs].join()).not.toContain(secret);
+    }
+  });
+}
+
+test('another shop’s product or sale id cannot be used in a sale', async ({ shop, clinic, zoe }) => {
+  const sam = await clinic.addMember('Sam');
+  const { purchase } = await clinic.sell(sam, clinic.food);
+  expect((await refusal(shop.sell(zoe, clinic.food, { chargedCents: 1 }))).status).toBe(404);
+  expect((await refusal(shop.sell(sam, clinic.food, { id: purchase.id }))).status).toBe(404);
+});
+
+test('a failure logs neither the address nor the values in the query', async ({ world }) => {
+  world.parts.store = {
+    shops: {
+      first: ({ joinToken }) =>
+        Promise.reject(new DrizzleQueryError('select', [joinToken], new Error('connection lost'))),
+    },
+  };
+  expect(
+    await refusal(world.stranger(joinApi.invitation, { params: { joinToken: 'the-secret' } })),
+  ).toMatchObject({ status: 500, message: 'The server had a problem. Please try again.' });
+  expect(world.logs.join()).toContain('connection lost');
+  expect(world.logs.join()).not.toContain('the-secret');
+});

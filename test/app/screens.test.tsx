@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Camera } from 'expo-camera';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
+import * as Print from 'expo-print';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import * as Sharing from 'expo-sharing';
+import { nala, openCounter, see, tap } from './counter';
+
+afterEach(() => jest.clearAllMocks());
+
+test('Done and Charge make one stamp, and are stored while the server is out of reach', async () => {
+  const writes = await openCounter();
+  await tap('Today', nala.name, 'Done', 'Charge £36.00');
+  await see('Purchase saved', '7 of 10', 'Pending sync');
+  expect(writes[0]).toMatchObject({ url: '/api/bookings/visit', status: 'done', follows: 'visit' });
+  expect(
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith('wagtill.queue.shop.')),
+  ).toHaveLength(2);
+});
+
+test('a purchase takes two taps', async () => {
+  const writes = await openCounter();
+  await tap('Purchase');
+  await tap('Zoë Martin', 'Bath');
+  await see('Member discount, 10%', '£36.00');
+  expect(writes[0]).toMatchObject({ url: '/api/purchases', serviceId: 'bath', chargedCents: 3600 });
+});
+
+test.each([
+  [['Redeem Code', ...'4821'], 'Bath · £32.00, usually £40.00'],
+  [['Offers', 'New offer'], 'Choose times'],
+  [['Members', 'Zoë Martin'], '4 more for a free one'],
+  [['Today', 'Add booking', 'Zoë Martin', 'Bath'], 'January 2027'],
+  [['Pets', nala.name], 'No notes yet'],
+  [['Settings', 'Opening hours'], 'Use for every open day'],
+])('%j leads to "%s"', async (taps, words) => {
+  await openCounter();
+  await tap(...taps);
+  await see(words);
+});
+
+test('Counter Mode keeps the screen awake, and a long press and a PIN leave it', async () => {
+  await openCounter();
+  await tap('Counter Mode');
+  await see('Scan to join', '10% off');
+  expect(activateKeepAwakeAsync).toHaveBeenCalled();
+  fireEvent(screen.getByText('10% off'), 'accessibilityAction');
+  await tap(...'1234');
+  await see('Ana · Lock');
+});
+
+describe('scanning', () => {
+  test('five scan events in 50 ms pick one member once', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    await openCounter();
+    await tap('Purchase', 'Scan a pet tag', 'Flip');
+    const { facing, onBarcodeScanned } = screen.UNSAFE_getByType('CameraView').props;
+    expect(facing).toBe('front');
+    for (let event = 0; event < 5; event++) {
+      await act(async () => onBarcodeScanned({ data: nala.tagCode }));
+      act(() => jest.advanceTimersByTime(10));
+    }
+    expect(screen.getAllByText('What is Zoë buying?', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
+  test('a refused camera leaves search at hand', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    await openCounter();
+    await tap('Purchase', 'Scan a pet tag');
+    await see(/camera isn’t allowed/, 'Zoë Martin');
+  });
+});
+
+describe('printing', () => {
+  const openTag = () => openCounter().then(() => tap('New Member', 'Print tag'));
+
+  test('the system’s dialog gets the tag alone, in millimetres, with the name as text', async () => {
+    Print.printAsync.mockResolvedValue();
+    await openTag();
+    await tap('Print tag');
+    const [[{ html }]] = Print.printAsync.mock.calls;
+    expect(html).toContain('width="30mm" height="45mm"');
+    expect(html).toContain('>Nala &#60;3</text>');
+  });
+
+  test('cancelling is no failure, and a failure offers a retry', async () => {
+    const cancelled = Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });
+    Print.printAsync
+      .mockRejectedValueOnce(cancelled)
+      .mockRejectedValueOnce(new Error('No printer'))
+      .mockResolvedValue();
+    await openTag();
+    await tap('Print tag');
+    expect(screen.queryByText(/didn’t print/)).toBeNull();
+    await tap('Print tag');
+    await see(/didn’t print/);
+    await tap('Retry printing');
+    expect(screen.queryByText(/didn’t print/)).toBeNull();
+    expect(Print.printAsync).toHaveBeenCalledTimes(3);
+  });
+
+  test('sharing hands over a PDF of the label’s size, and can be retried', async () => {
+    Print.printToFileAsync.mockResolvedValue({ uri: 'file:///tag.pdf' });
+    Sharing.shareAsync.mockRejectedValueOnce(new Error('Busy'));
+    await openTag();
+    await tap('Label printer', 'Share as PDF', 'Retry sharing');
+    expect(Print.printToFileAsync).toHaveBeenLastCalledWith(
+      expect.objectContaining({ width: 176, height: 83 }),
+    );
+    expect(Sharing.shareAsync).toHaveBeenLastCalledWith(
+      'file:///tag.pdf',
+      expect.objectContaining({ mimeType: 'application/pdf' }),
+    );
+    await see('Share as PDF');
+  });
+});

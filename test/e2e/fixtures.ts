@@ -1,0 +1,147 @@
+import { resolve } from 'node:path';
+import { test as base, expect } from '@playwright/test';
+import { openPostgres } from '@/api/postgres/store';
+import { createMemoryStore } from '@/dev/memory-store';
+import { scratchDatabase } from '@/dev/scratch-database';
+import { createWorld, PINS } from '../support/world';
+
+export { expect };
+
+/** Fails the test on a console error, or on a request to anywhere but our own server. */
+export async function watched(context, world, provide) {
+  const faults = [];
+  context.on(
+    'console',
+    (message) =>
+      message.type() === 'error' &&
+      !message.text().startsWith('Failed to load resource') &&
+      faults.push(message.text()),
+  );
+  context.on('weberror', (error) => faults.push(error.error().message));
+  context.on(
+    'request',
+    (request) =>
+      /^https?:/.test(request.url()) && !request.url().startsWith(world.url) && faults.push(request.url()),
+  );
+  await provide(faults);
+  expect(faults).toEqual([]);
+}
+
+/** Each test has the built web app, the real server and, given TEST_DATABASE_URL, PostgreSQL. */
+export const test = base.extend({
+  store: [
+    async ({}, provide) => {
+      const database = process.env.TEST_DATABASE_URL && (await scratchDatabase());
+      const store = database ? await openPostgres(database.url) : createMemoryStore();
+      await provide(store);
+      await store.close();
+      if (database) await database.drop();
+    },
+    { scope: 'worker' },
+  ],
+  webRoot: resolve('dist/web'),
+  world: async ({ store, webRoot }, provide) => {
+    const world = await createWorld(store, { running: true, webRoot, forceCloseConnections: true });
+    world.url = world.parts.publicUrl = await world.app.listen({ host: '127.0.0.1', port: 0 });
+    await provide(world);
+    await world.app.close();
+  },
+  baseURL: ({ world }, provide) => provide(world.url),
+  faults: [({ context, world }, provide) => watched(context, world, provide), { auto: true }],
+  shop: async ({ world }, provide) => provide(await world.openShop()),
+  clinic: async ({ world }, provide) =>
+    provide(await world.openShop({ type: 'clinic', name: 'Willow Lane Vets' })),
+  zoe: async ({ shop }, provide) => provide(await shop.join()),
+  phone: async ({ browser, world }, provide) => {
+    const context = await browser.newContext({
+      viewport: { width: 390, height: 844 },
+      isMobile: true,
+      hasTouch: true,
+    });
+    await watched(context, world, async () => provide(await context.newPage()));
+    await context.close();
+  },
+});
+
+const starting = (name) =>
+  typeof name === 'string' ? new RegExp(`^${name.replace(/[.+?()]/g, '\\$&')}(?![\\w:])`) : name;
+
+export const text = (page, words) => page.getByText(words, { exact: true }).filter({ visible: true }).first();
+
+/** The control whose name starts with these words. With a dialog open, the one in the dialog. */
+export const control = (page, words) => {
+  const name = starting(words);
+  const scope = page.locator('[aria-modal="true"], body:not(:has([aria-modal="true"]))');
+  return scope
+    .getByRole('button', { name })
+    .or(scope.getByRole('radio', { name }))
+    .or(scope.getByRole('checkbox', { name }))
+    .first();
+};
+
+export async function tap(page, ...names) {
+  for (const name of names) {
+    const target = control(page, name);
+    const box = await target.boundingBox();
+    // The app takes two taps on one spot within half a second for a double tap. No person is that quick on purpose.
+    const spot = [box.x + box.width / 2, box.y + box.height / 2];
+    if (page.lastSpot && Math.hypot(spot[0] - page.lastSpot[0], spot[1] - page.lastSpot[1]) < 60)
+      await page.waitForTimeout(520);
+    page.lastSpot = spot;
+    await target.click();
+  }
+}
+
+export async function see(page, ...phrases) {
+  for (const words of phrases) await expect(text(page, words)).toBeVisible();
+}
+
+export async function fill(page, fields) {
+  for (const [label, value] of Object.entries(fields))
+    await page
+      .getByLabel(starting(label))
+      .and(page.locator('input, textarea'))
+      .filter({ visible: true })
+      .last()
+      .fill(value);
+}
+
+export async function enterPin(page, pin = PINS.owner) {
+  await expect(control(page, 'Clear')).toBeEnabled();
+  await page.keyboard.type(pin);
+  page.lastSpot = null;
+}
+
+export async function keep(page, key, value) {
+  await page.goto('/api/health');
+  await page.evaluate(([name, held]) => localStorage.setItem(name, held), [key, value]);
+}
+
+/** A tablet that is already signed in to the shop. With a null PIN it stays locked. */
+export async function openCounter(page, { token }, path = '/', pin = PINS.owner) {
+  await keep(page, 'wagtill.token', token);
+  await page.goto(path);
+  if (!pin) return;
+  await enterPin(page, pin);
+  await expect(control(page, 'Forgot PIN')).toBeHidden();
+}
+
+export async function joinOn(phone, shop, name = 'Zoë Martin', [pet, ...others] = ['Nala']) {
+  await phone.goto(shop.joinUrl);
+  await fill(phone, { 'Your name': name, Phone: '07700 900123', 'Pet’s name': pet });
+  for (const other of others) {
+    await tap(phone, 'Another pet');
+    await fill(phone, { 'Pet’s name': other });
+  }
+  await tap(phone, 'Join');
+}
+
+export const stored = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+
+export async function longPress(page) {
+  await see(page, 'Scan to join');
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await see(page, 'Staff PIN');
+  await page.mouse.up();
+}

@@ -1,0 +1,10 @@
+import { test } from './fixtures';
+import { play, SCENES } from './scenes';
+
+for (const scene of SCENES) {
+  test(scene.name, ({ page, world }) =>
+    play(scene, page, world, ({ width, height, colorScheme }) =>
+      page.screenshot({ path: `screenshots/${width}x${height}-${colorScheme}/${scene.name}.png` }),
+    ),
+  );
+}

@@ -1,0 +1,85 @@
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished } from 'vitest';
+import { openPostgres } from '@/api/postgres/store';
+import { tables } from '@/api/postgres/tables';
+import { clientOf } from '@/dev/client';
+import { TEST_LOGIN } from '@/dev/fixed-owner';
+import { query, scratchDatabase } from '@/dev/scratch-database';
+import { authApi } from '@/domain/endpoints/auth';
+import { membersApi } from '@/domain/endpoints/members';
+import { salesApi } from '@/domain/endpoints/sales';
+import { shopApi } from '@/domain/endpoints/shop';
+import { applyToLedger } from '@/domain/ledger';
+import { createHttp } from '@/services/http';
+import { createQueue } from '@/services/queue';
+import { test } from '../support/api-test';
+import { fetchFrom, mapStorage } from '../support/tablet-parts';
+import { createWorld } from '../support/world';
+import { hasPrograms, pgProgram } from './own-cluster';
+
+async function restored(fill) {
+  const database = await scratchDatabase();
+  await fill(database.url);
+  const store = await openPostgres(database.url);
+  onTestFinished(() => store.close().then(database.drop));
+  return createWorld(store);
+}
+
+// These two files are what release 1.0 stored. Never make them again: every later release must open them as they are.
+test('a database and a tablet’s queue of format 1 open whole', async () => {
+  const dump = readFileSync('test/fixtures/format-1/database.sql', 'utf8');
+  const storage = mapStorage(
+    Object.entries(JSON.parse(readFileSync('test/fixtures/format-1/queue.json', 'utf8'))),
+  );
+  const world = await restored((url) => query(url, dump));
+  const rows = await Promise.all(Object.keys(tables).map((name) => world.store[name].find({})));
+  expect(rows.flat()).toHaveLength(dump.match(/^INSERT INTO public/gm).length);
+
+  const { token } = await world.stranger(authApi.signIn, { body: TEST_LOGIN });
+  const tablet = clientOf(world.app, { token });
+  const member = async () => (await tablet(membersApi.search, { query: { q: 'nala' } })).items[0];
+  const http = createHttp({ serverUrl: '', fetch: fetchFrom(world.app), listen: () => () => undefined });
+  const send = ({ call, key, staffId }) => http(call, { token, key, staffId });
+  const queue = createQueue({
+    shopId: (await tablet(shopApi.get)).id,
+    storage,
+    send,
+    absorb: () => undefined,
+    whenKept: async () => undefined,
+  });
+  await queue.load();
+
+  const card = { count: 8, freeEarned: 0, freeUsed: 0 };
+  const waiting = queue.state.getState().items.filter(({ refusal }) => !refusal);
+  expect(waiting.map(({ change }) => change).reduce(applyToLedger, await member()).stampCard).toEqual(card);
+  await queue.run();
+  expect((await member()).stampCard).toEqual(card);
+  expect(queue.state.getState().items).toMatchObject([
+    { label: 'No-show: Bath for Nala (Willow member)', refusal: expect.any(String) },
+  ]);
+  const sales = (await tablet(salesApi.day, { query: { date: '2027-01-12' } })).items;
+  expect(
+    sales
+      .map(({ itemName, chargedCents, voidedAt }) => `${itemName} ${voidedAt ? 'undone' : chargedCents}`)
+      .sort(),
+  ).toEqual(['Bath 3600', 'Full groom 5400', 'Salmon kibble undone']);
+});
+
+test.skipIf(!hasPrograms)(
+  'a backup made with pg_dump restores to a shop that carries on',
+  async ({ database, shop, zoe }) => {
+    await shop.sell(zoe, shop.bath);
+    const folder = mkdtempSync(join(tmpdir(), 'wagtill-backup-'));
+    onTestFinished(() => rmSync(folder, { recursive: true }));
+    await pgProgram('pg_dump', ['--format=custom', '--file=wagtill.dump', database.url], { cwd: folder });
+    const { app } = await restored((url) =>
+      pgProgram('pg_restore', ['--no-owner', `--dbname=${url}`, 'wagtill.dump'], { cwd: folder }),
+    );
+    expect(
+      (await shop.sell(zoe, shop.bath, {}, clientOf(app, { token: shop.token, staffId: shop.ben.id })))
+        .stampCard.count,
+    ).toBe(2);
+  },
+);

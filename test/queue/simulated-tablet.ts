@@ -1,0 +1,187 @@
+import { randomUUID } from 'node:crypto';
+import { newToken, sha256 } from '@/api/secrets';
+import { isPaid, movesOf } from '@/domain/bookings';
+import { diaryApi } from '@/domain/endpoints/diary';
+import { toCall } from '@/domain/endpoints/endpoint';
+import { membersApi } from '@/domain/endpoints/members';
+import { salesApi } from '@/domain/endpoints/sales';
+import { applyToBooking, applyToLedger, applyToSales, memberIdOf } from '@/domain/ledger';
+import { sortBy, upsert } from '@/domain/lists';
+import { outcomeTap, saleTap, voidTap } from '@/domain/taps';
+import { offsetAfter } from '@/services/clock-offset';
+import { createHttp } from '@/services/http';
+import { createQueue } from '@/services/queue';
+import { fetchFrom, mapStorage } from '../support/tablet-parts';
+
+const FAULTS = ['request lost', 'reply lost', 'repeated', '5xx', '5xx after commit', '401', 'login page'];
+
+/** The real queue, HTTP client and till logic, on a bad network, a bad disk and a bad clock. */
+export async function simulatedTablet({ world, shop, random, tally, taken, newKey }, staffId) {
+  const storage = mapStorage();
+  const known = { members: [], diary: [], sales: [] };
+  const confirmed = [];
+  const { accountId } = await world.parts.store.shops.first({ id: shop.id });
+  let [healthy, offline, skew, offset, clockChecked] = [true, false, 0, 0, false];
+  let token, queue;
+
+  const ownClock = () => Date.parse(world.clock()) + skew;
+
+  async function reachServer(url, init) {
+    const response = await fetchFrom(world.app)(url, init);
+    const key = init.headers['idempotency-key'];
+    if (key && response.ok && !taken.has(key)) taken.set(key, Date.parse(world.clock()));
+    return response;
+  }
+
+  async function fetch(url, init) {
+    const fault = healthy ? null : offline ? 'request lost' : random.chance(0.35) && random.pick(FAULTS);
+    if (fault) tally(fault);
+    if (fault === 'login page')
+      return new Response('<form>Accept the terms</form>', { status: random.pick([200, 403]) });
+    if (fault === '401') await world.parts.signIn.signOut(token);
+    if (['reply lost', 'repeated', '5xx after commit'].includes(fault)) await reachServer(url, init);
+    if (fault === 'request lost' || fault === 'reply lost') throw new TypeError('Network request failed');
+    if (fault && fault.startsWith('5xx'))
+      return Response.json({}, { status: 500, headers: { 'x-server-time': world.clock() } });
+    return reachServer(url, init);
+  }
+
+  const listen = () => (serverTime) => {
+    if (!serverTime) return;
+    offset = offsetAfter(offset, {
+      sentAt: ownClock(),
+      heardAt: ownClock(),
+      serverTime: Date.parse(serverTime),
+    });
+    clockChecked = true;
+  };
+  const http = createHttp({ serverUrl: '', fetch, listen });
+
+  storage.beforeWrite = () => {
+    if (healthy || !random.chance(0.08)) return;
+    tally('storage write failed');
+    throw new Error('Disk error');
+  };
+
+  function absorb({ member, booking, purchase }) {
+    known.members = upsert(known.members, member);
+    known.diary = known.diary.map((entry) => (entry.id === booking?.id ? { ...entry, ...booking } : entry));
+    if (purchase) known.sales = upsert(known.sales, purchase);
+  }
+
+  async function restart() {
+    queue?.stop();
+    token = newToken();
+    await world.parts.store.sessions.insert({
+      id: randomUUID(),
+      accountId,
+      tokenHash: sha256(token),
+      lastUsedAt: world.clock(),
+    });
+    if (random.chance(0.5)) [skew, clockChecked] = [(random.below(25) - 12) * 3_600_000, false];
+    queue = createQueue({
+      shopId: shop.id,
+      storage,
+      absorb,
+      send: ({ call, key }) => http(call, { token, key, staffId }),
+      whenKept: async () => undefined,
+    });
+    await queue.load();
+  }
+
+  async function poll() {
+    const query = { date: shop.today() };
+    for (const [name, call] of Object.entries({
+      members: toCall(membersApi.changes),
+      diary: toCall(diaryApi.day, { query }),
+      sales: toCall(salesApi.day, { query }),
+    })) {
+      known[name] = await http(call, { token }).then(
+        ({ items }) => items,
+        () => known[name],
+      );
+    }
+  }
+
+  /** Chooses a tap from what the screen would show, and says in plain terms what was meant by it. */
+  function choose(tapper) {
+    const changes = queue.state
+      .getState()
+      .items.filter(({ refusal }) => !refusal)
+      .map(({ change }) => change);
+    const entry = changes.reduce(applyToBooking, random.pick(known.diary));
+    const member = changes
+      .filter((change) => memberIdOf(change) === entry.memberId)
+      .reduce(
+        applyToLedger,
+        known.members.find(({ id }) => id === entry.memberId),
+      );
+    const status = random.pick(movesOf(entry, tapper.at));
+    const sale = random.pick(
+      sortBy(applyToSales(known.sales, changes), ({ id }) => id).filter(({ voidedAt }) => !voidedAt),
+    );
+
+    if (status && random.chance(0.45))
+      return [
+        outcomeTap(tapper, entry, status),
+        { kind: 'mark', memberId: member.id, bookingId: entry.id, status },
+      ];
+    if (sale && random.chance(0.25))
+      return [voidTap(tapper, sale), { kind: 'void', memberId: sale.memberId, saleKey: sale.id }];
+    const item = random.pick(['bath', 'bath', 'food']);
+    const booking = item === 'bath' && entry.status === 'done' && !isPaid(entry) ? entry : undefined;
+    const quantity = item === 'food' ? 1 + random.below(3) : 1;
+    const tap = saleTap(
+      tapper,
+      { shop, services: [shop.bath], member },
+      { item: shop[item], quantity, booking, useFree: random.chance(0.7) },
+    );
+    const charged = tap.change.purchase.chargedCents;
+    return [
+      tap,
+      {
+        kind: 'sale',
+        memberId: member.id,
+        bookingId: booking?.id,
+        item,
+        quantity,
+        charged,
+        wantsFree: charged === 0,
+      },
+    ];
+  }
+
+  async function tapOnce() {
+    const at = ownClock() + offset;
+    const [tap, meant] = choose({ key: newKey(), staffId, at: new Date(at).toISOString() });
+    const clockError = clockChecked ? at - Date.parse(world.clock()) : 0;
+    await queue.add([tap]).then(
+      () => confirmed.push({ ...meant, key: tap.key, at, clockError }),
+      () => tally('taps refused at the screen'),
+    );
+  }
+
+  await restart();
+  await poll();
+  healthy = false;
+
+  return {
+    confirmed,
+    async step() {
+      const roll = random.below(100);
+      if (roll < 62) await tapOnce();
+      else if (roll < 72) await poll();
+      else if (roll < 82) offline = !offline && random.chance(0.7);
+      else await restart().then(() => tally('restarts'));
+      await queue.run();
+    },
+    /** Heals the network and answers with what is left on the tablet. */
+    async heal() {
+      healthy = true;
+      await restart();
+      await queue.run();
+      queue.stop();
+      return queue.state.getState().items;
+    },
+  };
+}

@@ -1,0 +1,133 @@
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { createAccounts } from '@/api/auth/accounts';
+import { createMemoryStore } from '@/dev/memory-store';
+import { seeded } from '@/dev/random';
+import { createWorld, MORNING } from '../support/world';
+import { expectedBooks } from './model';
+import { simulatedTablet } from './simulated-tablet';
+
+const FIRST_SEED = Number(process.env.FIRST_SEED ?? 0);
+const SEEDS = Number(process.env.SEEDS ?? 150);
+const STEPS = 50;
+
+// The simulation decides when a queue runs, so that a seed always plays out the same way.
+beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
+afterEach(() => vi.useRealTimers());
+
+async function actualBooks(store, shop, member) {
+  const theirs = { memberId: member.id };
+  return {
+    card: await shop.card(member),
+    history: (await store.stampEntries.find(theirs)).reduce((sum, { stamps }) => sum + stamps, 0),
+    statuses: (await store.bookings.find(theirs, { orderBy: ['startAt'] })).map(({ status }) => status),
+    sales: Object.fromEntries(
+      (await store.purchases.find({ ...theirs, voidedAt: null })).map(({ id, chargedCents }) => [
+        id,
+        chargedCents,
+      ]),
+    ),
+    reminders: Object.fromEntries(
+      (await store.reminders.find(theirs)).map(({ kind, dueAt }) => [kind, Date.parse(dueAt)]),
+    ),
+  };
+}
+
+async function simulate(world, store, seed, tally) {
+  Object.assign(world.parts, { store, signIn: createAccounts(store, world.clock) });
+  world.setTime(MORNING);
+  const random = seeded(seed);
+  const shop = await world.openShop();
+  const members = [];
+  for (const [name, times] of [
+    ['Zoë', ['09:00', '12:00']],
+    ['Sam', ['09:30', '11:00']],
+  ]) {
+    const member = { ...(await shop.addMember(name)), stamps: 6 + random.below(6), visits: [] };
+    await shop.giveStamps(member, member.stamps);
+    for (const time of times)
+      member.visits.push({ id: (await shop.book(member, time)).id, start: Date.parse(shop.at(time)) });
+    members.push(member);
+  }
+
+  let keys = 0;
+  const stage = {
+    world,
+    shop,
+    random,
+    tally,
+    taken: new Map(),
+    newKey: () =>
+      `${String(random.below(1e8)).padStart(8, '0')}-0000-4000-8000-${String(keys++).padStart(12, '0')}`,
+  };
+  const tablets = [await simulatedTablet(stage, shop.ana.id), await simulatedTablet(stage, shop.ben.id)];
+  for (let step = 0; step < STEPS; step++) {
+    world.pass(random.below(4));
+    await random.pick(tablets).step();
+  }
+  const left = [await tablets[0].heal(), await tablets[1].heal()];
+
+  const applied = [...stage.taken.keys()];
+  for (const [index, { confirmed }] of tablets.entries()) {
+    const notSaved = left[index].filter(({ refusal }) => refusal).map(({ key }) => key);
+    const own = confirmed.map(({ key }) => key);
+    expect(
+      applied.filter((key) => own.includes(key)),
+      `seed ${seed}: applied in order, or in Not saved`,
+    ).toEqual(own.filter((key) => !notSaved.includes(key)));
+    expect(left[index], `seed ${seed}: nothing still waits`).toHaveLength(notSaved.length);
+    expect(
+      confirmed.filter(({ clockError }) => clockError !== 0),
+      `seed ${seed}: the clock follows the server’s`,
+    ).toEqual([]);
+    tally('taps confirmed', own.length);
+    tally('taps in Not saved', notSaved.length);
+  }
+
+  const meant = new Map(tablets.flatMap(({ confirmed }) => confirmed).map((tap) => [tap.key, tap]));
+  expect(
+    applied.filter((key) => !meant.has(key)),
+    `seed ${seed}: nothing unconfirmed was applied`,
+  ).toEqual([]);
+  const taps = applied.map((key) => ({
+    ...meant.get(key),
+    at: Math.min(meant.get(key).at, stage.taken.get(key)),
+  }));
+  expect(await store.purchases.find({}), `seed ${seed}: one record for each sale`).toHaveLength(
+    taps.filter(({ kind }) => kind === 'sale').length,
+  );
+  for (const member of members) {
+    expect(await actualBooks(store, shop, member), `seed ${seed}: the books`).toEqual(
+      expectedBooks(
+        member,
+        taps.filter(({ memberId }) => memberId === member.id),
+      ),
+    );
+  }
+}
+
+test(`no tap is lost or doubled in ${SEEDS} bad days on two tablets`, { timeout: 0 }, async () => {
+  const world = await createWorld(createMemoryStore());
+  const counts = {};
+  for (let seed = FIRST_SEED; seed < FIRST_SEED + SEEDS; seed++)
+    await simulate(
+      world,
+      createMemoryStore(),
+      seed,
+      (what, count = 1) => (counts[what] = (counts[what] ?? 0) + count),
+    );
+  console.log(counts);
+  expect(counts['taps confirmed']).toBeGreaterThan(SEEDS * 10);
+});
+
+test('the simulation fails when the server’s repeat check is turned off', async () => {
+  const world = await createWorld(createMemoryStore());
+  async function forgetfulDays() {
+    for (let seed = 0; seed < 20; seed++) {
+      const store = createMemoryStore();
+      const transact = (work) =>
+        store.transact((db) => work({ ...db, usedKeys: { ...db.usedKeys, first: async () => undefined } }));
+      await simulate(world, { ...store, transact }, seed, () => undefined);
+    }
+  }
+  await expect(forgetfulDays()).rejects.toThrow(/applied in order, or in Not saved/);
+});
