@@ -28,13 +28,16 @@ export const KEPT = { staleTime: Infinity, gcTime: Infinity };
 /** Yesterday, today and the six days after. */
 export const keptDays = (today: Day) => [-1, 0, 1, 2, 3, 4, 5, 6].map((days) => shiftDay(today, days));
 
+export const isSetup = (queryName: unknown) =>
+  ['shop', 'staff', 'services', 'products', 'offers'].includes(String(queryName));
+
 /** The allow-list. Nothing else reaches the tablet's storage, and so no clinical or custody record does. */
 function isKept({ queryKey: [name, day], state }: Query): boolean {
   const shop = cache.getQueryData<Shop | null>(['shop']);
   if (!shop || state.data === undefined) return false;
   if (name === 'diary') return keptDays(dayOf(shop, now())).includes(String(day));
   if (name === 'sales') return day === dayOf(shop, now());
-  return ['shop', 'staff', 'services', 'products', 'offers', 'roster'].includes(String(name));
+  return name === 'roster' || isSetup(name);
 }
 
 const persistence = {

@@ -5,13 +5,14 @@ import { indexById, sortBy } from '@/domain/lists';
 import { isRefusal, notFound } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
-import { cache, POLL_MS } from './cache';
+import { cache, isSetup, POLL_MS } from './cache';
 import { read } from './server';
 import { shopQuery } from './shop';
 
 /** The members that the tablet keeps, most recent first, as of a revision of the shop. */
 interface Roster {
-  revision: number;
+  revision?: number;
+  setupRevision?: number;
   members: Member[];
 }
 
@@ -48,18 +49,22 @@ export const rosterQuery = queryOptions({
   structuralSharing: false,
   async queryFn(): Promise<Roster> {
     const before = cache.getQueryData<Roster>(KEY);
-    const { revision, whole, items, left } = await readChanges(
+    const { revision, setupRevision, whole, items, left } = await readChanges(
       minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined,
     );
-    const held = cache.getQueryData<Roster>(KEY) ?? { revision: 0, members: [] };
+    const held = cache.getQueryData<Roster>(KEY) ?? { members: [] };
     if (!whole && revision === held.revision) return held;
 
-    void cache.invalidateQueries({ predicate: ({ queryKey }) => queryKey[0] !== KEY[0] });
-    if (!whole) return { revision, members: merge(held.members, items, left) };
+    const setupChanged = whole || setupRevision !== held.setupRevision;
+    void cache.invalidateQueries({
+      predicate: ({ queryKey: [name] }) => name !== KEY[0] && (setupChanged || !isSetup(name)),
+    });
+    if (!whole) return { revision, setupRevision, members: merge(held.members, items, left) };
     renewedAt = now();
     const old = new Set(before?.members);
     return {
       revision,
+      setupRevision,
       members: merge(
         items,
         held.members.filter((member) => !old.has(member)),
@@ -69,7 +74,7 @@ export const rosterQuery = queryOptions({
 });
 
 export const keepMember = (member: Member) =>
-  cache.setQueryData<Roster>(KEY, (held = { revision: 0, members: [] }) => ({
+  cache.setQueryData<Roster>(KEY, (held = { members: [] }) => ({
     ...held,
     members: merge(held.members, [member]),
   }));

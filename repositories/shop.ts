@@ -8,8 +8,9 @@ import { shopApi } from '@/domain/endpoints/shop';
 import { staffApi } from '@/domain/endpoints/staff';
 import { isRefusal } from '@/domain/refusal';
 import type { Shop } from '@/domain/schemas/shop';
+import { cacheStorage } from '@/services/cache-storage';
 import { usePreferences } from '@/services/preferences';
-import { cache, KEPT, POLL_MS, saveCacheSoon } from './cache';
+import { cache, KEPT, POLL_MS } from './cache';
 import { read } from './server';
 import { lockTill } from './session';
 
@@ -29,7 +30,7 @@ export const shopQuery = queryOptions<Shop | null>({
       cache.removeQueries({ predicate: (query) => query.queryKey[0] !== 'shop' });
       lockTill();
       usePreferences.setState({ counterMode: false });
-      void saveCacheSoon();
+      await cacheStorage.removeItem();
     }
     return shop;
   },

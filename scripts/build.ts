@@ -34,8 +34,8 @@ const buildServiceWorker = () =>
     swDest: join(WEB, 'sw.js'),
     globDirectory: WEB,
     globPatterns: ['**/*.{html,js,css,ttf,ico,wasm}'],
-    // Expo keeps the fonts under assets/node_modules, which Workbox ignores by default.
-    globIgnores: [],
+    // The default would leave out our fonts, which Expo keeps under assets/node_modules. Paper's icon font is never loaded.
+    globIgnores: ['**/MaterialCommunityIcons*'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/api\//],

@@ -4,4 +4,4 @@ export const isSecureHost = () => true;
 
 export const onOtherWindowWrite = (_listener: (key: string) => void) => () => undefined as void;
 
-export const keepAppOffline = () => undefined as void;
+export const keepAppOffline = (): (() => void) | undefined => undefined;

@@ -12,10 +12,14 @@ export function onOtherWindowWrite(listener: (key: string) => void) {
 /** Installs the service worker that the build names. A new release shows at the next load, never in the middle of a sale. */
 export function keepAppOffline() {
   const worker = document.querySelector<HTMLMetaElement>('meta[name="service-worker"]')?.content;
-  if (!worker) return;
+  if (!worker) return undefined;
   const whenOffline = () => undefined;
-  navigator.serviceWorker
-    ?.register(worker)
-    .then((registration) => setInterval(() => registration.update().catch(whenOffline), CHECK_FOR_RELEASE_MS))
-    .catch(whenOffline);
+  const check = () =>
+    navigator.serviceWorker
+      ?.register(worker)
+      .then((registration) => registration.update())
+      .catch(whenOffline);
+  void check();
+  const timer = setInterval(check, CHECK_FOR_RELEASE_MS);
+  return () => clearInterval(timer);
 }

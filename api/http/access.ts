@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Access } from '@/domain/endpoints/endpoint';
+import type { Access, Endpoint } from '@/domain/endpoints/endpoint';
 import { conflict, forbidden, invalid, Refusal } from '@/domain/refusal';
 import { changeKey } from '@/domain/schemas/booking';
 import { id } from '@/domain/schemas/fields';
@@ -7,7 +7,7 @@ import { mayActAs, type Role } from '@/domain/schemas/staff';
 import { type Desk, deskAt } from '../desk';
 import type { Parts } from '../parts';
 import { sha256 } from '../secrets';
-import type { Records, Rows } from '../store';
+import type { Records, Rows, Transaction } from '../store';
 import { describeFault } from './errors';
 import type { Caller, Route, StaffCaller } from './route';
 
@@ -65,6 +65,16 @@ async function once({ db, shop }: Desk, key: string, request: FastifyRequest, wr
   return recordId;
 }
 
+const SETUP_PATHS = /^\/(shop|staff|services|products|offers)/;
+
+/** Locks the shop for a write. Tablets read its slow-changing lists again only after a write to one of them. */
+export async function lockFor({ path }: Endpoint, db: Transaction, accountId: string) {
+  const shop = await db.lockShop({ accountId });
+  if (shop && SETUP_PATHS.test(path))
+    await db.shops.update({ id: shop.id }, { setupRevision: shop.revision });
+  return shop;
+}
+
 /** Runs a route for its caller. A staff member's write gets the shop's lock and a transaction here, so none can forget them. */
 export async function serve(
   parts: Parts,
@@ -99,7 +109,7 @@ export async function serve(
 
   if (access === 'counter' || endpoint.method === 'GET' || endpoint.readOnly)
     return atDesk(store, await store.shops.first({ accountId }));
-  const result = await store.transact(async (db) => atDesk(db, await db.lockShop({ accountId })));
+  const result = await store.transact(async (db) => atDesk(db, await lockFor(endpoint, db, accountId)));
   for (const work of followUps)
     work().catch((error) => log.error(describeFault(error), 'Follow-up work failed'));
   return result;

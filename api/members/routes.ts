@@ -54,14 +54,16 @@ export const memberRoutes = [
   ),
 
   route(membersApi.changes, async (caller, { query: { since } }) => {
+    const { id: shopId, revision, setupRevision } = caller.shop;
     const nothing = {
-      shopId: caller.shop.id,
-      revision: caller.shop.revision,
+      shopId,
+      revision,
+      setupRevision,
       whole: false,
       items: [],
       left: [],
     };
-    return since === nothing.revision
+    return since === revision
       ? nothing
       : { ...nothing, ...(await atOneMoment(caller, (desk) => changesSince(desk, since))) };
   }),

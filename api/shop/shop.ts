@@ -59,6 +59,7 @@ export async function createShop(
     logoId: null,
     joinToken: newLinkToken(),
     revision: 1,
+    setupRevision: 1,
   };
   await db.shops.insert(shop);
   await db.staff.insert({

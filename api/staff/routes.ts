@@ -3,6 +3,7 @@ import { staffApi } from '@/domain/endpoints/staff';
 import { conflict, invalid } from '@/domain/refusal';
 import { byName } from '@/domain/search';
 import { type Desk, found } from '../desk';
+import { lockFor } from '../http/access';
 import { route } from '../http/route';
 import type { Rows } from '../store';
 
@@ -62,7 +63,7 @@ export const staffRoutes = [
     if (!(await signIn.isPassword(desk.shop.accountId, body.password)))
       throw invalid('password', 'That is not the owner’s password');
     return store.transact(async (db) => {
-      await db.lockShop({ id: desk.shop.id });
+      await lockFor(staffApi.resetPin, db, desk.shop.accountId);
       return changeStaff({ ...desk, db }, params.id, { pinHash: body.pinHash });
     });
   }),

@@ -24,6 +24,7 @@ export const membersApi = {
     reply: listOf(member).extend({
       shopId: id,
       revision: z.int().describe('Goes up with every change to the shop’s records'),
+      setupRevision: z.int().describe('Goes up when the shop, its staff, its catalogue or its offers change'),
       whole: z.boolean().describe('Whether the items replace all that the caller holds'),
       left: z.array(id),
     }),

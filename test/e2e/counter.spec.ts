@@ -69,9 +69,9 @@ test('a new customer is added, booked, moved, done and charged', async ({ page, 
 test('a double tap on a tile is one sale, and two deliberate sales are two', async ({ page, shop, zoe }) => {
   await openCounter(page, shop);
   await tap(page, 'Purchase', zoe.name);
-  // Low on the screen, where the second tap lands on the confirmation's own buttons.
-  const { x } = await control(page, /Rope toy/).boundingBox();
-  await page.mouse.dblclick(x + 60, 705, { delay: 40 });
+  // Low on the screen, where the second tap lands on the confirmation's Undo.
+  await page.setViewportSize({ width: 1180, height: 700 });
+  await page.mouse.dblclick(100, 620, { delay: 40 });
   await see(page, 'Purchase saved');
   await expect.poll(() => shop.sales()).toMatchObject([{ voidedAt: null }]);
   await tap(page, 'More for Zoë', /Rope toy/);

@@ -179,6 +179,7 @@ CREATE TABLE "shops" (
 	"time_zone" text NOT NULL,
 	"currency" text NOT NULL,
 	"revision" bigint NOT NULL,
+	"setup_revision" bigint NOT NULL,
 	CONSTRAINT "shops_account" UNIQUE("account_id"),
 	CONSTRAINT "shops_join_token" UNIQUE("join_token"),
 	CONSTRAINT "shops_discount" CHECK ("shops"."member_discount_pct" between 0 and 50),
@@ -357,6 +358,7 @@ CREATE INDEX "memberships_search" ON "memberships" USING gin ("search_text" gin_
 CREATE INDEX "pets_member_id_index" ON "pets" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "phone_links_member_id_index" ON "phone_links" USING btree ("member_id");--> statement-breakpoint
 CREATE INDEX "stamp_entries_member_id_shop_id_revision_index" ON "stamp_entries" USING btree ("member_id","shop_id","revision");--> statement-breakpoint
+CREATE INDEX "stamp_entries_staff_id_index" ON "stamp_entries" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "clinical_notes_pet_id_shop_id_revision_index" ON "clinical_notes" USING btree ("pet_id","shop_id","revision");--> statement-breakpoint
 CREATE INDEX "custody_events_pet_id_shop_id_revision_index" ON "custody_events" USING btree ("pet_id","shop_id","revision");--> statement-breakpoint
 CREATE INDEX "permissions_shop_id_last_custody_index" ON "permissions" USING btree ("shop_id","last_custody");--> statement-breakpoint
@@ -368,6 +370,7 @@ CREATE UNIQUE INDEX "bookings_one_per_slot" ON "bookings" USING btree ("service_
 CREATE INDEX "bookings_shop_id_start_at_index" ON "bookings" USING btree ("shop_id","start_at");--> statement-breakpoint
 CREATE INDEX "bookings_member_id_shop_id_start_at_index" ON "bookings" USING btree ("member_id","shop_id","start_at");--> statement-breakpoint
 CREATE INDEX "bookings_service_id_index" ON "bookings" USING btree ("service_id");--> statement-breakpoint
+CREATE INDEX "bookings_updated_by_index" ON "bookings" USING btree ("updated_by");--> statement-breakpoint
 CREATE INDEX "bookings_offer_id_index" ON "bookings" USING btree ("offer_id") WHERE "bookings"."offer_id" is not null;--> statement-breakpoint
 CREATE INDEX "codes_shop_id_code_expires_at_index" ON "codes" USING btree ("shop_id","code","expires_at");--> statement-breakpoint
 CREATE INDEX "codes_member_id_shop_id_expires_at_index" ON "codes" USING btree ("member_id","shop_id","expires_at");--> statement-breakpoint
@@ -377,5 +380,7 @@ CREATE INDEX "purchases_member_id_shop_id_created_at_index" ON "purchases" USING
 CREATE INDEX "purchases_product_id_index" ON "purchases" USING btree ("product_id") WHERE "purchases"."product_id" is not null;--> statement-breakpoint
 CREATE INDEX "purchases_service_id_index" ON "purchases" USING btree ("service_id") WHERE "purchases"."service_id" is not null;--> statement-breakpoint
 CREATE INDEX "purchases_offer_id_index" ON "purchases" USING btree ("offer_id") WHERE "purchases"."offer_id" is not null;--> statement-breakpoint
+CREATE INDEX "purchases_staff_id_index" ON "purchases" USING btree ("staff_id");--> statement-breakpoint
+CREATE INDEX "purchases_voided_by_index" ON "purchases" USING btree ("voided_by") WHERE "purchases"."voided_by" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "reminders_one_pending" ON "reminders" USING btree ("member_id","shop_id","pet_id","kind") WHERE "reminders"."sent_at" is null;--> statement-breakpoint
 CREATE INDEX "reminders_shop_id_due_at_index" ON "reminders" USING btree ("shop_id","due_at") WHERE "reminders"."sent_at" is null;

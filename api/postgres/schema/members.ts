@@ -99,7 +99,7 @@ export const stampEntries = pgTable(
     at: instant().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),
   },
-  (t) => [index().on(t.memberId, t.shopId, t.revision)],
+  (t) => [index().on(t.memberId, t.shopId, t.revision), index().on(t.staffId)],
 );
 
 export const phoneLinks = pgTable(

@@ -61,6 +61,8 @@ export const shops = pgTable(
     timeZone: text().notNull(),
     currency: text().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),
+    /** The revision at which the shop itself, its staff, its catalogue or its offers last changed. */
+    setupRevision: bigint({ mode: 'number' }).notNull(),
   },
   (t) => [
     check('shops_discount', within(t.memberDiscountPct, 0, 50)),

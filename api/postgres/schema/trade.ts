@@ -95,6 +95,7 @@ export const bookings = pgTable(
     index().on(t.shopId, t.startAt),
     index().on(t.memberId, t.shopId, t.startAt),
     index().on(t.serviceId),
+    index().on(t.updatedBy),
     index()
       .on(t.offerId)
       .where(sql`${t.offerId} is not null`),
@@ -144,6 +145,10 @@ export const purchases = pgTable(
     index()
       .on(t.offerId)
       .where(sql`${t.offerId} is not null`),
+    index().on(t.staffId),
+    index()
+      .on(t.voidedBy)
+      .where(sql`${t.voidedBy} is not null`),
     check('purchases_one_item', sql`(${t.serviceId} is null) <> (${t.productId} is null)`),
     check('purchases_quantity', sql`${t.quantity} = 1 or (${t.quantity} > 1 and ${t.serviceId} is null)`),
     check('purchases_money', sql`least(${t.unitPriceCents}, ${t.totalCents}, ${t.chargedCents}) >= 0`),
