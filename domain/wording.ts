@@ -3,6 +3,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type Day, dayOf, type Instant, shiftDay, timeOf, type Zoned } from './calendar';
 import type { BookingStatus } from './schemas/booking';
+import type { ServiceKind } from './schemas/catalogue';
 import type { Pet, Species } from './schemas/pet';
 import type { Purchase } from './schemas/purchase';
 import type { ReminderKind } from './schemas/reminder';
@@ -20,6 +21,13 @@ export const SPECIES_WORDS: Record<Species, string> = {
   cat: 'Cat',
   rabbit: 'Rabbit',
   bird: 'Bird',
+  other: 'Other',
+};
+
+export const KIND_WORDS: Record<ServiceKind, string> = {
+  bath: 'Bath',
+  grooming: 'Grooming',
+  consultation: 'Consultation',
   other: 'Other',
 };
 

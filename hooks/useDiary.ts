@@ -10,7 +10,7 @@ import { CARD_SIZE, freeOnes } from '@/domain/stamps';
 import { outcomeTap } from '@/domain/taps';
 import { diaryQuery } from '@/repositories/shop';
 import { feelSaved } from '@/services/haptics';
-import { newTapper, usePendingChanges } from './useQueue';
+import { newTapper, useIsHeldUp, usePendingChanges } from './useQueue';
 
 /** A day's bookings with the unsent taps laid over them, and the ids of those that have some. */
 export function useDiary(day: Day) {
@@ -20,7 +20,12 @@ export function useDiary(day: Day) {
     () => data?.map((entry) => changes.reduce<DiaryEntry>(applyToBooking, entry)),
     [data, changes],
   );
-  return { data: entries, pendingIds: new Set(changes.map(bookingIdOf)), error, refetch };
+  return {
+    data: entries,
+    pendingIds: new Set(useIsHeldUp() ? changes.map(bookingIdOf) : []),
+    error,
+    refetch,
+  };
 }
 
 const OUTCOMES: Record<BookingStatus, string> = {

@@ -2,11 +2,13 @@ import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCounter } from '@/contexts/counter';
+import { minutesBetween } from '@/domain/calendar';
 import type { Change } from '@/domain/ledger';
 import { forbidden } from '@/domain/refusal';
 import type { Tapper } from '@/domain/taps';
 import { useSession } from '@/repositories/session';
-import { now } from '@/services/connection';
+import { now, useConnection } from '@/services/connection';
+import { useTicking } from './useTicking';
 
 /** The changes that are still on their way to the server, in order, to lay over what it last said. */
 export const usePendingChanges = (concerns: (change: Change) => unknown = () => true) =>
@@ -16,6 +18,19 @@ export const usePendingChanges = (concerns: (change: Change) => unknown = () => 
       items.filter(({ refusal, change }) => refusal === null && concerns(change)).map(({ change }) => change),
     ),
   );
+
+/** Whether to say "Pending sync". A tap that goes straight through should not make the badge blink. */
+export function useIsHeldUp(): boolean {
+  const { state } = useCounter().queue;
+  const online = useConnection((connection) => connection.online);
+  return (
+    useTicking((at) =>
+      state
+        .getState()
+        .items.some((item) => item.refusal === null && Math.abs(minutesBetween(item.at, at)) > 1 / 60),
+    ) || !online
+  );
+}
 
 export function useQueueItems() {
   const { items, serverErrors } = useStore(useCounter().queue.state);

@@ -10,19 +10,21 @@ import type { Purchase } from '@/domain/schemas/purchase';
 import { voidTap } from '@/domain/taps';
 import { salesQuery } from '@/repositories/shop';
 import { now } from '@/services/connection';
-import { newTapper, usePendingChanges } from './useQueue';
+import { newTapper, useIsHeldUp, usePendingChanges } from './useQueue';
 import { useRole } from './useRole';
 
 /** Sales with the unsent ones that belong among them, newest first, and the ids of those still on their way. */
 export function useWithPendingSales(known: Purchase[] | undefined, belongs: (sale: Purchase) => boolean) {
   const changes = usePendingChanges((change) => change.kind !== 'outcome' && belongs(change.purchase));
-  return useMemo(
-    () => ({
-      sales: sortBy(applyToSales(known ?? [], changes), ({ createdAt }) => createdAt, 'desc'),
-      pendingIds: new Set(changes.map((change) => change.kind !== 'outcome' && change.purchase.id)),
-    }),
-    [known, changes],
-  );
+  return {
+    sales: useMemo(
+      () => sortBy(applyToSales(known ?? [], changes), ({ createdAt }) => createdAt, 'desc'),
+      [known, changes],
+    ),
+    pendingIds: new Set(
+      useIsHeldUp() ? changes.map((change) => change.kind !== 'outcome' && change.purchase.id) : [],
+    ),
+  };
 }
 
 /** `whole` is false while the tablet knows only of its own sales. */

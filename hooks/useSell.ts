@@ -15,6 +15,8 @@ import { now } from '@/services/connection';
 import { feelSaved } from '@/services/haptics';
 import { newTapper } from './useQueue';
 
+const LEAVING_MS = 1000;
+
 /** What the confirmation needs to find a sale again, as route parameters. */
 export type Receipt = { memberId: string; day: string; ids: string; stampsBefore: string };
 
@@ -53,7 +55,7 @@ async function settleQuestions(
 /** Saves a sale on the tablet. Two baths are two purchases, each priced after the one before. */
 export function useSell() {
   const { shop, services, queue, money } = useCounter();
-  const selling = useRef(false);
+  const busyUntil = useRef(0);
 
   async function sell(
     buyer: Member,
@@ -86,10 +88,12 @@ export function useSell() {
     };
   }
 
-  // Two fingers on two tiles would otherwise price both from the same card.
+  // A second finger, or a tap that slides to the next tile before the screen has changed, is not a second sale.
   return async (...sale: Parameters<typeof sell>) => {
-    if (selling.current) return undefined;
-    selling.current = true;
-    return sell(...sale).finally(() => (selling.current = false));
+    if (performance.now() < busyUntil.current) return undefined;
+    busyUntil.current = Infinity;
+    const receipt = await sell(...sale).finally(() => (busyUntil.current = 0));
+    if (receipt) busyUntil.current = performance.now() + LEAVING_MS;
+    return receipt;
   };
 }

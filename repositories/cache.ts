@@ -8,7 +8,8 @@ import { now } from '@/services/connection';
 import { isFinal } from '@/services/http';
 
 export const POLL_MS = 2000;
-const SAVE_AFTER_MS = 1000;
+// Long enough that a sale and the poll which follows it share one write.
+const SAVE_AFTER_MS = POLL_MS + 500;
 
 export const cache = new QueryClient({
   defaultOptions: {

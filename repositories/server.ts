@@ -62,5 +62,8 @@ export const saveAndLeave: typeof save = (endpoint, ...input) =>
 export const signIn = async (body: InputOf<typeof authApi.signIn>['body']) =>
   changeSession((await read(authApi.signIn, { body })).token);
 
-/** Needs a connection, so that the token is really revoked. */
-export const signOut = () => write(authApi.signOut).then(() => changeSession(null));
+/** Offline the token cannot be revoked, but this tablet held the only copy and destroys it. */
+export async function signOut() {
+  await write(authApi.signOut).catch(() => undefined);
+  await changeSession(null);
+}

@@ -72,7 +72,10 @@ async function main() {
     outdir: 'dist/api',
     bundle: true,
     platform: 'node',
-    packages: 'external',
+    // Bundling the libraries leaves out their unused parts, which the server would otherwise hold in memory.
+    external: ['@node-rs/argon2', 'pg-native'],
+    minifyWhitespace: true,
+    lineLimit: 200,
   });
   await buildWebApp();
   await buildServiceWorker();

@@ -1,8 +1,11 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyBaseLogger } from 'fastify';
 import type { PushSender } from './push-sender';
 
 /** How many messages are with the sender at one time. */
 export const PUSH_BATCH = 100;
+
+const PATIENCE_MS = 60_000;
 
 /** Sends one message and says whether it went. A failure is logged, without the token, and stops nothing else. */
 export async function deliver(
@@ -12,7 +15,11 @@ export async function deliver(
   message: { title: string; body: string },
 ) {
   try {
-    await push.send(pushToken, message.title, message.body);
+    const tooSlow = sleep(PATIENCE_MS, new Error('The sender did not answer'), { ref: false });
+    await Promise.race([
+      push.send(pushToken, message.title, message.body),
+      tooSlow.then((error) => Promise.reject(error)),
+    ]);
     return true;
   } catch (error) {
     log.warn({ fault: String(error).replaceAll(pushToken, '[push token]') }, 'A push was not sent');

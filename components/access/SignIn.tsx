@@ -18,7 +18,7 @@ export function SignIn() {
     <Doorway name="Wagtill" motto="The diary, sales, stamps and tags for your counter.">
       <Column gap={24}>
         <Column gap={8}>
-          <Text kind="display" role="heading">
+          <Text kind="display" role="heading" aria-level={1}>
             Sign in
           </Text>
           <Text quiet>The owner signs in once on each tablet.</Text>

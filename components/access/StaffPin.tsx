@@ -14,7 +14,7 @@ export function StaffPin() {
   if (forgot) return <ForgotPin onBack={() => setForgot(false)} />;
   return (
     <Doorway name={shop.name} logoUrl={shop.logoUrl} motto={formatDay(today, 'EEEE d MMMM')}>
-      <Text kind="title" role="heading" center>
+      <Text kind="title" role="heading" aria-level={1} center>
         {PIN_TITLES.staff}
       </Text>
       <PinPad />

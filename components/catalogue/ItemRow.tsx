@@ -1,6 +1,6 @@
 import { useCounter } from '@/contexts/counter';
 import { isService, type Item } from '@/domain/schemas/catalogue';
-import { nameDuration, plural } from '@/domain/wording';
+import { KIND_WORDS, nameDuration, plural } from '@/domain/wording';
 import { Badge } from '../ui/Badge';
 import { IconSquare } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -32,7 +32,9 @@ export function ItemRow({ item, onPress }: { item: Item; onPress(): unknown }) {
   return (
     <ListRow
       title={item.name}
-      detail={isService(item) ? `${price} · ${nameDuration(item.durationMin)}` : price}
+      detail={
+        isService(item) ? `${price} · ${nameDuration(item.durationMin)} · ${KIND_WORDS[item.kind]}` : price
+      }
       lead={<ItemIcon item={item} />}
       chevron
       onPress={onPress}

@@ -109,7 +109,13 @@ export function CounterMode() {
               <Column gap={8} style={{ flex: 1, justifyContent: 'space-between', overflow: 'hidden' }}>
                 <Row style={{ gap: 20 }}>
                   {shop.logoUrl && <Logo url={shop.logoUrl} size={narrow ? 56 : 112} />}
-                  <Text kind={narrow ? 'heading' : 'display'} role="heading" color={brand.white} lines={2}>
+                  <Text
+                    kind={narrow ? 'heading' : 'display'}
+                    role="heading"
+                    aria-level={1}
+                    color={brand.white}
+                    lines={2}
+                  >
                     {shop.name}
                   </Text>
                 </Row>

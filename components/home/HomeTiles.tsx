@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { scopesOf } from '@/domain/schemas/permission';
 import { useDiary } from '@/hooks/useDiary';
@@ -13,8 +14,13 @@ function startCounterMode() {
 }
 
 export function HomeTiles() {
-  const { shop, today } = useCounter();
-  const toCome = useDiary(today).data?.filter(({ status }) => status === 'booked').length;
+  const bookings = useDiary(useCounter().today).data;
+  return <Doors toCome={bookings?.filter(({ status }) => status === 'booked').length} />;
+}
+
+// Home stays under every other screen, so it redraws only when one of its figures changes.
+const Doors = memo(function Doors({ toCome }: { toCome?: number }) {
+  const { shop } = useCounter();
   const live = useOffers().live.length;
   const tiles: TileProps[] = [
     tileTo('/today', 'Today', toCome ? `${toCome} still to come` : 'The diary', 'calendar-outline', 'blue'),
@@ -36,4 +42,4 @@ export function HomeTiles() {
       : []),
   ];
   return <Tiles tiles={tiles} />;
-}
+});

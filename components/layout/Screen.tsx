@@ -77,7 +77,13 @@ export function Screen({
         >
           <Row style={{ flex: 1, minWidth: titleRoom, gap: 20 }}>
             {lead ?? <Button look="quiet" icon="arrow-back" label="Back" iconOnly={narrow} onPress={back} />}
-            <Text kind="title" role="heading" lines={narrow ? 2 : 1} style={{ flex: 1, minWidth: 0 }}>
+            <Text
+              kind="title"
+              role="heading"
+              aria-level={1}
+              lines={narrow ? 2 : 1}
+              style={{ flex: 1, minWidth: 0 }}
+            >
               {title}
             </Text>
           </Row>

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { sortBy } from '@/domain/lists';
 import type { Member } from '@/domain/schemas/member';
 import { readTagCode } from '@/domain/tag-code';
@@ -12,7 +12,15 @@ import { ListRow } from '../ui/ListRow';
 import { Blank, Loaded } from '../ui/States';
 import { SearchBox } from '../ui/TextBox';
 
-function MemberRow({ member, inToday, onPress }: { member: Member; inToday: boolean; onPress(): void }) {
+const MemberRow = memo(function MemberRow({
+  member,
+  inToday,
+  onPick,
+}: {
+  member: Member;
+  inToday: boolean;
+  onPick(id: string): void;
+}) {
   const detail = [petNames(member.pets) || member.phone, inToday && 'in today'].filter(Boolean).join(' · ');
   return (
     <ListRow
@@ -20,12 +28,12 @@ function MemberRow({ member, inToday, onPress }: { member: Member; inToday: bool
       detail={detail}
       lead={<Avatar name={member.name} />}
       commits
-      onPress={onPress}
+      onPress={() => onPick(member.id)}
     >
       <StampBadge card={useWithPending(member).stampCard} />
     </ListRow>
   );
-}
+});
 
 export const NobodyFound = ({ searching }: { searching: boolean }) =>
   searching ? (
@@ -86,7 +94,7 @@ export function MemberFinder({ onPick, inToday = NOBODY, onScan }: Props) {
             data={found}
             onEndReached={search.more}
             renderItem={({ item }) => (
-              <MemberRow member={item} inToday={inToday.includes(item.id)} onPress={() => onPick(item.id)} />
+              <MemberRow member={item} inToday={inToday.includes(item.id)} onPick={onPick} />
             )}
             ListEmptyComponent={<NobodyFound searching={query.trim() !== ''} />}
           />

@@ -61,7 +61,7 @@ export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
         />
       ) : (
         <Card>
-          <Field form={form} name="text" label="Note" multiline />
+          <Field form={form} name="text" label="Note" multiline autoComplete="off" />
           <Field
             form={form}
             name="weightKg"

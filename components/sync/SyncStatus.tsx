@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useQueueItems } from '@/hooks/useQueue';
+import { useIsHeldUp, useQueueItems } from '@/hooks/useQueue';
 import { useConnection } from '@/services/connection';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -10,6 +10,7 @@ export const PendingBadge = () => <Badge tone="gold" icon="cloud-upload-outline"
 export function SyncButton() {
   const { pending, notSaved } = useQueueItems();
   const online = useConnection((connection) => connection.online);
+  const heldUp = useIsHeldUp();
   const open = () => router.push('/sync');
   if (notSaved.length > 0)
     return (
@@ -20,7 +21,7 @@ export function SyncButton() {
         onPress={open}
       />
     );
-  if (pending.length > 0)
+  if (pending.length > 0 && heldUp)
     return (
       <Button
         look="waiting"

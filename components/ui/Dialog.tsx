@@ -31,7 +31,7 @@ export function Dialog({
           contentContainerStyle={{ flexGrow: 1, padding: 16, alignItems: 'center', justifyContent: 'center' }}
         >
           <Card style={{ width: 620, maxWidth: '100%', borderRadius: radii.banner }}>
-            <Text kind="title" role="heading" center>
+            <Text kind="title" role="heading" aria-level={1} center>
               {title}
             </Text>
             <ProblemContext value={setProblem}>{children}</ProblemContext>

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import type { HardwareKeysProps } from './HardwareKeys';
 
 /** Hears the keys that are not being typed into a field. */
@@ -10,7 +10,7 @@ export function HardwareKeys({ onKey }: HardwareKeysProps) {
     event.preventDefault();
     event.stopPropagation();
   });
-  useEffect(() => {
+  useLayoutEffect(() => {
     const listener = (event: KeyboardEvent) => hear(event);
     window.addEventListener('keydown', listener, true);
     return () => window.removeEventListener('keydown', listener, true);

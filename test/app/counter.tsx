@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 import { WEEKDAYS } from '@/domain/calendar';
 import { pinHashOf } from '@/domain/pin';
 import { changeSession } from '@/repositories/session';
@@ -117,6 +118,7 @@ export async function openCounter() {
     return { ok: true, headers: new Map([['x-server-time', NOW]]), json: async () => reply ?? { items: [] } };
   };
 
+  Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
   await AsyncStorage.clear();
   usePreferences.setState(usePreferences.getInitialState());
   await changeSession('token');

@@ -1,8 +1,8 @@
+import { readFileSync } from 'node:fs';
 import { setOwnerPassword } from '@/api/auth/accounts';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { plusDays } from '@/domain/calendar';
 import { shopApi } from '@/domain/endpoints/shop';
-import { readFileSync } from 'node:fs';
 import {
   control,
   enterPin,
@@ -33,7 +33,7 @@ test('1. Empty start: set up a shop, reach Home, and Today is empty', async ({ p
   await tap(page, 'Next', 'Next', 'Next', '20%', 'Next');
   await fill(page, { 'Your name': 'Ana' });
   await tap(page, '1', '2', '3', '4', 'Create shop', 'Bath, £40.00');
-  await see(page, '£40.00 · 45 min');
+  await see(page, '£40.00 · 45 min · Bath');
   await tap(page, 'Open the counter');
   await see(
     page,

@@ -12,11 +12,11 @@ import { useCounter } from '@/contexts/counter';
 import { servicesApi } from '@/domain/endpoints/catalogue';
 import { moneyText } from '@/domain/money';
 import { BATH_KINDS, serviceFields, type ServiceKind } from '@/domain/schemas/catalogue';
-import { nameDuration } from '@/domain/wording';
+import { KIND_WORDS, nameDuration } from '@/domain/wording';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { save } from '@/repositories/server';
 
-const KINDS = optionsOf({ bath: 'Bath', grooming: 'Grooming', consultation: 'Consultation', other: 'Other' });
+const KINDS = optionsOf(KIND_WORDS);
 const BLANK = { name: '', kind: 'bath', durationMin: 45, priceCents: '', earnsStamp: true } as const;
 
 export default function ServiceForm() {
