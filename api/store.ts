@@ -40,7 +40,10 @@ export type Tables = { [Name in keyof Rows]: Table<Rows[Name]> };
 /** A store only keeps and finds records. The rules live in the use cases, so they exist once. */
 export interface Records extends Tables {
   /** Bookings, each with its pet, member and service. */
-  diary(where: Where<Rows['bookings']>, range?: Range<Rows['bookings']>): Promise<DiaryEntry[]>;
+  diary(
+    where: Where<Rows['bookings']>,
+    range?: Range<Rows['bookings']>,
+  ): Promise<(DiaryEntry & { member: Pick<Rows['memberships'], 'petsOnLeaving'> })[]>;
 }
 
 export interface Transaction extends Records {

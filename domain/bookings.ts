@@ -14,7 +14,8 @@ export const MOST_FUTURE_BOOKINGS = 10;
 export const cancelUntil = ({ startAt }: Pick<Booking, 'startAt'>) =>
   plusMinutes(startAt, -CANCEL_HOURS * 60);
 
-export const withinUndo = (tappedAt: Instant, now: Instant) => minutesBetween(tappedAt, now) <= UNDO_MINUTES;
+export const withinUndo = (tappedAt: Instant, now: Instant) =>
+  Math.abs(minutesBetween(tappedAt, now)) <= UNDO_MINUTES;
 
 /** The statuses that hold a slot. */
 export const LIVE_STATUSES: readonly BookingStatus[] = ['booked', 'done'];

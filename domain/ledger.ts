@@ -31,8 +31,11 @@ export interface OutcomeChange {
   at: Instant;
 }
 
-export const memberIdOf = (change: Change) =>
-  (change.kind === 'outcome' ? change.booking : change.purchase).memberId;
+const recordOf = (change: Change) => (change.kind === 'outcome' ? change.booking : change.purchase);
+
+export const subjectOf = (change: Change) => recordOf(change).id;
+
+export const memberIdOf = (change: Change) => recordOf(change).memberId;
 
 export const bookingIdOf = (change: Change) =>
   change.kind === 'outcome' ? change.booking.id : change.purchase.bookingId;

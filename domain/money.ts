@@ -40,12 +40,17 @@ export const moneyText = (cents: number, currency: string) =>
 
 /** Reads a typed price, with or without the shop's own currency sign or code. */
 export function readMoney(typed: string, currency: string): Reading {
-  const bare = typed
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(currency, '')
-    .replace(currencySign(currency).toUpperCase(), '');
-  if (/[$£€¥₹₩]/.test(bare)) return { problem: `Prices in this shop are in ${currency}` };
+  const text = typed.trim().toUpperCase();
+  // Only at either end: without its sign, 12€50 would be 1250.
+  // Some devices write A$ where people type $.
+  const own = currencySign(currency).toUpperCase();
+  const signs = [currency, own, own.replace(/^[A-Z]+(?=[$¥])/, '')];
+  const [before = '', after = ''] = [
+    signs.find((sign) => text.startsWith(sign)),
+    signs.find((sign) => text.endsWith(sign)),
+  ];
+  const bare = text.slice(before.length, text.length - after.length);
+  if (/^[$£€¥₹₩]|[$£€¥₹₩]$/.test(bare)) return { problem: `Prices in this shop are in ${currency}` };
   const reading = readNumber(bare, decimalsOf(currency));
   if ('value' in reading && reading.value > LIMITS.priceCents)
     return { problem: `The highest price is ${formatMoney(LIMITS.priceCents, currency)}` };

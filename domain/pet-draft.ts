@@ -19,9 +19,8 @@ export const petDraft = petInput.extend({
   breed: petInput.shape.breed.unwrap().unwrap(),
   birthDate: typedDate,
 });
-export type PetDraft = z.input<typeof petDraft>;
 
-export const draftOf = (pet?: Pet): PetDraft => ({
+export const draftOf = (pet?: Pet): z.input<typeof petDraft> => ({
   name: pet?.name ?? '',
   species: pet?.species ?? 'dog',
   breed: pet?.breed ?? '',

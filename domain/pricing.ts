@@ -1,4 +1,4 @@
-import { isLive, isPaid } from './bookings';
+import { holdsStamp, isLive, isPaid } from './bookings';
 import { dayOf, type Instant, plusDays, plusMinutes } from './calendar';
 import { sortBy } from './lists';
 import { lineTotal } from './money';
@@ -9,7 +9,7 @@ import type { Ledger, Member } from './schemas/member';
 import type { OfferTerms } from './schemas/offer';
 import type { PriceReason } from './schemas/purchase';
 import type { Shop } from './schemas/shop';
-import { freeOnes } from './stamps';
+import { addStamps, freeOnes } from './stamps';
 
 /** How far back a ledger reaches, and so how long a done visit is offered for payment. */
 export const LEDGER_DAYS = 7;
@@ -28,6 +28,8 @@ export interface SaleChoice {
   petId?: string;
   /** The visit that Charge names. */
   booking?: Booking;
+  /** The visit that a tablet took the sale to be for, though another may since have charged or moved it. */
+  shownBookingId?: string;
   packDays?: number;
   useFree?: boolean;
   /** "Other price" */
@@ -82,6 +84,7 @@ export const unspentCodes = ({ shop, member, at }: Pick<Till, 'shop' | 'member' 
     ({ offerId, redeemedAt, spentOn }) =>
       offerId &&
       !spentOn &&
+      !member.visits.some((visit) => visit.offerId === offerId && isPaid(visit)) &&
       redeemedAt &&
       redeemedAt <= plusMinutes(at, 1) &&
       dayOf(shop, redeemedAt) === dayOf(shop, at),
@@ -92,7 +95,8 @@ export function quote(till: Till, choice: SaleChoice): Quote {
   const { shop, member } = till;
   const { item, quantity = 1, unitPriceCents = item.priceCents } = choice;
   const service = isService(item) ? item : null;
-  const booking = service && (choice.booking ?? visitToPay(till, service, choice.petId));
+  const shown = member.visits.find((visit) => visit.id === choice.shownBookingId && isLive(visit));
+  const booking = service && (choice.booking ?? visitToPay(till, service, choice.petId) ?? shown ?? null);
   const canUseFree = Boolean(service?.earnsStamp) && freeOnes(member.stampCard) > 0;
 
   const pctOf = (terms?: OfferTerms | null) =>
@@ -117,7 +121,10 @@ export function quote(till: Till, choice: SaleChoice): Quote {
     canUseFree,
   });
 
-  if (choice.useFree && canUseFree) return priced('free', 100);
+  // The tenth visit can be its own free one, even if the Done that earned it never reached the server.
+  const completesCard =
+    service?.earnsStamp && booking && !holdsStamp(booking) && freeOnes(addStamps(member.stampCard, 1)) > 0;
+  if (choice.useFree && (canUseFree || completesCard)) return priced('free', 100);
   if (pctOf(bestCode) > Math.max(bookedPct, shop.memberDiscountPct))
     return priced('offer', pctOf(bestCode), bestCode);
   if (bookedPct > shop.memberDiscountPct) return priced('offer', bookedPct);

@@ -15,7 +15,7 @@ export const NO_FREE_ONE = 'There was no free one left to use.';
 export const petsAtHome = ({ pets }: Pick<Member, 'pets'>) => pets.filter((pet) => !pet.gone);
 
 /** The reminder that selling this sets, which is also why the sale needs a pet. */
-export function reminderKindOf(item: Item): ReminderKind | null {
+function reminderKindOf(item: Item): ReminderKind | null {
   if (isService(item)) return BATH_KINDS.includes(item.kind) ? 'bath' : null;
   return item.isFood ? 'food' : null;
 }

@@ -43,6 +43,7 @@ export function saleTap(tapper: Tapper, till: Omit<Till, 'at'>, choice: SaleChoi
     // The server may know of a booking that this tablet doesn't, so a service names only what staff chose.
     petId: (purchase.productId && purchase.petId) ?? choice.petId,
     bookingId: choice.booking?.id,
+    shownBookingId: booking?.id,
     packDays: purchase.packDays ?? undefined,
     useFree: purchase.reason === 'free',
     unitPriceCents: choice.unitPriceCents,

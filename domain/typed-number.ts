@@ -7,7 +7,8 @@ export function readNumber(typed: string, decimals: number): Reading {
   const text = typed.normalize('NFKC').replace(/’/g, "'").trim();
   const unclear = { problem: `Enter a number such as ${(12.5 - (decimals ? 0 : 0.5)).toFixed(decimals)}` };
   if (/^[-−–]/.test(text)) return { problem: 'It cannot be less than zero' };
-  if (!/\d/.test(text)) return unclear;
+  // Normalising turns a raised or circled digit into a plain one, and 12² is not 122.
+  if (!/\d/.test(text) || /[²³¹\u2070-\u24ff]/.test(typed)) return unclear;
 
   const scaled = (whole: string, fraction = '') => ({
     value: Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0')),

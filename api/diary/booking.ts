@@ -9,9 +9,8 @@ import { STATUS_WORDS } from '@/domain/wording';
 import { type Desk, found } from '../desk';
 import { type MemberView, viewMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
-
-export const diaryEntryOf = async ({ db, shop }: Desk, id: string) =>
-  found((await db.diary({ id, shopId: shop.id }))[0], 'Booking');
+import { adoptSale } from './adopt-sale';
+import { diaryEntryOf } from './read';
 
 export const bookingsOn = ({ db, shop }: Desk, day: Day) =>
   db.bookings.find(
@@ -29,8 +28,17 @@ async function termsAt({ db, shop, now }: Desk, serviceId: string, startAt: Inst
   );
 }
 
-async function announceBooking(desk: Desk, member: MemberView, petId: string, kind: ServiceKind) {
+export function checkPet({ pets }: MemberView, petId: string) {
+  const pet = found(
+    pets.find(({ id }) => id === petId),
+    'Pet',
+  );
+  if (pet.gone) throw conflict('pet_gone', `${pet.name} is no longer with this member.`, 'petId');
+}
+
+async function announceBooking(desk: Desk, member: MemberView, booking: Booking, kind: ServiceKind) {
   const { db, shop, now } = desk;
+  const { petId } = await adoptSale(desk, booking);
   await db.memberships.update(
     { memberId: member.id, shopId: shop.id },
     { lastSeenAt: now, revision: shop.revision },
@@ -42,11 +50,7 @@ async function announceBooking(desk: Desk, member: MemberView, petId: string, ki
 export async function addBooking(desk: Desk, staffId: string | null, input: BookingInput): Promise<string> {
   const { db, shop, now } = desk;
   const member = await viewMember(desk, input.memberId);
-  const pet = found(
-    member.pets.find(({ id }) => id === input.petId),
-    'Pet',
-  );
-  if (pet.gone) throw conflict('pet_gone', `${pet.name} is no longer with this member.`, 'petId');
+  checkPet(member, input.petId);
   const service = await bookableService(desk, input.serviceId);
   const slot = openSlot(shop, input.startAt, service, await bookingsOn(desk, dayOf(shop, input.startAt)));
   if (slot.state === 'overlaps' && !staffId)
@@ -67,13 +71,16 @@ export async function addBooking(desk: Desk, staffId: string | null, input: Book
     payments: [],
   };
   await db.bookings.insert(booking);
-  await announceBooking(desk, member, pet.id, service.kind);
+  await announceBooking(desk, member, booking, service.kind);
   return id;
 }
 
 export async function moveBooking(desk: Desk, staffId: string, id: string, startAt: Instant) {
   const { db, shop, now } = desk;
-  const { status, memberId, petId, service, durationMin, offerId } = await diaryEntryOf(desk, id);
+  const entry = await diaryEntryOf(desk, id);
+  const { status, memberId, petId, service, durationMin, offerId } = entry;
+  const member = await viewMember(desk, memberId);
+  checkPet(member, petId);
   if (status !== 'booked')
     throw conflict('wrong_status', `This booking is marked ${STATUS_WORDS[status]}, so it cannot be moved.`);
   const others = (await bookingsOn(desk, dayOf(shop, startAt))).filter((other) => other.id !== id);
@@ -85,5 +92,5 @@ export async function moveBooking(desk: Desk, staffId: string, id: string, start
     { id },
     { ...terms, startAt, updatedBy: staffId, changeId: randomUUID(), changedAt: now },
   );
-  await announceBooking(desk, await viewMember(desk, memberId), petId, service.kind);
+  await announceBooking(desk, member, { ...entry, startAt }, service.kind);
 }

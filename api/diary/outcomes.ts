@@ -3,19 +3,19 @@ import { checkMove, isLive, LIVE_STATUSES } from '@/domain/bookings';
 import { earlier } from '@/domain/calendar';
 import { applyToBooking, applyToLedger, type OutcomeChange } from '@/domain/ledger';
 import { conflict } from '@/domain/refusal';
-import { petsAtHome } from '@/domain/sales';
 import type { Booking, OutcomeInput } from '@/domain/schemas/booking';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import type { Desk } from '../desk';
 import { saveCard } from '../members/stamps';
 import { type MemberView, viewAnyMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
-import { diaryEntryOf } from './booking';
+import { adoptSale } from './adopt-sale';
+import { checkPet } from './booking';
+import { diaryEntryOf } from './read';
 
 async function checkRevival({ db }: Desk, { serviceId, startAt, petId }: Booking, member: MemberView) {
   if (!member.active) throw conflict('member_left', `${member.name} is no longer a member.`);
-  if (!petsAtHome(member).some(({ id }) => id === petId))
-    throw conflict('pet_gone', 'This pet is no longer with its owner.');
+  checkPet(member, petId);
   if (await db.bookings.first({ serviceId, startAt, status: { in: LIVE_STATUSES } })) {
     throw conflict('slot_taken', 'That time has gone to another booking, so this cannot be undone.');
   }
@@ -28,9 +28,10 @@ export async function setStatus(
 ) {
   const { id, staffId, changeId } = tap;
   const at = earlier(input.occurredAt ?? desk.now, desk.now);
-  const entry = await diaryEntryOf(desk, id);
+  const stored = await diaryEntryOf(desk, id);
+  checkMove(stored, input, at);
+  const entry = isLive(stored) ? stored : await adoptSale(desk, stored);
   const { service, pet } = entry;
-  checkMove(entry, input, at);
   const before = await viewAnyMember(desk, entry.memberId, entry.startAt);
   if (!isLive(entry)) await checkRevival(desk, entry, before);
 

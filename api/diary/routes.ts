@@ -4,13 +4,15 @@ import { diaryApi } from '@/domain/endpoints/diary';
 import { route } from '../http/route';
 import { viewAnyMember } from '../members/view';
 import { answerTap } from '../sales/answer-tap';
-import { addBooking, diaryEntryOf, moveBooking } from './booking';
+import { addBooking, moveBooking } from './booking';
 import { setStatus } from './outcomes';
+import { diaryEntryOf, readDiary } from './read';
 
 export const diaryRoutes = [
-  route(diaryApi.day, async ({ db, shop }, { query }) => ({
-    items: await db.diary(
-      { shopId: shop.id, startAt: dayRange(shop, query.date) },
+  route(diaryApi.day, async (desk, { query }) => ({
+    items: await readDiary(
+      desk,
+      { startAt: dayRange(desk.shop, query.date) },
       { orderBy: ['startAt', 'id'] },
     ),
   })),

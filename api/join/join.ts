@@ -1,10 +1,11 @@
+import { plusMinutes } from '@/domain/calendar';
 import { conflict, Refusal } from '@/domain/refusal';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
 import { type Desk, deskAt, found } from '../desk';
 import { withProfile } from '../me/profile-lock';
-import { enrol, hasNamesake, startMembership } from '../members/enrol';
+import { enrol, namesakes, resumeMembership, startMembership } from '../members/enrol';
 import { announceProfile } from '../members/profile';
 import { activeMembership } from '../members/view';
 import type { Parts } from '../parts';
@@ -28,36 +29,49 @@ export const welcome = async (desk: Desk, member: Rows['members'], token: string
   shop: shopFront(desk.shop),
 });
 
+/** Nobody has verified a name or a number, so knowing them must open nothing. */
+async function refuseNamesake(desk: Desk, contact: ContactInput) {
+  if ((await namesakes(desk, contact, 'active')).length > 0)
+    throw conflict('already_member', 'Already a member? Ask at the counter to link this phone.');
+}
+
 export const joinAsNew = (
   { store, clock }: Parts,
   shopId: string,
   contact: ContactInput,
   pets: readonly PetInput[],
+  attempt?: string,
 ) =>
   store.transact(async (db) => {
     const desk = deskAt(db, found(await db.lockShop({ id: shopId }), 'Shop'), clock());
-    // Nobody has verified a name or a number, so knowing them must open nothing.
-    if (await hasNamesake(desk, contact))
-      throw conflict('already_member', 'Already a member? Ask at the counter to link this phone.');
     const token = newToken();
-    return welcome(desk, await enrol(desk, contact, pets, sha256(token)), token);
+    const key = attempt && `join ${sha256(attempt)}`;
+    const used = key && (await db.usedKeys.first({ shopId, key }));
+    const same =
+      used && (await db.members.first({ id: used.recordId, createdAt: { gt: plusMinutes(desk.now, -60) } }));
+    if (same) {
+      await db.members.update({ id: same.id }, { tokenHash: sha256(token) });
+      return welcome(desk, same, token);
+    }
+    await refuseNamesake(desk, contact);
+    const member = await enrol(desk, contact, pets, sha256(token));
+    if (key && !used) await db.usedKeys.insert({ shopId, key, requestHash: '', recordId: member.id });
+    return welcome(desk, member, token);
   });
 
 export const joinAsKnown = (parts: Parts, shopId: string, member: Rows['members'], token: string) =>
   withProfile(
     parts,
     member.id,
-    async ({ db, desks, memberId, now }) => {
+    async ({ db, desks, memberId }) => {
       const desk = found(
         desks.find(({ shop }) => shop.id === shopId),
         'Shop',
       );
       if (await db.memberships.first({ memberId, shopId })) {
-        await db.memberships.update(
-          { memberId, shopId, status: 'left' },
-          { status: 'active', joinedAt: now, lastSeenAt: now },
-        );
+        await resumeMembership(desk, memberId);
       } else {
+        await refuseNamesake(desk, member);
         await startMembership(desk, member);
         await db.memberships.update({ memberId }, { shared: true });
       }

@@ -16,7 +16,7 @@ export const joinRoutes = [
     const shop = await shopToJoin(parts.store, body.joinToken);
     if (token) return joinAsKnown(parts, shop.id, await memberWithToken(parts.store, token), token);
     if (!body.member) throw invalid('member', 'Enter your name and phone number');
-    return joinAsNew(parts, shop.id, body.member, body.pets ?? []);
+    return joinAsNew(parts, shop.id, body.member, body.pets ?? [], body.attempt);
   }),
 
   route(joinApi.offerLink, async (desk, { params }) => {

@@ -4,14 +4,18 @@ import { plusDays } from '@/domain/calendar';
 import { conflict, invalid } from '@/domain/refusal';
 import type { BookingInput } from '@/domain/schemas/booking';
 import type { Desk } from '../desk';
-import { addBooking, diaryEntryOf } from '../diary/booking';
+import { addBooking } from '../diary/booking';
 import { setStatus } from '../diary/outcomes';
+import { diaryEntryOf } from '../diary/read';
 
 export async function bookOwn(desk: Desk, input: BookingInput) {
   const { db, shop, now } = desk;
   if (input.startAt < now) throw invalid('startAt', 'That time has passed. Choose a later one.');
   if (input.startAt > plusDays(now, BOOK_AHEAD_DAYS))
     throw invalid('startAt', `You can book up to ${BOOK_AHEAD_DAYS} days ahead.`);
+  // After a lost reply, "that time is taken" would invite a second booking.
+  if (await db.bookings.first({ ...input, status: 'booked' }))
+    throw conflict('already_booked', 'You already have this booking.');
   const held = await db.bookings.find(
     { memberId: input.memberId, shopId: shop.id, status: 'booked', startAt: { gte: now } },
     { only: ['id'] },

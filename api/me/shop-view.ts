@@ -7,6 +7,7 @@ import { slotsOn } from '@/domain/slots';
 import { cardOf } from '@/domain/stamps';
 import { type Desk, deskAt, found } from '../desk';
 import { bookableService, bookingsOn } from '../diary/booking';
+import { readDiary } from '../diary/read';
 import type { MemberCaller } from '../http/route';
 import { activeMembership } from '../members/view';
 import { liveOffers, offerView, shopToday } from '../offers/offers';
@@ -32,20 +33,27 @@ export async function wholeCard(desk: Desk, membership: Rows['memberships']) {
   const { memberId, shopId } = membership;
   const today = await shopToday(desk);
   const codes = await db.codes.find({ memberId, shopId, expiresAt: { gt: now } });
-  const bookings = await db.diary(
-    { memberId, shopId, status: 'booked', startAt: { gte: now } },
+  const bookings = await readDiary(
+    desk,
+    { memberId, status: 'booked', startAt: { gte: now } },
     { orderBy: ['startAt'] },
   );
+  const offers = await liveOffers(desk);
+  const sales = await db.purchases.find(
+    { memberId, offerId: { in: offers.map(({ id }) => id) }, voidedAt: null },
+    { only: ['offerId'] },
+  );
+  const used = [...sales, ...codes.filter((code) => !isCodeValid(code, now))].map(({ offerId }) => offerId);
   return {
     ...cardSummary(desk, membership),
     services: byName(today.services),
     bookings: bookings.map(ownBooking),
     reminders: await pendingReminders(desk, { memberId }),
     codes: codes.filter((code) => isCodeValid(code, now)),
-    offers: (await liveOffers(desk)).map((offer) => ({
+    offers: offers.map((offer) => ({
       ...offerView(offer, now),
       slotTimes: remainingSlots(today, offer),
-      used: codes.some((code) => code.offerId === offer.id && !isCodeValid(code, now)),
+      used: used.includes(offer.id),
     })),
   };
 }

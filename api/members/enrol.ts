@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { conflict } from '@/domain/refusal';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
 import { digitsOf, fold } from '@/domain/search';
@@ -6,15 +7,19 @@ import type { Desk } from '../desk';
 import type { Rows } from '../store';
 import { announceProfile, insertPets } from './profile';
 
-/** Whether an active member already has this name and number. Two people may share a number. */
-export async function hasNamesake({ db, shop }: Desk, { name, phone }: ContactInput) {
+/** The memberships with this name and number. Two people may share a number. */
+export async function namesakes(
+  { db, shop }: Desk,
+  { name, phone }: ContactInput,
+  status: 'active' | 'left',
+) {
   const digits = digitsOf(phone);
   const members = await db.memberships.find({
     shopId: shop.id,
-    status: 'active',
+    status,
     searchText: { containsAll: [digits] },
   });
-  return members.some((member) => fold(member.name) === fold(name) && digitsOf(member.phone) === digits);
+  return members.filter((member) => fold(member.name) === fold(name) && digitsOf(member.phone) === digits);
 }
 
 export async function startMembership(
@@ -37,6 +42,7 @@ export async function startMembership(
     stamps: 0,
     freeUsed: 0,
     foodPets: {},
+    petsOnLeaving: [],
   });
 }
 
@@ -62,4 +68,38 @@ export async function enrol(
   await startMembership(desk, member);
   await announceProfile([desk], member.id);
   return member;
+}
+
+export const resumeMembership = ({ db, shop, now }: Desk, memberId: string) =>
+  db.memberships.update(
+    { memberId, shopId: shop.id, status: 'left' },
+    { status: 'active', joinedAt: now, lastSeenAt: now, petsOnLeaving: [] },
+  );
+
+/** A former member who never had a phone cannot rejoin by QR, so adding them again gives them their card back. */
+export async function addAtCounter(
+  desk: Desk,
+  contact: ContactInput,
+  pets: readonly PetInput[],
+): Promise<string> {
+  const { db } = desk;
+  if ((await namesakes(desk, contact, 'active')).length > 0)
+    throw conflict('already_member', `${contact.name} is already a member, with this number.`, 'name');
+  const left = await namesakes(desk, contact, 'left');
+  const former = await db.members.first({
+    id: { in: left.map(({ memberId }) => memberId) },
+    tokenHash: null,
+  });
+  if (!former) return (await enrol(desk, contact, pets, null)).id;
+
+  const known = (await db.pets.find({ memberId: former.id, gone: false })).map(({ name }) => fold(name));
+  await insertPets(
+    desk,
+    former.id,
+    pets.filter(({ name }) => !known.includes(fold(name))),
+  );
+  await db.members.update({ id: former.id }, { email: contact.email || undefined });
+  await resumeMembership(desk, former.id);
+  await announceProfile([desk], former.id);
+  return former.id;
 }

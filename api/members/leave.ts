@@ -7,7 +7,7 @@ export async function endMembership(desk: Desk, memberId: string) {
   const { db, shop, now } = desk;
   const { id } = await activeMembership(desk, memberId);
   const theirs = { memberId, shopId: shop.id };
-  const pets = await db.pets.find({ memberId }, { only: ['id'] });
+  const pets = await db.pets.find({ memberId });
   await cancelUpcoming(desk, { memberId });
   await db.codes.update({ ...theirs, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
   await db.phoneLinks.update({ ...theirs, expiresAt: { gt: now } }, { expiresAt: now });
@@ -16,5 +16,5 @@ export async function endMembership(desk: Desk, memberId: string) {
     { shopId: shop.id, petId: { in: pets.map((pet) => pet.id) }, granted: true },
     { granted: false, changedAt: now, lastCustody: null },
   );
-  await db.memberships.update({ id }, { status: 'left', revision: shop.revision });
+  await db.memberships.update({ id }, { status: 'left', petsOnLeaving: pets, revision: shop.revision });
 }

@@ -1,13 +1,14 @@
 import { membersApi } from '@/domain/endpoints/members';
 import { LIMITS } from '@/domain/limits';
-import { conflict, forbidden, Refusal } from '@/domain/refusal';
+import { forbidden, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
 import { readTagCode } from '@/domain/tag-code';
 import { type Desk, found } from '../desk';
+import { readDiary } from '../diary/read';
 import { readPage } from '../http/page';
 import { OK, route } from '../http/route';
 import { changesSince, MOST_RECENT } from './changes';
-import { enrol, hasNamesake } from './enrol';
+import { addAtCounter } from './enrol';
 import { endMembership } from './leave';
 import { addPet, announceProfile, changePet, type Profile } from './profile';
 import { adjustStamps } from './stamps';
@@ -34,7 +35,7 @@ async function ownerOfTag(desk: Desk, text: string) {
     throw new Refusal(
       404,
       'former_member',
-      'This tag’s owner is no longer a member. They can join again with the join QR.',
+      'This tag’s owner is no longer a member. They can rejoin from New Member.',
     );
   return { member: await viewMember(desk, pet.memberId), petId: pet.id };
 }
@@ -80,18 +81,14 @@ export const memberRoutes = [
     const newest = { descending: true, limit: LIMITS.pageSize };
     return {
       stamps: await db.stampEntries.find({ memberId, shopId }, { ...newest, orderBy: ['revision'] }),
-      bookings: await db.diary({ memberId, shopId }, { ...newest, orderBy: ['startAt'] }),
+      bookings: await readDiary(desk, { memberId }, { ...newest, orderBy: ['startAt'] }),
       purchases: await db.purchases.find({ memberId, shopId }, { ...newest, orderBy: ['createdAt'] }),
       phoneLinks: await db.phoneLinks.find({ memberId, shopId }, { ...newest, orderBy: ['createdAt'] }),
     };
   }),
 
   route(membersApi.create, async (desk, { body }) => {
-    const id = await desk.once(async () => {
-      if (await hasNamesake(desk, body))
-        throw conflict('already_member', `${body.name} is already a member, with this number.`, 'name');
-      return (await enrol(desk, body, body.pets, null)).id;
-    });
+    const id = await desk.once(() => addAtCounter(desk, body, body.pets));
     return viewMember(desk, id);
   }),
 

@@ -50,6 +50,7 @@ export async function viewMembers(
       stamps,
       freeUsed,
       foodPets,
+      petsOnLeaving,
     }) => ({
       id: memberId,
       name,
@@ -60,7 +61,7 @@ export async function viewMembers(
       revision,
       editable: !shared,
       active: status === 'active',
-      pets: byName(pets.get(memberId) ?? []),
+      pets: status === 'active' ? byName(pets.get(memberId) ?? []) : petsOnLeaving,
       stampCard: cardOf(stamps, freeUsed),
       since,
       visits: visits.get(memberId) ?? [],

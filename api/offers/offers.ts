@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dayOf, type Instant, plusDays, timeOf } from '@/domain/calendar';
-import { freeTimesToday, isOfferLive, type ShopToday } from '@/domain/offers';
+import { freeTimesToday, isOfferLive, type ShopToday, termsOf } from '@/domain/offers';
 import { conflict, invalid } from '@/domain/refusal';
 import type { Offer, OfferInput } from '@/domain/schemas/offer';
 import { type Desk, found } from '../desk';
@@ -33,31 +33,46 @@ export async function shopToday(desk: Desk): Promise<ShopToday> {
   };
 }
 
-export async function publishOffer(desk: Desk, input: OfferInput): Promise<Rows['offers']> {
-  const { db, shop, now } = desk;
-  const { serviceId = null, expiresAt } = input;
+/** `held` are slots that the offer already has, which need not still be free. */
+async function checked(desk: Desk, input: OfferInput, held: readonly Instant[] = []) {
+  const { shop, now } = desk;
+  const { title, discountPct, serviceId = null, expiresAt } = input;
   if (serviceId) await bookableService(desk, serviceId);
   if (expiresAt <= now) throw invalid('expiresAt', 'The offer must end in the future.');
   if (expiresAt > plusDays(now, LONGEST_OFFER_DAYS))
     throw invalid('expiresAt', `An offer can run for at most ${LONGEST_OFFER_DAYS} days.`);
 
   const slotTimes = [...new Set(input.slotTimes)].sort();
-  const free = freeTimesToday(await shopToday(desk), serviceId);
+  const free = [...held, ...freeTimesToday(await shopToday(desk), serviceId)];
   const gone = slotTimes.find((time) => !free.includes(time));
   if (gone) throw conflict('slot_taken', `${timeOf(shop, gone)} is not a free time today.`, 'slotTimes');
+  return { title, discountPct, serviceId, slotTimes, expiresAt };
+}
 
+export async function publishOffer(desk: Desk, input: OfferInput): Promise<Rows['offers']> {
+  const { db, shop, now } = desk;
   const offer: Rows['offers'] = {
-    ...input,
+    ...(await checked(desk, input)),
     id: randomUUID(),
     shopId: shop.id,
-    serviceId,
-    slotTimes,
     status: 'active',
     archived: false,
     createdAt: now,
   };
   await db.offers.insert(offer);
   return offer;
+}
+
+/** Unredeemed codes follow the change. Bookings and redeemed codes keep the terms that they were given. */
+export async function editOffer(desk: Desk, offer: Offer, changes: Partial<OfferInput>) {
+  const { id } = offer;
+  if (offer.status !== 'active') throw conflict('offer_ended', 'This offer has ended.');
+  const edited = await checked(desk, { ...offer, ...changes }, offer.slotTimes);
+  await desk.db.offers.update({ id }, edited);
+  await desk.db.codes.update(
+    { offerId: id, redeemedAt: null, expiresAt: { gt: desk.now } },
+    { ...termsOf({ ...edited, id }), expiresAt: edited.expiresAt },
+  );
 }
 
 /** Ends the offer and its unredeemed codes. Bookings already made keep their discount. */

@@ -2,7 +2,7 @@ import { plusDays } from '@/domain/calendar';
 import { offersApi } from '@/domain/endpoints/offers';
 import { route } from '../http/route';
 import { announceOffer } from './announce';
-import { NEWEST_OFFER, offerOf, offerView, publishOffer, withdrawOffer } from './offers';
+import { editOffer, NEWEST_OFFER, offerOf, offerView, publishOffer, withdrawOffer } from './offers';
 
 export const offerRoutes = [
   route(offersApi.list, async ({ db, shop, now }) => {
@@ -22,11 +22,10 @@ export const offerRoutes = [
     return offerOf(desk, id);
   }),
 
-  route(offersApi.update, async (desk, { params, body }) => {
-    const { id } = await offerOf(desk, params.id);
-    await desk.db.offers.update({ id }, { title: body.title });
-    if (body.status) await withdrawOffer(desk, id);
-    return offerOf(desk, id);
+  route(offersApi.update, async (desk, { params, body: { status, ...changes } }) => {
+    const offer = await offerOf(desk, params.id);
+    await (status ? withdrawOffer(desk, offer.id) : editOffer(desk, offer, changes));
+    return offerOf(desk, offer.id);
   }),
 
   route(offersApi.remove, async (desk, { params }) => {

@@ -75,7 +75,12 @@ export function recordsOn(client: Pool | PoolClient): Transaction {
           breed: pets.breed,
           birthDate: pets.birthDate,
         },
-        member: { id: memberships.memberId, name: memberships.name, phone: memberships.phone },
+        member: {
+          id: memberships.memberId,
+          name: memberships.name,
+          phone: memberships.phone,
+          petsOnLeaving: memberships.petsOnLeaving,
+        },
         service: {
           id: services.id,
           name: services.name,

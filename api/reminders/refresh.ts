@@ -9,8 +9,6 @@ import type { Range, Rows, Where } from '../store';
 
 type OnePet = { memberId: string; shopId: string; petId: string };
 
-const NEWEST = { orderBy: ['createdAt', 'id'], descending: true } as const;
-
 const WORK_OUT: Record<ReminderKind, (desk: Desk, pet: OnePet) => Promise<Due | null>> = {
   async food({ db, shop }, pet) {
     return foodDue(
@@ -29,11 +27,15 @@ const WORK_OUT: Record<ReminderKind, (desk: Desk, pet: OnePet) => Promise<Due | 
     const baths = bookings.filter(({ serviceId }) =>
       services.some(({ id, kind }) => id === serviceId && BATH_KINDS.includes(kind)),
     );
-    const walkIns = await db.purchases.find(
-      { ...pet, reminds: 'bath', bookingId: null, voidedAt: null },
-      { ...NEWEST, limit: 1, only: ['id', 'createdAt'] },
+    const sales = await db.purchases.find(
+      { ...pet, reminds: 'bath', voidedAt: null },
+      { only: ['id', 'bookingId', 'createdAt'] },
     );
-    return bathDue(shop, baths, walkIns);
+    return bathDue(
+      shop,
+      baths,
+      sales.filter(({ bookingId }) => !baths.some(({ id }) => id === bookingId)),
+    );
   },
 };
 

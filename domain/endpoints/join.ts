@@ -32,7 +32,17 @@ export const joinApi = {
     access: 'public',
     summary: 'Join a shop, with a member’s token or, the first time, with contact details and pets',
     perMinute: LIMITS.joinsPerMinute,
-    body: invited.extend({ member: contactInput.optional(), pets: petInputs.optional() }),
+    body: invited.extend({
+      member: contactInput.optional(),
+      pets: petInputs.optional(),
+      attempt: z
+        .string()
+        .regex(/^[0-9a-f]{32}$/, 'Use 32 random hex digits')
+        .optional()
+        .describe(
+          'A random secret. Sending it again within an hour recovers a first join whose reply was lost',
+        ),
+    }),
     reply: welcome,
   },
   offerLink: {

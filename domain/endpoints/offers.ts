@@ -25,14 +25,9 @@ export const offersApi = {
     method: 'PATCH',
     path: '/offers/:id',
     access: 'staff',
-    summary: 'Rename or withdraw an offer',
+    summary: 'Edit or withdraw a live offer',
     params: byId,
-    body: z
-      .strictObject(
-        { title: offerInput.shape.title, status: z.literal('withdrawn') },
-        'Only the title can change. Withdraw the offer and publish another.',
-      )
-      .partial(),
+    body: offerInput.extend({ status: z.literal('withdrawn') }).partial(),
     reply: offer,
   },
   remove: {

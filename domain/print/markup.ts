@@ -25,9 +25,12 @@ export const toSvg = ({ width, height, cuts, lines, qr }: Drawing, fontUrl: stri
     '</svg>',
   ].join('');
 
-export function toHtml(drawing: Drawing, fontUrl: string): string {
+/** `toPaper` sizes the drawing as a share of the paper, for a renderer that knows its paper but not its millimetres. */
+export function toHtml(drawing: Drawing, fontUrl: string, toPaper = false): string {
   const { width, height, margin } = drawing.paper;
   const page = `@page { margin: 0; ${margin ? '' : `size: ${width}mm ${height}mm`} }`;
-  const style = `${page} body { margin: 0; padding: ${margin}mm 0 0 ${margin}mm } svg { display: block }`;
+  const length = (mm: number) => (toPaper ? `${(mm / width) * 100}%` : `${mm}mm`);
+  const place = `margin: ${length(margin)} 0 0 ${length(margin)}; width: ${length(drawing.width)}; height: auto`;
+  const style = `${page} body { margin: 0 } svg { display: block; ${place} }`;
   return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escape(drawing.title)}</title><style>${style}</style><body>${toSvg(drawing, fontUrl)}</body></html>`;
 }

@@ -16,6 +16,9 @@ export const purchaseInput = z
     quantity: wholeNumber(1, LIMITS.quantity).default(1),
     petId: id.optional(),
     bookingId: id.optional(),
+    shownBookingId: id
+      .optional()
+      .describe('The visit that the tablet showed as paid, for when the server finds no unpaid one'),
     packDays: packDays.optional(),
     useFree: z.boolean().optional(),
     unitPriceCents: priceCents.optional(),

@@ -35,4 +35,3 @@ export const custodyEvent = entry.extend({
   at: instant,
   note: z.string().nullable(),
 });
-export type CustodyEvent = z.infer<typeof custodyEvent>;

@@ -13,4 +13,3 @@ export const reminder = z.object({
   dueAt: instant,
   sentAt: instant.nullable(),
 });
-export type Reminder = z.infer<typeof reminder>;

@@ -152,13 +152,16 @@ test('one shop cannot change what another sees of a shared member, but the membe
   expect(await search(shop, 'quill')).toEqual(['Zoë Quill']);
 });
 
-test('a shop that a member has left does not learn their new number from its old diary', async ({
+test('a shop that a member has left does not learn their new details from its old diary', async ({
   shop,
   zoe,
 }) => {
   await shop.book(zoe, '09:00');
   await zoe.me(meApi.leave, { params: { shopId: shop.id } });
   await zoe.me(meApi.update, { body: { name: 'Zoë Quill', phone: '0200 111 222' } });
+  await zoe.me(meApi.updatePet, { params: zoe.pets[0], body: { name: 'Queenie' } });
+  expect((await shop.diary())[0].pet.name).toBe('Nala');
+  expect((await shop.sell(zoe, shop.food, { chargedCents: 4500 })).purchase.petName).toBe('Nala');
   expect((await shop.diary())[0].member).toEqual({ id: zoe.id, name: 'Zoë Martin', phone: zoe.phone });
 });
 
@@ -194,4 +197,40 @@ test('Link phone is refused after a withdrawn permission or another shop, even w
     expect((await refusal(offerLink(clinic, member))).code).toBe('link_refused');
   for (const body of links)
     expect((await refusal(world.stranger(joinApi.claimLink, { body }))).code).toBe('link_refused');
+});
+
+test('a first join whose reply was lost is recovered with its secret alone, for an hour', async ({
+  world,
+  shop,
+}) => {
+  const join = (digit) =>
+    world.stranger(joinApi.join, {
+      body: {
+        joinToken: shop.joinToken,
+        member: { name: 'Sam', phone: '07700 900999' },
+        attempt: digit.repeat(32),
+      },
+    });
+  const [lost, { token }] = [await join('a'), await join('a')];
+  expect((await world.stranger(meApi.profile, { token })).member.id).toBe(lost.member.id);
+  expect((await refusal(join('b'))).code).toBe('already_member');
+  world.pass(60);
+  expect((await refusal(join('a'))).code).toBe('already_member');
+});
+
+test('a member added at the counter keeps one card, through removal and a join from another shop’s card', async ({
+  shop,
+  clinic,
+}) => {
+  const sam = await shop.addMember('Sam', ['Otto'], '07700 900999');
+  await shop.giveStamps(sam, 8);
+  await shop.owner(membersApi.remove, { params: sam });
+  expect(await shop.addMember('SAM', ['otto', 'Pip'], '07700900999')).toMatchObject({
+    id: sam.id,
+    stampCard: { count: 8 },
+    pets: [sam.pets[0], { name: 'Pip' }],
+  });
+  expect((await refusal(rejoin(await clinic.join('Sam', ['Otto'], sam.phone), shop))).code).toBe(
+    'already_member',
+  );
 });

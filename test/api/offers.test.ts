@@ -151,3 +151,21 @@ test('publishing notifies members with a push token, without waiting for the sen
     10_000,
   );
 });
+
+test('a booking’s offer is used up even when a better code paid for it', async ({ shop, zoe }) => {
+  const offers = [await shop.publish(), await shop.publish({ discountPct: 30, slotTimes: [] })];
+  await shop.book(zoe, '14:00');
+  for (const offer of offers) await shop.redeem(await shop.giveCode(zoe, offer));
+  expect([await totalOf(shop.sell(zoe, shop.bath)), await totalOf(shop.sell(zoe, shop.bath))]).toEqual([
+    2800, 3600,
+  ]);
+});
+
+test('editing an offer changes its unredeemed codes, and not its bookings', async ({ shop, zoe }) => {
+  const offer = await shop.publish();
+  const code = await shop.giveCode(zoe, offer);
+  await shop.book(await shop.addMember('Sam'), '14:00');
+  await shop.staff(offersApi.update, { params: offer, body: { discountPct: 50 } });
+  await shop.redeem(code);
+  expect([await totalOf(shop.sell(zoe, shop.bath)), (await shop.diary())[0].offerPct]).toEqual([2000, 20]);
+});

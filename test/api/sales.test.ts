@@ -113,6 +113,10 @@ test('staff can undo a sale for 10 minutes and the owner after that; it stays in
   const { purchase } = await shop.sell(zoe, shop.bath);
   world.pass(11);
   expect((await refusal(shop.undoSale(purchase))).status).toBe(403);
+  expect(
+    (await refusal(shop.staff(salesApi.void, { params: purchase, body: { occurredAt: shop.at('09:00') } })))
+      .status,
+  ).toBe(403);
   await shop.giveStamps(zoe, 2);
   await shop.undoSale(purchase, shop.owner);
   expect((await shop.undoSale(purchase, shop.owner)).stampCard.count).toBe(2);

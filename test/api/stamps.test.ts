@@ -111,3 +111,40 @@ test('the history adds up to the card, which never goes below 0', async ({ shop,
     { stamps: 1, reason: 'Bath for Nala' },
   ]);
 });
+
+test('a sale from a tile, for a visit that another tablet has charged, is marked Check and adds no stamp', async ({
+  shop,
+  zoe,
+}) => {
+  const { id } = await shop.book(zoe, '10:00');
+  await shop.sell(zoe, shop.bath, { bookingId: id });
+  expect(await shop.sell(zoe, shop.bath, { shownBookingId: id, chargedCents: 3600 })).toMatchObject({
+    purchase: { check: expect.stringContaining('already been paid') },
+    stampCard: { count: 1 },
+  });
+});
+
+test('a booking that is added or brought back after its sale is the same visit', async ({ shop, zoe }) => {
+  const late = await shop.book(zoe, '09:45');
+  await shop.mark(late, 'no_show');
+  await shop.sell(zoe, shop.bath);
+  expect((await shop.mark(late, 'booked')).booking.payments).toHaveLength(1);
+  expect((await shop.mark(late, 'done')).stampCard.count).toBe(1);
+
+  const { purchase } = await shop.sell(zoe, shop.groom);
+  const added = await shop.book(zoe, '10:00', { service: shop.groom });
+  expect((await shop.mark(added, 'done')).stampCard.count).toBe(2);
+  expect(await shop.undoSale(purchase)).toMatchObject({
+    booking: { payments: [{ voided: true }] },
+    stampCard: { count: 2 },
+  });
+});
+
+test('a tenth visit given free spends its reward, even if its Done never arrived', async ({ shop, zoe }) => {
+  await shop.giveStamps(zoe, 9);
+  const { id } = await shop.book(zoe, '10:00');
+  expect(await shop.sell(zoe, shop.bath, { bookingId: id, useFree: true, chargedCents: 0 })).toMatchObject({
+    purchase: { check: null },
+    stampCard: { count: 0, freeEarned: 1, freeUsed: 1 },
+  });
+});

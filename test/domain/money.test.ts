@@ -52,6 +52,8 @@ test.each([
   ['', /Enter a number/],
   ['ten', /Enter a number/],
   ['1e3', /Enter a number/],
+  ['4£50', /Enter a number/],
+  ['12²', /Enter a number/],
   ['12 50', /Enter a number/],
   ['1,050', /two ways. Type 1050 or 1.05/],
   ['1.2345', /at most 2 decimals/],

@@ -12,7 +12,12 @@ const ours = (status, message) =>
     { code: 'test', message },
     { status, headers: { 'x-server-time': '2027-01-12T10:00:00.000Z' } },
   );
-const taps = (...keys) => keys.map((key) => ({ key, call: { method: 'POST', url: `/${key}` } }));
+const taps = (...keys) =>
+  keys.map((key) => ({
+    key,
+    change: { purchase: { id: key[0] } },
+    call: { method: 'POST', url: `/${key}` },
+  }));
 
 async function open({
   storage = mapStorage(),
@@ -76,11 +81,22 @@ test('another 4xx moves the item to Not saved, across a restart, until it is ret
   expect([line.asked, storage.held.size]).toEqual([['b'], 0]);
 });
 
+test('retrying a sale brings its Undo along', async () => {
+  const { queue, line, add, items } = await open({ answer: () => ours(404, 'Not found') });
+  await add('a', 'b', 'a-undone');
+  Object.assign(line, { asked: [], answer: () => ours(200) });
+  await queue.retry(items()[0]);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(line.asked).toEqual(['a', 'a-undone']);
+});
+
 test('an item that keeps failing is counted, and setting it aside lets the rest go', async () => {
-  const { queue, add, items } = await open({ answer: (key) => ours(key === 'a' ? 500 : 200) });
+  const { queue, add, items } = await open({
+    answer: (key) => (key === 'a' ? new Response('Bad gateway', { status: 502 }) : ours(200)),
+  });
   await add('a', 'b');
   await vi.advanceTimersByTimeAsync(3000);
-  expect(queue.state.getState().serverErrors).toBe(3);
+  expect(queue.state.getState().failures).toBe(3);
   await queue.setAside(items()[0]);
   await vi.advanceTimersByTimeAsync(0);
   expect(items()).toMatchObject([{ key: 'a', refusal: expect.any(String) }]);

@@ -143,6 +143,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
         kind: 'sale',
         memberId: member.id,
         bookingId: booking?.id,
+        shownId: tap.change.purchase.bookingId,
         item,
         quantity,
         charged,

@@ -35,6 +35,7 @@ CREATE TABLE "memberships" (
 	"name" text NOT NULL,
 	"phone" text NOT NULL,
 	"email" text NOT NULL,
+	"pets_on_leaving" jsonb NOT NULL,
 	"search_text" text NOT NULL,
 	"stamps" integer NOT NULL,
 	"free_used" integer NOT NULL,

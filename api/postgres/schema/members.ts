@@ -13,7 +13,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { SPECIES } from '@/domain/schemas/pet';
+import { type Pet, SPECIES } from '@/domain/schemas/pet';
 import { instant, primaryId } from '../columns';
 import { shopId, staffId } from './shops';
 
@@ -69,6 +69,8 @@ export const memberships = pgTable(
     name: text().notNull(),
     phone: text().notNull(),
     email: text().notNull(),
+    /** Likewise their pets. Empty while the membership is active. */
+    petsOnLeaving: jsonb().$type<Pet[]>().notNull(),
     searchText: text().notNull(),
     /** These two are the sums of the member's stamp entries. */
     stamps: integer().notNull(),
