@@ -33,11 +33,11 @@ export function useIsHeldUp(): boolean {
 }
 
 export function useQueueItems() {
-  const { items, serverErrors } = useStore(useCounter().queue.state);
+  const { items, failures } = useStore(useCounter().queue.state);
   return {
     pending: items.filter(({ refusal }) => refusal === null),
     notSaved: items.filter(({ refusal }) => refusal !== null),
-    serverErrors,
+    failures,
   };
 }
 

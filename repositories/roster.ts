@@ -5,14 +5,14 @@ import { indexById, sortBy } from '@/domain/lists';
 import { isRefusal, notFound } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
-import { cache, isSetup, POLL_MS } from './cache';
+import { cache, POLL_MS } from './cache';
+import { catchUp } from './freshness';
 import { read } from './server';
 import { shopQuery } from './shop';
 
 /** The members that the tablet keeps, most recent first, as of a revision of the shop. */
 interface Roster {
   revision?: number;
-  setupRevision?: number;
   members: Member[];
 }
 
@@ -53,18 +53,13 @@ export const rosterQuery = queryOptions({
       minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined,
     );
     const held = cache.getQueryData<Roster>(KEY) ?? { members: [] };
+    catchUp({ revision, setupRevision });
     if (!whole && revision === held.revision) return held;
-
-    const setupChanged = whole || setupRevision !== held.setupRevision;
-    void cache.invalidateQueries({
-      predicate: ({ queryKey: [name] }) => name !== KEY[0] && (setupChanged || !isSetup(name)),
-    });
-    if (!whole) return { revision, setupRevision, members: merge(held.members, items, left) };
+    if (!whole) return { revision, members: merge(held.members, items, left) };
     renewedAt = now();
     const old = new Set(before?.members);
     return {
       revision,
-      setupRevision,
       members: merge(
         items,
         held.members.filter((member) => !old.has(member)),

@@ -33,6 +33,9 @@ export const read = <E extends Endpoint>(endpoint: E, ...[input]: InputArgs<E>) 
 /** The latest write that got no clear answer. Trying it again reuses its key, so it cannot be saved twice. */
 let unanswered: { request: string; key: string } | null = null;
 
+/** Once its screen is left, the same request again is a new one, and no retry. */
+export const forgetUnanswered = () => void (unanswered = null);
+
 /** A write that needs a connection. Sales and status changes go through the queue instead. */
 export async function write<E extends Endpoint>(endpoint: E, ...[input]: InputArgs<E>): Promise<ReplyOf<E>> {
   const call = toCall(endpoint, input as InputOf<E>);

@@ -41,7 +41,7 @@ export const showCard = (card: HeldCard) =>
 export const keepCard = ({ token, membership, shop, member }: Welcome) =>
   showCard({ id: membership.id, token, shopId: shop.id, shopName: shop.name, memberName: member.name });
 
-export const dropCards = (gone: (card: HeldCard) => boolean) =>
+const dropCards = (gone: (card: HeldCard) => boolean) =>
   useWallet.setState(({ cards }) => ({ cards: cards.filter((card) => !gone(card)) }));
 
 /** With no token, a call from the public. A token that the server has signed out takes its cards with it. */

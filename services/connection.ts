@@ -14,8 +14,11 @@ export const useConnection = create(() => ({ online: true }));
 /** The words to show, while offline, beside something that is never queued. */
 export const useOfflineNotice = () => useConnection(({ online }) => (online ? undefined : NEEDS_INTERNET));
 
-/** The tablet's clock, corrected by its last known offset from the server's. */
-export const now = (): Instant => new Date(Date.now() + usePreferences.getState().clockOffset).toISOString();
+/** The tablet's clock, corrected by its last known offset. If it is reset while offline, time waits at the last one heard. */
+export function now(): Instant {
+  const { clockOffset, heardAt } = usePreferences.getState();
+  return new Date(Math.max(Date.now() + clockOffset, heardAt)).toISOString();
+}
 
 let lastAnswerAt = 0;
 
@@ -31,13 +34,15 @@ export const http = createHttp({
         return answerBefore === lastAnswerAt ? useConnection.setState({ online: false }) : undefined;
       lastAnswerAt = Date.now();
       useConnection.setState({ online: true });
-      const held = usePreferences.getState().clockOffset;
-      const clockOffset = offsetAfter(held, {
+      const held = usePreferences.getState();
+      const heardAt = Date.parse(serverTime);
+      const clockOffset = offsetAfter(held.clockOffset, {
         sentAt,
-        serverTime: Date.parse(serverTime),
+        serverTime: heardAt,
         heardAt: lastAnswerAt,
       });
-      if (clockOffset !== held) usePreferences.setState({ clockOffset });
+      if (clockOffset !== held.clockOffset || heardAt - held.heardAt > 60_000)
+        usePreferences.setState({ clockOffset, heardAt });
     };
   },
 });

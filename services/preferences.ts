@@ -15,6 +15,8 @@ interface Preferences {
   /** When the keypads were locked, by the tablet's own clock. */
   lockedAt: number;
   clockOffset: number;
+  /** The server's time when it was last heard, to within a minute. */
+  heardAt: number;
 }
 
 /** What this device remembers across a restart, apart from the shop's data. */
@@ -29,6 +31,7 @@ export const usePreferences = create(
       wrongPins: 0,
       lockedAt: 0,
       clockOffset: 0,
+      heardAt: 0,
     }),
     { name: 'wagtill.preferences', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
   ),

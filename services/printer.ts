@@ -3,13 +3,19 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { Platform } from 'react-native';
 import { type Drawing, toPoints } from '@/domain/print/drawing';
 import { toHtml } from '@/domain/print/markup';
 
 async function pageOf(drawing: Drawing) {
   const font = await Asset.fromModule(Figtree_800ExtraBold).downloadAsync();
   return {
-    html: toHtml(drawing, `data:font/ttf;base64,${await new File(font.localUri ?? font.uri).base64()}`),
+    // WebKit prints a CSS millimetre a little too large, while Android's dialog ignores the paper size given here.
+    html: toHtml(
+      drawing,
+      `data:font/ttf;base64,${await new File(font.localUri ?? font.uri).base64()}`,
+      Platform.OS === 'ios',
+    ),
     width: Math.ceil(toPoints(drawing.paper.width)),
     height: Math.ceil(toPoints(drawing.paper.height)),
     margins: { top: 0, right: 0, bottom: 0, left: 0 },

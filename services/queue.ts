@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
 import type { Tap } from '@/domain/taps';
@@ -6,7 +7,7 @@ import { isFinal } from './http';
 
 const FORMAT_VERSION = 1;
 const LONGEST_WAIT_MS = 30_000;
-/** After this many server errors in a row, the first tap is shown as stuck. */
+/** After this many failures in a row, the first tap is shown as stuck if the server is answering other calls. */
 export const STUCK_AFTER = 3;
 
 export interface Queued extends Tap {
@@ -50,11 +51,10 @@ export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
  * overwrite each other's. Sending one twice is harmless, so whenever there is doubt it is kept.
  */
 export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: QueueParts<Reply>) {
-  const state = createStore(() => ({ items: [] as Queued[], serverErrors: 0 }));
+  const state = createStore(() => ({ items: [] as Queued[], failures: 0 }));
   const keyOf = ({ key }: Tap) => queuePrefix(shopId) + key;
   const sent = new Set<string>();
   let lastOrder = 0;
-  let failures = 0;
   let running: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
@@ -90,13 +90,12 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
     try {
       for (let item = next(); item; item = next()) {
         await deliver(item);
-        failures = 0;
-        if (state.getState().serverErrors) state.setState({ serverErrors: 0 });
+        if (state.getState().failures) state.setState({ failures: 0 });
       }
-    } catch (error) {
-      if (error instanceof Refusal && error.status >= 500)
-        state.setState(({ serverErrors }) => ({ serverErrors: serverErrors + 1 }));
-      if (!stopped) retryTimer = setTimeout(run, Math.min(LONGEST_WAIT_MS, 1000 * 2 ** failures++));
+    } catch {
+      const { failures } = state.getState();
+      state.setState({ failures: failures + 1 });
+      if (!stopped) retryTimer = setTimeout(run, Math.min(LONGEST_WAIT_MS, 1000 * 2 ** failures));
     } finally {
       running = null;
     }
@@ -144,11 +143,20 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
       void run();
     },
 
-    retry: (item: Queued) => keep([{ ...item, refusal: null }]).then(() => void run()),
+    /** Later taps on the same sale or booking go with it, or a sale would come back without its Undo. */
+    async retry(item: Queued) {
+      const chain = state
+        .getState()
+        .items.filter(
+          ({ order, change }) => order >= item.order && subjectOf(change) === subjectOf(item.change),
+        );
+      await keep(chain.map((each) => ({ ...each, refusal: null })));
+      void run();
+    },
 
     async setAside(item: Queued) {
       await keep([{ ...item, refusal: 'The server kept failing on this one.' }]);
-      state.setState({ serverErrors: 0 });
+      state.setState({ failures: 0 });
       void run();
     },
 

@@ -1,6 +1,6 @@
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { CodeResult } from '@/components/offers/CodeResult';
 import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
@@ -9,6 +9,7 @@ import { Blank, Loaded } from '@/components/ui/States';
 import { codesApi } from '@/domain/endpoints/offers';
 import { isRefusal } from '@/domain/refusal';
 import { useCodeLookup } from '@/hooks/useCodeLookup';
+import { useLeave } from '@/hooks/useLeave';
 import { keepMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 import { useOfflineNotice } from '@/services/connection';
@@ -16,14 +17,14 @@ import { useOfflineNotice } from '@/services/connection';
 export default function RedeemCode() {
   const { buyer } = useLocalSearchParams<{ buyer?: string }>();
   const [code, setCode] = useState('');
+  const leave = useLeave();
   const lookup = useCodeLookup(code);
   const offline = useOfflineNotice();
 
   async function redeem() {
     const { member } = await write(codesApi.redeem, { body: { code } });
     keepMember(member);
-    if (member.id === buyer) goBack();
-    else router.replace(`/purchase/${member.id}`);
+    leave(member.id === buyer ? undefined : () => router.replace(`/purchase/${member.id}`));
   }
 
   function answer() {

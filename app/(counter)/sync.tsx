@@ -11,9 +11,9 @@ import { STUCK_AFTER } from '@/services/queue';
 
 export default function Sync() {
   const { queue } = useCounter();
-  const { pending, notSaved, serverErrors } = useQueueItems();
+  const { pending, notSaved, failures } = useQueueItems();
   const online = useConnection((connection) => connection.online);
-  const stuck = online && serverErrors >= STUCK_AFTER ? pending[0] : undefined;
+  const stuck = online && failures >= STUCK_AFTER ? pending[0] : undefined;
   return (
     <Screen
       title="Waiting to send"

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
+import { showToast } from '@/contexts/toast';
 import { PIN_LENGTH } from '@/domain/pin';
 import { mayActAs, type Role } from '@/domain/schemas/staff';
 import { useTicking } from '@/hooks/useTicking';
-import { takeTill } from '@/repositories/session';
+import { takeTill, useSession } from '@/repositories/session';
 import { secondsLocked, tryPin } from '@/services/pins';
 import { Column } from '../ui/Flow';
 import { Keypad } from '../ui/Keypad';
@@ -34,6 +35,9 @@ export function PinPad({
     const holder = await tryPin(digits, staff);
     if (!holder) return setMistake('Wrong PIN. Try again.');
     if (!mayActAs(holder.role, role)) return setMistake('That PIN can’t open this.');
+    const before = useSession.getState().atTill?.staffId;
+    if (before && before !== holder.id)
+      showToast(`${holder.name} is at the till now. Tap Lock on Home to hand it back.`);
     takeTill(holder.id);
     onPass?.();
   }

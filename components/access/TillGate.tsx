@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { type PropsWithChildren, useEffect } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { useRole } from '@/hooks/useRole';
+import { forgetUnanswered } from '@/repositories/server';
 import { usePreferences } from '@/services/preferences';
 import { CounterMode } from '../counter-mode/CounterMode';
 import { QuestionHost } from '../layout/QuestionHost';
@@ -30,6 +31,8 @@ export function TillGate({ children }: PropsWithChildren) {
   const counterMode = usePreferences((preferences) => preferences.counterMode);
   const { me } = useRole();
   useRefusalToasts();
+  const path = usePathname();
+  useEffect(() => forgetUnanswered, [path]);
   if (counterMode) return <CounterMode />;
   if (!me) return <StaffPin />;
   return (

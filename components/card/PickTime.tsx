@@ -9,10 +9,11 @@ import type { Service } from '@/domain/schemas/catalogue';
 import type { Pet } from '@/domain/schemas/pet';
 import { nextOpenDay, openingOn } from '@/domain/slots';
 import { nameDay, nameMoment } from '@/domain/wording';
+import { goBack, useLeave } from '@/hooks/useLeave';
 import { MEMBER_POLL_MS, type OwnCard } from '@/hooks/useOwnCard';
 import { useMinute } from '@/hooks/useTicking';
 import { callAsMember } from '@/repositories/wallet';
-import { goBack, Screen } from '../layout/Screen';
+import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
 import { Grid, Row } from '../ui/Flow';
@@ -30,6 +31,7 @@ export function PickTime({
   service: Service;
   onBack(): void;
 }) {
+  const leave = useLeave();
   const now = useMinute();
   const today = dayOf(shop, now);
   const lastDay = shiftDay(today, BOOK_AHEAD_DAYS);
@@ -59,7 +61,7 @@ export function PickTime({
       body: { petId: pet.id, serviceId: service.id, startAt },
     });
     showToast(`Booked: ${nameMoment(shop, startAt, today)}.`);
-    goBack('/card');
+    leave(() => goBack('/card'));
   }
 
   return (

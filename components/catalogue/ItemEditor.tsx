@@ -2,10 +2,11 @@ import type { PropsWithChildren } from 'react';
 import { showToast } from '@/contexts/toast';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import type { Item } from '@/domain/schemas/catalogue';
+import { useLeave } from '@/hooks/useLeave';
 import { useRemove } from '@/hooks/useRemove';
 import { useRole } from '@/hooks/useRole';
 import { save } from '@/repositories/server';
-import { goBack, Screen, type ScreenProps } from '../layout/Screen';
+import { Screen, type ScreenProps } from '../layout/Screen';
 import { Button } from '../ui/Button';
 
 interface Props extends Pick<ScreenProps, 'unsaved' | 'problem'> {
@@ -17,13 +18,14 @@ interface Props extends Pick<ScreenProps, 'unsaved' | 'problem'> {
 /** The frame around a service's or product's form: Save, Archive and, for the owner, Delete. */
 export function ItemEditor({ shelf, item, onSave, ...screen }: PropsWithChildren<Props>) {
   const api = shelf === 'service' ? servicesApi : productsApi;
+  const leave = useLeave();
   const remove = useRemove(api.remove);
   const { me } = useRole();
 
   async function toggleArchived({ id, name, archived }: Item) {
     await save(api.update, { params: { id }, body: { archived: !archived } });
     showToast(archived ? `${name} is back on sale.` : `${name} was archived.`);
-    goBack();
+    leave();
   }
 
   const actions = item && (
@@ -40,7 +42,7 @@ export function ItemEditor({ shelf, item, onSave, ...screen }: PropsWithChildren
           look="warning"
           icon="trash-outline"
           label="Delete"
-          onPress={async () => (await remove(item.id, item.name)) && goBack()}
+          onPress={async () => (await remove(item.id, item.name)) && leave()}
         />
       )}
     </>

@@ -8,6 +8,7 @@ import { useLook } from '@/contexts/look';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { brand, SCHEMES } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
+import { expectEcho } from '../ui/echo';
 import { Column, Row } from '../ui/Flow';
 import { Logo } from '../ui/Logo';
 import { QrCode } from '../ui/QrCode';
@@ -76,7 +77,9 @@ export function CounterMode() {
         .minDuration(LONG_PRESS_MS)
         .maxDistance(60)
         .runOnJS(true)
-        .onStart(() => setLeaving(true)),
+        .onStart(() => setLeaving(true))
+        // Some browsers turn the lifting finger into a tap on the keypad under it.
+        .onEnd(({ absoluteX, absoluteY }) => expectEcho(absoluteX, absoluteY)),
     [],
   );
 

@@ -1,10 +1,14 @@
 import { router } from 'expo-router';
+import { useCounter } from '@/contexts/counter';
+import { confirm } from '@/contexts/question';
 import { isPaid, movesOf } from '@/domain/bookings';
+import { dayOf } from '@/domain/calendar';
 import type { BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
+import { formatDay, STATUS_WORDS } from '@/domain/wording';
 import { useMarkBooking } from '@/hooks/useDiary';
+import { goBack } from '@/hooks/useLeave';
 import { useMember } from '@/hooks/useMembers';
 import { useTicking } from '@/hooks/useTicking';
-import { goBack } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { ChargeButton } from './ChargeButton';
 
@@ -16,12 +20,24 @@ const BUTTONS = [
 ] as const;
 
 export function OutcomeButtons({ entry }: { entry: DiaryEntry }) {
+  const { shop, today } = useCounter();
   const mark = useMarkBooking();
   const member = useMember(entry.memberId).data;
   const moves = useTicking((now) => movesOf(entry, now).join());
   const { memberId, petId, serviceId } = entry;
 
   async function move(status: BookingStatus) {
+    const day = dayOf(shop, entry.startAt);
+    const early = day > today && (status === 'done' || status === 'no_show');
+    if (
+      early &&
+      !(await confirm(
+        'This booking isn’t today',
+        `It is for ${formatDay(day)}.`,
+        `Mark it ${STATUS_WORDS[status]} anyway`,
+      ))
+    )
+      return;
     await mark(entry, status, member);
     if (status === 'done') goBack('/today');
   }

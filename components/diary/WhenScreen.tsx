@@ -9,6 +9,7 @@ import type { Booking } from '@/domain/schemas/booking';
 import { nextOpenDay, openingOn, slotsOn } from '@/domain/slots';
 import { nameMoment } from '@/domain/wording';
 import { useDiary } from '@/hooks/useDiary';
+import { useLeave } from '@/hooks/useLeave';
 import { useOffers } from '@/hooks/useOffers';
 import { useMinute } from '@/hooks/useTicking';
 import { useOfflineNotice } from '@/services/connection';
@@ -34,6 +35,7 @@ interface Props {
 export function WhenScreen({ title, verb, from, service, movingId, onBack, onSave }: Props) {
   const { shop, today, queue } = useCounter();
   const { narrow, wide } = useLook();
+  const leave = useLeave();
   const now = useMinute();
   // A walk-in can still have the slot that has just begun.
   const earliest = plusMinutes(now, -shop.slotMinutes);
@@ -55,7 +57,7 @@ export function WhenScreen({ title, verb, from, service, movingId, onBack, onSav
     await queue.run();
     const saved = dayOf(shop, (await onSave(time)).startAt);
     showToast(`Booked: ${nameMoment(shop, time, today)}.`);
-    router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } });
+    leave(() => router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } }));
   }
 
   return (

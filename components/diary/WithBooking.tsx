@@ -1,16 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useCounter } from '@/contexts/counter';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { useDiary } from '@/hooks/useDiary';
 import { Screen } from '../layout/Screen';
 import { Blank, Loaded } from '../ui/States';
+import { useShownDay } from './DayArrows';
 
 /** Finds the booking that the address names. */
 export function WithBooking({ children }: { children(entry: DiaryEntry, pending: boolean): ReactNode }) {
-  const { today } = useCounter();
-  const { id, day = today } = useLocalSearchParams<{ id: string; day?: string }>();
-  const diary = useDiary(day);
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const diary = useDiary(useShownDay());
   const entry = diary.data?.find((each) => each.id === id);
   if (entry) return children(entry, diary.pendingIds.has(id));
   return (

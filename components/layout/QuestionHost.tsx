@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useLook } from '@/contexts/look';
 import { useQuestion } from '@/contexts/question';
@@ -10,7 +11,9 @@ import { Text } from '../ui/Text';
 export function QuestionHost() {
   const { colors } = useLook();
   const question = useQuestion(({ open }) => open);
-  useEffect(() => () => useQuestion.getState().open?.answer(), []);
+  // A question belongs to its screen, which the browser's own Back can take away.
+  const path = usePathname();
+  useEffect(() => () => useQuestion.getState().open?.answer(), [path]);
   if (!question) return null;
   const { title, body, figure, answers = [], pinOf, dismiss, answer } = question;
   return (

@@ -1,18 +1,17 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { Animated, BackHandler, KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
+import { useCramped } from '@/hooks/useCramped';
 import { useEntrance } from '@/hooks/useEntrance';
+import { goBack } from '@/hooks/useLeave';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flow';
 import { Text } from '../ui/Text';
 import { ToastHost } from './ToastHost';
-
-/** After a reload there is nothing to go back to, so Back goes home. */
-export const goBack = (home = '/') => (router.canGoBack() ? router.back() : router.replace(home));
 
 export interface ScreenProps {
   title: string;
@@ -43,6 +42,7 @@ export function Screen({
 }: PropsWithChildren<ScreenProps>) {
   const { colors, gutter, narrow } = useLook();
   const insets = useSafeAreaInsets();
+  const { cramped, onLayout } = useCramped();
   const opacity = useEntrance(140).interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] });
 
   async function back() {
@@ -61,7 +61,7 @@ export function Screen({
   const body = { ...sides, paddingTop: gutter, paddingBottom: footer ? 4 : gutter, gap: 16 };
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: colors.page }}>
-      <View role="main" style={{ flex: 1, paddingBottom: insets.bottom }}>
+      <View role="main" onLayout={onLayout} style={{ flex: 1, paddingBottom: insets.bottom }}>
         <Row
           wrap
           style={[
@@ -69,6 +69,8 @@ export function Screen({
             {
               paddingTop: 16 + insets.top,
               paddingBottom: 15,
+              // While typing in a small space, the fields need the room more.
+              display: cramped ? 'none' : 'flex',
               backgroundColor: colors.card,
               borderBottomWidth: 1,
               borderColor: colors.edge,

@@ -8,7 +8,7 @@ import { usePendingChanges } from '@/hooks/useQueue';
 import { useWithPendingSales } from '@/hooks/useSales';
 import { OutcomeBadge } from '../diary/OutcomeBadge';
 import { openBooking } from '../diary/Timeline';
-import { SaleRow } from '../purchase/SaleRow';
+import { SaleList } from '../purchase/SaleList';
 import { Badge } from '../ui/Badge';
 import { Avatar } from '../ui/Icon';
 import { List } from '../ui/List';
@@ -77,19 +77,6 @@ export function BookingHistory({ bookings }: Props) {
 }
 
 export function PurchaseHistory({ purchases, memberId }: Props) {
-  const { sales, pendingIds } = useWithPendingSales(purchases, (sale) => sale.memberId === memberId);
-  return (
-    <List
-      data={sales}
-      renderItem={({ item }) => <SaleRow sale={item} pending={pendingIds.has(item.id)} />}
-      ListEmptyComponent={
-        <Blank
-          icon="receipt-outline"
-          tone="green"
-          title="No purchases yet"
-          body="Go back and tap Purchase to log the first."
-        />
-      }
-    />
-  );
+  const shown = useWithPendingSales(purchases, (sale) => sale.memberId === memberId);
+  return <SaleList {...shown} title="No purchases yet" body="Go back and tap Purchase to log the first." />;
 }

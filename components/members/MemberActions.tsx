@@ -7,10 +7,10 @@ import { membersApi } from '@/domain/endpoints/members';
 import { codesApi } from '@/domain/endpoints/offers';
 import type { Member } from '@/domain/schemas/member';
 import { firstName, nameTime } from '@/domain/wording';
+import { useLeave } from '@/hooks/useLeave';
 import { useOffers } from '@/hooks/useOffers';
 import { useRole } from '@/hooks/useRole';
 import { saveAndLeave, write } from '@/repositories/server';
-import { goBack } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Grid } from '../ui/Flow';
 
@@ -19,6 +19,7 @@ export function MemberActions({ member: { id, name } }: { member: Member }) {
   const { narrow } = useLook();
   const { me, obtain } = useRole();
   const { live } = useOffers();
+  const leave = useLeave();
   const owner = me?.role === 'owner';
   const open = (screen: string) => () => router.push(`/members/${id}/${screen}`);
 
@@ -46,12 +47,11 @@ export function MemberActions({ member: { id, name } }: { member: Member }) {
   }
 
   async function remove() {
-    const body =
-      'Their future bookings, codes and reminders end. If they rejoin from their own phone, their stamps come back.';
+    const body = 'Their future bookings, codes and reminders end. If they rejoin, their stamps come back.';
     if (!(await obtain('owner')) || !(await confirm(`Remove ${name}?`, body, 'Remove member'))) return;
     await saveAndLeave(membersApi.remove, { params: { id } });
     showToast(`${name} is no longer a member.`);
-    goBack();
+    leave();
   }
 
   return (

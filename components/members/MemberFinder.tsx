@@ -27,7 +27,6 @@ const MemberRow = memo(function MemberRow({
       title={member.name}
       detail={detail}
       lead={<Avatar name={member.name} />}
-      commits
       onPress={() => onPick(member.id)}
     >
       <StampBadge card={useWithPending(member).stampCard} />

@@ -94,6 +94,7 @@ export function SaleGrid({ member, options, header, onSell }: Props) {
                 key={(choice.booking ?? choice.item).id}
                 till={till}
                 choice={choice}
+                brief={query !== ''}
                 onPress={() => onSell(choice)}
               />
             ) : (

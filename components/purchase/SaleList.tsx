@@ -1,26 +1,23 @@
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
-import { describeReason, roleToVoid } from '@/domain/sales';
+import { describeReason } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { mayActAs } from '@/domain/schemas/staff';
 import { nameTime, saleTitle } from '@/domain/wording';
-import { useRole } from '@/hooks/useRole';
 import { useUndoSales } from '@/hooks/useSales';
-import { useTicking } from '@/hooks/useTicking';
 import { PendingBadge } from '../sync/SyncStatus';
 import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flow';
+import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
+import { Blank } from '../ui/States';
 import { Text } from '../ui/Text';
 
-export function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
+function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
   const { shop, today, money } = useCounter();
   const { wide } = useLook();
-  const { me } = useRole();
   const undo = useUndoSales();
-  const needed = useTicking((now) => roleToVoid(sale, now));
   const voided = sale.voidedAt !== null;
   const title = sale.quantity > 1 ? `${sale.quantity} × ${saleTitle(sale)}` : saleTitle(sale);
   const when = nameTime(shop, sale.createdAt, today);
@@ -52,9 +49,25 @@ export function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean })
         {money(sale.chargedCents)}
       </Text>
       {voided && <Badge tone="grey" icon="arrow-undo" label="Undone" />}
-      {!voided && me && mayActAs(me.role, needed) && (
-        <Button look="plain" icon="arrow-undo" label="Undo" onPress={askToUndo} />
-      )}
+      {!voided && <Button look="plain" icon="arrow-undo" label="Undo" onPress={askToUndo} />}
     </ListRow>
   );
 }
+
+/** `title` and `body` are for when there are none. */
+export const SaleList = ({
+  sales,
+  pendingIds,
+  ...empty
+}: {
+  sales: Purchase[];
+  pendingIds: Set<unknown>;
+  title: string;
+  body: string;
+}) => (
+  <List
+    data={sales}
+    renderItem={({ item }) => <SaleRow sale={item} pending={pendingIds.has(item.id)} />}
+    ListEmptyComponent={<Blank icon="receipt-outline" tone="green" {...empty} />}
+  />
+);

@@ -20,26 +20,32 @@ import { Text } from '../ui/Text';
 
 export type Options = Pick<SaleChoice, 'petId' | 'quantity' | 'packDays' | 'unitPriceCents'>;
 
-type Setter = { onSet(value?: number): void };
+type Setter = { value?: number; onSet(value?: number): void };
 
-function OtherPrice({ onSet }: Setter) {
+function OtherPrice({ value, onSet }: Setter) {
   const form = useCheckedForm(z.object(typedPrice(useCounter().shop.currency)), { priceCents: '' });
   const submit = form.submit(async ({ priceCents }) => onSet(priceCents));
   return (
-    <Dialog title="Other price" dismiss="Use the usual price" onClose={() => onSet()}>
+    <Dialog title="Other price" onClose={() => onSet(value)}>
       <PriceField form={form} autoFocus onSubmitEditing={submit} />
       <Text quiet>For one item, this sale only. The discount still comes off.</Text>
       <Button label="Use this price" commits onPress={submit} />
+      {value !== undefined && (
+        <Button look="plain" label="Use the usual price" commits onPress={() => onSet()} />
+      )}
     </Dialog>
   );
 }
 
-function OtherPack({ days: first = 30, onSet }: Setter & { days?: number }) {
-  const [days, setDays] = useState(first);
+function OtherPack({ value, onSet }: Setter) {
+  const [days, setDays] = useState(value ?? 30);
   return (
-    <Dialog title="How long will a pack last?" dismiss="Use the usual days" onClose={() => onSet()}>
+    <Dialog title="How long will a pack last?" onClose={() => onSet(value)}>
       <PackDays value={days} onChange={setDays} />
       <Button label={`Use ${plural(days, 'day')}`} commits onPress={() => onSet(days)} />
+      {value !== undefined && (
+        <Button look="plain" label="Use the usual days" commits onPress={() => onSet()} />
+      )}
     </Dialog>
   );
 }
@@ -107,8 +113,10 @@ export function SaleOptions({ member, scannedPetId, options, onChange }: Props) 
           () => setOpen('unitPriceCents'),
         )}
       </Row>
-      {open === 'packDays' && <OtherPack days={packDays} onSet={(days) => set({ packDays: days })} />}
-      {open === 'unitPriceCents' && <OtherPrice onSet={(cents) => set({ unitPriceCents: cents })} />}
+      {open === 'packDays' && <OtherPack value={packDays} onSet={(days) => set({ packDays: days })} />}
+      {open === 'unitPriceCents' && (
+        <OtherPrice value={unitPriceCents} onSet={(cents) => set({ unitPriceCents: cents })} />
+      )}
     </Row>
   );
 }

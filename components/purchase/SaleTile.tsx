@@ -15,8 +15,16 @@ import { Column, Row } from '../ui/Flow';
 import { Press } from '../ui/Press';
 import { Text } from '../ui/Text';
 
+interface Props {
+  till: Till;
+  choice: SaleChoice;
+  /** Puts the name and price first, so that they show above the keyboard. */
+  brief: boolean;
+  onPress(): unknown;
+}
+
 /** Shows exactly what tapping it will charge this member. */
-export function SaleTile({ till, choice, onPress }: { till: Till; choice: SaleChoice; onPress(): unknown }) {
+export function SaleTile({ till, choice, brief, onPress }: Props) {
   const { shop, today, money } = useCounter();
   const { colors, narrow } = useLook();
   const { item, booking } = choice;
@@ -48,6 +56,7 @@ export function SaleTile({ till, choice, onPress }: { till: Till; choice: SaleCh
       style={[
         cardSurface(colors),
         { flexGrow: 1, minHeight: narrow ? 0 : 236, padding: 20, gap: 12, justifyContent: 'space-between' },
+        brief && { flexDirection: 'column-reverse', minHeight: 0 },
         booking && { borderColor: colors.green.ink, borderWidth: 2 },
       ]}
     >

@@ -3,8 +3,9 @@ import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { shopApi } from '@/domain/endpoints/shop';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { save } from '@/repositories/server';
-import { goBack, Screen } from '../layout/Screen';
+import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { saveLogo, type ShopDraft, shopDraft, withoutStrayRecords } from './draft';
 import type { ShopForm } from './ShopFields';
@@ -19,6 +20,7 @@ export function ShopEditor({
 }) {
   const { shop } = useCounter();
   const [opened] = useState(() => shopDraft.parse(shop));
+  const leave = useLeave();
   const form = useCheckedForm(shopDraft, opened);
 
   const submit = form.submit(async (draft) => {
@@ -29,7 +31,7 @@ export function ShopEditor({
     if (logoUrl !== undefined) await saveLogo(logoUrl);
     await save(shopApi.update, { body });
     showToast(`${title} saved.`);
-    goBack();
+    leave();
   });
 
   return (

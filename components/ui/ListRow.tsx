@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { cardSurface } from './Card';
 import { Fill, Row } from './Flow';
@@ -17,7 +17,6 @@ interface Props {
   struck?: boolean;
   chevron?: boolean;
   onPress?(): unknown;
-  commits?: boolean;
   /** Set when a row that can be pressed holds a button too, so that a screen reader reaches both. */
   holdsButton?: boolean;
 }
@@ -31,7 +30,6 @@ export function ListRow({
   struck,
   chevron,
   onPress,
-  commits,
   holdsButton,
 }: Props) {
   const { colors, narrow, control } = useLook();
@@ -53,10 +51,10 @@ export function ListRow({
       <Row wrap={narrow} style={{ minHeight: control, rowGap: 8 }}>
         {lead}
         <Fill style={narrow && { minWidth: control * 2.7 }}>
-          {holdsButton ? (
-            <Pressable role="button" onPress={onPress}>
+          {holdsButton && onPress ? (
+            <Press commits onPress={onPress}>
               {words}
-            </Pressable>
+            </Press>
           ) : (
             words
           )}
@@ -72,7 +70,7 @@ export function ListRow({
   return (
     <Press
       onPress={onPress}
-      commits={commits}
+      commits
       style={style}
       {...(holdsButton && { role: undefined, accessible: false, tabIndex: -1 })}
     >

@@ -4,6 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useQuestion } from '@/contexts/question';
 import { explain, ProblemContext } from '@/contexts/toast';
 import { feelTap } from '@/services/haptics';
+import { expectEcho, isEcho } from './echo';
 
 export interface PressProps extends AccessibilityProps {
   /** While a promise from it is under way, further presses are ignored. If that rejects, the reason is shown. */
@@ -13,20 +14,6 @@ export interface PressProps extends AccessibilityProps {
   commits?: boolean;
   style?: StyleProp<ViewStyle>;
   tabIndex?: 0 | -1;
-}
-
-const DOUBLE_TAP_MS = 500;
-const FINGER = 40;
-
-let lastCommit = { at: -Infinity, x: 0, y: 0 };
-
-function isEcho(event: GestureResponderEvent | undefined, commits?: boolean): boolean {
-  const { pageX: x = NaN, pageY: y = NaN } = event?.nativeEvent ?? {};
-  const at = performance.now();
-  if (at - lastCommit.at < DOUBLE_TAP_MS && Math.hypot(x - lastCommit.x, y - lastCommit.y) < FINGER)
-    return true;
-  lastCommit = { at: commits ? at : -Infinity, x, y };
-  return false;
 }
 
 /** Under every button, chip, key, row and tile. */
@@ -44,7 +31,9 @@ export function Press({
   const working = useRef(false);
 
   async function press(event?: GestureResponderEvent) {
-    if (working.current || isEcho(event, commits)) return;
+    const { pageX, pageY } = event?.nativeEvent ?? {};
+    if (working.current || isEcho(pageX, pageY)) return;
+    if (commits) expectEcho(pageX, pageY);
     feelTap();
     // Only a wait long enough to notice gets a spinner, and waiting for an answer in a dialog is not one.
     const spinner = setTimeout(() => setBusy(!useQuestion.getState().open), 200);

@@ -33,7 +33,7 @@ export function Blank({
   );
 }
 
-export const Waiting = () => (
+const Waiting = () => (
   <Column grow center style={{ padding: 32 }}>
     <ActivityIndicator aria-label="Loading" size="large" color={useLook().colors.main} />
     <Text quiet>One moment…</Text>

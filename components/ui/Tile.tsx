@@ -32,6 +32,7 @@ function Tile({ title, hint, icon, tone, onPress, beside }: TileProps & { beside
     : ({ justifyContent: 'space-between' } as const);
   return (
     <Press
+      commits
       onPress={onPress}
       style={[cardSurface(colors), flow, { flexGrow: 1, padding: 20, paddingRight: 8, gap: 16 }]}
     >

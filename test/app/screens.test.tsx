@@ -63,6 +63,15 @@ describe('scanning', () => {
     expect(screen.getAllByText('What is Zoë buying?', { includeHiddenElements: true })).toHaveLength(1);
   });
 
+  test('a keyboard-style scanner picks the member', async () => {
+    await openCounter();
+    await tap('Purchase');
+    const keys = screen.UNSAFE_getByProps({ showSoftInputOnFocus: false });
+    for (const length of [1, 4, 10]) fireEvent.changeText(keys, nala.tagCode.slice(0, length));
+    await act(async () => fireEvent(keys, 'submitEditing'));
+    await see('What is Zoë buying?');
+  });
+
   test('a refused camera leaves search at hand', async () => {
     Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
     await openCounter();

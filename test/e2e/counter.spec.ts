@@ -3,7 +3,20 @@ import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { productsApi } from '@/domain/endpoints/catalogue';
 import { shopApi } from '@/domain/endpoints/shop';
 import { PINS } from '../support/world';
-import { control, enterPin, expect, fill, joinOn, openCounter, see, tap, test, text } from './fixtures';
+import {
+  control,
+  doubleTap,
+  enterPin,
+  expect,
+  fill,
+  joinOn,
+  openCounter,
+  see,
+  stored,
+  tap,
+  test,
+  text,
+} from './fixtures';
 import { bigPhoto, qrOn } from './pictures';
 
 test('an offer crosses both devices, from publishing to the stamp on the phone', async ({
@@ -71,12 +84,38 @@ test('a double tap on a tile is one sale, and two deliberate sales are two', asy
   await tap(page, 'Purchase', zoe.name);
   // Low on the screen, where the second tap lands on the confirmation's Undo.
   await page.setViewportSize({ width: 1180, height: 700 });
-  await page.mouse.dblclick(100, 620, { delay: 40 });
+  await doubleTap(page, 100, 620);
   await see(page, 'Purchase saved');
   await expect.poll(() => shop.sales()).toMatchObject([{ voidedAt: null }]);
   await tap(page, 'More for Zoë', /Rope toy/);
-  await see(page, '£14.40');
+  await tap(page, 'More for Zoë', 'Back');
+  await see(page, 'To pay, in all', '£14.40');
   await expect.poll(() => shop.sales()).toMatchObject([{ voidedAt: null }, { voidedAt: null }]);
+});
+
+test('a double tap on a diary row does not mark it Done', async ({ page, shop, zoe }) => {
+  for (const time of ['11:00', '12:00', '13:00', '14:00', '15:00']) await shop.book(zoe, time);
+  await openCounter(page, shop, '/today');
+  await see(page, '15:00');
+  await doubleTap(page, 400, 690);
+  await see(page, 'Today, 15:00 to 15:30', 'No-show');
+  expect((await shop.diary()).at(-1).status).toBe('booked');
+});
+
+test('a slow save does not pull staff off the screen that they have moved on to', async ({
+  page,
+  shop,
+  zoe,
+}) => {
+  await openCounter(page, shop);
+  await page.route(`**/api/members/${zoe.id}`, (route) =>
+    see(page, 'Purchase saved').then(() => route.continue()),
+  );
+  await tap(page, 'Members', zoe.name, 'Edit details');
+  await fill(page, { Name: 'Zoë Quill' });
+  await tap(page, 'Save', 'Back', 'Leave', 'Purchase', /Rope toy/);
+  await expect.poll(() => stored(page)).toContain('Zoë Quill');
+  await see(page, 'Purchase saved');
 });
 
 test('quantity, pet, pack days and another price are there when wanted', async ({ page, shop }) => {

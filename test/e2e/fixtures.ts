@@ -92,6 +92,16 @@ export async function tap(page, ...names) {
   }
 }
 
+/** The page's stopwatch stands still between the two, so that a busy machine cannot stretch them into two taps. */
+export async function doubleTap(page, x, y) {
+  await page.evaluate(() => {
+    const at = performance.now();
+    performance.now = () => at;
+  });
+  await page.mouse.dblclick(x, y, { delay: 80 });
+  await page.evaluate(() => delete performance.now);
+}
+
 export async function see(page, ...phrases) {
   for (const words of phrases) await expect(text(page, words)).toBeVisible();
 }
@@ -112,7 +122,7 @@ export async function enterPin(page, pin = PINS.owner) {
   page.lastSpot = null;
 }
 
-export async function keep(page, key, value) {
+async function keep(page, key, value) {
   await page.goto('/api/health');
   await page.evaluate(([name, held]) => localStorage.setItem(name, held), [key, value]);
 }

@@ -91,6 +91,35 @@ test('a refused change stands in "Not saved" with its reason, and a stale sale i
   await see(page, '1 to check', 'Check: This visit had already been paid for.', '£72.00');
 });
 
+test('a slow reply does not leave the diary behind another tablet’s change', async ({ page, shop, zoe }) => {
+  const { id } = await shop.book(zoe, '10:00');
+  await page.route(`**/api/bookings/${id}`, async (route) => {
+    const response = await route.fetch();
+    await shop.sell(zoe, shop.bath);
+    await see(page, 'Paid £36.00');
+    await route.fulfill({ response });
+  });
+  await openCounter(page, shop);
+  await Promise.all([page.waitForResponse(`**/api/bookings/${id}`), tap(page, 'Today', /Nala/, 'Done')]);
+  await page.waitForResponse('**/api/members/changes*');
+  await see(page, 'Paid £36.00');
+});
+
+test('a sale made offline after the tablet’s clock was reset still counts today', async ({
+  page,
+  context,
+  shop,
+  zoe,
+}) => {
+  await openCounter(page, shop, '/purchase');
+  await see(page, zoe.name);
+  await context.setOffline(true);
+  await page.clock.setSystemTime('2020-01-01');
+  await tap(page, zoe.name, /Bath £/);
+  await context.setOffline(false);
+  await expect.poll(() => shop.sales()).toHaveLength(1);
+});
+
 test('offline, codes and offers say "Needs internet" and are never queued', async ({
   page,
   context,

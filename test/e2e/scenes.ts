@@ -6,7 +6,7 @@ import { shopApi } from '@/domain/endpoints/shop';
 import { shopFields } from '../support/world';
 import { enterPin, fill, longPress, openCounter, see, tap } from './fixtures';
 
-export const SIZES = [
+const SIZES = [
   [1180, 820],
   [1024, 768],
   [1280, 800],

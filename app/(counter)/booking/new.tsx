@@ -1,14 +1,18 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { BookFor, type BookingStart } from '@/components/diary/BookFor';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { MemberFinder } from '@/components/members/MemberFinder';
 import { WithMember } from '@/components/members/WithMember';
+import { Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { goBack } from '@/hooks/useLeave';
+import { useOfflineNotice } from '@/services/connection';
 
 export default function AddBooking() {
   const { memberId: given, ...start } = useLocalSearchParams<BookingStart & { memberId?: string }>();
   const [memberId, setMemberId] = useState(given);
+  const offline = useOfflineNotice();
   if (memberId) {
     return (
       <WithMember id={memberId}>
@@ -25,6 +29,7 @@ export default function AddBooking() {
       fixed
       actions={<Button look="soft" icon="person-add-outline" label="Add a member" onPress={add} />}
     >
+      <Notice tone="gold" icon="cloud-offline-outline" text={offline && `${offline} to add a booking.`} />
       <MemberFinder onPick={setMemberId} />
     </Screen>
   );

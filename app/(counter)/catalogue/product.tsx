@@ -3,7 +3,6 @@ import { useWatch } from 'react-hook-form';
 import { ItemEditor } from '@/components/catalogue/ItemEditor';
 import { PackDays } from '@/components/catalogue/PackDays';
 import { PriceField, typedPrice } from '@/components/catalogue/PriceField';
-import { goBack } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Choice, Field } from '@/components/ui/Field';
 import { Split } from '@/components/ui/Flow';
@@ -13,12 +12,14 @@ import { productsApi } from '@/domain/endpoints/catalogue';
 import { moneyText } from '@/domain/money';
 import { packDays, productFields } from '@/domain/schemas/catalogue';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { save } from '@/repositories/server';
 
 export default function ProductForm() {
   const { shop, products } = useCounter();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const item = products.find((product) => product.id === id);
+  const leave = useLeave();
   const form = useCheckedForm(
     productFields.extend({ ...typedPrice(shop.currency), defaultPackDays: packDays }),
     {
@@ -35,7 +36,7 @@ export default function ProductForm() {
     await (item
       ? save(productsApi.update, { params: { id: item.id }, body })
       : save(productsApi.create, { body }));
-    goBack();
+    leave();
   });
 
   return (

@@ -1,7 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { ItemEditor } from '@/components/catalogue/ItemEditor';
 import { PriceField, typedPrice } from '@/components/catalogue/PriceField';
-import { goBack } from '@/components/layout/Screen';
 import { Card } from '@/components/ui/Card';
 import { Chips, optionsOf } from '@/components/ui/Chips';
 import { Choice, Field } from '@/components/ui/Field';
@@ -14,6 +13,7 @@ import { moneyText } from '@/domain/money';
 import { BATH_KINDS, serviceFields, type ServiceKind } from '@/domain/schemas/catalogue';
 import { KIND_WORDS, nameDuration } from '@/domain/wording';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { save } from '@/repositories/server';
 
 const KINDS = optionsOf(KIND_WORDS);
@@ -26,6 +26,7 @@ export default function ServiceForm() {
   } = useCounter();
   const { id } = useLocalSearchParams<{ id?: string }>();
   const item = services.find((service) => service.id === id);
+  const leave = useLeave();
   const form = useCheckedForm(
     serviceFields.extend(typedPrice(currency)),
     item ? { ...item, priceCents: moneyText(item.priceCents, currency) } : BLANK,
@@ -35,7 +36,7 @@ export default function ServiceForm() {
     await (item
       ? save(servicesApi.update, { params: { id: item.id }, body })
       : save(servicesApi.create, { body }));
-    goBack();
+    leave();
   });
 
   function setKind(kind: ServiceKind) {

@@ -10,6 +10,7 @@ import { membersApi } from '@/domain/endpoints/members';
 import { draftOf, petDraft } from '@/domain/pet-draft';
 import { contact } from '@/domain/schemas/member';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { keepMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 
@@ -17,15 +18,20 @@ const schema = contact.extend({ pets: z.array(petDraft) });
 
 export default function AddMember() {
   const { then, day } = useLocalSearchParams<{ then?: 'purchase' | 'booking'; day?: string }>();
+  const leave = useLeave();
   const form = useCheckedForm(schema, { name: '', phone: '', email: '', pets: [draftOf()] });
 
   const submit = form.submit(async (body) => {
     const member = await write(membersApi.create, { body });
     keepMember(member);
     showToast(`${member.name} is a member.`);
-    if (then === 'booking')
-      router.replace({ pathname: '/booking/new', params: { memberId: member.id, day } });
-    else router.replace(`/${then ? 'purchase' : 'members'}/${member.id}`);
+    leave(() =>
+      router.replace(
+        then === 'booking'
+          ? { pathname: '/booking/new', params: { memberId: member.id, day } }
+          : `/${then ? 'purchase' : 'members'}/${member.id}`,
+      ),
+    );
   });
 
   return (

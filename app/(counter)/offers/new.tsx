@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { offerDraft, OfferTerms, OfferTimes } from '@/components/offers/OfferFields';
 import { Button } from '@/components/ui/Button';
 import { useCounter } from '@/contexts/counter';
@@ -10,12 +10,14 @@ import { offersApi } from '@/domain/endpoints/offers';
 import { freeTimesToday } from '@/domain/offers';
 import { openingOn } from '@/domain/slots';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { useShopToday } from '@/hooks/useOffers';
 import { save } from '@/repositories/server';
 
 export default function NewOffer() {
   const { shop, services, today } = useCounter();
   const [timing, setTiming] = useState(false);
+  const leave = useLeave();
   const form = useCheckedForm(offerDraft, {
     title: '',
     serviceId: services.find(({ archived }) => !archived)?.id ?? null,
@@ -32,7 +34,7 @@ export default function NewOffer() {
       body: { ...terms, slotTimes, expiresAt: instantAt(shop, today, endsAt) },
     });
     showToast(`${terms.title} is live.`);
-    goBack();
+    leave();
   });
 
   if (!timing) {

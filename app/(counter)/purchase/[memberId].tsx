@@ -10,6 +10,7 @@ import { StampBadge } from '@/components/stamps/StampBadge';
 import type { SaleChoice } from '@/domain/pricing';
 import type { Member } from '@/domain/schemas/member';
 import { firstName } from '@/domain/wording';
+import { goBack } from '@/hooks/useLeave';
 import { useSell } from '@/hooks/useSell';
 
 const Selling = memo(function Selling({ member }: { member: Member }) {
@@ -22,8 +23,18 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
     if (receipt) router.replace({ pathname: '/purchase/saved', params: { ...params, ...receipt } });
   }
 
+  // Halfway through a customer's sales, Back leads to their running total.
+  function back() {
+    const earlier = params.earlier?.split(',') ?? [];
+    const ids = earlier.pop();
+    if (ids)
+      router.replace({ pathname: '/purchase/saved', params: { ...params, ids, earlier: earlier.join() } });
+    else goBack();
+  }
+
   return (
     <Screen
+      onBack={back}
       title={`What is ${firstName(member.name)} buying?`}
       fixed
       actions={

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { useBasket } from '@/components/purchase/basket';
 import { Bill } from '@/components/purchase/Bill';
 import { StampPanel } from '@/components/stamps/StampPanel';
@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Split } from '@/components/ui/Flow';
 import { Blank } from '@/components/ui/States';
 import { firstName } from '@/domain/wording';
+import { goBack } from '@/hooks/useLeave';
 import { useMember } from '@/hooks/useMembers';
 import { useUndoSales } from '@/hooks/useSales';
 
@@ -75,7 +76,12 @@ export default function PurchaseSaved() {
     >
       <Split shares={[6, 7]}>
         <Bill sale={sale} latest={latest} earlier={earlier} />
-        {member && <StampPanel card={member.stampCard} stampsBefore={Number(stampsBefore)} />}
+        {member && (
+          <StampPanel
+            card={member.stampCard}
+            stampsBefore={stampsBefore ? Number(stampsBefore) : undefined}
+          />
+        )}
       </Split>
     </Screen>
   );

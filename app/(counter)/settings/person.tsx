@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import * as z from 'zod';
 import { newPin, NewPinField } from '@/components/access/NewPinField';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choice, Field } from '@/components/ui/Field';
@@ -13,6 +13,7 @@ import { keepsRecords } from '@/domain/schemas/shop';
 import { ROLES, staffInput } from '@/domain/schemas/staff';
 import { ROLE_WORDS } from '@/domain/wording';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { useRemove } from '@/hooks/useRemove';
 import { save } from '@/repositories/server';
 import { hashNewPin } from '@/services/pins';
@@ -25,6 +26,7 @@ export default function StaffForm() {
   const person = staff.find((each) => each.id === id);
   const remove = useRemove(staffApi.remove);
   const schema = staffInput.omit({ pinHash: true }).extend({ pin: person?.active ? keptOrNewPin : newPin });
+  const leave = useLeave();
   const form = useCheckedForm(schema, { name: person?.name ?? '', role: person?.role ?? 'staff', pin: '' });
   const roles = ROLES.filter(
     (role) => role !== 'clinician' || keepsRecords(shop.type) || role === person?.role,
@@ -42,7 +44,7 @@ export default function StaffForm() {
         body: { ...fields, active: true, pinHash: pin ? await hashed() : undefined },
       });
     else await save(staffApi.create, { body: { ...fields, pinHash: await hashed() } });
-    goBack();
+    leave();
   });
 
   return (
@@ -55,7 +57,7 @@ export default function StaffForm() {
             look="warning"
             icon="trash-outline"
             label="Delete"
-            onPress={async () => (await remove(person.id, person.name)) && goBack()}
+            onPress={async () => (await remove(person.id, person.name)) && leave()}
           />
         )
       }

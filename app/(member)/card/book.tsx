@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { PickTime } from '@/components/card/PickTime';
 import { WithCard } from '@/components/card/WithCard';
 import { ItemIcon } from '@/components/catalogue/ItemRow';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Avatar } from '@/components/ui/Icon';
@@ -12,6 +12,7 @@ import { Blank } from '@/components/ui/States';
 import { formatMoney, lineTotal } from '@/domain/money';
 import { petsAtHome } from '@/domain/sales';
 import { nameDuration } from '@/domain/wording';
+import { goBack } from '@/hooks/useLeave';
 import type { OwnCard } from '@/hooks/useOwnCard';
 
 function Steps({ card }: { card: OwnCard }) {

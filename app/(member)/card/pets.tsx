@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { PetPrivacy } from '@/components/card/PetPrivacy';
 import { WithCard } from '@/components/card/WithCard';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { ContactEditor } from '@/components/members/ContactEditor';
 import { PetEditor } from '@/components/members/PetEditor';
 import { Button } from '@/components/ui/Button';
@@ -12,6 +12,7 @@ import { confirm } from '@/contexts/question';
 import { meApi } from '@/domain/endpoints/me';
 import { scopesOf } from '@/domain/schemas/permission';
 import type { Pet } from '@/domain/schemas/pet';
+import { goBack } from '@/hooks/useLeave';
 import type { OwnCard } from '@/hooks/useOwnCard';
 import { callAsMember } from '@/repositories/wallet';
 

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { getRandomBytes } from 'expo-crypto';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { DeadEnd } from '@/components/card/DeadEnd';
@@ -25,8 +26,12 @@ export default function Join() {
   const known = useWallet(({ cards }) => cards.find(({ shopId }) => shopId === shop?.id) ?? cards[0]);
   const [someoneElse, setSomeoneElse] = useState(false);
 
+  const [attempt] = useState(() =>
+    Array.from(getRandomBytes(16), (byte) => byte.toString(16).padStart(2, '0')).join(''),
+  );
+
   async function join(token: string | null, details?: object) {
-    keepCard(await callAsMember(token, joinApi.join, { body: { joinToken, ...details } }));
+    keepCard(await callAsMember(token, joinApi.join, { body: { joinToken, attempt, ...details } }));
     if (details) showToast('Welcome! Ask at the counter for your free tag.');
     router.replace('/card');
   }

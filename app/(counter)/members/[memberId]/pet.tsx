@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import { goBack } from '@/components/layout/Screen';
 import { PetEditor } from '@/components/members/PetEditor';
 import { WithMember } from '@/components/members/WithMember';
 import { membersApi } from '@/domain/endpoints/members';
+import { useLeave } from '@/hooks/useLeave';
 import { save } from '@/repositories/server';
 
 export default function EditPet() {
   const { petId } = useLocalSearchParams<{ petId?: string }>();
+  const leave = useLeave();
   return (
     <WithMember>
       {({ id, pets }) => (
@@ -17,7 +18,7 @@ export default function EditPet() {
               ? save(membersApi.updatePet, { params: { id: petId }, body })
               : save(membersApi.addPet, { params: { id }, body })
           }
-          onClose={goBack}
+          onClose={leave}
         />
       )}
     </WithMember>

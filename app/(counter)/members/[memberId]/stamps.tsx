@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { RoleGate } from '@/components/access/RoleGate';
-import { goBack, Screen } from '@/components/layout/Screen';
+import { Screen } from '@/components/layout/Screen';
 import { WithMember } from '@/components/members/WithMember';
 import { StampPanel } from '@/components/stamps/StampPanel';
 import { Button } from '@/components/ui/Button';
@@ -14,17 +14,19 @@ import { type Member, stampAdjustment } from '@/domain/schemas/member';
 import { addStamps, stampsOn } from '@/domain/stamps';
 import { firstName } from '@/domain/wording';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useLeave } from '@/hooks/useLeave';
 import { keepMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 
 const REASONS = ['Paper card', 'Mistake', 'Goodwill'].map((value) => ({ value, label: value }));
 
 function Adjustment({ member: { id, name, stampCard } }: { member: Member }) {
+  const leave = useLeave();
   const form = useCheckedForm(stampAdjustment, { stamps: 0, reason: '' });
   const stamps = useWatch({ control: form.control, name: 'stamps' });
   const submit = form.submit(async (body) => {
     keepMember(await write(membersApi.adjustStamps, { params: { id }, body }));
-    goBack();
+    leave();
   });
   return (
     <Screen

@@ -1,0 +1,50 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
+import { type Day, shiftDay } from '@/domain/calendar';
+import { day as realDay } from '@/domain/schemas/fields';
+import { formatDay } from '@/domain/wording';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/Flow';
+import { Text } from '../ui/Text';
+
+/** The day that the address names. Today is "no day", so a tablet left on overnight moves on by itself. */
+export function useShownDay(): Day {
+  const { today } = useCounter();
+  const { day } = useLocalSearchParams<{ day?: string }>();
+  return (day && realDay.safeParse(day).data) || today;
+}
+
+export function DayArrows({ last }: { last?: Day }) {
+  const { today } = useCounter();
+  const { wide, narrow } = useLook();
+  const day = useShownDay();
+  const show = (wanted: Day) => router.setParams({ day: wanted === today ? '' : wanted });
+  return (
+    <>
+      {day !== today && (
+        <Button look="plain" label="Today" style={{ paddingHorizontal: 12 }} onPress={() => show(today)} />
+      )}
+      <Row gap={wide ? 8 : 0}>
+        <Button
+          look="quiet"
+          iconOnly
+          icon="chevron-back"
+          label="Day before"
+          onPress={() => show(shiftDay(day, -1))}
+        />
+        <Text kind="button" center style={{ minWidth: narrow ? 120 : 140 }}>
+          {formatDay(day, narrow ? 'd MMM' : undefined)}
+        </Text>
+        <Button
+          look="quiet"
+          iconOnly
+          icon="chevron-forward"
+          label="Day after"
+          disabled={day === last}
+          onPress={() => show(shiftDay(day, 1))}
+        />
+      </Row>
+    </>
+  );
+}
