@@ -34,6 +34,7 @@ export function Press({
     const { pageX, pageY } = event?.nativeEvent ?? {};
     if (working.current || isEcho(pageX, pageY)) return;
     if (commits) expectEcho(pageX, pageY);
+    else expectEcho();
     feelTap();
     // Only a wait long enough to notice gets a spinner, and waiting for an answer in a dialog is not one.
     const spinner = setTimeout(() => setBusy(!useQuestion.getState().open), 200);
