@@ -1,5 +1,6 @@
 import { test } from './fixtures';
-import { play, SCENES } from './scenes';
+import { play } from './play';
+import { SCENES } from './scenes';
 
 for (const scene of SCENES) {
   test(scene.name, ({ page, world }) =>

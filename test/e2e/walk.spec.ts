@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from './fixtures';
-import { play, SCENES } from './scenes';
+import { play } from './play';
+import { SCENES } from './scenes';
 
 /** Runs in the page. */
 function measure({ smallestText, smallestTarget }) {

@@ -3,6 +3,7 @@ import { createAccounts } from '@/api/auth/accounts';
 import { newToken, randomCode, sha256 } from '@/api/secrets';
 import { buildServer } from '@/api/server';
 import { clientOf, everyDay, hashPin } from '@/dev/client';
+import { STAFF } from '@/dev/demo/cast';
 import { dayOf, instantAt, plusMinutes, shiftDay, toMinutes } from '@/domain/calendar';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
@@ -19,7 +20,7 @@ import { recordingPushSender } from './recording-push-sender';
 /** A Tuesday, at ten in London. */
 export const MORNING = '2027-01-12T10:00:00.000Z';
 
-export const PINS = { owner: '1234', staff: '2580', clinician: '3690' };
+export const PINS = Object.fromEntries(STAFF.map(({ role, pin }) => [role, pin]));
 
 /** The real server with real accounts, on a clock that the test moves. A `running` clock also ticks by itself. */
 export async function createWorld(store, { running = false, ...options } = {}) {

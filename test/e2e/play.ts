@@ -1,0 +1,73 @@
+import { seedDemo } from '@/dev/demo/seed';
+import { servicesApi } from '@/domain/endpoints/catalogue';
+import { diaryApi } from '@/domain/endpoints/diary';
+import { shopApi } from '@/domain/endpoints/shop';
+import { shopFields } from '../support/world';
+import { openCounter, see, tap } from './fixtures';
+
+const SIZES = [
+  [1180, 820],
+  [1024, 768],
+  [1280, 800],
+  [820, 1180],
+  [390, 844],
+].map(([width, height]) => ({ width, height }));
+
+const demo = async (world, { token }, type) => seedDemo(world.parts, token, type, 'Europe/London');
+
+const STAGES = {
+  'signed out': (page) => page.goto('/'),
+  'no shop': (page, world, account) => openCounter(page, account, '/', null),
+  groomer: (page, world, account) => demo(world, account, 'groomer').then(() => openCounter(page, account)),
+  clinic: (page, world, account) => demo(world, account, 'clinic').then(() => openCounter(page, account)),
+  async empty(page, world, { token }) {
+    await world.stranger(shopApi.create, { token, body: await shopFields() });
+    await openCounter(page, { token });
+  },
+  async 'long names'(page, world) {
+    const shop = await world.openShop({
+      name: 'The Wigglesworth & Daughters Grooming Emporium of Upper Slaughter',
+    });
+    const member = await shop.addMember('Maximiliana Featherstonehaugh-Cholmondeley', [
+      'Sir Biscuit <III> & Co of Lower Wigglesworth',
+      'Шарик',
+    ]);
+    await shop.staff(servicesApi.update, {
+      params: { id: shop.bath.id },
+      body: { name: 'Deluxe blueberry facial with de-shedding and a pawdicure', priceCents: 1234500 },
+    });
+    await shop.staff(diaryApi.setStatus, {
+      params: await shop.book(member, '09:00'),
+      body: { status: 'done' },
+    });
+    await shop.publish({ title: 'A rainy afternoon special for very muddy dogs and their tired owners' });
+    await openCounter(page, shop);
+  },
+  'stranger’s phone': async (page, world, account) =>
+    page.goto((await demo(world, account, 'groomer')).shop.joinUrl),
+  async 'member’s phone'(page, world, account) {
+    await page.goto((await demo(world, account, 'clinic')).memberLink);
+    await tap(page, 'Open my card');
+  },
+};
+
+/** Plays a scene, then calls `look` in light and dark at each size that the screen is for. */
+export async function play({ stage, proof, steps, onPhone }, page, world, look) {
+  const sizes = onPhone ? SIZES.slice(-1) : SIZES;
+  await page.setViewportSize(sizes[0]);
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await STAGES[stage](page, world, await world.newAccount());
+  for (const step of steps) await (typeof step === 'function' ? step(page) : tap(page, step));
+  await see(page, proof);
+  await page.mouse.move(0, 0);
+  await page.locator('[data-paper-ripple]').last().waitFor({ state: 'detached' });
+  for (const size of sizes) {
+    await page.setViewportSize(size);
+    for (const colorScheme of ['light', 'dark']) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(150);
+      await page.evaluate(() => document.getAnimations().forEach((animation) => animation.cancel()));
+      await look({ ...size, colorScheme, first: size === sizes[0] });
+    }
+  }
+}
