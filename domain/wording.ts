@@ -33,7 +33,7 @@ export const KIND_WORDS: Record<ServiceKind, string> = {
 
 export const ROLE_WORDS: Record<Role, { label: string; hint: string }> = {
   owner: { label: 'Owner', hint: 'Everything, with Settings' },
-  staff: { label: 'Staff', hint: 'Diary, sales, members and offers' },
+  staff: { label: 'Staff', hint: 'Diary, sales and members' },
   clinician: { label: 'Clinician', hint: 'The counter, and clinical notes' },
 };
 

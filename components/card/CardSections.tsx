@@ -55,7 +55,7 @@ export function CardOffers({ card: { shop, offers, codes, services, token } }: P
             </Row>
             <Text
               quiet
-            >{`${service}, until ${nameTime(shop, expiresAt, today)}. ${slotTimes.length ? `Free at ${slotTimes.map((time) => timeOf(shop, time)).join(', ')}.` : 'No slots left.'}`}</Text>
+            >{`${service}, until ${nameTime(shop, expiresAt, today)}. ${slotTimes.length ? `Slots at ${slotTimes.map((time) => timeOf(shop, time)).join(', ')}.` : 'No slots left.'}`}</Text>
             {code && <Digits code={code} />}
             {used && <Text kind="label">You have used this offer’s code.</Text>}
             <Row gap={8}>

@@ -14,6 +14,8 @@ import { saveAndLeave, write } from '@/repositories/server';
 import { Button } from '../ui/Button';
 import { Grid } from '../ui/Flow';
 
+const PLAIN = { look: 'plain', style: { paddingHorizontal: 8 } } as const;
+
 export function MemberActions({ member: { id, name } }: { member: Member }) {
   const { shop, today } = useCounter();
   const { narrow } = useLook();
@@ -56,20 +58,18 @@ export function MemberActions({ member: { id, name } }: { member: Member }) {
 
   return (
     <Grid columns={narrow ? 1 : 2} gap={12} stretchLast>
-      <Button look="plain" icon="time-outline" label="History" onPress={open('history')} />
-      <Button look="plain" icon="keypad-outline" label="Give a code" onPress={giveCode} />
+      <Button {...PLAIN} icon="time-outline" label="History" onPress={open('history')} />
+      <Button {...PLAIN} icon="keypad-outline" label="Give a code" onPress={giveCode} />
       {owner && (
         <Button
-          look="plain"
+          {...PLAIN}
           icon="paw-outline"
           label="Stamps"
           aria-label="Adjust stamps"
           onPress={open('stamps')}
         />
       )}
-      {owner && (
-        <Button look="plain" icon="phone-portrait-outline" label="Link phone" onPress={open('link')} />
-      )}
+      {owner && <Button {...PLAIN} icon="phone-portrait-outline" label="Link phone" onPress={open('link')} />}
       {owner && <Button look="warning" icon="person-remove-outline" label="Remove" onPress={remove} />}
     </Grid>
   );

@@ -6,6 +6,7 @@ import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Choice } from '../ui/Field';
+import { Split } from '../ui/Flow';
 import { Tick } from '../ui/Tick';
 import { PetFields } from './PersonFields';
 
@@ -29,16 +30,18 @@ export function PetEditor({
       {...form.screen}
       footer={<Button label="Save" grow={1} commits onPress={submit} />}
     >
-      <Card style={{ gap: 12, paddingVertical: 16 }}>
-        <PetFields form={form} />
-      </Card>
-      {pet && (
-        <Choice form={form} name="gone">
-          {(field) => (
-            <Tick {...field} label="No longer with this owner" hint="Ends reminders and future bookings" />
-          )}
-        </Choice>
-      )}
+      <Split shares={[5, 3]}>
+        <Card>
+          <PetFields form={form} />
+        </Card>
+        {pet && (
+          <Choice form={form} name="gone">
+            {(field) => (
+              <Tick {...field} label="No longer with this owner" hint="Ends reminders and future bookings" />
+            )}
+          </Choice>
+        )}
+      </Split>
     </Screen>
   );
 }

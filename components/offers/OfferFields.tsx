@@ -30,10 +30,10 @@ export function OfferTerms({ form }: OfferForm) {
   ];
   return (
     <Split>
-      <Card grow style={{ gap: 24 }}>
+      <Card grow style={{ gap: 24, justifyContent: 'center' }}>
         <Field form={form} name="title" label="Title" placeholder="Rainy day bath" />
         <Choice form={form} name="serviceId" label="Service">
-          {(field) => <Chips {...field} fill options={options} />}
+          {(field) => <Chips {...field} fill={2} options={options} />}
         </Choice>
       </Card>
       <Card grow style={{ justifyContent: 'center' }}>

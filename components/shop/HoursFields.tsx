@@ -7,7 +7,7 @@ import { radii } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { Column, Row, Split } from '../ui/Flow';
+import { Column, Grid, Row, Split } from '../ui/Flow';
 import { Press } from '../ui/Press';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
@@ -80,7 +80,7 @@ function Times({ ranges, onChange }: { ranges: Ranges; onChange(ranges: Ranges):
 }
 
 export function HoursFields({ form }: ShopForm) {
-  const { colors, target } = useLook();
+  const { colors, target, wide, narrow } = useLook();
   const { value: hours, onChange } = useController({ control: form.control, name: 'hours' }).field;
   const [day, setDay] = useState<Weekday>('mon');
   const ranges = hours.weekly[day];
@@ -102,7 +102,7 @@ export function HoursFields({ form }: ShopForm) {
 
   return (
     <Split shares={[5, 6]}>
-      <Column grow gap={8} role="radiogroup">
+      <Grid grow stretchLast columns={wide || narrow ? 1 : 2} gap={8} role="radiogroup">
         {WEEKDAYS.map((each) => (
           <Press
             key={each}
@@ -118,11 +118,12 @@ export function HoursFields({ form }: ShopForm) {
           >
             <Text kind="button">{NAMES[each].slice(0, 3)}</Text>
             <Text quiet={hours.weekly[each].length === 0} style={{ flex: 1, textAlign: 'right' }}>
-              {hours.weekly[each].map(({ open, close }) => `${open}–${close}`).join(', ') || 'Closed'}
+              {hours.weekly[each].map(({ open, close }) => `${open}–${close}`).join(wide ? ', ' : '\n') ||
+                'Closed'}
             </Text>
           </Press>
         ))}
-      </Column>
+      </Grid>
       <Card grow style={{ gap: 8, paddingVertical: 16, justifyContent: 'space-between' }}>
         <Column gap={8}>
           <Text kind="heading">{NAMES[day]}</Text>

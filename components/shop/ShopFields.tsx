@@ -33,7 +33,7 @@ export const IdentityFields = ({ form }: ShopForm) => (
     <Card grow style={{ gap: 24, justifyContent: 'center' }}>
       <Field form={form} name="name" label="Shop name" autoCapitalize="words" />
       <Choice form={form} name="type" label="Type of shop">
-        {(field) => <Chips {...field} fill options={TYPES} />}
+        {(field) => <Chips {...field} fill={3} options={TYPES} />}
       </Choice>
     </Card>
     <Card grow center>
@@ -66,12 +66,10 @@ export function RecordFields({ form }: ShopForm) {
   return (
     <Grid columns={wide ? 2 : 1}>
       <Choice form={form} name="clinicalEnabled">
-        {(field) => (
-          <Tick {...field} label="Clinical records" hint="Notes and weights, if the owner allows" />
-        )}
+        {(field) => <Tick {...field} label="Clinical records" hint="Notes and weights" />}
       </Choice>
       <Choice form={form} name="custodyEnabled">
-        {(field) => <Tick {...field} label="Custody records" hint="Check in and out, if the owner allows" />}
+        {(field) => <Tick {...field} label="Custody records" hint="Check-ins and check-outs" />}
       </Choice>
     </Grid>
   );

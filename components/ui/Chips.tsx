@@ -58,7 +58,7 @@ export interface Option<Value> {
 export const optionsOf = <Value extends string>(words: Record<Value, string>) =>
   (Object.keys(words) as Value[]).map((value) => ({ value, label: words[value] }));
 
-/** One choice from a few, all in view. With `fill` they share the row's width. */
+/** One choice from a few, all in view. With `fill` they share the row's width, and a number caps how many go in a row. */
 export function Chips<Value>({
   options,
   value,
@@ -68,7 +68,7 @@ export function Chips<Value>({
   options: readonly Option<Value>[];
   value: Value | undefined;
   onChange(value: Value): unknown;
-  fill?: boolean;
+  fill?: boolean | number;
 }) {
   return (
     <Row gap={8} wrap role="radiogroup">
@@ -78,7 +78,10 @@ export function Chips<Value>({
           {...option}
           chosen={own === value}
           onPress={() => onChange(own)}
-          style={fill && { flexGrow: 1 }}
+          style={[
+            Boolean(fill) && { flexGrow: 1 },
+            typeof fill === 'number' && { minWidth: `${100 / (fill + 1)}%` },
+          ]}
         />
       ))}
     </Row>

@@ -66,7 +66,7 @@ export default function ServiceForm() {
         </Card>
         <Card grow style={{ gap: 24 }}>
           <Choice form={form} name="kind" label="Kind">
-            {({ value }) => <Chips fill options={KINDS} value={value} onChange={setKind} />}
+            {({ value }) => <Chips fill={2} options={KINDS} value={value} onChange={setKind} />}
           </Choice>
           <Choice form={form} name="earnsStamp">
             {(field) => <Tick {...field} label="Earns a stamp" hint="Ten stamps earn a free one" />}
