@@ -281,6 +281,7 @@ test.describe('with the service worker', () => {
     zoe,
     webRoot,
   }) => {
+    await page.clock.install();
     await openCounter(page, shop);
     await cached(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
@@ -302,12 +303,13 @@ test.describe('with the service worker', () => {
     edit('sw.js', /("index.html",revision:")\w+/, '$1next');
     for (const packed of ['sw.js.br', 'sw.js.gz']) rmSync(join(webRoot, packed));
     await context.setOffline(false);
-    await expect
-      .poll(() => page.reload().then(() => page.locator('meta[name=release]').count()), {
-        intervals: [3000],
-        timeout: 60_000,
-      })
-      .toBe(1);
     await expect.poll(() => shop.sales()).toHaveLength(1);
+    const takeover = await page.evaluateHandle(() => ({
+      done: new Promise((resolve) => (navigator.serviceWorker.oncontrollerchange = () => resolve())),
+    }));
+    await page.clock.fastForward(3_600_000);
+    await takeover.evaluate(({ done }) => done);
+    await page.reload();
+    await expect(page.locator('meta[name=release]')).toHaveCount(1);
   });
 });
