@@ -49,7 +49,8 @@ export const joinAsNew = (
     const used = key && (await db.usedKeys.first({ shopId, key }));
     const same =
       used && (await db.members.first({ id: used.recordId, createdAt: { gt: plusMinutes(desk.now, -60) } }));
-    if (same) {
+    // Link phone has signed the joining phone out, and its secret must not let it back in.
+    if (same && !(await db.phoneLinks.first({ memberId: same.id, usedAt: { gte: same.createdAt } }))) {
       await db.members.update({ id: same.id }, { tokenHash: sha256(token) });
       return welcome(desk, same, token);
     }

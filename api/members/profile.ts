@@ -40,6 +40,9 @@ export async function insertPets(
   memberId: string,
   inputs: readonly PetInput[],
 ) {
+  const held = await db.pets.find({ memberId }, { only: ['id'] });
+  if (held.length + inputs.length > LIMITS.petsPerMember)
+    throw invalid('name', `A member can have at most ${LIMITS.petsPerMember} pets`);
   const pets: Pet[] = [];
   for (const [index, { name, species, breed, birthDate = null }] of inputs.entries()) {
     checkBirthDate(birthDate, now, `pets.${index}.birthDate`);
@@ -68,8 +71,6 @@ export async function addPet(profile: Profile, input: PetInput): Promise<Pet> {
     ({ name, species, gone }) => name === input.name && species === input.species && !gone,
   );
   if (same) throw invalid('name', `${same.name} is already on this card`);
-  if (pets.length >= LIMITS.petsPerMember)
-    throw invalid('name', `A member can have at most ${LIMITS.petsPerMember} pets`);
   const [pet] = await insertPets(profile, memberId, [input]);
   await announceProfile(desks, memberId);
   return found(pet, 'Pet');

@@ -24,7 +24,8 @@ export const offerRoutes = [
 
   route(offersApi.update, async (desk, { params, body: { status, ...changes } }) => {
     const offer = await offerOf(desk, params.id);
-    await (status ? withdrawOffer(desk, offer.id) : editOffer(desk, offer, changes));
+    if (Object.keys(changes).length > 0) await editOffer(desk, offer, changes);
+    if (status) await withdrawOffer(desk, offer.id);
     return offerOf(desk, offer.id);
   }),
 

@@ -234,3 +234,27 @@ test('a member added at the counter keeps one card, through removal and a join f
     'already_member',
   );
 });
+
+test('a join’s secret does not get past a later Link phone', async ({ world, shop }) => {
+  const body = {
+    joinToken: shop.joinToken,
+    member: { name: 'Sam', phone: '07700 900999' },
+    attempt: 'a'.repeat(32),
+  };
+  const { member } = await world.stranger(joinApi.join, { body });
+  await world.stranger(joinApi.claimLink, { body: await offerLink(shop, member) });
+  expect((await refusal(world.stranger(joinApi.join, { body }))).code).toBe('already_member');
+});
+
+test('the limit on pets holds for a new pet and for a member added again', async ({ shop }) => {
+  const sam = await shop.addMember(
+    'Sam',
+    Array.from({ length: 20 }, (_, index) => `Rex ${index}`),
+  );
+  const tooMany = { status: 400, message: 'A member can have at most 20 pets' };
+  expect(
+    await refusal(shop.staff(membersApi.addPet, { params: sam, body: { name: 'Pip', species: 'dog' } })),
+  ).toMatchObject(tooMany);
+  await shop.owner(membersApi.remove, { params: sam });
+  expect(await refusal(shop.addMember('Sam', ['Pip'], sam.phone))).toMatchObject(tooMany);
+});

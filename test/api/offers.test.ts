@@ -169,3 +169,8 @@ test('editing an offer changes its unredeemed codes, and not its bookings', asyn
   await shop.redeem(code);
   expect([await totalOf(shop.sell(zoe, shop.bath)), (await shop.diary())[0].offerPct]).toEqual([2000, 20]);
 });
+
+test('an edit sent with a withdrawal is kept', async ({ shop }) => {
+  const body = { title: 'Rained off', status: 'withdrawn' };
+  expect(await shop.staff(offersApi.update, { params: await shop.publish(), body })).toMatchObject(body);
+});
