@@ -12,6 +12,10 @@ export const decimalsOf = (currency: string) =>
 export const lineTotal = (unitPriceCents: number, quantity: number, discountPct: number) =>
   Math.floor((unitPriceCents * quantity * (100 - discountPct) + 50) / 100);
 
+/** A made-up price, for a suggestion or an example: 40 is £40.00, but ¥4,000. */
+export const samplePrice = (amount: number, currency: string) =>
+  amount * 10 ** Math.max(2, decimalsOf(currency));
+
 const formats = new Map<string, Intl.NumberFormat>();
 
 export function formatMoney(cents: number, currency: string): string {

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { day } from './schemas/fields';
+import { contact } from './schemas/member';
 import { type Pet, petInput } from './schemas/pet';
 
 /** A birth date is typed in three boxes, so that 01/02 is never ambiguous. The form holds them as "year-month-day". */
@@ -26,3 +27,6 @@ export const draftOf = (pet?: Pet): z.input<typeof petDraft> => ({
   breed: pet?.breed ?? '',
   birthDate: pet?.birthDate ?? '',
 });
+
+/** A new member's form, at the counter and on the join page. */
+export const contactWithPets = contact.extend({ pets: z.array(petDraft) });

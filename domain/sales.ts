@@ -94,6 +94,8 @@ export function ringUp(
 export const roleToVoid = (purchase: Purchase, at: Instant): Role =>
   withinUndo(purchase.createdAt, at) ? 'staff' : 'owner';
 
+export const standing = (sales: readonly Purchase[]) => sales.filter(({ voidedAt }) => !voidedAt);
+
 /** What was charged, without the voided sales. */
-export const takings = (purchases: readonly Purchase[]) =>
-  purchases.reduce((sum, sale) => sum + (sale.voidedAt ? 0 : sale.chargedCents), 0);
+export const takings = (sales: readonly Purchase[]) =>
+  standing(sales).reduce((sum, sale) => sum + sale.chargedCents, 0);

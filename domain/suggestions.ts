@@ -1,4 +1,4 @@
-import { decimalsOf } from './money';
+import { samplePrice } from './money';
 import { BATH_KINDS, type ServiceKind } from './schemas/catalogue';
 import type { ShopType } from './schemas/shop';
 
@@ -27,6 +27,6 @@ export const suggestedServices = (type: ShopType, currency: string) =>
     name,
     kind,
     durationMin,
-    priceCents: price * 10 ** Math.max(2, decimalsOf(currency)),
+    priceCents: samplePrice(price, currency),
     earnsStamp: BATH_KINDS.includes(kind),
   }));

@@ -11,7 +11,7 @@ import { now, useConnection } from '@/services/connection';
 import { useTicking } from './useTicking';
 
 /** The changes that are still on their way to the server, in order, to lay over what it last said. */
-export const usePendingChanges = (concerns: (change: Change) => unknown = () => true) =>
+export const usePendingChanges = (concerns: (change: Change) => unknown) =>
   useStore(
     useCounter().queue.state,
     useShallow(({ items }) =>

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { type Day, dayRange } from '@/domain/calendar';
-import { applyToSales } from '@/domain/ledger';
+import { applyToSales, subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
 import { roleToVoid, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
@@ -21,9 +21,7 @@ export function useWithPendingSales(known: Purchase[] | undefined, belongs: (sal
       () => sortBy(applyToSales(known ?? [], changes), ({ createdAt }) => createdAt, 'desc'),
       [known, changes],
     ),
-    pendingIds: new Set(
-      useIsHeldUp() ? changes.map((change) => change.kind !== 'outcome' && change.purchase.id) : [],
-    ),
+    pendingIds: new Set(useIsHeldUp() ? changes.map(subjectOf) : []),
   };
 }
 

@@ -2,13 +2,13 @@ import { queryOptions } from '@tanstack/react-query';
 import { minutesBetween } from '@/domain/calendar';
 import { membersApi } from '@/domain/endpoints/members';
 import { indexById, sortBy } from '@/domain/lists';
-import { isRefusal, notFound } from '@/domain/refusal';
+import { notFound } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
 import { cache, POLL_MS } from './cache';
 import { catchUp } from './freshness';
 import { read } from './server';
-import { shopQuery } from './shop';
+import { nullWithoutShop, shopQuery } from './shop';
 
 /** The members that the tablet keeps, most recent first, as of a revision of the shop. */
 interface Roster {
@@ -33,9 +33,7 @@ function merge(held: Member[], heard: readonly Member[], left: readonly string[]
 }
 
 async function readChanges(since: number | undefined) {
-  const changes = await read(membersApi.changes, { query: { since } }).catch((error) =>
-    isRefusal(error, 'no_shop') ? null : Promise.reject(error),
-  );
+  const changes = await read(membersApi.changes, { query: { since } }).catch(nullWithoutShop);
   if (changes && changes.shopId === cache.getQueryData(shopQuery.queryKey)?.id) return changes;
   void cache.invalidateQueries(shopQuery);
   throw notFound('Shop');

@@ -16,15 +16,16 @@ import { lockTill } from './session';
 
 const itemsOf = <Item>({ items }: { items: Item[] }) => items;
 
+export const nullWithoutShop = (error: unknown) =>
+  isRefusal(error, 'no_shop') ? null : Promise.reject(error);
+
 /** Null until the shop is set up. If the server now has another shop for this token, nothing of the old one is shown. */
 export const shopQuery = queryOptions<Shop | null>({
   queryKey: ['shop'],
   gcTime: Infinity,
   refetchInterval: ({ state }) => (state.data && !state.error ? false : POLL_MS),
   async queryFn({ queryKey }) {
-    const shop = await read(shopApi.get).catch((error) =>
-      isRefusal(error, 'no_shop') ? null : Promise.reject(error),
-    );
+    const shop = await read(shopApi.get).catch(nullWithoutShop);
     const held = cache.getQueryData<Shop | null>(queryKey);
     if (held && held.id !== shop?.id) {
       cache.removeQueries({ predicate: (query) => query.queryKey[0] !== 'shop' });

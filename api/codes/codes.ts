@@ -4,6 +4,7 @@ import { isCodeValid, termsOf } from '@/domain/offers';
 import { conflict, Refusal } from '@/domain/refusal';
 import type { Code } from '@/domain/schemas/offer';
 import type { Desk } from '../desk';
+import { markSeen } from '../members/seen';
 import { activeMembership } from '../members/view';
 import { offerOf } from '../offers/offers';
 import type { Parts } from '../parts';
@@ -28,9 +29,6 @@ async function freeDigits({ db, shop, now }: Desk, drawCode: Parts['drawCode']):
     );
   return code;
 }
-
-const announce = ({ db, shop, now }: Desk, memberId: string) =>
-  db.memberships.update({ memberId, shopId: shop.id }, { lastSeenAt: now, revision: shop.revision });
 
 /** A member has one code for an offer, so asking again gives the same one. With no offer it stands for the member discount. */
 export async function giveCode(
@@ -64,7 +62,7 @@ export async function giveCode(
     spentOn: null,
   };
   await db.codes.insert(code);
-  await announce(desk, memberId);
+  await markSeen(desk, memberId);
   return code;
 }
 
@@ -77,6 +75,6 @@ export async function validCode({ db, shop, now }: Desk, digits: string): Promis
 export async function redeemCode(desk: Desk, digits: string): Promise<string> {
   const { id, memberId } = await validCode(desk, digits);
   await desk.db.codes.update({ id }, { redeemedAt: desk.now });
-  await announce(desk, memberId);
+  await markSeen(desk, memberId);
   return id;
 }

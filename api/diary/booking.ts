@@ -7,6 +7,7 @@ import { BATH_KINDS, type ServiceKind } from '@/domain/schemas/catalogue';
 import { openSlot } from '@/domain/slots';
 import { STATUS_WORDS } from '@/domain/wording';
 import { type Desk, found } from '../desk';
+import { markSeen } from '../members/seen';
 import { type MemberView, viewMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
 import { adoptSale } from './adopt-sale';
@@ -37,12 +38,8 @@ export function checkPet({ pets }: MemberView, petId: string) {
 }
 
 async function announceBooking(desk: Desk, member: MemberView, booking: Booking, kind: ServiceKind) {
-  const { db, shop, now } = desk;
   const { petId } = await adoptSale(desk, booking);
-  await db.memberships.update(
-    { memberId: member.id, shopId: shop.id },
-    { lastSeenAt: now, revision: shop.revision },
-  );
+  await markSeen(desk, member.id);
   if (BATH_KINDS.includes(kind)) await refreshReminder(desk, member, petId, 'bath');
 }
 

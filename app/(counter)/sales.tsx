@@ -7,14 +7,13 @@ import { Row } from '@/components/ui/Flow';
 import { Text } from '@/components/ui/Text';
 import { useCounter } from '@/contexts/counter';
 import { shiftDay } from '@/domain/calendar';
-import { takings } from '@/domain/sales';
+import { standing, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { plural } from '@/domain/wording';
 import { useSales } from '@/hooks/useSales';
 import { useOfflineNotice } from '@/services/connection';
 import { brand } from '@/theme/tokens';
 
-const standing = (sales: Purchase[]) => sales.filter(({ voidedAt }) => !voidedAt);
 const toCheck = (sales: Purchase[]) => standing(sales).filter(({ check }) => check).length;
 
 export default function Sales() {

@@ -1,8 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
-import * as z from 'zod';
 import { LIMITS } from '@/domain/limits';
-import { draftOf, petDraft } from '@/domain/pet-draft';
-import { contact, type ContactInput } from '@/domain/schemas/member';
+import { contactWithPets, draftOf } from '@/domain/pet-draft';
+import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
 import type { ShopFront } from '@/domain/schemas/shop';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
@@ -14,8 +13,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Perks } from './Perks';
-
-const schema = contact.extend({ pets: z.array(petDraft) });
 
 export const JoinPitch = ({ shop }: { shop: ShopFront }) => (
   <>
@@ -38,7 +35,7 @@ export function JoinForm({
   shop: ShopFront;
   onJoin(details: { member: ContactInput; pets: PetInput[] }): Promise<void>;
 }) {
-  const form = useCheckedForm(schema, { name: '', phone: '', email: '', pets: [draftOf()] });
+  const form = useCheckedForm(contactWithPets, { name: '', phone: '', email: '', pets: [draftOf()] });
   const pets = useFieldArray({ control: form.control, name: 'pets' });
   const submit = form.submit(({ pets: own, ...member }) => onJoin({ member, pets: own }));
   return (

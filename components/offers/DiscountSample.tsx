@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { decimalsOf, formatMoney, lineTotal } from '@/domain/money';
+import { formatMoney, lineTotal, samplePrice } from '@/domain/money';
 import { brand, radii } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Column, Row } from '../ui/Flow';
@@ -15,7 +15,7 @@ interface Props {
 export function DiscountSample({ pct, currency, sample, children }: PropsWithChildren<Props>) {
   const { name, priceCents } = sample ?? {
     name: 'For example',
-    priceCents: 40 * 10 ** Math.max(2, decimalsOf(currency)),
+    priceCents: samplePrice(40, currency),
   };
   return (
     <Banner style={{ flexGrow: 1, justifyContent: 'center' }}>

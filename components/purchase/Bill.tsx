@@ -3,7 +3,7 @@ import { useLook } from '@/contexts/look';
 import { dayOf } from '@/domain/calendar';
 import { groupBy } from '@/domain/lists';
 import { bathDue, foodDue } from '@/domain/reminders';
-import { describeReason, takings } from '@/domain/sales';
+import { describeReason, standing, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { formatDay, plural, saleTitle } from '@/domain/wording';
 import { useMember } from '@/hooks/useMembers';
@@ -40,7 +40,7 @@ export function Bill({ sale, latest, earlier }: { sale: Purchase; latest: Purcha
       describeReason,
     ),
   ];
-  const standing = earlier.filter(({ voidedAt }) => !voidedAt);
+  const soFar = standing(earlier);
   const total = money(takings([...latest, ...earlier]));
   return (
     <Card grow style={{ justifyContent: 'space-between' }}>
@@ -63,8 +63,8 @@ export function Bill({ sale, latest, earlier }: { sale: Purchase; latest: Purcha
         {discounts.map(([reason, sales]) => (
           <Fact key={reason} label={reason} value={`−${money(listTotal(sales) - takings(sales))}`} />
         ))}
-        {standing.length > 0 && (
-          <Fact label={plural(standing.length, 'earlier item')} value={money(takings(standing))} />
+        {soFar.length > 0 && (
+          <Fact label={plural(soFar.length, 'earlier item')} value={money(takings(soFar))} />
         )}
         <NextReminder sale={sale} />
         {sale.check && <Text kind="label" color={colors.red.ink}>{`Check: ${sale.check}`}</Text>}
@@ -72,7 +72,7 @@ export function Bill({ sale, latest, earlier }: { sale: Purchase; latest: Purcha
       <Column gap={12}>
         <Rule />
         <Column gap={0}>
-          <Text quiet>{standing.length > 0 ? 'To pay, in all' : 'To pay'}</Text>
+          <Text quiet>{soFar.length > 0 ? 'To pay, in all' : 'To pay'}</Text>
           <Text kind={narrow || total.length > 8 ? 'figure' : 'total'}>{total}</Text>
         </Column>
       </Column>

@@ -1,5 +1,4 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import * as z from 'zod';
 import { Screen } from '@/components/layout/Screen';
 import { ContactFields, PetFields } from '@/components/members/PersonFields';
 import { Button } from '@/components/ui/Button';
@@ -7,19 +6,16 @@ import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
 import { showToast } from '@/contexts/toast';
 import { membersApi } from '@/domain/endpoints/members';
-import { draftOf, petDraft } from '@/domain/pet-draft';
-import { contact } from '@/domain/schemas/member';
+import { contactWithPets, draftOf } from '@/domain/pet-draft';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useLeave } from '@/hooks/useLeave';
 import { keepMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 
-const schema = contact.extend({ pets: z.array(petDraft) });
-
 export default function AddMember() {
   const { then, day } = useLocalSearchParams<{ then?: 'purchase' | 'booking'; day?: string }>();
   const leave = useLeave();
-  const form = useCheckedForm(schema, { name: '', phone: '', email: '', pets: [draftOf()] });
+  const form = useCheckedForm(contactWithPets, { name: '', phone: '', email: '', pets: [draftOf()] });
 
   const submit = form.submit(async (body) => {
     const member = await write(membersApi.create, { body });

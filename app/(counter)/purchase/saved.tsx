@@ -7,6 +7,7 @@ import { PendingBadge } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Split } from '@/components/ui/Flow';
 import { Blank } from '@/components/ui/States';
+import { standing } from '@/domain/sales';
 import { firstName } from '@/domain/wording';
 import { goBack } from '@/hooks/useLeave';
 import { useMember } from '@/hooks/useMembers';
@@ -17,7 +18,7 @@ export default function PurchaseSaved() {
   const { memberId = '', scanned, finish, stampsBefore } = params;
   const member = useMember(memberId).data;
   const undo = useUndoSales();
-  const latest = all.filter(({ voidedAt }) => !voidedAt);
+  const latest = standing(all);
   const [sale] = latest;
   const sellMore = (soFar: typeof latest) =>
     router.replace({
