@@ -16,8 +16,8 @@ export function sortBy<T>(
     .map(({ item }) => item);
 }
 
-export function groupBy<T>(list: readonly T[], key: (item: T) => string): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
+export function groupBy<T>(list: readonly T[], key: (item: T) => string): Map<string, [T, ...T[]]> {
+  const groups = new Map<string, [T, ...T[]]>();
   for (const item of list) {
     const group = groups.get(key(item));
     if (group) group.push(item);

@@ -1,6 +1,6 @@
 import { isPaid } from './bookings';
 import { dayOf, earlier, type Instant, plusDays, type Zoned } from './calendar';
-import { sortBy } from './lists';
+import { groupBy, sortBy } from './lists';
 import type { Booking } from './schemas/booking';
 import type { Purchase } from './schemas/purchase';
 
@@ -13,25 +13,34 @@ export interface Due {
   dueAt: Instant;
   /** An upcoming booking holds it back until it starts. */
   heldUntil: Instant | null;
+  /** The food that will run out. */
+  itemName: string | null;
 }
 
-export type FoodSale = Pick<Purchase, 'id' | 'productId' | 'packDays' | 'quantity' | 'createdAt'>;
+export type FoodSale = Pick<
+  Purchase,
+  'id' | 'productId' | 'itemName' | 'packDays' | 'quantity' | 'createdAt'
+>;
 
-/** From one pet's standing food sales. Packs of the newest food that were sold on the same day add up. */
+/** From one pet's standing food sales. Of the foods sold on the latest day, it is for the first to run out. */
 export function foodDue(shop: Zoned, sales: readonly FoodSale[]): Due | null {
-  const newest = sortBy(
+  const newestFirst = sortBy(
     sales.filter((sale) => sale.packDays),
     (sale) => sale.createdAt + sale.id,
-  ).at(-1);
-  if (!newest) return null;
-  const day = dayOf(shop, newest.createdAt);
-  const days = sales
-    .filter((sale) => sale.productId === newest.productId && dayOf(shop, sale.createdAt) === day)
-    .reduce((sum, sale) => sum + (sale.packDays ?? 0) * sale.quantity, 0);
+    'desc',
+  );
+  const [latestDay = []] = groupBy(newestFirst, (sale) => dayOf(shop, sale.createdAt)).values();
+  const foods = [...groupBy(latestDay, (sale) => String(sale.productId)).values()].map((packs) => ({
+    ...packs[0],
+    days: packs.reduce((sum, sale) => sum + (sale.packDays ?? 0) * sale.quantity, 0),
+  }));
+  const [first] = sortBy(foods, ({ createdAt, days }) => Date.parse(plusDays(createdAt, days)));
+  if (!first) return null;
   return {
-    sourceId: newest.id,
-    dueAt: plusDays(newest.createdAt, Math.max(1, days - FOOD_WARNING_DAYS)),
+    sourceId: first.id,
+    dueAt: plusDays(first.createdAt, Math.max(1, first.days - FOOD_WARNING_DAYS)),
     heldUntil: null,
+    itemName: first.itemName,
   };
 }
 
@@ -59,5 +68,10 @@ export function bathDue(
     .filter((startAt) => startAt >= last.at)
     .sort()
     .at(-1);
-  return { sourceId: last.id, dueAt: plusDays(last.at, shop.bathIntervalDays), heldUntil: upcoming ?? null };
+  return {
+    sourceId: last.id,
+    dueAt: plusDays(last.at, shop.bathIntervalDays),
+    heldUntil: upcoming ?? null,
+    itemName: null,
+  };
 }

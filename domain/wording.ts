@@ -91,3 +91,6 @@ export const memberPerks = (discountPct: number) => [
 
 export const petNames = (pets: readonly Pet[]) =>
   pets.flatMap(({ name, gone }) => (gone ? [] : [name])).join(', ');
+
+/** "Beagle · Marta Silva", without the parts that are missing. */
+export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');

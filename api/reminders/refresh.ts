@@ -15,7 +15,7 @@ const WORK_OUT: Record<ReminderKind, (desk: Desk, pet: OnePet) => Promise<Due | 
       shop,
       await db.purchases.find(
         { ...pet, reminds: 'food', voidedAt: null },
-        { only: ['id', 'productId', 'packDays', 'quantity', 'createdAt'] },
+        { only: ['id', 'productId', 'itemName', 'packDays', 'quantity', 'createdAt'] },
       ),
     );
   },

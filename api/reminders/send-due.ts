@@ -24,7 +24,7 @@ export async function sendDueReminders({ store, clock, push }: Parts, log: Fasti
     claimedUntil: passed,
   };
 
-  const send = async ({ id, shopId, petId, kind }: Rows['reminders'], pushToken: string) => {
+  const send = async ({ id, shopId, petId, kind, itemName }: Rows['reminders'], pushToken: string) => {
     if (
       !(await store.reminders.update({ ...due, id }, { claimedUntil: plusMinutes(clock(), CLAIM_MINUTES) }))
     )
@@ -33,7 +33,7 @@ export async function sendDueReminders({ store, clock, push }: Parts, log: Fasti
     const pet = found(await store.pets.first({ id: petId }), 'Pet');
     const sent = await deliver(push, log, pushToken, {
       title: shop.name,
-      body: `${reminderSentence(kind, pet.name)}.`,
+      body: `${reminderSentence(kind, pet.name)}${itemName ? `: ${itemName}` : ''}.`,
     });
     await store.reminders.update({ id }, { claimedUntil: null, sentAt: sent ? clock() : null });
   };

@@ -4,7 +4,7 @@ import { confirm } from '@/contexts/question';
 import { dayOf, timeOf } from '@/domain/calendar';
 import { meApi } from '@/domain/endpoints/me';
 import type { Code } from '@/domain/schemas/offer';
-import { nameDay, nameMoment, nameTime, reminderSentence } from '@/domain/wording';
+import { dotted, nameDay, nameMoment, nameTime, reminderSentence } from '@/domain/wording';
 import type { OwnCard } from '@/hooks/useOwnCard';
 import { useMinute } from '@/hooks/useTicking';
 import { callAsMember } from '@/repositories/wallet';
@@ -129,12 +129,15 @@ export function CardReminders({ card: { shop, reminders, pets } }: Props) {
   if (reminders.length === 0) return null;
   return (
     <Section title="Reminders">
-      {reminders.map(({ id, kind, petId, dueAt }) => {
+      {reminders.map(({ id, kind, petId, dueAt, itemName }) => {
         const name = pets.find((pet) => pet.id === petId)?.name ?? 'Your pet';
         const words =
           dueAt <= now
-            ? { title: reminderSentence(kind, name) }
-            : { title: `${name}’s next ${kind}`, detail: nameDay(dayOf(shop, dueAt), dayOf(shop, now)) };
+            ? { title: reminderSentence(kind, name), detail: dotted(itemName) }
+            : {
+                title: `${name}’s next ${kind}`,
+                detail: dotted(nameDay(dayOf(shop, dueAt), dayOf(shop, now)), itemName),
+              };
         return <ListRow key={id} {...words} lead={<ReminderIcon kind={kind} />} />;
       })}
     </Section>

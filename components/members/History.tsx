@@ -3,7 +3,7 @@ import type { ReplyOf } from '@/domain/endpoints/endpoint';
 import type { membersApi } from '@/domain/endpoints/members';
 import { applyToBooking, bookingIdOf } from '@/domain/ledger';
 import type { DiaryEntry } from '@/domain/schemas/booking';
-import { nameMoment, plural } from '@/domain/wording';
+import { dotted, nameMoment, plural } from '@/domain/wording';
 import { usePendingChanges } from '@/hooks/useQueue';
 import { useWithPendingSales } from '@/hooks/useSales';
 import { OutcomeBadge } from '../diary/OutcomeBadge';
@@ -25,9 +25,7 @@ export function StampHistory({ stamps }: Props) {
       renderItem={({ item }) => (
         <ListRow
           title={item.reason}
-          detail={[nameMoment(shop, item.at, today), staff.find(({ id }) => id === item.staffId)?.name]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={dotted(nameMoment(shop, item.at, today), staff.find(({ id }) => id === item.staffId)?.name)}
         >
           {item.freeUsed !== 0 && (
             <Badge tone="green" icon="gift" label={item.freeUsed > 0 ? 'Free one used' : 'Free one back'} />

@@ -2,7 +2,7 @@ import { memo, useMemo, useState } from 'react';
 import { sortBy } from '@/domain/lists';
 import type { Member } from '@/domain/schemas/member';
 import { readTagCode } from '@/domain/tag-code';
-import { petNames } from '@/domain/wording';
+import { dotted, petNames } from '@/domain/wording';
 import { useMemberSearch, useWithPending } from '@/hooks/useMembers';
 import { StampBadge } from '../stamps/StampBadge';
 import { Column } from '../ui/Flow';
@@ -21,7 +21,7 @@ const MemberRow = memo(function MemberRow({
   inToday: boolean;
   onPick(id: string): void;
 }) {
-  const detail = [petNames(member.pets) || member.phone, inToday && 'in today'].filter(Boolean).join(' · ');
+  const detail = dotted(petNames(member.pets) || member.phone, inToday && 'in today');
   return (
     <ListRow
       title={member.name}

@@ -10,6 +10,7 @@ export const reminder = z.object({
   memberId: id,
   petId: id,
   kind: z.enum(REMINDER_KINDS),
+  itemName: z.string().nullable().describe('The food that will run out'),
   dueAt: instant,
   sentAt: instant.nullable(),
 });

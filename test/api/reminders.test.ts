@@ -1,5 +1,7 @@
 import { expect } from 'vitest';
 import { sendDueReminders } from '@/api/reminders/send-due';
+import { plusDays } from '@/domain/calendar';
+import { productsApi } from '@/domain/endpoints/catalogue';
 import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
 import { remindersApi } from '@/domain/endpoints/reminders';
@@ -43,6 +45,30 @@ test('packs sold on one day add up, "newer" goes by when it happened, and Undo b
   for (const { purchase } of sales) await shop.undoSale(purchase);
   expect(await dueDates(shop, zoe)).toEqual([shop.at('10:00', 23)]);
 });
+
+test.for([
+  [0, 1],
+  [1, 0],
+])(
+  'of two foods sold on one day, the reminder names the first to run out (order %i, %i)',
+  async (order, { world, shop, zoe }) => {
+    const tins = await shop.staff(productsApi.create, {
+      body: { name: 'Tins', priceCents: 900, isFood: true, defaultPackDays: 12 },
+    });
+    const sales = [];
+    for (const index of order) {
+      sales[index] = (await shop.sell(zoe, [tins, shop.food][index])).purchase;
+      world.pass(1);
+    }
+    expect(await shop.reminders(zoe)).toMatchObject([
+      { itemName: 'Tins', dueAt: plusDays(sales[0].createdAt, 7) },
+    ]);
+    await shop.undoSale(sales[0]);
+    expect(await shop.reminders(zoe)).toMatchObject([
+      { itemName: 'Salmon kibble', dueAt: plusDays(sales[1].createdAt, 25) },
+    ]);
+  },
+);
 
 test('a small pack is not due before the day after the sale', async ({ shop, zoe }) => {
   await shop.sell(zoe, shop.food, { packDays: 3 });
@@ -111,7 +137,7 @@ test('two reminder runs overlap with a slow sender: one push', async ({ world, s
   world.push.before = () => run(world);
   await Promise.all([run(world), run(world)]);
   expect(world.push.sent).toEqual([
-    { pushToken: 'Sam-phone', title: 'Bubbles & Bark', body: 'Nala’s food is running low.' },
+    { pushToken: 'Sam-phone', title: 'Bubbles & Bark', body: 'Nala’s food is running low: Salmon kibble.' },
   ]);
   expect(await world.store.reminders.find({ memberId: sam.id })).toMatchObject([{ sentAt: world.clock() }]);
 

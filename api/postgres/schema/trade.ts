@@ -165,6 +165,7 @@ export const reminders = pgTable(
     petId: petId().notNull(),
     kind: reminderKind().notNull(),
     sourceId: uuid().notNull(),
+    itemName: text(),
     dueAt: instant().notNull(),
     heldUntil: instant(),
     /** Set by the run that is sending it, so that another instance leaves it alone. */

@@ -8,7 +8,7 @@ import { Blank, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
 import { remindersApi } from '@/domain/endpoints/reminders';
-import { nameDay, reminderSentence } from '@/domain/wording';
+import { dotted, nameDay, reminderSentence } from '@/domain/wording';
 import { usePages } from '@/hooks/useRead';
 import { read } from '@/repositories/server';
 
@@ -22,10 +22,10 @@ export default function DueThisWeek() {
           <List
             data={reminders}
             onEndReached={due.more}
-            renderItem={({ item: { kind, pet, member, dueAt } }) => (
+            renderItem={({ item: { kind, pet, member, dueAt, itemName } }) => (
               <ListRow
                 title={reminderSentence(kind, pet.name)}
-                detail={`${member.phone} · ${member.name}`}
+                detail={dotted(member.phone, member.name, itemName)}
                 lead={<ReminderIcon kind={kind} />}
                 chevron
                 onPress={() => router.push(`/members/${member.id}`)}
