@@ -25,15 +25,17 @@ export const isLive = ({ status }: Pick<Booking, 'status'>) => LIVE_STATUSES.inc
 export const endOf = (booking: Pick<Booking, 'startAt' | 'durationMin'>) =>
   plusMinutes(booking.startAt, booking.durationMin);
 
-const standing = ({ payments }: Pick<Booking, 'payments'>) => payments.filter(({ voided }) => !voided);
+export const standingPayments = ({ payments }: Pick<Booking, 'payments'>) =>
+  payments.filter(({ voided }) => !voided);
 
-export const isPaid = (booking: Pick<Booking, 'payments'>) => standing(booking).length > 0;
+export const isPaid = (booking: Pick<Booking, 'payments'>) => standingPayments(booking).length > 0;
 
-export const paidCents = (booking: Booking) => standing(booking).reduce((sum, { cents }) => sum + cents, 0);
+export const paidCents = (booking: Booking) =>
+  standingPayments(booking).reduce((sum, { cents }) => sum + cents, 0);
 
 /** One visit, one stamp: it is held while the visit is done or paid. */
 export const holdsStamp = (booking: Booking) =>
-  booking.doneStamp || standing(booking).some(({ earnsStamp }) => earnsStamp);
+  booking.doneStamp || standingPayments(booking).some(({ earnsStamp }) => earnsStamp);
 
 /** The members in a day's diary, those most likely to be at the till first: done and unpaid, then expected, then paid. */
 export const likelyBuyers = (bookings: readonly Booking[]) =>

@@ -1,6 +1,8 @@
 import { holdsStamp } from './bookings';
-import type { Instant } from './calendar';
-import { upsert } from './lists';
+import { type Instant, later } from './calendar';
+import { habitsAfter } from './habits';
+import { indexById, upsert } from './lists';
+import { salesWithOffer } from './offers';
 import type { Booking, BookingStatus } from './schemas/booking';
 import type { Ledger } from './schemas/member';
 import type { Purchase } from './schemas/purchase';
@@ -13,10 +15,12 @@ import { addStamps } from './stamps';
  */
 export type Change = SaleChange | OutcomeChange;
 
-/** A sale or, when the purchase is voided, its undoing. `booking` is its visit as it stood before. */
 export interface SaleChange {
-  kind: 'sale' | 'void';
+  /** A sale is made, undone, accepted after a Check, or attached to the visit that it turns out to pay for. */
+  kind: 'sale' | 'void' | 'accept' | 'attach';
+  /** As it stands after. */
   purchase: Purchase;
+  /** Its visit, as it stood before. */
   booking: Booking | null;
 }
 
@@ -31,12 +35,12 @@ export interface OutcomeChange {
   at: Instant;
 }
 
+/** How far back a ledger reaches, and so how long a done visit is offered for payment. */
+export const LEDGER_DAYS = 7;
+
 const recordOf = (change: Change) => (change.kind === 'outcome' ? change.booking : change.purchase);
-
 export const subjectOf = (change: Change) => recordOf(change).id;
-
 export const memberIdOf = (change: Change) => recordOf(change).memberId;
-
 export const bookingIdOf = (change: Change) =>
   change.kind === 'outcome' ? change.booking.id : change.purchase.bookingId;
 
@@ -54,63 +58,75 @@ export function applyToBooking<Visit extends Booking>(booking: Visit, change: Ch
       doneStamp: status === 'done' && earnsStamp,
     };
   }
-  const { id, chargedCents, earnsStamp } = change.purchase;
-  if (change.kind === 'sale' && booking.payments.some((payment) => payment.id === id)) return booking;
-  return {
-    ...booking,
-    payments: upsert(booking.payments, {
-      id,
-      cents: chargedCents,
-      earnsStamp,
-      voided: change.kind === 'void',
-    }),
-  };
+  const { id, chargedCents: cents, earnsStamp } = change.purchase;
+  const voided = change.kind === 'void';
+  if (!voided && booking.payments.some((payment) => payment.id === id)) return booking;
+  return { ...booking, payments: upsert(booking.payments, { id, cents, earnsStamp, voided }) };
+}
+
+function applyToSale(sale: Purchase | undefined, { kind, purchase }: SaleChange): Purchase {
+  if (!sale) return purchase;
+  if (sale.voidedAt) return sale;
+  const { voidedAt, voidedBy, checkedBy, bookingId } = purchase;
+  if (kind === 'void') return { ...sale, voidedAt, voidedBy, needsCheck: false };
+  if (kind === 'accept' && sale.needsCheck) return { ...sale, checkedBy, needsCheck: false };
+  if (kind === 'attach' && !sale.bookingId) return { ...sale, bookingId };
+  return sale;
 }
 
 export function applyToSales(sales: readonly Purchase[], changes: readonly Change[]): Purchase[] {
-  const byId = new Map(sales.map((sale) => [sale.id, sale]));
-  for (const change of changes) {
-    if (change.kind === 'outcome') continue;
-    const { id, voidedAt, voidedBy } = change.purchase;
-    const known = byId.get(id);
-    if (!known) byId.set(id, change.purchase);
-    else if (voidedAt && !known.voidedAt) byId.set(id, { ...known, voidedAt, voidedBy });
-  }
+  const byId = indexById(sales);
+  for (const change of changes)
+    if (change.kind !== 'outcome')
+      byId.set(change.purchase.id, applyToSale(byId.get(change.purchase.id), change));
   return [...byId.values()];
 }
 
-function isNews(ledger: Ledger, change: Change): boolean {
-  // A ledger cannot say whether it has something from before its own start, so that is left to the server.
-  if (change.kind === 'outcome') return change.booking.startAt >= ledger.since;
-  const known = ledger.sales.find(({ id }) => id === change.purchase.id);
-  return change.kind === 'sale'
-    ? !known && change.purchase.createdAt >= ledger.since
-    : known?.voidedAt === null;
-}
+/** The stamps that a change adds to a visit, or takes from it. */
+export const stampsMoved = (visit: Booking, change: Change) =>
+  Number(holdsStamp(applyToBooking(visit, change))) - Number(holdsStamp(visit));
 
-export function applyToLedger<Holder extends Ledger>(ledger: Holder, change: Change): Holder {
-  if (!isNews(ledger, change)) return ledger;
-
-  const before = ledger.visits.find(({ id }) => id === bookingIdOf(change)) ?? change.booking;
-  const after = before && applyToBooking(before, change);
-  const visits = after ? upsert(ledger.visits, after) : ledger.visits;
-  const visitStamps = before && after ? Number(holdsStamp(after)) - Number(holdsStamp(before)) : 0;
-  if (change.kind === 'outcome')
-    return { ...ledger, visits, stampCard: addStamps(ledger.stampCard, visitStamps) };
-
-  const { id, voidedAt, bookingId, codeId, productId, petId, earnsStamp, reason, reminds } = change.purchase;
-  const sold = change.kind === 'sale';
-  const step = sold ? 1 : -1;
-  const walkInStamps = !bookingId && earnsStamp ? step : 0;
+function applyToVisits<Holder extends Ledger>(ledger: Holder, change: Change): Holder {
+  const visit = ledger.visits.find(({ id }) => id === bookingIdOf(change)) ?? change.booking;
+  if (!visit) return ledger;
   return {
     ...ledger,
+    visits: upsert(ledger.visits, applyToBooking(visit, change)),
+    stampCard: addStamps(ledger.stampCard, stampsMoved(visit, change)),
+  };
+}
+
+const walkInStamps = (sale?: Purchase) => (sale?.earnsStamp && !sale.bookingId && !sale.voidedAt ? 1 : 0);
+const freeOnesUsed = (sale?: Purchase) => (sale?.reason === 'free' && !sale.voidedAt ? 1 : 0);
+
+/** A ledger cannot say whether it has a change from before its own start, so that is left to the server. */
+export function applyToLedger<Holder extends Ledger>(ledger: Holder, change: Change): Holder {
+  if (change.kind === 'outcome')
+    return later(change.at, change.booking.startAt) < ledger.since ? ledger : applyToVisits(ledger, change);
+
+  const known = ledger.sales.find(({ id }) => id === change.purchase.id);
+  if (!known && (change.kind !== 'sale' || change.purchase.createdAt < ledger.since)) return ledger;
+  const before = known && { ...change.purchase, ...known };
+  const after = applyToSale(before, change);
+  if (after === before) return ledger;
+
+  const { id, voidedAt, bookingId, offerId } = after;
+  const sales = upsert(ledger.sales, { id, voidedAt, bookingId, offerId });
+  const { visits, stampCard } = applyToVisits(ledger, { ...change, purchase: after });
+  return {
+    ...ledger,
+    ...habitsAfter(ledger, after),
     visits,
-    stampCard: addStamps(ledger.stampCard, visitStamps + walkInStamps, reason === 'free' ? step : 0),
-    sales: upsert(ledger.sales, { id, voidedAt }),
-    codes: ledger.codes.map((code) => (code.id === codeId ? { ...code, spentOn: sold ? id : null } : code)),
-    foodPets:
-      sold && reminds === 'food' && productId && petId
-        ? { ...ledger.foodPets, [productId]: petId }
-        : ledger.foodPets,
+    sales,
+    stampCard: addStamps(
+      stampCard,
+      walkInStamps(after) - walkInStamps(before),
+      freeOnesUsed(after) - freeOnesUsed(before),
+    ),
+    codes: ledger.codes.map((code) =>
+      offerId && code.offerId === offerId
+        ? { ...code, spentOn: salesWithOffer({ sales }, offerId)[0]?.id ?? null }
+        : code,
+    ),
   };
 }

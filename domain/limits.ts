@@ -10,6 +10,7 @@ export const LIMITS = {
   quantity: 99,
   packDays: 365,
   petsPerMember: 20,
+  usualItems: 24,
   pageSize: 100,
   cachedMembers: 2000,
   offerSlots: 48,

@@ -1,18 +1,15 @@
-import { holdsStamp, isLive, isPaid } from './bookings';
-import { dayOf, type Instant, plusDays, plusMinutes } from './calendar';
+import { holdsStamp } from './bookings';
+import { dayOf, type Instant, plusMinutes } from './calendar';
 import { sortBy } from './lists';
 import { lineTotal } from './money';
-import { covers } from './offers';
+import { covers, discountOf, mayTakeOffer } from './offers';
 import type { Booking } from './schemas/booking';
 import { isService, type Item, type Service } from './schemas/catalogue';
 import type { Ledger, Member } from './schemas/member';
 import type { OfferTerms } from './schemas/offer';
-import type { PriceReason } from './schemas/purchase';
+import type { Purchase } from './schemas/purchase';
 import type { Shop } from './schemas/shop';
 import { addStamps, freeOnes } from './stamps';
-
-/** How far back a ledger reaches, and so how long a done visit is offered for payment. */
-export const LEDGER_DAYS = 7;
 
 /** What the till knows when it prices something for a member. */
 export interface Till {
@@ -22,111 +19,81 @@ export interface Till {
   at: Instant;
 }
 
+/** One sale, as far as it is settled. For the pet, the visit and the free one, undefined is "not decided". */
 export interface SaleChoice {
   item: Item;
   quantity?: number;
-  petId?: string;
-  /** The visit that Charge names. */
-  booking?: Booking;
-  /** The visit that a tablet took the sale to be for, though another may since have charged or moved it. */
-  shownBookingId?: string;
-  packDays?: number;
+  petId?: string | null;
+  /** The visit that it pays for. Null is a walk-in. */
+  booking?: Booking | null;
   useFree?: boolean;
+  packDays?: number;
   /** "Other price" */
   unitPriceCents?: number;
 }
 
-export interface Quote {
-  unitPriceCents: number;
-  quantity: number;
-  discountPct: number;
-  reason: PriceReason;
-  totalCents: number;
-  /** The visit that the sale would pay for. */
-  booking: Booking | null;
-  offerId: string | null;
-  codeId: string | null;
-  /** Whether to ask "Use free one?" */
-  canUseFree: boolean;
+export type Price = Pick<Purchase, 'unitPriceCents' | 'discountPct' | 'reason' | 'offerId' | 'totalCents'>;
+type Tariff = Pick<Booking, 'priceCents' | 'memberDiscountPct'>;
+type Buyer = Omit<Till, 'services'>;
+
+function priceAt(tariff: Tariff, offer?: OfferTerms | null, quantity = 1): Price {
+  const discount = discountOf(tariff, offer);
+  return {
+    ...discount,
+    unitPriceCents: tariff.priceCents,
+    totalCents: lineTotal(tariff.priceCents, quantity, discount.discountPct),
+  };
 }
 
-/** Visits done in the past week and still unpaid, oldest first. */
-export const unpaidVisits = ({ visits }: Ledger, now: Instant) =>
-  sortBy(
-    visits.filter(
-      (visit) => visit.status === 'done' && !isPaid(visit) && visit.startAt >= plusDays(now, -LEDGER_DAYS),
-    ),
-    (visit) => visit.startAt,
-  );
-
-function visitToPay({ shop, services, member, at }: Till, service: Service, petId?: string): Booking | null {
-  const today = dayOf(shop, at);
-  const open = sortBy(member.visits, (visit) => visit.startAt + visit.id).filter(
-    (visit) =>
-      isLive(visit) &&
-      !isPaid(visit) &&
-      (!petId || visit.petId === petId) &&
-      dayOf(shop, visit.startAt) === today,
-  );
-  const earnsStamp = (visit: Booking) =>
-    services.some((each) => each.id === visit.serviceId && each.earnsStamp);
-  return (
-    open.find((visit) => visit.serviceId === service.id) ??
-    open.find((visit) => service.earnsStamp && earnsStamp(visit)) ??
-    null
-  );
+/** Today's price or, for the service that a visit was booked as, the booked price if that is no higher. */
+export function priceOf(
+  { memberDiscountPct }: Pick<Tariff, 'memberDiscountPct'>,
+  { item, booking, quantity, unitPriceCents }: SaleChoice,
+  offer?: OfferTerms | null,
+): Price {
+  const priced = (tariff: Tariff) =>
+    priceAt({ ...tariff, priceCents: unitPriceCents ?? tariff.priceCents }, offer, quantity);
+  const today = priced({ priceCents: item.priceCents, memberDiscountPct });
+  const booked = booking?.serviceId === item.id ? priced(booking) : today;
+  return booked.totalCents <= today.totalCents ? booked : today;
 }
 
-/** Codes redeemed that day and not yet spent. A sale from before the redemption, synced late, cannot take one. */
-export const unspentCodes = ({ shop, member, at }: Pick<Till, 'shop' | 'member' | 'at'>) =>
+/** Codes redeemed that day whose offer can go to this sale. One from before the redemption, synced late, gets none. */
+export const usableCodes = ({ shop, member, at }: Buyer, booking?: Booking | null) =>
   member.codes.filter(
-    // The minute allows for the gap between the tablet's clock and the server's.
-    ({ offerId, redeemedAt, spentOn }) =>
+    ({ offerId, redeemedAt }) =>
       offerId &&
-      !spentOn &&
-      !member.visits.some((visit) => visit.offerId === offerId && isPaid(visit)) &&
+      mayTakeOffer(member, offerId, booking) &&
       redeemedAt &&
+      // The minute allows for the gap between the tablet's clock and the server's.
       redeemedAt <= plusMinutes(at, 1) &&
       dayOf(shop, redeemedAt) === dayOf(shop, at),
   );
 
-/** A sale's total and the reason for it. Discounts never stack: the largest applies. */
-export function quote(till: Till, choice: SaleChoice): Quote {
-  const { shop, member } = till;
-  const { item, quantity = 1, unitPriceCents = item.priceCents } = choice;
-  const service = isService(item) ? item : null;
-  const shown = member.visits.find((visit) => visit.id === choice.shownBookingId && isLive(visit));
-  const booking = service && (choice.booking ?? visitToPay(till, service, choice.petId) ?? shown ?? null);
-  const canUseFree = Boolean(service?.earnsStamp) && freeOnes(member.stampCard) > 0;
-
-  const pctOf = (terms?: OfferTerms | null) =>
-    service && terms && covers(terms.offerServiceId, service.id) ? (terms.offerPct ?? 0) : 0;
-  const bookedPct = booking && !isPaid(booking) ? pctOf(booking) : 0;
-  const bookedOfferId = bookedPct > 0 ? (booking?.offerId ?? null) : null;
-  // Paying for an offer's booking spends the member's code for that offer too, redeemed or not.
-  const bookedCode = member.codes.find(
-    (code) => bookedOfferId && code.offerId === bookedOfferId && !code.spentOn,
+function bestOffer(buyer: Buyer, { item, booking }: SaleChoice): OfferTerms | undefined {
+  if (!isService(item)) return undefined;
+  const booked = booking?.offerId && mayTakeOffer(buyer.member, booking.offerId, booking) ? [booking] : [];
+  return sortBy([...booked, ...usableCodes(buyer, booking)], ({ offerPct }) => offerPct ?? 0, 'desc').find(
+    ({ offerServiceId }) => covers(offerServiceId, item.id),
   );
-  const bestCode = sortBy(unspentCodes(till), pctOf, 'desc')[0];
+}
 
-  const priced = (reason: PriceReason, discountPct: number, code = bookedCode): Quote => ({
-    unitPriceCents,
-    quantity,
-    discountPct,
-    reason,
-    totalCents: lineTotal(unitPriceCents, quantity, discountPct),
-    booking,
-    offerId: code?.offerId ?? bookedOfferId,
-    codeId: code?.id ?? null,
-    canUseFree,
-  });
+/** The sale's own stamp counts, so the tenth is free whether or not it was marked Done first. */
+export const canUseFree = ({ stampCard }: Ledger, { item, booking }: SaleChoice) =>
+  isService(item) &&
+  item.earnsStamp &&
+  freeOnes(addStamps(stampCard, booking && holdsStamp(booking) ? 0 : 1)) > 0;
 
-  // The tenth visit can be its own free one, even if the Done that earned it never reached the server.
-  const completesCard =
-    service?.earnsStamp && booking && !holdsStamp(booking) && freeOnes(addStamps(member.stampCard, 1)) > 0;
-  if (choice.useFree && (canUseFree || completesCard)) return priced('free', 100);
-  if (pctOf(bestCode) > Math.max(bookedPct, shop.memberDiscountPct))
-    return priced('offer', pctOf(bestCode), bestCode);
-  if (bookedPct > shop.memberDiscountPct) return priced('offer', bookedPct);
-  return priced(shop.memberDiscountPct > 0 ? 'member' : 'list', shop.memberDiscountPct);
+export const asFreeOne = ({ unitPriceCents }: Price): Price => ({
+  unitPriceCents,
+  discountPct: 100,
+  reason: 'free',
+  offerId: null,
+  totalCents: 0,
+});
+
+/** A sale's total and the reason for it. */
+export function quote(buyer: Buyer, choice: SaleChoice): Price {
+  const price = priceOf(buyer.shop, choice, bestOffer(buyer, choice));
+  return choice.useFree && canUseFree(buyer.member, choice) ? asFreeOne(price) : price;
 }

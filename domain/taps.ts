@@ -1,16 +1,13 @@
-import { checkMove } from './bookings';
+import { checkMove, standingPayments } from './bookings';
 import type { Instant } from './calendar';
 import { diaryApi } from './endpoints/diary';
 import { type Call, toCall } from './endpoints/endpoint';
 import { salesApi } from './endpoints/sales';
-import { applyToLedger, type Change, type OutcomeChange, type SaleChange } from './ledger';
+import type { Change, OutcomeChange, SaleChange } from './ledger';
 import { formatMoney } from './money';
-import type { SaleChoice, Till } from './pricing';
-import { ringUp } from './sales';
-import type { BookingStatus, DiaryEntry } from './schemas/booking';
-import { isService } from './schemas/catalogue';
+import type { Booking, BookingStatus, DiaryEntry } from './schemas/booking';
 import type { Purchase } from './schemas/purchase';
-import { STATUS_WORDS } from './wording';
+import { saleTitle, STATUS_WORDS } from './wording';
 
 /** Who tapped and when. The key is a new UUID, sent as the Idempotency-Key. */
 export interface Tapper {
@@ -27,53 +24,56 @@ export interface Tap<Kind extends Change = Change> extends Tapper {
   change: Kind;
 }
 
-export function saleTap(tapper: Tapper, till: Omit<Till, 'at'>, choice: SaleChoice): Tap<SaleChange> {
-  const { purchase, booking } = ringUp({ ...till, at: tapper.at }, choice, {
-    id: tapper.key,
-    staffId: tapper.staffId,
+/** Names everything that the tablet showed, so that the server has nothing to choose. */
+export const saleCall = ({ purchase, booking }: SaleChange) =>
+  toCall(salesApi.create, {
+    body: {
+      id: purchase.id,
+      memberId: purchase.memberId,
+      serviceId: purchase.serviceId ?? undefined,
+      productId: purchase.productId ?? undefined,
+      quantity: purchase.quantity,
+      petId: purchase.petId,
+      bookingId: purchase.bookingId,
+      bookingStartAt: booking?.startAt,
+      packDays: purchase.packDays ?? undefined,
+      useFree: purchase.reason === 'free',
+      unitPriceCents: purchase.unitPriceCents,
+      discountPct: purchase.discountPct,
+      offerId: purchase.reason === 'offer' ? purchase.offerId : null,
+      chargedCents: purchase.chargedCents,
+      occurredAt: purchase.createdAt,
+    },
   });
-  const { id, memberId, quantity, chargedCents } = purchase;
-  const body = {
-    id,
-    memberId,
-    quantity,
-    chargedCents,
-    serviceId: purchase.serviceId ?? undefined,
-    productId: purchase.productId ?? undefined,
-    // The server may know of a booking that this tablet doesn't, so a service names only what staff chose.
-    petId: (purchase.productId && purchase.petId) ?? choice.petId,
-    bookingId: choice.booking?.id,
-    shownBookingId: booking?.id,
-    packDays: purchase.packDays ?? undefined,
-    useFree: purchase.reason === 'free',
-    unitPriceCents: choice.unitPriceCents,
-    occurredAt: tapper.at,
-  };
+
+export function saleTap(tapper: Tapper, planned: SaleChange, currency: string): Tap<SaleChange> {
+  const purchase = { ...planned.purchase, id: tapper.key, staffId: tapper.staffId, createdAt: tapper.at };
+  const change = { ...planned, purchase };
   return {
     ...tapper,
-    label: `${quantity} × ${purchase.itemName} for ${purchase.memberName}, ${formatMoney(chargedCents, till.shop.currency)}`,
-    call: toCall(salesApi.create, { body }),
-    change: { kind: 'sale', purchase, booking },
+    label: `${saleTitle(purchase)} (${purchase.memberName}), ${formatMoney(purchase.chargedCents, currency)}`,
+    call: saleCall(change),
+    change,
   };
 }
 
-/** What selling this would record, before any question is asked. Each service is priced after the one before. */
-export function previewSales(till: Till, { quantity = 1, ...choice }: SaleChoice): SaleChange[] {
-  const times = isService(choice.item) ? quantity : 1;
-  let { member } = till;
-  return Array.from({ length: times }, (_, index) => {
-    const change = {
-      kind: 'sale',
-      ...ringUp(
-        { ...till, member },
-        { ...choice, quantity: quantity / times },
-        { id: `preview ${index}`, staffId: '' },
-      ),
-    } as const;
-    member = applyToLedger(member, change);
-    return change;
-  });
-}
+export const acceptTap = (tapper: Tapper, purchase: Purchase): Tap<SaleChange> => ({
+  ...tapper,
+  label: `It’s fine: ${saleTitle(purchase)} (${purchase.memberName})`,
+  call: toCall(salesApi.accept, { params: { id: purchase.id } }),
+  change: {
+    kind: 'accept',
+    purchase: { ...purchase, needsCheck: false, checkedBy: tapper.staffId },
+    booking: null,
+  },
+});
+
+export const attachTap = (tapper: Tapper, purchase: Purchase, booking: Booking): Tap<SaleChange> => ({
+  ...tapper,
+  label: `Already paid: ${saleTitle(purchase)} (${purchase.memberName})`,
+  call: toCall(salesApi.attach, { params: { id: purchase.id }, body: { bookingId: booking.id } }),
+  change: { kind: 'attach', purchase: { ...purchase, bookingId: booking.id }, booking },
+});
 
 export const voidTap = (tapper: Tapper, purchase: Purchase): Tap<SaleChange> => ({
   ...tapper,
@@ -81,11 +81,12 @@ export const voidTap = (tapper: Tapper, purchase: Purchase): Tap<SaleChange> => 
   call: toCall(salesApi.void, { params: { id: purchase.id }, body: { occurredAt: tapper.at } }),
   change: {
     kind: 'void',
-    purchase: { ...purchase, voidedAt: tapper.at, voidedBy: tapper.staffId },
+    purchase: { ...purchase, voidedAt: tapper.at, voidedBy: tapper.staffId, needsCheck: false },
     booking: null,
   },
 });
 
+/** Whatever payments the entry still has are ones that staff have seen and kept. */
 export function outcomeTap(tapper: Tapper, entry: DiaryEntry, status: BookingStatus): Tap<OutcomeChange> {
   const { pet, member, service, ...booking } = entry;
   const { key, staffId, at } = tapper;
@@ -95,7 +96,12 @@ export function outcomeTap(tapper: Tapper, entry: DiaryEntry, status: BookingSta
     label: `${status === 'booked' ? 'Undo' : STATUS_WORDS[status]}: ${service.name} for ${pet.name} (${member.name})`,
     call: toCall(diaryApi.setStatus, {
       params: { id: booking.id },
-      body: { status, occurredAt: at, follows: booking.changeId },
+      body: {
+        status,
+        occurredAt: at,
+        follows: booking.changeId,
+        keptPayments: standingPayments(booking).map(({ id }) => id),
+      },
     }),
     change: { kind: 'outcome', booking, status, earnsStamp: service.earnsStamp, changeId: key, staffId, at },
   };

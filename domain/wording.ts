@@ -4,10 +4,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { type Day, dayOf, type Instant, shiftDay, timeOf, type Zoned } from './calendar';
 import type { BookingStatus } from './schemas/booking';
 import type { ServiceKind } from './schemas/catalogue';
+import type { StampCard } from './schemas/member';
 import type { Pet, Species } from './schemas/pet';
 import type { Purchase } from './schemas/purchase';
 import type { ReminderKind } from './schemas/reminder';
 import type { Role } from './schemas/staff';
+import { CARD_SIZE, freeOnes, freeOnesOwed } from './stamps';
 
 export const STATUS_WORDS: Record<BookingStatus, string> = {
   booked: 'Booked',
@@ -63,6 +65,12 @@ export function nameDay(day: Day, today: Day): string {
 export const nameMoment = (shop: Zoned, at: Instant, today: Day) =>
   `${nameDay(dayOf(shop, at), today)}, ${timeOf(shop, at)}`;
 
+/** For the middle of a sentence: "today at 11:30", "on Sat 9 Jan at 11:30". */
+export function nameWhen(shop: Zoned, at: Instant, today: Day) {
+  const day = nameDay(dayOf(shop, at), today);
+  return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${timeOf(shop, at)}`;
+}
+
 /** "17:00" today, and otherwise "Sun 10 Jan, 17:00". */
 export const nameTime = (shop: Zoned, at: Instant, today: Day) =>
   dayOf(shop, at) === today ? timeOf(shop, at) : `${formatDay(dayOf(shop, at))}, ${timeOf(shop, at)}`;
@@ -76,16 +84,30 @@ export function describePet(pet: Pick<Pet, 'species' | 'breed' | 'birthDate'>, t
   return `${kind} · ${months < 12 ? plural(months, 'month') : plural(Math.floor(months / 12), 'year')}`;
 }
 
-/** "Bath for Nala" */
-export const saleTitle = ({ itemName, petName }: Pick<Purchase, 'itemName' | 'petName'>) =>
-  petName ? `${itemName} for ${petName}` : itemName;
+/** "Bath for Nala", "2 × Rope toy" */
+export const saleTitle = ({
+  itemName,
+  petName,
+  quantity,
+}: Pick<Purchase, 'itemName' | 'petName' | 'quantity'>) =>
+  `${quantity > 1 ? `${quantity} × ` : ''}${itemName}${petName ? ` for ${petName}` : ''}`;
 
 export const reminderSentence = (kind: ReminderKind, petName: string) =>
   kind === 'food' ? `${petName}’s food is running low` : `${petName} is due for a bath`;
 
+export const TENTH_IS_FREE = 'The tenth visit is free';
+
+/** What a card means for the next visits. */
+export function describeCard(card: StampCard): string {
+  if (freeOnes(card) > 0) return `${plural(freeOnes(card), 'free one')} to use`;
+  if (freeOnesOwed(card) > 0) return 'This card repays a free one already used';
+  const toPay = CARD_SIZE - 1 - card.count;
+  return toPay ? `${toPay} more, then the tenth is free` : 'The next one is free';
+}
+
 export const memberPerks = (discountPct: number) => [
   ...(discountPct ? [`${discountPct}% off, every time`] : []),
-  'Ten stamps earn a free one',
+  TENTH_IS_FREE,
   'A free tag for your pet',
 ];
 

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
-import { quote } from '@/domain/pricing';
+import { canUseFree, quote } from '@/domain/pricing';
 import type { Booking } from '@/domain/schemas/booking';
 import { now } from '@/services/connection';
 import { useMember } from './useMembers';
@@ -10,15 +10,14 @@ import { useSell } from './useSell';
 export function useCharge(booking: Booking) {
   const { shop, services } = useCounter();
   const member = useMember(booking.memberId).data;
-  const sell = useSell();
+  const { sellOnTap } = useSell();
   const item = services.find(({ id }) => id === booking.serviceId);
   if (!member || !item) return undefined;
   return {
     member,
-    price: quote({ shop, services, member, at: now() }, { item, booking }),
-    async charge() {
-      const receipt = await sell(member, { item, booking });
-      if (receipt) router.push({ pathname: '/purchase/saved', params: { ...receipt, finish: 'back' } });
-    },
+    price: quote({ shop, member, at: now() }, { item, booking }),
+    canUseFree: canUseFree(member, { item, booking }),
+    charge: async () =>
+      (await sellOnTap(member, { item, booking })) && router.push('/purchase/saved?finish=back'),
   };
 }

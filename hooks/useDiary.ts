@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import type { Day } from '@/domain/calendar';
-import { applyToBooking, applyToLedger, bookingIdOf } from '@/domain/ledger';
-import type { BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
-import type { Member } from '@/domain/schemas/member';
-import { CARD_SIZE, freeOnes } from '@/domain/stamps';
-import { outcomeTap } from '@/domain/taps';
+import { applyToBooking, bookingIdOf, stampsMoved } from '@/domain/ledger';
+import type { Booking, BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
+import type { Member, StampCard } from '@/domain/schemas/member';
+import type { Purchase } from '@/domain/schemas/purchase';
+import { addStamps, CARD_SIZE, freeOnes } from '@/domain/stamps';
+import { attachTap, outcomeTap } from '@/domain/taps';
 import { diaryQuery } from '@/repositories/shop';
 import { feelSaved } from '@/services/haptics';
 import { newTapper, useIsHeldUp, usePendingChanges } from './useQueue';
@@ -35,20 +36,34 @@ const OUTCOMES: Record<BookingStatus, string> = {
   cancelled: 'is cancelled',
 };
 
+function describeNewStamp(card: StampCard) {
+  if (card.count > 0) return `Stamp ${card.count} of ${CARD_SIZE}.`;
+  return freeOnes(card) > 0 ? 'The tenth is free!' : 'That repays a free one already used.';
+}
+
+const ownChanges = new Set<string>();
+/** Whether this tablet made the booking's latest change. */
+export const wasChangedHere = ({ changeId }: Booking) => ownChanges.has(changeId);
+
+/** Marks a booking. One that is brought back can be given the walk-in sale that paid for it. */
 export function useMarkBooking() {
   const { queue } = useCounter();
 
-  return async function mark(entry: DiaryEntry, status: BookingStatus, member?: Member): Promise<void> {
+  return async function mark(
+    entry: DiaryEntry,
+    status: BookingStatus,
+    member?: Member,
+    walkIn?: Purchase | null,
+  ): Promise<void> {
     const tap = outcomeTap(newTapper(), entry, status);
-    await queue.add([tap]);
+    ownChanges.add(tap.key);
+    await queue.add(
+      walkIn ? [tap, attachTap(newTapper(), walkIn, applyToBooking(tap.change.booking, tap.change))] : [tap],
+    );
     feelSaved();
-    const card =
-      status === 'done' && entry.service.earnsStamp && member && applyToLedger(member, tap.change).stampCard;
+
     const stamp =
-      card &&
-      (freeOnes(card) > freeOnes(member.stampCard)
-        ? ' That earns a free one!'
-        : ` Stamp ${card.count || CARD_SIZE} of ${CARD_SIZE}.`);
+      member && stampsMoved(entry, tap.change) > 0 && ` ${describeNewStamp(addStamps(member.stampCard, 1))}`;
     showToast(`${entry.pet.name} ${OUTCOMES[status]}.${stamp || ''}`, {
       kind: stamp ? 'stamp' : 'done',
       action:

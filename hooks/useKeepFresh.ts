@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import type { Day } from '@/domain/calendar';
 import { cache, keptDays } from '@/repositories/cache';
 import { rosterQuery } from '@/repositories/roster';
-import { diaryQuery, offersQuery, salesQuery } from '@/repositories/shop';
+import { checksQuery, diaryQuery, offersQuery, salesQuery } from '@/repositories/shop';
 
 const OTHER_DAYS_MS = 60_000;
 
@@ -12,6 +12,7 @@ const OTHER_DAYS_MS = 60_000;
 export function useKeepFresh(today: Day) {
   useQuery({ ...rosterQuery, notifyOnChangeProps: [] });
   useQuery({ ...offersQuery, notifyOnChangeProps: [] });
+  useQuery({ ...checksQuery, notifyOnChangeProps: [] });
   useQuery({ ...diaryQuery(today), notifyOnChangeProps: [] });
   useQuery({ ...salesQuery(today), notifyOnChangeProps: [] });
 

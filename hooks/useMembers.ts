@@ -5,8 +5,10 @@ import { applyToLedger, memberIdOf } from '@/domain/ledger';
 import { LIMITS } from '@/domain/limits';
 import type { Member } from '@/domain/schemas/member';
 import { matches, memberSearchText, searchTerms } from '@/domain/search';
+import { cache } from '@/repositories/cache';
 import { keepMember, rosterQuery } from '@/repositories/roster';
 import { read } from '@/repositories/server';
+import { pendingChanges, type Queue } from '@/services/queue';
 import { usePendingChanges } from './useQueue';
 import { usePages } from './useRead';
 
@@ -18,6 +20,17 @@ export const useRoster = <Picked>(select: (members: Member[]) => Picked) =>
 export function useWithPending<Held extends Member | undefined>(member: Held): Held {
   const changes = usePendingChanges((change) => memberIdOf(change) === member?.id);
   return useMemo(() => (member && changes.reduce<Member>(applyToLedger, member)) as Held, [member, changes]);
+}
+
+/** The same at this very moment, for a tap that has waited on a question. */
+export function latestMember(queue: Queue, id: string) {
+  const held = cache.getQueryData(rosterQuery.queryKey)?.members.find((member) => member.id === id);
+  return (
+    held &&
+    pendingChanges(queue.state.getState().items)
+      .filter((change) => memberIdOf(change) === id)
+      .reduce<Member>(applyToLedger, held)
+  );
 }
 
 /** From the roster or, for someone whom it lacks, from the server. */

@@ -8,15 +8,14 @@ import { forbidden } from '@/domain/refusal';
 import type { Tapper } from '@/domain/taps';
 import { useSession } from '@/repositories/session';
 import { now, useConnection } from '@/services/connection';
+import { pendingChanges } from '@/services/queue';
 import { useTicking } from './useTicking';
 
 /** The changes that are still on their way to the server, in order, to lay over what it last said. */
 export const usePendingChanges = (concerns: (change: Change) => unknown) =>
   useStore(
     useCounter().queue.state,
-    useShallow(({ items }) =>
-      items.filter(({ refusal, change }) => refusal === null && concerns(change)).map(({ change }) => change),
-    ),
+    useShallow(({ items }) => pendingChanges(items).filter(concerns)),
   );
 
 /** Whether to say "Pending sync". A tap that goes straight through should not make the badge blink. */

@@ -7,8 +7,8 @@ import { applyToSales, subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
 import { roleToVoid, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { voidTap } from '@/domain/taps';
-import { salesQuery } from '@/repositories/shop';
+import { acceptTap, voidTap } from '@/domain/taps';
+import { checksQuery, salesQuery } from '@/repositories/shop';
 import { now } from '@/services/connection';
 import { newTapper, useIsHeldUp, usePendingChanges } from './useQueue';
 import { useRole } from './useRole';
@@ -27,12 +27,26 @@ export function useWithPendingSales(known: Purchase[] | undefined, belongs: (sal
 
 /** `whole` is false while the tablet knows only of its own sales. */
 export function useSales(day: Day) {
-  const { data } = useQuery(salesQuery(day));
+  const { data, error, refetch } = useQuery(salesQuery(day));
   const { gte, lt } = dayRange(useCounter().shop, day);
   return {
     ...useWithPendingSales(data, ({ createdAt }) => createdAt >= gte && createdAt < lt),
     whole: data !== undefined,
+    error,
+    refetch,
   };
+}
+
+/** The sales that a person must look at, from any day and any tablet. */
+export function useChecks() {
+  const { data, error, refetch } = useQuery(checksQuery);
+  const { sales } = useWithPendingSales(data, ({ check }) => check !== null);
+  return { data: data && sales.filter(({ needsCheck }) => needsCheck), error, refetch };
+}
+
+export function useAcceptSale() {
+  const { queue } = useCounter();
+  return (sale: Purchase) => queue.add([acceptTap(newTapper(), sale)]);
 }
 
 /** Undoes sales, after the owner's PIN if any is over 10 minutes old. Answers whether it did. */

@@ -38,14 +38,14 @@ function isKept({ queryKey: [name, day], state }: Query): boolean {
   if (!shop || state.data === undefined) return false;
   if (name === 'diary') return keptDays(dayOf(shop, now())).includes(String(day));
   if (name === 'sales') return day === dayOf(shop, now());
-  return name === 'roster' || isSetup(name);
+  return name === 'roster' || name === 'checks' || isSetup(name);
 }
 
 const persistence = {
   queryClient: cache,
   persister: createAsyncStoragePersister({ storage: cacheStorage, throttleTime: 0 }),
   // Raise this when the shape of a kept reply changes. The cache is then fetched afresh; the queue is not touched.
-  buster: '1',
+  buster: '2',
 };
 
 let nextSave: Promise<void> | null = null;

@@ -6,7 +6,9 @@ import { offersApi } from '@/domain/endpoints/offers';
 import { salesApi } from '@/domain/endpoints/sales';
 import { shopApi } from '@/domain/endpoints/shop';
 import { staffApi } from '@/domain/endpoints/staff';
+import { applyToSales, type Change } from '@/domain/ledger';
 import { isRefusal } from '@/domain/refusal';
+import type { Purchase } from '@/domain/schemas/purchase';
 import type { Shop } from '@/domain/schemas/shop';
 import { cacheStorage } from '@/services/cache-storage';
 import { usePreferences } from '@/services/preferences';
@@ -74,3 +76,20 @@ export const salesQuery = (date: Day) =>
     queryKey: ['sales', date],
     queryFn: () => read(salesApi.day, { query: { date } }).then(itemsOf),
   });
+
+export const checksQuery = queryOptions({
+  ...KEPT,
+  queryKey: ['checks'],
+  queryFn: () => read(salesApi.toCheck).then(itemsOf),
+});
+
+/** These sales, from the tablet or, for one that it does not keep, from the server. */
+export function findSales(ids: readonly string[], pending: readonly Change[]) {
+  const cached = cache
+    .getQueriesData<Purchase[]>({ queryKey: ['sales'] })
+    .flatMap(([, sales]) => sales ?? []);
+  const held = applyToSales(cached, pending);
+  return Promise.all(
+    ids.map((id) => held.find((sale) => sale.id === id) ?? read(salesApi.get, { params: { id } })),
+  );
+}

@@ -9,7 +9,7 @@ import { createQueue } from '@/services/queue';
 import { cache, saveCacheSoon } from './cache';
 import { keepMember } from './roster';
 import { sendAsCounter } from './server';
-import { diaryQuery, salesQuery, shopQuery } from './shop';
+import { checksQuery, diaryQuery, salesQuery, shopQuery } from './shop';
 
 function patch<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]) {
   // A read that set off before the tap landed must not bring the old list back.
@@ -25,6 +25,7 @@ function absorb({ member, booking, purchase }: TapReply) {
   if (member) keepMember(member);
   if (purchase)
     patch<Purchase>(salesQuery(dayOf(shop, purchase.createdAt)).queryKey, (sales) => upsert(sales, purchase));
+  if (purchase?.check) patch<Purchase>(checksQuery.queryKey, (sales) => upsert(sales, purchase));
   if (booking) {
     patch<DiaryEntry>(diaryQuery(dayOf(shop, booking.startAt)).queryKey, (entries) =>
       entries.map((entry) => (entry.id === booking.id ? { ...entry, ...booking } : entry)),

@@ -36,3 +36,11 @@ export const queueStorage: QueueStorage = {
       cacheStorage.removeItem().then(() => AsyncStorage.multiSet(pairs)),
     ),
 };
+
+/** For what is nice to have after a restart. When storage is full it lives in memory alone. */
+export const spareStorage = {
+  getItem: (key: string) => AsyncStorage.getItem(key),
+  removeItem: (key: string) => AsyncStorage.removeItem(key),
+  setItem: (key: string, text: string) =>
+    AsyncStorage.setItem(key, text).catch(() => AsyncStorage.removeItem(key)),
+};

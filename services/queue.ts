@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 import { subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
 import { Refusal } from '@/domain/refusal';
-import type { Tap } from '@/domain/taps';
+import { saleCall, type Tap } from '@/domain/taps';
 import { isFinal } from './http';
 
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 const LONGEST_WAIT_MS = 30_000;
 /** After this many failures in a row, the first tap is shown as stuck if the server is answering other calls. */
 export const STUCK_AFTER = 3;
@@ -34,15 +34,25 @@ interface QueueParts<Reply> {
   whenKept(): Promise<unknown>;
 }
 
+/** In format 1 a sale's call left the server to choose. Its change has all that the tablet showed. */
+function fromFormat1({ change, call, ...item }: Queued): Queued {
+  return { ...item, change, call: change.kind === 'sale' ? saleCall(change) : call, version: FORMAT_VERSION };
+}
+
 /** An entry that is damaged, or from a later release, stays in storage untouched and must not hold up the rest. */
 function readStored(text: string | null): Queued[] {
   try {
-    const item = JSON.parse(text ?? '') as Queued;
+    const item = JSON.parse(text ?? '');
+    if (item.version === 1) return [fromFormat1(item)];
     return item.version === FORMAT_VERSION ? [item] : [];
   } catch {
     return [];
   }
 }
+
+/** The changes that are still on their way to the server, in order. */
+export const pendingChanges = (items: readonly Queued[]) =>
+  items.flatMap(({ refusal, change }) => (refusal === null ? [change] : []));
 
 export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
 

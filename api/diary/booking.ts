@@ -4,13 +4,13 @@ import { offerAt, termsOf } from '@/domain/offers';
 import { conflict } from '@/domain/refusal';
 import type { Booking, BookingInput } from '@/domain/schemas/booking';
 import { BATH_KINDS, type ServiceKind } from '@/domain/schemas/catalogue';
+import type { Member } from '@/domain/schemas/member';
 import { openSlot } from '@/domain/slots';
 import { STATUS_WORDS } from '@/domain/wording';
 import { type Desk, found } from '../desk';
 import { markSeen } from '../members/seen';
 import { type MemberView, viewMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
-import { adoptSale } from './adopt-sale';
 import { diaryEntryOf } from './read';
 
 export const bookingsOn = ({ db, shop }: Desk, day: Day) =>
@@ -23,10 +23,9 @@ export const bookableService = async ({ db, shop }: Desk, id: string) =>
   found(await db.services.first({ id, shopId: shop.id, archived: false }), 'Service');
 
 /** The offer that a booking made now for this time gets. */
-async function termsAt({ db, shop, now }: Desk, serviceId: string, startAt: Instant) {
-  return termsOf(
-    offerAt(await db.offers.find({ shopId: shop.id, expiresAt: { gt: now } }), serviceId, startAt, now),
-  );
+async function termsAt({ db, shop, now }: Desk, member: Member, serviceId: string, startAt: Instant) {
+  const offers = await db.offers.find({ shopId: shop.id, expiresAt: { gt: now } });
+  return termsOf(offerAt({ shop, member, at: now }, offers, serviceId, startAt));
 }
 
 export function checkPet({ pets }: MemberView, petId: string) {
@@ -37,8 +36,7 @@ export function checkPet({ pets }: MemberView, petId: string) {
   if (pet.gone) throw conflict('pet_gone', `${pet.name} is no longer with this member.`, 'petId');
 }
 
-async function announceBooking(desk: Desk, member: MemberView, booking: Booking, kind: ServiceKind) {
-  const { petId } = await adoptSale(desk, booking);
+async function announceBooking(desk: Desk, member: MemberView, { petId }: Booking, kind: ServiceKind) {
   await markSeen(desk, member.id);
   if (BATH_KINDS.includes(kind)) await refreshReminder(desk, member, petId, 'bath');
 }
@@ -56,10 +54,13 @@ export async function addBooking(desk: Desk, staffId: string | null, input: Book
   const id = randomUUID();
   const booking: Booking = {
     ...input,
-    ...(await termsAt(desk, service.id, input.startAt)),
+    ...(await termsAt(desk, member, service.id, input.startAt)),
     id,
     shopId: shop.id,
     durationMin: service.durationMin,
+    serviceName: service.name,
+    priceCents: service.priceCents,
+    memberDiscountPct: shop.memberDiscountPct,
     status: 'booked',
     updatedBy: staffId,
     changeId: id,
@@ -84,10 +85,10 @@ export async function moveBooking(desk: Desk, staffId: string, id: string, start
   openSlot(shop, startAt, { id: service.id, durationMin }, others);
 
   const keepsOffer = offerId && (await db.offers.first({ id: offerId }))?.slotTimes.includes(startAt);
-  const terms = keepsOffer ? {} : await termsAt(desk, service.id, startAt);
+  const terms = keepsOffer ? {} : await termsAt(desk, member, service.id, startAt);
   await db.bookings.update(
     { id },
     { ...terms, startAt, updatedBy: staffId, changeId: randomUUID(), changedAt: now },
   );
-  await announceBooking(desk, member, { ...entry, startAt }, service.kind);
+  await announceBooking(desk, member, entry, service.kind);
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { checkMove, isLive, LIVE_STATUSES } from '@/domain/bookings';
+import { checkMove, isLive, isPaid, LIVE_STATUSES } from '@/domain/bookings';
 import { earlier } from '@/domain/calendar';
 import { applyToBooking, applyToLedger, type OutcomeChange } from '@/domain/ledger';
+import { upsert } from '@/domain/lists';
+import { mayTakeOffer, termsOf } from '@/domain/offers';
 import { conflict } from '@/domain/refusal';
 import type { Booking, OutcomeInput } from '@/domain/schemas/booking';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
@@ -9,7 +11,7 @@ import type { Desk } from '../desk';
 import { saveCard } from '../members/stamps';
 import { type MemberView, viewAnyMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
-import { adoptSale } from './adopt-sale';
+import { flagPayments, reviewChecks } from '../sales/checks';
 import { checkPet } from './booking';
 import { diaryEntryOf } from './read';
 
@@ -28,9 +30,8 @@ export async function setStatus(
 ) {
   const { id, staffId, changeId } = tap;
   const at = earlier(input.occurredAt ?? desk.now, desk.now);
-  const stored = await diaryEntryOf(desk, id);
-  checkMove(stored, input, at);
-  const entry = isLive(stored) ? stored : await adoptSale(desk, stored);
+  const entry = await diaryEntryOf(desk, id);
+  checkMove(entry, input, at);
   const { service, pet } = entry;
   const before = await viewAnyMember(desk, entry.memberId, entry.startAt);
   if (!isLive(entry)) await checkRevival(desk, entry, before);
@@ -44,21 +45,37 @@ export async function setStatus(
     staffId,
     at,
   };
-  const booking = applyToBooking(entry, change);
+  // While it was cancelled, its offer may have gone to another of the member's visits or sales.
+  const terms = !isLive(entry) && entry.offerId && !mayTakeOffer(before, entry.offerId) ? termsOf() : {};
+  const booking = { ...applyToBooking(entry, change), ...terms };
   await desk.db.bookings.update(
     { id },
-    { status: booking.status, doneStamp: booking.doneStamp, changeId, changedAt: at, updatedBy: staffId },
+    {
+      ...terms,
+      status: booking.status,
+      doneStamp: booking.doneStamp,
+      changeId,
+      changedAt: at,
+      updatedBy: staffId,
+    },
   );
+  const after = { ...applyToLedger(before, change), visits: upsert(before.visits, booking) };
+  if (!isLive(booking)) await flagPayments(desk, [booking], input.keptPayments);
+  if (!isLive(entry) && isPaid(entry)) await reviewChecks(desk, before, after);
   const reason = `${service.name} for ${pet.name}${input.status === 'booked' ? ', undone' : ''}`;
-  const member = await saveCard(desk, before, applyToLedger(before, change), { reason, staffId, at });
+  const member = await saveCard(desk, before, after, { reason, staffId, at });
   if (BATH_KINDS.includes(service.kind)) await refreshReminder(desk, member, pet.id, 'bath');
   return { booking, member };
 }
 
 /** For a member who leaves or a pet that is gone. Cancelling moves no stamp; the caller sees to the reminders. */
-export async function cancelUpcoming({ db, shop, now }: Desk, whose: { memberId: string; petId?: string }) {
-  await db.bookings.update(
-    { ...whose, shopId: shop.id, status: 'booked', startAt: { gte: now } },
-    { status: 'cancelled', changeId: randomUUID(), changedAt: now, updatedBy: null },
+export async function cancelUpcoming(desk: Desk, whose: { memberId: string; petId?: string }) {
+  const { db, shop, now } = desk;
+  const upcoming = { ...whose, shopId: shop.id, status: 'booked', startAt: { gte: now } } as const;
+  const cancelled = { status: 'cancelled', changeId: randomUUID(), changedAt: now, updatedBy: null } as const;
+  await flagPayments(
+    desk,
+    (await db.bookings.find(upcoming)).map((booking) => ({ ...booking, ...cancelled })),
   );
+  await db.bookings.update(upcoming, cancelled);
 }

@@ -2,15 +2,17 @@ import type { DiaryEntry } from '@/domain/schemas/booking';
 import { type Desk, found } from '../desk';
 import type { Range, Rows, Where } from '../store';
 
-/** The shop's bookings. A former member's pet is as it was when they left. */
+/** The shop's bookings, each with its service as it was booked. A former member's pet is as it was when they left. */
 export async function readDiary(
   { db, shop }: Desk,
   where: Where<Rows['bookings']>,
   range?: Range<Rows['bookings']>,
 ): Promise<DiaryEntry[]> {
   const entries = await db.diary({ ...where, shopId: shop.id }, range);
-  for (const entry of entries)
+  for (const entry of entries) {
     entry.pet = entry.member.petsOnLeaving.find(({ id }) => id === entry.petId) ?? entry.pet;
+    entry.service = { ...entry.service, name: entry.serviceName, priceCents: entry.priceCents };
+  }
   return entries;
 }
 

@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { BOOK_AHEAD_DAYS, CANCEL_HOURS, cancelUntil, MOST_FUTURE_BOOKINGS } from '@/domain/bookings';
 import { plusDays } from '@/domain/calendar';
+import { formatMoney } from '@/domain/money';
 import { conflict, invalid } from '@/domain/refusal';
 import type { BookingInput } from '@/domain/schemas/booking';
 import type { Desk } from '../desk';
 import { addBooking } from '../diary/booking';
 import { setStatus } from '../diary/outcomes';
 import { diaryEntryOf } from '../diary/read';
+import { ownBooking } from './shop-view';
 
-export async function bookOwn(desk: Desk, input: BookingInput) {
+export async function bookOwn(
+  desk: Desk,
+  { totalCents = Infinity, ...input }: BookingInput & { totalCents?: number },
+) {
   const { db, shop, now } = desk;
   if (input.startAt < now) throw invalid('startAt', 'That time has passed. Choose a later one.');
   if (input.startAt > plusDays(now, BOOK_AHEAD_DAYS))
@@ -25,7 +30,13 @@ export async function bookOwn(desk: Desk, input: BookingInput) {
       'too_many_bookings',
       `You can hold ${MOST_FUTURE_BOOKINGS} bookings at a time. Ask the shop for more.`,
     );
-  return diaryEntryOf(desk, await addBooking(desk, null, input));
+  const booking = await ownBooking(desk, await addBooking(desk, null, input));
+  if (booking.totalCents > totalCents)
+    throw conflict(
+      'price_changed',
+      `The price is now ${formatMoney(booking.totalCents, shop.currency)}, so nothing was booked.`,
+    );
+  return booking;
 }
 
 export async function cancelOwn(desk: Desk, id: string) {
@@ -33,5 +44,5 @@ export async function cancelOwn(desk: Desk, id: string) {
     throw conflict('too_late', `You can cancel until ${CANCEL_HOURS} hours before. Please call the shop.`);
   }
   await setStatus(desk, { id, staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
-  return diaryEntryOf(desk, id);
+  return ownBooking(desk, id);
 }

@@ -8,7 +8,7 @@ import { addPet, announceProfile, changePet } from '../members/profile';
 import { setPermission } from '../records/permissions';
 import { bookOwn, cancelOwn } from './bookings';
 import { withProfile, withShop } from './profile-lock';
-import { cardSummary, freeSlots, ownBooking, visit, wholeCard } from './shop-view';
+import { cardSummary, freeSlots, visit, wholeCard } from './shop-view';
 
 async function profileOf({ parts: { store }, member }: MemberCaller) {
   const pets = byName(await store.pets.find({ memberId: member.id }));
@@ -68,13 +68,16 @@ export const meRoutes = [
   ),
 
   route(meApi.slots, async (caller, { params, query }) => ({
-    items: await freeSlots((await visit(caller, params.shopId)).desk, query.serviceId, query.date),
+    items: await freeSlots(
+      (await visit(caller, params.shopId)).desk,
+      caller.member.id,
+      query.serviceId,
+      query.date,
+    ),
   })),
 
   route(meApi.book, ({ parts, member }, { params, body }) =>
-    withShop(parts, member.id, params.shopId, (desk) => bookOwn(desk, { ...body, memberId: member.id })).then(
-      ownBooking,
-    ),
+    withShop(parts, member.id, params.shopId, (desk) => bookOwn(desk, { ...body, memberId: member.id })),
   ),
 
   route(meApi.cancel, async ({ parts, member }, { params }) => {
@@ -82,7 +85,7 @@ export const meRoutes = [
       await parts.store.bookings.first({ id: params.id, memberId: member.id }),
       'Booking',
     );
-    return ownBooking(await withShop(parts, member.id, shopId, (desk) => cancelOwn(desk, id)));
+    return withShop(parts, member.id, shopId, (desk) => cancelOwn(desk, id));
   }),
 
   route(meApi.claim, ({ parts, member }, { params, body }) =>

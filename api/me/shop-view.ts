@@ -1,6 +1,8 @@
-import { BOOK_AHEAD_DAYS, cancelUntil } from '@/domain/bookings';
+import { BOOK_AHEAD_DAYS, cancelUntil, isPaid, paidCents } from '@/domain/bookings';
 import { type Day, dayOf, plusDays } from '@/domain/calendar';
-import { isCodeValid, offerAt, remainingSlots } from '@/domain/offers';
+import { indexById } from '@/domain/lists';
+import { isCodeValid, offerAt, remainingSlots, termsOf } from '@/domain/offers';
+import { type Price, priceOf } from '@/domain/pricing';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { byName } from '@/domain/search';
 import { slotsOn } from '@/domain/slots';
@@ -9,7 +11,7 @@ import { type Desk, deskAt, found } from '../desk';
 import { bookableService, bookingsOn } from '../diary/booking';
 import { readDiary } from '../diary/read';
 import type { MemberCaller } from '../http/route';
-import { activeMembership } from '../members/view';
+import { activeMembership, viewMember } from '../members/view';
 import { liveOffers, offerView, shopToday } from '../offers/offers';
 import { pendingReminders } from '../reminders/refresh';
 import { shopFront } from '../shop/shop';
@@ -26,7 +28,27 @@ export const cardSummary = (desk: Desk, { stamps, freeUsed }: Rows['memberships'
   stampCard: cardOf(stamps, freeUsed),
 });
 
-export const ownBooking = (entry: DiaryEntry) => ({ ...entry, cancelUntil: cancelUntil(entry) });
+const shownPrice = ({ totalCents, offerId, discountPct }: Price) => ({
+  totalCents,
+  offerPct: offerId ? discountPct : null,
+});
+
+/** Bookings as their member sees them, each with what was paid or what will be asked. */
+export async function ownBookings({ db, shop }: Desk, entries: readonly DiaryEntry[]) {
+  const services = indexById(await db.services.find({ shopId: shop.id }));
+  return entries.map((booking) => ({
+    ...booking,
+    ...shownPrice(
+      priceOf(shop, { item: found(services.get(booking.serviceId), 'Service'), booking }, booking),
+    ),
+    ...(isPaid(booking) && { totalCents: paidCents(booking) }),
+    paid: isPaid(booking),
+    cancelUntil: cancelUntil(booking),
+  }));
+}
+
+export const ownBooking = async (desk: Desk, id: string) =>
+  found((await ownBookings(desk, await readDiary(desk, { id })))[0], 'Booking');
 
 export async function wholeCard(desk: Desk, membership: Rows['memberships']) {
   const { db, now } = desk;
@@ -47,7 +69,7 @@ export async function wholeCard(desk: Desk, membership: Rows['memberships']) {
   return {
     ...cardSummary(desk, membership),
     services: byName(today.services),
-    bookings: bookings.map(ownBooking),
+    bookings: await ownBookings(desk, bookings),
     reminders: await pendingReminders(desk, { memberId }),
     codes: codes.filter((code) => isCodeValid(code, now)),
     offers: offers.map((offer) => ({
@@ -58,15 +80,17 @@ export async function wholeCard(desk: Desk, membership: Rows['memberships']) {
   };
 }
 
-export async function freeSlots(desk: Desk, serviceId: string, day: Day) {
+export async function freeSlots(desk: Desk, memberId: string, serviceId: string, day: Day) {
   const { shop, now } = desk;
   const offers = day === dayOf(shop, now) ? await liveOffers(desk) : [];
-  return slotsOn(shop, day, await bookableService(desk, serviceId), await bookingsOn(desk, day))
+  const item = await bookableService(desk, serviceId);
+  const buyer = { shop, member: await viewMember(desk, memberId), at: now };
+  return slotsOn(shop, day, item, await bookingsOn(desk, day))
     .filter(
       ({ state, startAt }) => state === 'free' && startAt >= now && startAt <= plusDays(now, BOOK_AHEAD_DAYS),
     )
     .map(({ startAt }) => ({
       startAt,
-      offerPct: offerAt(offers, serviceId, startAt, now)?.discountPct ?? null,
+      ...shownPrice(priceOf(shop, { item }, termsOf(offerAt(buyer, offers, serviceId, startAt)))),
     }));
 }

@@ -1,6 +1,6 @@
 import { plusDays } from '@/domain/calendar';
+import { LEDGER_DAYS } from '@/domain/ledger';
 import { LIMITS } from '@/domain/limits';
-import { LEDGER_DAYS } from '@/domain/pricing';
 import type { Desk } from '../desk';
 import { viewMembers } from './view';
 

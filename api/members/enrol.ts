@@ -42,6 +42,7 @@ export async function startMembership(
     stamps: 0,
     freeUsed: 0,
     foodPets: {},
+    lastBought: {},
     petsOnLeaving: [],
   });
 }

@@ -30,7 +30,14 @@ export async function saveCard(
   if (moved.stamps || moved.freeUsed)
     await db.stampEntries.insert({ id: randomUUID(), ...theirs, ...moved, ...cause, revision });
   const lastSeenAt = later(before.lastSeenAt, cause.at);
-  await db.memberships.update(theirs, { stamps, freeUsed, foodPets: after.foodPets, lastSeenAt, revision });
+  await db.memberships.update(theirs, {
+    stamps,
+    freeUsed,
+    foodPets: after.foodPets,
+    lastBought: after.lastBought,
+    lastSeenAt,
+    revision,
+  });
   return { ...after, lastSeenAt, revision };
 }
 

@@ -1,6 +1,6 @@
 import { earlier, type Instant, plusDays } from '@/domain/calendar';
+import { LEDGER_DAYS } from '@/domain/ledger';
 import { groupBy } from '@/domain/lists';
-import { LEDGER_DAYS } from '@/domain/pricing';
 import type { Member } from '@/domain/schemas/member';
 import { byName } from '@/domain/search';
 import { cardOf } from '@/domain/stamps';
@@ -27,11 +27,14 @@ export async function viewMembers(
   const ids = { in: memberships.map(({ memberId }) => memberId) };
   const theirs = { memberId: ids, shopId: shop.id };
   const pets = byMember(await db.pets.find({ memberId: ids }));
-  const visits = byMember(await db.bookings.find({ ...theirs, startAt: { gte: since } }));
+  const visits = byMember([
+    ...(await db.bookings.find({ ...theirs, startAt: { gte: since } })),
+    ...(await db.bookings.find({ ...theirs, startAt: { lt: since }, changedAt: { gte: since } })),
+  ]);
   const sales = byMember(
     await db.purchases.find(
       { ...theirs, createdAt: { gte: since } },
-      { only: ['id', 'memberId', 'voidedAt'] },
+      { only: ['id', 'memberId', 'voidedAt', 'bookingId', 'offerId'] },
     ),
   );
   const codes = byMember(await db.codes.find({ ...theirs, expiresAt: { gte: since } }));
@@ -50,6 +53,7 @@ export async function viewMembers(
       stamps,
       freeUsed,
       foodPets,
+      lastBought,
       petsOnLeaving,
     }) => ({
       id: memberId,
@@ -68,6 +72,7 @@ export async function viewMembers(
       sales: sales.get(memberId) ?? [],
       codes: codes.get(memberId) ?? [],
       foodPets,
+      lastBought,
     }),
   );
 }

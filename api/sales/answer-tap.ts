@@ -5,13 +5,19 @@ import type { MemberView } from '../members/view';
 export async function answerTap<Outcome extends { member: MemberView }>(
   desk: StaffCaller,
   id: string,
-  steps: { apply(): Promise<Outcome>; reread(id: string): Promise<Outcome> },
+  steps: {
+    apply(): Promise<Outcome>;
+    reread(id: string): Promise<Outcome>;
+    /** Set when `apply` itself recognises a repeat, so that the key need not be stored. */
+    repeatable?: boolean;
+  },
 ) {
   let applied: Outcome | undefined;
-  const recordId = await desk.once(async () => {
+  const apply = async () => {
     applied = await steps.apply();
     return id;
-  });
+  };
+  const recordId = await (steps.repeatable ? apply() : desk.once(apply));
   const { member, ...records } = applied ?? (await steps.reread(recordId));
   return { ...records, stampCard: member.stampCard, member: member.active ? member : null };
 }

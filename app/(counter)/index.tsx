@@ -1,4 +1,5 @@
 import { Redirect } from 'expo-router';
+import { AttentionStrip } from '@/components/home/AttentionStrip';
 import { DayBanner } from '@/components/home/DayBanner';
 import { HomeTiles } from '@/components/home/HomeTiles';
 import { BrandScreen } from '@/components/layout/BrandScreen';
@@ -24,6 +25,7 @@ export default function Home() {
       }
     >
       <DayBanner name={name} />
+      <AttentionStrip />
       <HomeTiles />
     </BrandScreen>
   );

@@ -3,6 +3,7 @@ import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { dayOf, timeOf } from '@/domain/calendar';
 import { meApi } from '@/domain/endpoints/me';
+import { formatMoney } from '@/domain/money';
 import type { Code } from '@/domain/schemas/offer';
 import { dotted, nameDay, nameMoment, nameTime, reminderSentence } from '@/domain/wording';
 import type { OwnCard } from '@/hooks/useOwnCard';
@@ -98,7 +99,7 @@ export function CardBookings({ card: { shop, bookings, token } }: Props) {
   return (
     <Section title="Next bookings">
       {bookings.length === 0 && <Text quiet>Nothing booked. Tap Book a visit to choose a time.</Text>}
-      {bookings.map(({ id, pet, service, startAt, offerPct, cancelUntil }) => {
+      {bookings.map(({ id, pet, service, startAt, offerPct, cancelUntil, totalCents, paid }) => {
         const when = nameMoment(shop, startAt, dayOf(shop, now));
         const what = `${service.name} for ${pet.name}`;
         const cancel = async () =>
@@ -108,7 +109,11 @@ export function CardBookings({ card: { shop, bookings, token } }: Props) {
           <ListRow
             key={id}
             title={when}
-            detail={offerPct ? `${what}, ${offerPct}% off` : what}
+            detail={dotted(
+              what,
+              `${paid ? 'Paid ' : ''}${formatMoney(totalCents, shop.currency)}`,
+              offerPct !== null && `${offerPct}% off`,
+            )}
             lead={<Avatar pet name={pet.name} />}
             below={
               now > cancelUntil ? (

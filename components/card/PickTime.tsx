@@ -4,7 +4,7 @@ import { showToast } from '@/contexts/toast';
 import { BOOK_AHEAD_DAYS } from '@/domain/bookings';
 import { type Day, dayOf, type Instant, shiftDay, timeOf } from '@/domain/calendar';
 import { meApi } from '@/domain/endpoints/me';
-import { formatMoney, lineTotal } from '@/domain/money';
+import { formatMoney } from '@/domain/money';
 import type { Service } from '@/domain/schemas/catalogue';
 import type { Pet } from '@/domain/schemas/pet';
 import { nextOpenDay, openingOn } from '@/domain/slots';
@@ -45,20 +45,16 @@ export function PickTime({
     queryFn: () => callAsMember(token, meApi.slots, { params, query: { serviceId: service.id, date: day } }),
   });
   const slot = slots.data?.items.find(({ startAt }) => startAt === picked);
-  const price = formatMoney(
-    lineTotal(service.priceCents, 1, Math.max(slot?.offerPct ?? 0, shop.memberDiscountPct)),
-    shop.currency,
-  );
 
   function show(wanted: Day) {
     setDay(wanted);
     setCalendar(false);
   }
 
-  async function book(startAt: Instant) {
+  async function book({ startAt, totalCents }: { startAt: Instant; totalCents: number }) {
     await callAsMember(token, meApi.book, {
       params,
-      body: { petId: pet.id, serviceId: service.id, startAt },
+      body: { petId: pet.id, serviceId: service.id, startAt, totalCents },
     });
     showToast(`Booked: ${nameMoment(shop, startAt, today)}.`);
     leave(() => goBack('/card'));
@@ -70,11 +66,15 @@ export function PickTime({
       onBack={onBack}
       footer={
         <Button
-          label={slot ? `Book ${timeOf(shop, slot.startAt)} for ${price}` : 'Choose a time'}
+          label={
+            slot
+              ? `Book ${timeOf(shop, slot.startAt)} for ${formatMoney(slot.totalCents, shop.currency)}`
+              : 'Choose a time'
+          }
           disabled={!slot}
           grow={1}
           commits
-          onPress={() => slot && book(slot.startAt)}
+          onPress={() => slot && book(slot)}
         />
       }
     >

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
+import { TENTH_IS_FREE } from '@/domain/wording';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { brand, SCHEMES } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
@@ -41,7 +42,7 @@ function Invitation() {
       <Text kind="button" color={ink}>
         A free tag for your pet
       </Text>
-      <Text color={quiet}>Ten stamps earn a free one</Text>
+      <Text color={quiet}>{TENTH_IS_FREE}</Text>
     </>
   );
   if (!wide && !narrow)

@@ -5,7 +5,7 @@ import { diaryApi } from '@/domain/endpoints/diary';
 import { petsAtHome } from '@/domain/sales';
 import type { Member } from '@/domain/schemas/member';
 import { firstName } from '@/domain/wording';
-import { askWhichPet } from '@/hooks/useSell';
+import { askWhichPet } from '@/hooks/till-questions';
 import { save } from '@/repositories/server';
 import { ItemRow } from '../catalogue/ItemRow';
 import { Screen } from '../layout/Screen';
@@ -30,6 +30,8 @@ export function BookFor({ member, start, onBack }: { member: Member; start: Book
       <WhenScreen
         title={`When? ${service.name} for ${pet.name}`}
         verb="Book"
+        memberId={member.id}
+        petId={pet.id}
         from={start.day}
         service={service}
         onBack={() => setChosen({})}
@@ -39,7 +41,7 @@ export function BookFor({ member, start, onBack }: { member: Member; start: Book
   }
 
   const choose = async (serviceId: string) =>
-    setChosen({ serviceId, petId: pets.length === 1 ? pets[0]?.id : await askWhichPet(member) });
+    setChosen({ serviceId, petId: pets.length === 1 ? pets[0]?.id : (await askWhichPet(member))?.petId });
   return (
     <Screen title={`What is ${firstName(member.name)} booking?`} onBack={onBack}>
       {pets.length === 0 ? (

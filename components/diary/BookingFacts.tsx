@@ -1,10 +1,10 @@
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { endOf, holdsStamp, isLive, isPaid, paidCents } from '@/domain/bookings';
+import { endOf, isLive, isPaid, paidCents } from '@/domain/bookings';
 import { timeOf } from '@/domain/calendar';
 import { describeReason } from '@/domain/sales';
 import type { DiaryEntry } from '@/domain/schemas/booking';
-import { addStamps, CARD_SIZE, freeOnes } from '@/domain/stamps';
+import { CARD_SIZE, freeOnes } from '@/domain/stamps';
 import { describePet, nameMoment } from '@/domain/wording';
 import { useCharge } from '@/hooks/useCharge';
 import { StampBadge } from '../stamps/StampBadge';
@@ -34,15 +34,15 @@ export function BookingFacts({ entry }: { entry: DiaryEntry }) {
   const { shop, today, money } = useCounter();
   const due = useCharge(entry);
   const card = due?.member.stampCard;
-  const willStamp = entry.status === 'booked' && entry.service.earnsStamp && !holdsStamp(entry);
+
   const price = isLive(entry) && !isPaid(entry) ? due?.price : undefined;
   return (
     <Split>
       <Card grow center>
         <PetPortrait pet={entry.pet} />
         {card &&
-          (willStamp && freeOnes(addStamps(card, 1)) > freeOnes(card) ? (
-            <Badge tone="gold" icon="paw" label={`${card.count} of ${CARD_SIZE} · this earns a free one`} />
+          (price && due.canUseFree && freeOnes(card) === 0 ? (
+            <Badge tone="gold" icon="paw" label={`${card.count} of ${CARD_SIZE} · this one is free`} />
           ) : (
             <StampBadge card={card} />
           ))}

@@ -3,17 +3,17 @@ import type { Booking } from '@/domain/schemas/booking';
 import { useCharge } from '@/hooks/useCharge';
 import { Button } from '../ui/Button';
 
-export function ChargeButton({ booking, huge }: { booking: Booking; huge?: boolean }) {
+export function ChargeButton({
+  booking,
+  ...button
+}: {
+  booking: Booking;
+  size?: 'huge';
+  disabled?: boolean;
+}) {
   const { money } = useCounter();
   const due = useCharge(booking);
   return (
-    due && (
-      <Button
-        label={`Charge ${money(due.price.totalCents)}`}
-        commits
-        onPress={due.charge}
-        {...(huge && { size: 'huge', grow: 3 })}
-      />
-    )
+    due && <Button label={`Charge ${money(due.price.totalCents)}`} commits onPress={due.charge} {...button} />
   );
 }

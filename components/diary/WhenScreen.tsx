@@ -3,15 +3,20 @@ import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { showToast } from '@/contexts/toast';
+import { isPaid } from '@/domain/bookings';
 import { type Day, dayOf, type Instant, plusMinutes, timeOf } from '@/domain/calendar';
 import { offerAt } from '@/domain/offers';
 import type { Booking } from '@/domain/schemas/booking';
 import { nextOpenDay, openingOn, slotsOn } from '@/domain/slots';
+import { attachTap } from '@/domain/taps';
 import { nameMoment } from '@/domain/wording';
 import { useDiary } from '@/hooks/useDiary';
 import { useLeave } from '@/hooks/useLeave';
+import { useMember } from '@/hooks/useMembers';
 import { useOffers } from '@/hooks/useOffers';
+import { newTapper } from '@/hooks/useQueue';
 import { useMinute } from '@/hooks/useTicking';
+import { useAskAboutWalkIn } from '@/hooks/useVisitPayment';
 import { useOfflineNotice } from '@/services/connection';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -24,15 +29,17 @@ interface Props {
   title: string;
   verb: 'Book' | 'Move to';
   from?: Day;
+  memberId: string;
+  petId: string;
   service: { id: string; durationMin: number };
   /** The booking being moved, whose own slot is not in its way. */
-  movingId?: string;
+  moving?: Booking;
   onBack?(): void;
   onSave(startAt: Instant): Promise<Booking>;
 }
 
 /** The day and time of a new or moved booking. Once saved, the diary opens on that day. */
-export function WhenScreen({ title, verb, from, service, movingId, onBack, onSave }: Props) {
+export function WhenScreen({ title, verb, from, memberId, petId, service, moving, onBack, onSave }: Props) {
   const { shop, today, queue } = useCounter();
   const { narrow, wide } = useLook();
   const leave = useLeave();
@@ -45,17 +52,32 @@ export function WhenScreen({ title, verb, from, service, movingId, onBack, onSav
   const [picked, setPicked] = useState<Instant>();
   const diary = useDiary(day);
   const { live } = useOffers();
+  const member = useMember(memberId).data;
+  const askAboutWalkIn = useAskAboutWalkIn(today);
+  const offerOn = (time: Instant) =>
+    member &&
+    offerAt(
+      { shop, at: now, member: { ...member, visits: member.visits.filter(({ id }) => id !== moving?.id) } },
+      live,
+      service.id,
+      time,
+    );
 
-  const others = diary.data?.filter(({ id }) => id !== movingId) ?? [];
+  const others = diary.data?.filter(({ id }) => id !== moving?.id) ?? [];
   const slots = slotsOn(shop, day, service, others).filter(
     ({ state, startAt }) => state !== 'taken' && startAt >= earliest,
   );
   const startAt = slots.find((slot) => slot.startAt === picked)?.startAt;
 
   async function confirm(time: Instant) {
+    const walkIn =
+      moving && isPaid(moving) ? null : await askAboutWalkIn({ petId, serviceId: service.id, startAt: time });
+    if (walkIn === undefined) return;
     // A cancellation that freed this slot may still be in the queue.
     await queue.run();
-    const saved = dayOf(shop, (await onSave(time)).startAt);
+    const booking = await onSave(time);
+    if (walkIn) await queue.add([attachTap(newTapper(), walkIn, booking)]);
+    const saved = dayOf(shop, booking.startAt);
     showToast(`Booked: ${nameMoment(shop, time, today)}.`);
     leave(() => router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } }));
   }
@@ -92,7 +114,7 @@ export function WhenScreen({ title, verb, from, service, movingId, onBack, onSav
             ) : (
               <Grid role="radiogroup" gap={8} columns={narrow ? 3 : wide ? 4 : 6}>
                 {slots.map((slot) => {
-                  const offer = offerAt(live, service.id, slot.startAt, now);
+                  const offer = offerOn(slot.startAt);
                   const note = slot.state === 'overlaps' ? 'Overlaps' : offer && `${offer.discountPct}% off`;
                   return (
                     <Chip

@@ -28,8 +28,9 @@ export function DayBanner({ name }: { name: string }) {
   const { shop, today, money } = useCounter();
   const { narrow } = useLook();
   const now = useMinute();
-  const bookings = (useDiary(today).data ?? []).filter(({ status }) => status !== 'cancelled');
-  const { sales } = useSales(today);
+  const diary = useDiary(today).data;
+  const bookings = (diary ?? []).filter(({ status }) => status !== 'cancelled');
+  const { sales, whole } = useSales(today);
   const next = bookings.find(({ status, startAt }) => status === 'booked' && startAt >= now);
   const time = timeOf(shop, now);
 
@@ -42,7 +43,9 @@ export function DayBanner({ name }: { name: string }) {
             caption={
               next
                 ? `Next: ${next.pet.name} at ${timeOf(shop, next.startAt)}, ${next.service.name}`
-                : `No ${bookings.length ? 'more ' : ''}bookings today`
+                : diary
+                  ? `No ${bookings.length ? 'more ' : ''}bookings today`
+                  : 'Today’s diary has not loaded'
             }
           />
         </Fill>
@@ -64,7 +67,7 @@ export function DayBanner({ name }: { name: string }) {
             backgroundColor: brand.glass,
           }}
         >
-          <Figure value={money(takings(sales))} caption="Sales today" />
+          <Figure value={whole ? money(takings(sales)) : '—'} caption="Sales today" />
           <Icon name="chevron-forward" color={brand.white} />
         </Press>
       </Row>

@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, useEffect } from 'react';
 import { ThemeProvider } from 'react-native-paper';
+import { useBillStore } from '@/contexts/bill';
 import { LookProvider, useLook } from '@/contexts/look';
 import { useReady } from '@/hooks/useReady';
 import { cache } from '@/repositories/cache';
@@ -19,7 +20,7 @@ import { PAPER_THEMES } from '@/theme/paper';
 
 void SplashScreen.preventAutoHideAsync();
 
-const REMEMBERED = [usePreferences.persist, useWallet.persist];
+const REMEMBERED = [usePreferences.persist, useWallet.persist, useBillStore.persist];
 
 const recall = () => Promise.all(REMEMBERED.map((store) => store.rehydrate()));
 

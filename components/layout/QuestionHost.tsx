@@ -29,9 +29,9 @@ export function QuestionHost() {
         </Text>
       )}
       {pinOf && <PinPad role={pinOf} onPass={() => answer(true)} />}
-      {answers.map(({ value, ...button }) => (
+      {answers.map(({ value, ...button }, index) => (
         <Button
-          key={String(value)}
+          key={`${title} ${index}`}
           {...button}
           size={answers.length > 3 ? 'normal' : 'large'}
           commits

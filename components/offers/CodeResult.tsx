@@ -1,7 +1,9 @@
 import { useCounter } from '@/contexts/counter';
+import { timeOf } from '@/domain/calendar';
 import type { ReplyOf } from '@/domain/endpoints/endpoint';
 import type { codesApi } from '@/domain/endpoints/offers';
 import { lineTotal } from '@/domain/money';
+import { discountOf, visitWithOffer } from '@/domain/offers';
 import { nameTime, petNames } from '@/domain/wording';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -18,7 +20,8 @@ export function CodeResult({
 }) {
   const { shop, services, today, money } = useCounter();
   const service = services.find(({ id }) => id === offer?.serviceId);
-  const pct = Math.max(offer?.discountPct ?? 0, shop.memberDiscountPct);
+  const pct = discountOf(shop, code).discountPct;
+  const visit = offer && visitWithOffer(member, offer.id);
   const until = nameTime(shop, code.expiresAt, today);
   const scope = offer ? 'Any one service' : 'On everything, as always';
   return (
@@ -36,6 +39,9 @@ export function CodeResult({
             ? `${service.name} · ${money(lineTotal(service.priceCents, 1, pct))}, usually ${money(service.priceCents)}`
             : scope}
         </Text>
+        {visit && (
+          <Text kind="label">{`It is already on their ${timeOf(shop, visit.startAt)} booking.`}</Text>
+        )}
       </Column>
       <Row>
         <Avatar name={member.name} />

@@ -1,80 +1,125 @@
+import { useRef } from 'react';
+import { ScrollView } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { dayOf } from '@/domain/calendar';
-import { groupBy } from '@/domain/lists';
-import { bathDue, foodDue } from '@/domain/reminders';
-import { describeReason, standing, takings } from '@/domain/sales';
+import { indexById } from '@/domain/lists';
+import { foodDue } from '@/domain/reminders';
+import { standing, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { formatDay, plural, saleTitle } from '@/domain/wording';
+import { dotted, formatDay, nameDay, nameWhen, saleTitle } from '@/domain/wording';
 import { useMember } from '@/hooks/useMembers';
+import { useQueueItems } from '@/hooks/useQueue';
 import { useSales } from '@/hooks/useSales';
-import { Card, Fact, Rule } from '../ui/Card';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card, Rule } from '../ui/Card';
 import { Column, Fill, Row } from '../ui/Flow';
 import { IconSquare } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-const listTotal = (sales: readonly Purchase[]) =>
-  sales.reduce((sum, sale) => sum + sale.unitPriceCents * sale.quantity, 0);
-
-/** The reminder that a food or bath sale has set. */
-function NextReminder({ sale }: { sale: Purchase }) {
-  const { shop } = useCounter();
-  const packs = useSales(dayOf(shop, sale.createdAt)).sales.filter(
-    ({ petId, voidedAt }) => petId === sale.petId && !voidedAt,
-  );
-  const visit = useMember(sale.memberId).data?.visits.filter(({ id }) => id === sale.bookingId) ?? [];
-  const bath = sale.reminds === 'bath' ? bathDue(shop, visit, sale.bookingId ? [] : [sale]) : null;
-  const dueAt = (sale.packDays ? foodDue(shop, packs) : bath)?.dueAt;
-  return sale.petId && dueAt ? (
-    <Fact label={`Next ${sale.reminds} reminder`} value={formatDay(dayOf(shop, dueAt), 'd MMM')} />
-  ) : null;
+interface Props {
+  sales: Purchase[];
+  onUndo(sale: Purchase): unknown;
 }
 
-/** What to pay, and why it is that. */
-export function Bill({ sale, latest, earlier }: { sale: Purchase; latest: Purchase[]; earlier: Purchase[] }) {
-  const { money } = useCounter();
-  const { narrow, colors } = useLook();
-  const discounts = [
-    ...groupBy(
-      latest.filter((each) => listTotal([each]) !== each.chargedCents && !each.check),
-      describeReason,
-    ),
-  ];
-  const soFar = standing(earlier);
-  const total = money(takings([...latest, ...earlier]));
+const LINE_HEIGHT = 96;
+
+function Line({ sale, sales, onUndo }: Props & { sale: Purchase }) {
+  const { shop, today, money } = useCounter();
+  const { colors, narrow, control } = useLook();
+  const day = dayOf(shop, sale.createdAt);
+  const visit = useMember(sale.memberId).data?.visits.find(({ id }) => id === sale.bookingId);
+  const refusal = useQueueItems().notSaved.find(({ key }) => key === sale.id)?.refusal;
+  const sameDay = indexById([...useSales(day).sales, ...sales]);
+  const due = foodDue(
+    shop,
+    standing([...sameDay.values()]).filter(({ petId }) => petId && petId === sale.petId),
+  );
+  const undone = sale.voidedAt !== null;
+  const title = saleTitle(sale.productId ? { ...sale, petName: null } : sale);
+  const price = money(sale.unitPriceCents * sale.quantity);
+  const terms = {
+    list: 'Full price',
+    member: `${price}, member ${sale.discountPct}% off`,
+    offer: `${price}, offer ${sale.discountPct}% off`,
+    free: 'Free one',
+  }[sale.reason];
+  const detail = dotted(
+    day !== today && nameDay(day, today),
+    sale.productId && sale.petName && `For ${sale.petName}`,
+    due?.sourceId === sale.id ? `reminder ${formatDay(dayOf(shop, due.dueAt), 'd MMM')}` : terms,
+  );
+
   return (
-    <Card grow style={{ justifyContent: 'space-between' }}>
+    <Row wrap={narrow} style={{ minHeight: control, rowGap: 0, justifyContent: 'flex-end' }}>
+      <Fill style={narrow && { minWidth: '100%' }}>
+        <Text kind="button" struck={undone} quiet={undone}>
+          {title}
+        </Text>
+        <Text quiet>{detail}</Text>
+        {visit && !undone && (
+          <Text color={colors.green.ink}>{`Pays for the visit ${nameWhen(shop, visit.startAt, today)}`}</Text>
+        )}
+        {refusal && <Text kind="label" color={colors.red.ink}>{`Not saved: ${refusal}`}</Text>}
+      </Fill>
+      {undone ? (
+        <Badge tone="grey" icon="arrow-undo" label="Undone" />
+      ) : (
+        <>
+          <Text kind="heading" style={{ flexShrink: 0 }}>
+            {money(sale.chargedCents)}
+          </Text>
+          <Button
+            look="plain"
+            iconOnly
+            icon="arrow-undo"
+            label={`Undo ${saleTitle(sale)}`}
+            commits
+            onPress={() => onUndo(sale)}
+          />
+        </>
+      )}
+    </Row>
+  );
+}
+
+/** Every line of the bill, each with its Undo. A long one scrolls, and the total stays in view. */
+export function Bill({ name, ...props }: Props & { name: string }) {
+  const { narrow, wide } = useLook();
+  const list = useRef<ScrollView>(null);
+  const total = useCounter().money(takings(props.sales));
+  const lines = props.sales.map((sale) => <Line key={sale.id} sale={sale} {...props} />);
+  return (
+    <Card grow>
       <Row>
         <IconSquare name="checkmark" tone="green" />
-        <Fill>
-          <Text kind="heading" lines={2}>
-            {latest.every(({ petId }) => petId === sale.petId) ? saleTitle(sale) : sale.itemName}
-          </Text>
-          <Text quiet lines={1}>
-            {sale.memberName}
-          </Text>
-        </Fill>
+        <Text kind="heading" lines={2}>
+          {name}
+        </Text>
       </Row>
-      <Column gap={12}>
-        <Fact
-          label={`${sale.quantity * latest.length} × ${sale.itemName}`}
-          value={money(listTotal(latest))}
-        />
-        {discounts.map(([reason, sales]) => (
-          <Fact key={reason} label={reason} value={`−${money(listTotal(sales) - takings(sales))}`} />
-        ))}
-        {soFar.length > 0 && (
-          <Fact label={plural(soFar.length, 'earlier item')} value={money(takings(soFar))} />
-        )}
-        <NextReminder sale={sale} />
-        {sale.check && <Text kind="label" color={colors.red.ink}>{`Check: ${sale.check}`}</Text>}
-      </Column>
-      <Column gap={12}>
-        <Rule />
-        <Column gap={0}>
-          <Text quiet>{soFar.length > 0 ? 'To pay, in all' : 'To pay'}</Text>
-          <Text kind={narrow || total.length > 8 ? 'figure' : 'total'}>{total}</Text>
-        </Column>
+      {narrow ? (
+        lines
+      ) : (
+        <ScrollView
+          ref={list}
+          style={
+            wide
+              ? { flexGrow: 1, flexBasis: LINE_HEIGHT, height: LINE_HEIGHT }
+              : { maxHeight: LINE_HEIGHT * 5.5 }
+          }
+          contentContainerStyle={{ flexGrow: 1, justifyContent: 'center', gap: 16 }}
+          onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
+        >
+          {lines}
+        </ScrollView>
+      )}
+      <Rule />
+      <Column gap={0}>
+        <Text quiet>
+          {standing(props.sales).length > 2 ? `To pay, for ${standing(props.sales).length} items` : 'To pay'}
+        </Text>
+        <Text kind={narrow || total.length > 8 ? 'figure' : 'total'}>{total}</Text>
       </Column>
     </Card>
   );

@@ -1,10 +1,13 @@
-import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { type SaleChoice, unpaidVisits } from '@/domain/pricing';
+import { usualFirst } from '@/domain/habits';
+import type { SaleChoice } from '@/domain/pricing';
+import type { Booking } from '@/domain/schemas/booking';
 import type { Member } from '@/domain/schemas/member';
 import { searchByName } from '@/domain/search';
+import { useSteadyList } from '@/hooks/useSteadyList';
 import { now } from '@/services/connection';
 import { radii } from '@/theme/tokens';
 import { Column, Grid } from '../ui/Flow';
@@ -15,6 +18,7 @@ import { Text } from '../ui/Text';
 import { SearchBox } from '../ui/TextBox';
 import type { Options } from './SaleOptions';
 import { SaleTile } from './SaleTile';
+import { UnpaidVisit } from './UnpaidVisit';
 
 const LONG_CATALOGUE = 9;
 
@@ -48,27 +52,25 @@ interface Props {
   member: Member;
   options: Options;
   header: ReactNode;
+  visits: Booking[];
   onSell(choice: SaleChoice): unknown;
 }
 
-/** Unpaid visits, then services, then products. The last tile edits the catalogue. */
-export function SaleGrid({ member, options, header, onSell }: Props) {
+/** Unpaid visits, then the tiles in the order that they had when the screen opened. The last one edits the catalogue. */
+export function SaleGrid({ member, options, header, visits, onSell }: Props) {
   const { shop, services, products } = useCounter();
   const { wide, narrow } = useLook();
   const [query, setQuery] = useState('');
   const till = { shop, services, member, at: now() };
-  const items = [...services, ...products].filter(({ archived }) => !archived);
-
-  const visits = unpaidVisits(member, till.at).flatMap((booking) =>
-    searchByName(services, query)
-      .filter(({ id }) => id === booking.serviceId)
-      .map((item) => ({ item, booking, unitPriceCents: options.unitPriceCents })),
+  const [habits] = useState(member);
+  const items = useSteadyList(
+    usualFirst(
+      [...services, ...products].filter(({ archived }) => !archived),
+      habits,
+    ),
+    useIsFocused(),
   );
-  const cells: (SaleChoice | null)[] = [
-    ...visits,
-    ...searchByName(items, query).map((item) => ({ ...options, item })),
-    null,
-  ];
+  const cells = [...searchByName(items, useDeferredValue(query)), null];
   const columns = wide ? 3 : narrow ? 1 : 2;
   const rows = Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) =>
     cells.slice(row * columns, (row + 1) * columns),
@@ -80,6 +82,15 @@ export function SaleGrid({ member, options, header, onSell }: Props) {
       initialNumToRender={3}
       ListHeaderComponent={
         <Column gap={12}>
+          {visits.map((booking) => (
+            <UnpaidVisit
+              key={booking.id}
+              till={till}
+              booking={booking}
+              unitPriceCents={options.unitPriceCents}
+              onSell={onSell}
+            />
+          ))}
           {header}
           {items.length > LONG_CATALOGUE && (
             <SearchBox label="Find a service or product" value={query} onChangeText={setQuery} />
@@ -88,14 +99,16 @@ export function SaleGrid({ member, options, header, onSell }: Props) {
       }
       renderItem={({ item: row }) => (
         <Grid columns={columns} gap={12}>
-          {row.map((choice) =>
-            choice ? (
+          {row.map((item) =>
+            item ? (
               <SaleTile
-                key={(choice.booking ?? choice.item).id}
+                key={item.id}
                 till={till}
-                choice={choice}
+                choice={{ ...options, item }}
+                usual={item.id in habits.lastBought}
                 brief={query !== ''}
-                onPress={() => onSell(choice)}
+                disabled={item.gone}
+                onPress={() => onSell({ ...options, item })}
               />
             ) : (
               <EditTile

@@ -6,20 +6,21 @@ import type { Purchase } from '@/domain/schemas/purchase';
 import { nameTime, saleTitle } from '@/domain/wording';
 import { useUndoSales } from '@/hooks/useSales';
 import { PendingBadge } from '../sync/SyncStatus';
-import { Badge, Notice } from '../ui/Badge';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flow';
 import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { Blank } from '../ui/States';
 import { Text } from '../ui/Text';
+import { CheckNotice } from './CheckPanel';
 
 function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
   const { shop, today, money } = useCounter();
   const { wide } = useLook();
   const undo = useUndoSales();
   const voided = sale.voidedAt !== null;
-  const title = sale.quantity > 1 ? `${sale.quantity} × ${saleTitle(sale)}` : saleTitle(sale);
+  const title = saleTitle(sale);
   const when = nameTime(shop, sale.createdAt, today);
   const askToUndo = async () =>
     (await confirm(
@@ -40,7 +41,7 @@ function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
               <PendingBadge />
             </Row>
           )}
-          <Notice text={!voided && sale.check && `Check: ${sale.check}`} />
+          <CheckNotice sale={sale} />
         </>
       }
     >
@@ -49,7 +50,9 @@ function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
         {money(sale.chargedCents)}
       </Text>
       {voided && <Badge tone="grey" icon="arrow-undo" label="Undone" />}
-      {!voided && <Button look="plain" icon="arrow-undo" label="Undo" onPress={askToUndo} />}
+      {!voided && !sale.needsCheck && (
+        <Button look="plain" icon="arrow-undo" label="Undo" onPress={askToUndo} />
+      )}
     </ListRow>
   );
 }

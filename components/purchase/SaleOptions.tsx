@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
@@ -18,7 +18,7 @@ import { Row } from '../ui/Flow';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 
-export type Options = Pick<SaleChoice, 'petId' | 'quantity' | 'packDays' | 'unitPriceCents'>;
+export type Options = Pick<SaleChoice, 'quantity' | 'packDays' | 'unitPriceCents'> & { petId?: string };
 
 type Setter = { value?: number; onSet(value?: number): void };
 
@@ -52,13 +52,13 @@ function OtherPack({ value, onSet }: Setter) {
 
 interface Props {
   member: Member;
-  scannedPetId?: string;
+
   options: Options;
   onChange(options: Options): void;
 }
 
 /** All that is optional about a sale, set before the tile is tapped. */
-export function SaleOptions({ member, scannedPetId, options, onChange }: Props) {
+export function SaleOptions({ member, options, onChange, children }: PropsWithChildren<Props>) {
   const { money } = useCounter();
   const { wide } = useLook();
   const [open, setOpen] = useState<'packDays' | 'unitPriceCents'>();
@@ -82,28 +82,27 @@ export function SaleOptions({ member, scannedPetId, options, onChange }: Props) 
   return (
     <Row wrap gap={12}>
       <Row wrap grow gap={12} role="radiogroup">
+        {pets.length > 0 && <Text kind="label">For</Text>}
         {pets.map(({ id, name }) => (
           <Chip
             key={id}
             label={name}
-            icon={id === scannedPetId ? 'scan' : 'paw'}
+
             chosen={id === petId || pets.length === 1}
             style={{ maxWidth: 280 }}
             onPress={() => set({ petId: id === petId ? undefined : id })}
           />
         ))}
       </Row>
-      <Row gap={12}>
-        <Text kind="label">Quantity</Text>
-        <Stepper
-          label="Quantity"
-          value={quantity}
-          min={1}
-          max={LIMITS.quantity}
-          width={44}
-          onChange={(value) => set({ quantity: value })}
-        />
-      </Row>
+      <Stepper
+        label="Quantity"
+        value={quantity}
+        min={1}
+        max={LIMITS.quantity}
+        width={56}
+        show={(count) => `× ${count}`}
+        onChange={(value) => set({ quantity: value })}
+      />
       <Row wrap gap={12} grow={!wide}>
         {extra('Pack days', packDays ? plural(packDays, 'day') : undefined, () => setOpen('packDays'))}
         {extra('Code', undefined, () => router.push({ pathname: '/redeem', params: { buyer: member.id } }))}
@@ -112,6 +111,7 @@ export function SaleOptions({ member, scannedPetId, options, onChange }: Props) 
           unitPriceCents === undefined ? undefined : `${money(unitPriceCents)} each`,
           () => setOpen('unitPriceCents'),
         )}
+        {children}
       </Row>
       {open === 'packDays' && <OtherPack value={packDays} onSet={(days) => set({ packDays: days })} />}
       {open === 'unitPriceCents' && (

@@ -1,12 +1,11 @@
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { holdsStamp } from '@/domain/bookings';
-import { dayOf } from '@/domain/calendar';
+import { timeOf } from '@/domain/calendar';
 import type { SaleChoice, Till } from '@/domain/pricing';
-import { takings } from '@/domain/sales';
+import { petsAtHome, takings } from '@/domain/sales';
 import { isService } from '@/domain/schemas/catalogue';
-import { previewSales } from '@/domain/taps';
-import { nameDay, saleTitle } from '@/domain/wording';
+import { planSales, splitQuantity } from '@/domain/till';
 import { ItemBadge, ItemIcon } from '../catalogue/ItemRow';
 import { OfferBadge } from '../diary/OutcomeBadge';
 import { Badge } from '../ui/Badge';
@@ -18,30 +17,32 @@ import { Text } from '../ui/Text';
 interface Props {
   till: Till;
   choice: SaleChoice;
+  usual: boolean;
   /** Puts the name and price first, so that they show above the keyboard. */
   brief: boolean;
+  disabled: boolean;
   onPress(): unknown;
 }
 
-/** Shows exactly what tapping it will charge this member. */
-export function SaleTile({ till, choice, brief, onPress }: Props) {
-  const { shop, today, money } = useCounter();
-  const { colors, narrow } = useLook();
-  const { item, booking } = choice;
-  const sales = previewSales(till, choice);
-  const [first] = sales;
-  const total = takings(sales.map(({ purchase }) => purchase));
-  const full = sales.reduce((sum, { purchase }) => sum + purchase.unitPriceCents * purchase.quantity, 0);
-  const namePet =
-    first && (booking || (first.purchase.reminds && till.member.pets.length > 1 && sales.length === 1));
+/** Shows what tapping it will charge this member, for which pet, and whether that pays for a visit. */
+export function SaleTile({ till, choice, usual, brief, disabled, onPress }: Props) {
+  const { shop, money } = useCounter();
+  const { colors, type } = useLook();
+  const { item } = choice;
+  const plan = planSales(till, splitQuantity(choice));
+  const sales = plan.map(({ change }) => change.purchase);
+  const total = takings(sales);
+  const full = sales.reduce((sum, sale) => sum + sale.unitPriceCents * sale.quantity, 0);
+  const { purchase, booking } = plan[0]?.change ?? {};
+  const unselectedPet = !choice.petId && petsAtHome(till.member).length > 1 && purchase?.petName;
+  const note = booking
+    ? `Pays for the ${timeOf(shop, booking.startAt)} visit`
+    : unselectedPet && `For ${unselectedPet}`;
 
   function badge() {
-    if (booking)
-      return (
-        <Badge tone="green" icon="checkmark-circle" label={nameDay(dayOf(shop, booking.startAt), today)} />
-      );
-    if (first?.purchase.reason === 'offer') return <OfferBadge pct={first.purchase.discountPct} />;
-    if (first?.booking && holdsStamp(first.booking)) return null;
+    if (purchase?.reason === 'offer') return <OfferBadge pct={purchase.discountPct} />;
+    if (usual) return <Badge tone="green" label="Usual" />;
+    if (booking && holdsStamp(booking)) return null;
     return (
       <ItemBadge
         item={isService(item) ? item : { ...item, defaultPackDays: choice.packDays ?? item.defaultPackDays }}
@@ -52,12 +53,12 @@ export function SaleTile({ till, choice, brief, onPress }: Props) {
   return (
     <Press
       commits
+      disabled={disabled}
       onPress={onPress}
       style={[
         cardSurface(colors),
-        { flexGrow: 1, minHeight: narrow ? 0 : 236, padding: 20, gap: 12, justifyContent: 'space-between' },
-        brief && { flexDirection: 'column-reverse', minHeight: 0 },
-        booking && { borderColor: colors.green.ink, borderWidth: 2 },
+        { flexGrow: 1, padding: 20, justifyContent: 'space-between' },
+        brief && { flexDirection: 'column-reverse', gap: 12 },
       ]}
     >
       <Row spread gap={8}>
@@ -65,9 +66,16 @@ export function SaleTile({ till, choice, brief, onPress }: Props) {
         {badge()}
       </Row>
       <Column gap={0}>
-        <Text kind="button" lines={2}>
-          {namePet ? saleTitle(first.purchase) : item.name}
+        {/* The line is kept when it is empty, so that selecting a pet moves no tile. */}
+        <Text
+          kind="label"
+          color={booking ? colors.green.ink : colors.quiet}
+          lines={1}
+          style={{ minHeight: type.label.lineHeight }}
+        >
+          {note}
         </Text>
+        <Text kind="button">{item.name}</Text>
         <Row gap={12} wrap style={{ rowGap: 0 }}>
           <Text kind="title">{money(total)}</Text>
           {full !== total && (

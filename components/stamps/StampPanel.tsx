@@ -3,7 +3,7 @@ import { Animated, View } from 'react-native';
 import { useLook } from '@/contexts/look';
 import type { StampCard } from '@/domain/schemas/member';
 import { CARD_SIZE, freeOnes, stampsOn } from '@/domain/stamps';
-import { plural } from '@/domain/wording';
+import { describeCard } from '@/domain/wording';
 import { useEntrance } from '@/hooks/useEntrance';
 import { brand } from '@/theme/tokens';
 import { Banner, Paw } from '../ui/Banner';
@@ -57,22 +57,24 @@ function LandingStamp({ place, size, delay }: { place: number; size: number; del
 export function StampPanel({
   card,
   stampsBefore = stampsOn(card),
+  wasFree,
 }: {
   card: StampCard;
   stampsBefore?: number;
+  /** Whether that sale was a free one. */
+  wasFree?: boolean;
 }) {
   const { narrow } = useLook();
   const [size, setSize] = useState(narrow ? 52 : 84);
   const gained = stampsOn(card) - stampsBefore;
   const completed = gained > 0 && card.count === 0;
   const count = completed ? CARD_SIZE : card.count;
-  const free = freeOnes(card);
-  const caption =
-    free === 0
-      ? `${CARD_SIZE - card.count} more for a free one`
-      : completed
-        ? 'Card full. That earns a free one!'
-        : `${plural(free, 'free one')} to use`;
+  const whenFull = wasFree
+    ? 'The tenth is free!'
+    : freeOnes(card) > 0
+      ? 'The free one is kept for next time'
+      : 'That repays a free one already used';
+  const caption = completed ? whenFull : describeCard(card);
 
   function draw(place: number) {
     if (place > count) {

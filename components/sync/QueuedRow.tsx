@@ -1,3 +1,4 @@
+import { dropFromBill } from '@/contexts/bill';
 import { useCounter } from '@/contexts/counter';
 import { confirm } from '@/contexts/question';
 import { nameMoment } from '@/domain/wording';
@@ -11,8 +12,13 @@ import { PendingBadge } from './SyncStatus';
 export function QueuedRow({ item, stuck }: { item: Queued; stuck: boolean }) {
   const { shop, today, queue } = useCounter();
   const { obtain } = useRole();
-  const dismiss = async () =>
-    (await confirm('Dismiss this?', `${item.label} will not be recorded.`, 'Dismiss')) && queue.dismiss(item);
+  async function dismiss() {
+    // Money changed hands, so only the owner may leave it off the books.
+    if (item.change.kind === 'sale' && !(await obtain('owner'))) return;
+    if (!(await confirm('Dismiss this?', `${item.label} will not be recorded.`, 'Dismiss'))) return;
+    await queue.dismiss(item);
+    dropFromBill(item.key);
+  }
   const trouble = item.refusal ? (
     <Notice text={item.refusal}>
       <Button look="plain" icon="refresh" label="Retry" onPress={() => queue.retry(item)} />

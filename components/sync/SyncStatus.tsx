@@ -8,19 +8,11 @@ export const PendingBadge = () => <Badge tone="gold" icon="cloud-upload-outline"
 
 /** Shows only when there is something to know. */
 export function SyncButton() {
-  const { pending, notSaved } = useQueueItems();
+  const { pending } = useQueueItems();
   const online = useConnection((connection) => connection.online);
   const heldUp = useIsHeldUp();
   const open = () => router.push('/sync');
-  if (notSaved.length > 0)
-    return (
-      <Button
-        look="warning"
-        icon="alert-circle-outline"
-        label={`Not saved · ${notSaved.length}`}
-        onPress={open}
-      />
-    );
+
   if (pending.length > 0 && heldUp)
     return (
       <Button

@@ -53,13 +53,14 @@ export function Button({
     justifyContent: 'center',
     gap: 12,
   } as const;
+  const canWrap = label.includes(' ');
   const width = iconOnly
     ? { width: minHeight }
     : ({ paddingHorizontal: gutter - 2, maxWidth: '100%' } as const);
   return (
     <Press
       aria-label={label}
-      style={[box, width, grow !== undefined && { flexGrow: grow, flexShrink: 1 }, style]}
+      style={[box, width, grow !== undefined && { flexGrow: grow, flexShrink: canWrap ? 1 : 0 }, style]}
       {...rest}
     >
       {(busy) => (

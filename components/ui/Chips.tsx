@@ -36,7 +36,7 @@ export function Chip({ label, note, noteTone = 'violet', icon, chosen, tight, st
     <Press role="radio" aria-checked={chosen} style={[box, tight && { flexGrow: 1 }, style]} {...rest}>
       <Row gap={8}>
         {icon && <Icon name={icon} color={ink} />}
-        <Text kind="button" color={ink} lines={1}>
+        <Text kind="button" color={ink} center lines={tight ? 1 : undefined}>
           {label}
         </Text>
       </Row>

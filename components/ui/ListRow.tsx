@@ -15,6 +15,8 @@ interface Props {
   children?: ReactNode;
   below?: ReactNode;
   struck?: boolean;
+  /** For a row of a fixed height. Otherwise long words wrap, so that their ends stay in view. */
+  oneLine?: boolean;
   chevron?: boolean;
   onPress?(): unknown;
   /** Set when a row that can be pressed holds a button too, so that a screen reader reaches both. */
@@ -28,12 +30,13 @@ export function ListRow({
   children,
   below,
   struck,
+  oneLine,
   chevron,
   onPress,
   holdsButton,
 }: Props) {
   const { colors, narrow, control } = useLook();
-  const lines = narrow || !onPress ? 4 : 1;
+  const lines = oneLine ? 1 : undefined;
   const words = (
     <>
       <Text kind="heading" lines={lines} struck={struck} quiet={struck}>

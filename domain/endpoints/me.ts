@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { bookingInput, diaryEntry } from '../schemas/booking';
 import { service } from '../schemas/catalogue';
-import { byId, day, id, instant, line, listOf, ok } from '../schemas/fields';
+import { byId, day, id, instant, line, listOf, ok, priceCents } from '../schemas/fields';
 import { contact, person, stampCard } from '../schemas/member';
 import { code, offer } from '../schemas/offer';
 import { permission, permissionInput } from '../schemas/permission';
@@ -14,6 +14,10 @@ const atShop = z.object({ shopId: id });
 
 const profile = z.object({ member: person, pets: z.array(pet), permissions: z.array(permission) });
 
+const price = z.object({
+  totalCents: z.int(),
+  offerPct: z.int().nullable().describe('Null unless an offer sets the price'),
+});
 const ownBooking = diaryEntry
   .pick({
     id: true,
@@ -22,11 +26,11 @@ const ownBooking = diaryEntry
     durationMin: true,
     status: true,
     offerId: true,
-    offerPct: true,
+
     pet: true,
     service: true,
   })
-  .extend({ cancelUntil: instant });
+  .extend({ cancelUntil: instant, ...price.shape, paid: z.boolean() });
 
 const cardSummary = z.object({ shop: shopFront, stampCard });
 
@@ -119,7 +123,7 @@ export const meApi = {
     summary: 'A day’s free times for a service',
     params: atShop,
     query: z.object({ serviceId: id, date: day }),
-    reply: listOf(z.object({ startAt: instant, offerPct: z.int().nullable() })),
+    reply: listOf(price.extend({ startAt: instant })),
   },
   book: {
     method: 'POST',
@@ -127,7 +131,11 @@ export const meApi = {
     access: 'member',
     summary: 'Book a free time',
     params: atShop,
-    body: bookingInput.omit({ memberId: true }),
+    body: bookingInput
+      .omit({ memberId: true })
+      .extend({
+        totalCents: priceCents.optional().describe('The price on show. If it has risen, the answer is 409'),
+      }),
     reply: ownBooking,
   },
   cancel: {

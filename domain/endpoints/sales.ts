@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, day, instant, listOf } from '../schemas/fields';
+import { byId, day, id, instant, listOf } from '../schemas/fields';
 import { purchase, purchaseInput } from '../schemas/purchase';
 import type { Endpoints } from './endpoint';
 import { tapReply } from './tap-reply';
@@ -14,6 +14,21 @@ export const salesApi = {
     summary: 'A day’s sales, newest first',
     query: z.object({ date: day }),
     reply: listOf(purchase),
+  },
+  toCheck: {
+    method: 'GET',
+    path: '/purchases/to-check',
+    access: 'counter',
+    summary: 'The sales that a person must look at, newest first',
+    reply: listOf(purchase),
+  },
+  get: {
+    method: 'GET',
+    path: '/purchases/:id',
+    access: 'counter',
+    summary: 'One sale',
+    params: byId,
+    reply: purchase,
   },
   create: {
     method: 'POST',
@@ -32,6 +47,25 @@ export const salesApi = {
     keyed: true,
     params: byId,
     body: z.object({ occurredAt: instant.optional() }).nullish(),
+    reply: saleReply,
+  },
+  accept: {
+    method: 'POST',
+    path: '/purchases/:id/accept',
+    access: 'queued',
+    summary: 'Say that a sale marked Check is fine',
+    keyed: true,
+    params: byId,
+    reply: saleReply,
+  },
+  attach: {
+    method: 'POST',
+    path: '/purchases/:id/attach',
+    access: 'queued',
+    summary: 'Make a walk-in sale the payment for a visit of the same pet, service and day',
+    keyed: true,
+    params: byId,
+    body: z.object({ bookingId: id }),
     reply: saleReply,
   },
 } satisfies Endpoints;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { service } from './catalogue';
 import { id, instant } from './fields';
 import { offerTerms } from './offer';
@@ -19,6 +20,13 @@ export const outcomeInput = z.object({
   status,
   occurredAt: instant.optional(),
   follows: changeKey.optional(),
+  keptPayments: z
+    .array(id)
+    .max(LIMITS.pageSize)
+    .optional()
+    .describe(
+      'The payments that staff chose to keep. Any other on a cancelled or missed visit is marked Check',
+    ),
 });
 export type OutcomeInput = z.infer<typeof outcomeInput>;
 
@@ -26,6 +34,9 @@ export const booking = bookingInput.extend({
   id,
   shopId: id,
   durationMin: z.int(),
+  serviceName: z.string().describe('As it was when booked, like the price and the member discount'),
+  priceCents: z.int(),
+  memberDiscountPct: z.int(),
   status,
   ...offerTerms.shape,
   updatedBy: id.nullable(),

@@ -4,6 +4,7 @@ import { booking } from './booking';
 import { id, instant, line, optionalEmail, phone, wholeNumber } from './fields';
 import { code } from './offer';
 import { pet } from './pet';
+import { purchase } from './purchase';
 
 export const contact = z.object({ name: line('Enter a name'), phone, email: optionalEmail });
 
@@ -43,9 +44,12 @@ const ledger = z.object({
   stampCard,
   since: instant.describe('Visits, sales and codes are complete from this time on'),
   visits: z.array(booking),
-  sales: z.array(z.object({ id, voidedAt: instant.nullable() })),
+  sales: z.array(purchase.pick({ id: true, voidedAt: true, bookingId: true, offerId: true })),
   codes: z.array(code),
   foodPets: z.record(z.string(), id).describe('The pet that each food was last bought for, by product'),
+  lastBought: z
+    .record(z.string(), instant)
+    .describe('When each of their latest services and products was bought'),
 });
 export type Ledger = z.infer<typeof ledger>;
 

@@ -14,14 +14,21 @@ export const purchaseInput = z
     serviceId: id.optional(),
     productId: id.optional(),
     quantity: wholeNumber(1, LIMITS.quantity).default(1),
-    petId: id.optional(),
-    bookingId: id.optional(),
-    shownBookingId: id
+    petId: id
+      .nullish()
+      .describe('Left out: the visit’s pet, the only pet, or the one that this food was last for'),
+    bookingId: id
+      .nullish()
+      .describe('Null is a walk-in. Left out: that day’s unpaid visit for the same service'),
+    shownBookingId: id.optional().describe('What a queue of format 1 calls bookingId'),
+    bookingStartAt: instant
       .optional()
-      .describe('The visit that the tablet showed as paid, for when the server finds no unpaid one'),
+      .describe('The visit’s time as shown. If it has moved, the sale is marked Check'),
     packDays: packDays.optional(),
     useFree: z.boolean().optional(),
     unitPriceCents: priceCents.optional(),
+    discountPct: wholeNumber(0, 100).optional().describe('The discount that was given, with chargedCents'),
+    offerId: id.nullish().describe('The offer that gave that discount'),
     chargedCents: wholeNumber(0, LIMITS.priceCents * LIMITS.quantity).optional(),
     occurredAt: instant.optional(),
   })
@@ -36,6 +43,10 @@ export const purchaseInput = z
   .refine((sale) => !sale.bookingId || !sale.productId, {
     path: ['bookingId'],
     error: 'Only a service can pay for a booking',
+  })
+  .refine((sale) => sale.discountPct === undefined || sale.chargedCents !== undefined, {
+    path: ['discountPct'],
+    error: 'Give a discount only with what was charged',
   });
 export type PurchaseInput = z.infer<typeof purchaseInput>;
 
@@ -57,9 +68,11 @@ export const purchase = z.object({
   reason: z.enum(PRICE_REASONS).describe('Why the total is what it is'),
   offerId: id.nullable(),
   codeId: id.nullable(),
-  totalCents: z.int().describe('What the rules give'),
+  totalCents: z.int(),
   chargedCents: z.int().describe('What the customer was asked for'),
   check: z.string().nullable().describe('Why someone should look at this sale'),
+  needsCheck: z.boolean().describe('True until the sale is undone or someone says that it is fine'),
+  checkedBy: id.nullable(),
   earnsStamp: z.boolean(),
   reminds: z.enum(REMINDER_KINDS).nullable(),
   staffId: id,

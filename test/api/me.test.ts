@@ -1,6 +1,8 @@
 import { expect } from 'vitest';
 import { timeOf } from '@/domain/calendar';
+import { servicesApi } from '@/domain/endpoints/catalogue';
 import { meApi } from '@/domain/endpoints/me';
+import { shopApi } from '@/domain/endpoints/shop';
 import { refusal, test } from '../support/api-test';
 
 const book = (shop, member, time, days) =>
@@ -78,4 +80,44 @@ test('a member adds a pet once, and can leave', async ({ shop, zoe }) => {
   await zoe.me(meApi.leave, { params: { shopId: shop.id } });
   expect((await zoe.me(meApi.shops)).items).toEqual([]);
   expect((await refusal(book(shop, zoe, '12:00'))).status).toBe(404);
+});
+
+test('a booking keeps its name, price and discount, unless today’s total is lower', async ({ shop, zoe }) => {
+  const reprice = (body) => shop.staff(servicesApi.update, { params: shop.bath, body });
+  const onCard = async () => (await zoe.me(meApi.card, { params: { shopId: shop.id } })).bookings;
+  expect((await book(shop, zoe, '12:00')).totalCents).toBe(3600);
+  await book(shop, zoe, '13:00');
+  await reprice({ name: 'Spa bath', priceCents: 5000 });
+  await shop.owner(shopApi.update, { body: { memberDiscountPct: 0 } });
+  expect((await onCard())[0]).toMatchObject({ totalCents: 3600, service: { name: 'Bath' } });
+  expect((await shop.sell(zoe, shop.bath)).purchase).toMatchObject({
+    itemName: 'Bath',
+    unitPriceCents: 4000,
+    discountPct: 10,
+    totalCents: 3600,
+  });
+  await reprice({ priceCents: 3000 });
+  expect(await onCard()).toMatchObject([
+    { totalCents: 3600, paid: true },
+    { totalCents: 3000, paid: false },
+  ]);
+  expect((await shop.sell(zoe, shop.bath)).purchase.totalCents).toBe(3000);
+});
+
+test('a member’s booking arrives unpaid, and never costs more than the button said', async ({
+  shop,
+  zoe,
+}) => {
+  await shop.sell(zoe, shop.bath);
+  expect((await book(shop, zoe, '12:00')).paid).toBe(false);
+  const body = {
+    petId: zoe.pets[0].id,
+    serviceId: shop.bath.id,
+    startAt: shop.at('14:00'),
+    totalCents: 3200,
+  };
+  expect((await refusal(zoe.me(meApi.book, { params: { shopId: shop.id }, body }))).code).toBe(
+    'price_changed',
+  );
+  expect(await shop.diary()).toHaveLength(1);
 });

@@ -152,13 +152,53 @@ test('publishing notifies members with a push token, without waiting for the sen
   );
 });
 
-test('a booking’s offer is used up even when a better code paid for it', async ({ shop, zoe }) => {
+test('of two offers the better comes first, and the other is not lost', async ({ shop, zoe }) => {
   const offers = [await shop.publish(), await shop.publish({ discountPct: 30, slotTimes: [] })];
   await shop.book(zoe, '14:00');
   for (const offer of offers) await shop.redeem(await shop.giveCode(zoe, offer));
-  expect([await totalOf(shop.sell(zoe, shop.bath)), await totalOf(shop.sell(zoe, shop.bath))]).toEqual([
-    2800, 3600,
-  ]);
+  for (const total of [2800, 3200, 3600]) expect(await totalOf(shop.sell(zoe, shop.bath))).toBe(total);
+});
+
+test('an offer that was used by code does not come again by booking', async ({ shop, zoe }) => {
+  await shop.redeem(await shop.giveCode(zoe, await shop.publish()));
+  expect(await totalOf(shop.sell(zoe, shop.bath))).toBe(3200);
+  expect((await shop.book(zoe, '14:00')).offerId).toBeNull();
+  expect(await totalOf(shop.sell(zoe, shop.bath))).toBe(3600);
+});
+
+test('a booking keeps its offer whatever is sold first, and a second booking gets none', async ({
+  shop,
+  zoe,
+}) => {
+  await shop.redeem(await shop.giveCode(zoe, await shop.publish({ serviceId: null })));
+  const [first, second] = [await shop.book(zoe, '15:30'), await shop.book(zoe, '14:00')];
+  expect(await totalOf(shop.sell(zoe, shop.groom))).toBe(5400);
+  expect(await totalOf(shop.sell(zoe, shop.bath, { bookingId: second.id }))).toBe(3600);
+  expect(await totalOf(shop.sell(zoe, shop.bath, { bookingId: first.id }))).toBe(3200);
+});
+
+test('a cancelled booking frees its offer, and comes back without it once another has it', async ({
+  shop,
+  zoe,
+}) => {
+  await shop.publish();
+  const first = await shop.book(zoe, '14:00');
+  await shop.mark(first, 'cancelled');
+  expect((await shop.book(zoe, '15:30')).offerPct).toBe(20);
+  expect((await shop.mark(first, 'booked')).booking.offerPct).toBeNull();
+});
+
+test('a free one does not use up an offer', async ({ shop, zoe }) => {
+  await shop.giveStamps(zoe, 10);
+  await shop.redeem(await shop.giveCode(zoe, await shop.publish()));
+  await shop.book(zoe, '14:00');
+  expect(await totalOf(shop.sell(zoe, shop.bath, { useFree: true }))).toBe(0);
+  expect(await totalOf(shop.sell(zoe, shop.bath))).toBe(3200);
+});
+
+test('an offer smaller than the member discount is not put on a visit', async ({ shop, zoe }) => {
+  await shop.publish({ discountPct: 5 });
+  expect((await shop.book(zoe, '14:00')).offerPct).toBeNull();
 });
 
 test('editing an offer changes its unredeemed codes, and not its bookings', async ({ shop, zoe }) => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
-import { productsApi } from '@/domain/endpoints/catalogue';
+import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { membersApi } from '@/domain/endpoints/members';
 import { salesApi } from '@/domain/endpoints/sales';
 import { shopApi } from '@/domain/endpoints/shop';
@@ -67,28 +67,54 @@ test('a sale that happened is kept though its product, staff member and member a
   expect(await shop.sales()).toHaveLength(1);
 });
 
-test('a sale at a stale discount is marked Check, and the day adds up what was charged', async ({
-  shop,
-  zoe,
-}) => {
+test('a sale keeps the price and discount that the tablet had, and needs no Check', async ({ shop, zoe }) => {
   await shop.owner(shopApi.update, { body: { memberDiscountPct: 25 } });
-  const { purchase } = await shop.sell(zoe, shop.bath, { chargedCents: 3600 });
-  expect(purchase).toMatchObject({
-    totalCents: 3000,
-    check: 'The price or discount had changed to £40.00 with 25% off. Charged £36.00 instead of £30.00.',
+  await shop.staff(servicesApi.update, { params: shop.bath, body: { priceCents: 5000 } });
+  const shown = { unitPriceCents: 4000, discountPct: 10, chargedCents: 3600 };
+  expect((await shop.sell(zoe, shop.bath, shown)).purchase).toMatchObject({
+    ...shown,
+    reason: 'member',
+    totalCents: 3600,
+    check: null,
   });
-  expect(takings(await shop.sales())).toBe(3600);
+  expect((await shop.sell(zoe, shop.bath, { chargedCents: 3600 })).purchase).toMatchObject({
+    totalCents: 3600,
+    check: null,
+  });
+  expect(takings(await shop.sales())).toBe(7200);
 });
 
-test('a free one spent on two tablets is used once, and the second sale is marked Check', async ({
+test('the server stores the pet and visit that it is given, and otherwise matches the same service only', async ({
   shop,
-  zoe,
 }) => {
-  await shop.giveStamps(zoe, 10);
-  await shop.sell(zoe, shop.bath, { useFree: true, chargedCents: 0 });
-  expect(await shop.sell(zoe, shop.bath, { useFree: true, chargedCents: 0 })).toMatchObject({
-    purchase: { totalCents: 3600, chargedCents: 0, check: expect.stringContaining('no free one left') },
-    stampCard: { count: 2, freeUsed: 1 },
+  const home = await shop.addMember('Zoë Martin', ['Nala', 'Pip']);
+  const [nala, pip] = home.pets;
+  const groom = await shop.book(home, '10:00', { service: shop.groom });
+  await shop.book(home, '11:00', { days: 1 });
+  const sold = async (extra) => {
+    const { petName, bookingId } = (await shop.sell(home, shop.bath, extra)).purchase;
+    return [petName, bookingId];
+  };
+  expect(await sold({ petId: pip.id })).toEqual(['Pip', null]);
+  expect(await sold({ petId: nala.id })).toEqual(['Nala', null]);
+  expect(await sold()).toEqual([null, null]);
+
+  const bath = await shop.book(home, '12:00');
+  expect(await sold({ petId: pip.id })).toEqual(['Pip', null]);
+  expect(await sold({ petId: nala.id, bookingId: null })).toEqual(['Nala', null]);
+  expect(await sold()).toEqual(['Nala', bath.id]);
+  expect((await refusal(sold({ petId: pip.id, bookingId: groom.id }))).status).toBe(400);
+  expect(await sold({ bookingId: groom.id })).toEqual(['Nala', groom.id]);
+});
+
+test('what a member bought is remembered, and an undone sale is forgotten', async ({ world, shop, zoe }) => {
+  const first = world.clock();
+  await shop.sell(zoe, shop.food);
+  world.pass(1);
+  for (const item of [shop.food, shop.toy]) await shop.undoSale((await shop.sell(zoe, item)).purchase);
+  expect((await shop.sell(zoe, shop.nails)).member.lastBought).toEqual({
+    [shop.food.id]: first,
+    [shop.nails.id]: world.clock(),
   });
 });
 

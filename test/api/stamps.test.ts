@@ -82,23 +82,24 @@ test('Undo takes back the stamp even if the service has stopped earning one', as
   expect((await shop.mark(booking, 'booked')).stampCard.count).toBe(0);
 });
 
-test('a sale pays for the same service first, then any stamp-earning one, for the named pet', async ({
-  shop,
-}) => {
-  const marta = await shop.addMember('Marta Silva', ['Luna', 'Pip']);
-  const groom = await shop.book(marta, '10:00', { service: shop.groom });
-  const [luna, pip] = [await shop.book(marta, '11:00'), await shop.book(marta, '12:00', { pet: 1 })];
-  await shop.book(marta, '11:00', { days: 1 });
-  const paysFor = async (item, extra) => (await shop.sell(marta, item, extra)).purchase.bookingId;
-  expect(await paysFor(shop.nails)).toBeNull();
-  expect(await paysFor(shop.bath, { petId: marta.pets[1].id })).toBe(pip.id);
-  expect([await paysFor(shop.bath), await paysFor(shop.bath), await paysFor(shop.bath)]).toEqual([
-    luna.id,
-    groom.id,
-    null,
-  ]);
-  expect((await shop.card(marta)).count).toBe(4);
-});
+test.for(['a walk-in', 'paid first', 'Done, then Charge'])(
+  'the tenth is free when it is %s, or kept if declined',
+  async (way, { shop }) => {
+    for (const [name, time, useFree] of [
+      ['Sam', '10:00', true],
+      ['Tom', '11:00', false],
+    ]) {
+      const member = await shop.addMember(name);
+      await shop.giveStamps(member, 9);
+      const booking = way === 'a walk-in' ? null : await shop.book(member, time);
+      if (way === 'Done, then Charge') await shop.mark(booking, 'done');
+      expect(await shop.sell(member, shop.bath, { bookingId: booking?.id ?? null, useFree })).toMatchObject({
+        purchase: { totalCents: useFree ? 0 : 3600, check: null },
+        stampCard: { count: 0, freeEarned: 1, freeUsed: Number(useFree) },
+      });
+    }
+  },
+);
 
 test('the history adds up to the card, which never goes below 0', async ({ shop, zoe }) => {
   const { purchase } = await shop.sell(zoe, shop.bath);
@@ -124,16 +125,24 @@ test('a sale from a tile, for a visit that another tablet has charged, is marked
   });
 });
 
-test('a booking that is added or brought back after its sale is the same visit', async ({ shop, zoe }) => {
+test('no booking takes over an earlier sale until staff say that it is the same visit', async ({
+  shop,
+  zoe,
+}) => {
   const late = await shop.book(zoe, '09:45');
   await shop.mark(late, 'no_show');
-  await shop.sell(zoe, shop.bath);
-  expect((await shop.mark(late, 'booked')).booking.payments).toHaveLength(1);
+  const walkIn = await shop.sell(zoe, shop.bath);
+  expect((await shop.mark(late, 'booked')).booking.payments).toEqual([]);
+  expect((await shop.move(late, '10:15')).payments).toEqual([]);
+  expect((await shop.attach(walkIn.purchase, late)).booking.payments).toMatchObject([{ cents: 3600 }]);
   expect((await shop.mark(late, 'done')).stampCard.count).toBe(1);
 
   const { purchase } = await shop.sell(zoe, shop.groom);
   const added = await shop.book(zoe, '10:00', { service: shop.groom });
-  expect((await shop.mark(added, 'done')).stampCard.count).toBe(2);
+  expect(added.payments).toEqual([]);
+  expect((await refusal(shop.attach(walkIn.purchase, added))).code).toBe('no_match');
+  expect((await shop.mark(added, 'done')).stampCard.count).toBe(3);
+  expect((await shop.attach(purchase, added)).stampCard.count).toBe(2);
   expect(await shop.undoSale(purchase)).toMatchObject({
     booking: { payments: [{ voided: true }] },
     stampCard: { count: 2 },

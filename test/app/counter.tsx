@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Dimensions } from 'react-native';
+import { closeBill } from '@/contexts/bill';
 import { WEEKDAYS } from '@/domain/calendar';
 import { pinHashOf } from '@/domain/pin';
 import { changeSession } from '@/repositories/session';
@@ -39,6 +40,9 @@ const visit = {
   status: 'booked',
   changeId: 'visit',
   changedAt: NOW,
+  serviceName: 'Bath',
+  priceCents: 4000,
+  memberDiscountPct: 10,
   doneStamp: false,
   payments: [],
 };
@@ -58,6 +62,7 @@ const zoe = {
   sales: [],
   codes: [],
   foodPets: {},
+  lastBought: {},
 };
 const shop = {
   id: 'shop',
@@ -121,6 +126,7 @@ export async function openCounter() {
   Dimensions.set({ window: { width: 1180, height: 820, scale: 2, fontScale: 1 } });
   await AsyncStorage.clear();
   usePreferences.setState(usePreferences.getInitialState());
+  closeBill();
   await changeSession('token');
   renderRouter('./app');
   await tap(...'1234');

@@ -22,14 +22,14 @@ test('a purchase takes two taps', async () => {
   const writes = await openCounter();
   await tap('Purchase');
   await tap('Zoë Martin', 'Bath');
-  await see('Member discount, 10%', '£36.00');
+  await see('£40.00, member 10% off', '£36.00');
   expect(writes[0]).toMatchObject({ url: '/api/purchases', serviceId: 'bath', chargedCents: 3600 });
 });
 
 test.each([
   [['Redeem Code', ...'4821'], 'Bath · £32.00, usually £40.00'],
   [['Offers', 'New offer'], 'Choose times'],
-  [['Members', 'Zoë Martin'], '4 more for a free one'],
+  [['Members', 'Zoë Martin'], '3 more, then the tenth is free'],
   [['Today', 'Add booking', 'Zoë Martin', 'Bath'], 'January 2027'],
   [['Pets', nala.name], 'No notes yet'],
   [['Settings', 'Opening hours'], 'Use for every open day'],

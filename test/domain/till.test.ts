@@ -1,14 +1,18 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { movesOf } from '@/domain/bookings';
+import { plusDays } from '@/domain/calendar';
 import { applyToLedger } from '@/domain/ledger';
 import { quote } from '@/domain/pricing';
-import { needsPet } from '@/domain/sales';
 import { cardOf, freeOnes, stampsOn } from '@/domain/stamps';
 import { outcomeTap, saleTap, voidTap } from '@/domain/taps';
+import { planSales } from '@/domain/till';
+import { describeCard } from '@/domain/wording';
 
 const at = '2027-01-12T10:00:00.000Z';
 const bath = { id: 'bath', name: 'Bath', kind: 'bath', priceCents: 4000, earnsStamp: true };
+const groom = { id: 'groom', name: 'Groom', kind: 'grooming', priceCents: 6000, earnsStamp: true };
+const nails = { id: 'nails', name: 'Nails', kind: 'other', priceCents: 1200, earnsStamp: false };
 const food = { id: 'food', name: 'Kibble', priceCents: 5000, isFood: true, defaultPackDays: 30 };
 const toy = { id: 'toy', name: 'Toy', priceCents: 800, isFood: false };
 const nala = { id: 'nala', name: 'Nala' };
@@ -21,6 +25,9 @@ const visit = (id, extra) => ({
   status: 'booked',
   changeId: id,
   changedAt: at,
+  serviceName: 'Bath',
+  priceCents: 4000,
+  memberDiscountPct: 10,
   doneStamp: false,
   payments: [],
   ...extra,
@@ -29,7 +36,7 @@ const visit = (id, extra) => ({
 const tillWith = (member, memberDiscountPct = 10) => ({
   at,
   shop: { id: 'shop', memberDiscountPct, currency: 'GBP', offsets: [] },
-  services: [bath],
+  services: [bath, groom, nails],
   member: {
     id: 'zoe',
     name: 'Zoë',
@@ -40,6 +47,7 @@ const tillWith = (member, memberDiscountPct = 10) => ({
     sales: [],
     codes: [],
     foodPets: {},
+    lastBought: {},
     ...member,
   },
 });
@@ -53,22 +61,23 @@ test('discounts never stack: the largest applies, and an offer never reaches a p
       offerPct,
       fc.nat(100_000),
       (memberPct, bookedPct, codePct, priceCents) => {
-        const visits = [visit('a', { offerId: 'one', offerPct: bookedPct })];
+        const visits = [
+          visit('a', { offerId: 'one', offerPct: bookedPct, priceCents, memberDiscountPct: memberPct }),
+        ];
         const till = tillWith(
           { visits, codes: [{ id: 'code', offerId: 'two', offerPct: codePct, redeemedAt: at }] },
           memberPct,
         );
         const best = Math.max(memberPct, bookedPct, codePct);
-        const priced = quote(till, { item: { ...bath, priceCents } });
+        const priced = quote(till, { item: { ...bath, priceCents }, booking: visits[0] });
         expect(priced).toMatchObject({
           discountPct: best,
           totalCents: Math.round((priceCents * (100 - best)) / 100),
         });
-        expect(priced.codeId).toBe(codePct > Math.max(memberPct, bookedPct) ? 'code' : null);
+        expect(priced.offerId).toBe(best === memberPct ? null : best === bookedPct ? 'one' : 'two');
         expect(quote(till, { item: food })).toMatchObject({
           discountPct: memberPct,
           offerId: null,
-          codeId: null,
         });
       },
     ),
@@ -103,12 +112,12 @@ test('after any taps the card has one stamp for each visit done or paid, and rep
             );
           else if (action === 'void')
             tap = standing.length && voidTap(tapper, standing.splice(pick % standing.length, 1)[0]);
-          else
-            tap = saleTap(tapper, till, {
-              item: bath,
-              useFree,
-              booking: action === 'charge' ? booking : undefined,
-            });
+          else {
+            const [{ change }] = planSales(till, [
+              { item: bath, useFree, booking: action === 'charge' ? booking : undefined },
+            ]);
+            tap = saleTap(tapper, change, 'GBP');
+          }
           if (!tap) continue;
           if (tap.change.kind === 'sale') standing.push(tap.change.purchase);
           changes.push(tap.change);
@@ -133,13 +142,59 @@ test('after any taps the card has one stamp for each visit done or paid, and rep
   );
 });
 
-test('"Which pet?" is asked only when nothing else tells', () => {
-  const pets = [nala, { id: 'pip', name: 'Pip' }];
-  expect(needsPet(tillWith({ pets }), { item: food })).toBe(true);
-  expect(needsPet(tillWith({ pets }), { item: bath })).toBe(true);
-  expect(needsPet(tillWith({ pets }), { item: toy })).toBe(false);
-  expect(needsPet(tillWith({ pets }), { item: food, petId: 'pip' })).toBe(false);
-  expect(needsPet(tillWith({ pets, foodPets: { food: 'pip' } }), { item: food })).toBe(false);
-  expect(needsPet(tillWith({ pets, visits: [visit('a')] }), { item: bath })).toBe(false);
-  expect(needsPet(tillWith({ pets: [nala, { ...pets[1], gone: true }] }), { item: food })).toBe(false);
+const pets = [nala, { id: 'pip', name: 'Pip' }];
+const groomToday = visit('groom', { serviceId: 'groom' });
+const bathIn = (days, extra) =>
+  visit('later', { startAt: plusDays(at, days), changedAt: plusDays(at, Math.min(days, 0)), ...extra });
+
+test.each([
+  ['two pets, food', { pets }, { item: food }, 'asks pet'],
+  ['two pets, any service', { pets }, { item: nails }, 'asks pet'],
+  ['two pets, one of them booked', { pets, visits: [visit('a')] }, { item: bath }, 'asks pet'],
+  ['goods', { pets }, { item: toy, petId: 'pip' }, 'null, null'],
+  ['the usual food', { pets, foodPets: { food: 'pip' } }, { item: food }, 'pip, null'],
+  [
+    'the usual food, another pet selected',
+    { pets, foodPets: { food: 'pip' } },
+    { item: food, petId: 'nala' },
+    'nala, null',
+  ],
+  [
+    'the only pet at home',
+    { pets: [nala, { ...pets[1], gone: true }], foodPets: { food: 'pip' } },
+    { item: food },
+    'nala, null',
+  ],
+  [
+    'the housemate’s visits',
+    { pets, visits: [groomToday, visit('a')] },
+    { item: bath, petId: 'pip' },
+    'pip, null',
+  ],
+  ['the same pet, service and day', { visits: [groomToday, visit('a')] }, { item: bath }, 'nala, a'],
+  ['another stamp service today', { visits: [groomToday] }, { item: bath }, 'asks visit'],
+  ['a service with no stamp', { visits: [groomToday] }, { item: nails }, 'nala, null'],
+  ['this service in a week', { visits: [bathIn(7)] }, { item: bath }, 'asks visit'],
+  ['this service in eight days', { visits: [bathIn(8)] }, { item: bath }, 'nala, null'],
+  ['this service done last week', { visits: [bathIn(-6, { status: 'done' })] }, { item: bath }, 'asks visit'],
+  ['another service tomorrow', { visits: [bathIn(1)] }, { item: groom }, 'nala, null'],
+  ['a walk-in at nine stamps', { stampCard: cardOf(9, 0) }, { item: bath }, 'asks free one'],
+  ['a card that is repaying', { stampCard: cardOf(9, 1) }, { item: bath }, 'nala, null'],
+])('the till asks only what is uncertain: %s', (_, member, choice, outcome) => {
+  const [
+    {
+      question,
+      change: { purchase },
+    },
+  ] = planSales(tillWith(member), [choice]);
+  expect(question ? `asks ${question.about}` : `${purchase.petId}, ${purchase.bookingId}`).toBe(outcome);
+});
+
+test('a card says what it means for the next visits', () => {
+  expect([cardOf(7, 0), cardOf(9, 0), cardOf(10, 0), cardOf(9, 1)].map(describeCard)).toEqual([
+    '2 more, then the tenth is free',
+    'The next one is free',
+    '1 free one to use',
+    'This card repays a free one already used',
+  ]);
 });

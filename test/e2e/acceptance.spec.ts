@@ -151,16 +151,16 @@ test('7. Discounts: member 10%, offer 20%, price 40.00 totals 32.00', async ({ p
   await tap(page, 'Purchase', 'Zoë Martin', 'Code');
   await enterPin(page, code);
   await tap(page, 'Confirm', /Bath £32.00/);
-  await see(page, 'Purchase saved', 'Offer, 20%', '−£8.00', '£32.00');
+  await see(page, 'Purchase saved', '£40.00, offer 20% off', '£32.00');
   await expect.poll(() => shop.sales()).toMatchObject([{ discountPct: 20, totalCents: 3200, check: null }]);
   await tap(page, 'More for Zoë', /Bath £36.00/);
-  await see(page, 'Member discount, 10%', 'To pay, in all', '£68.00', '2 of 10');
+  await see(page, '£40.00, member 10% off', '£68.00', '2 of 10');
 });
 
 test('8. Food reminder: 30 days of food is due on day 25', async ({ page, shop, zoe }) => {
   await openCounter(page, shop);
   await tap(page, 'Purchase', 'Zoë Martin', /Salmon kibble/);
-  await see(page, 'Next food reminder', '6 Feb');
+  await see(page, 'For Nala · reminder 6 Feb');
   await expect.poll(() => shop.sales()).toMatchObject([{ packDays: 30, quantity: 1 }]);
   expect(await shop.reminders(zoe)).toMatchObject([
     { kind: 'food', dueAt: plusDays((await shop.sales())[0].createdAt, 25) },

@@ -39,7 +39,7 @@ test('an offer crosses both devices, from publishing to the stamp on the phone',
   await see(page, 'Charge £32.00');
   await tap(page, 'Back', 'Redeem Code');
   await enterPin(page, code);
-  await tap(page, 'Confirm', /Bath for Nala £32.00/);
+  await tap(page, 'Confirm', 'Charge £32.00');
   await see(page, 'Purchase saved', '£32.00', '1 of 10');
   await see(phone, '1 of 10', 'Nala’s next bath');
   await tap(page, 'More for Zoë');
@@ -82,14 +82,14 @@ test('a new customer is added, booked, moved, done and charged', async ({ page, 
 test('a double tap on a tile is one sale, and two deliberate sales are two', async ({ page, shop, zoe }) => {
   await openCounter(page, shop);
   await tap(page, 'Purchase', zoe.name);
-  // Low on the screen, where the second tap lands on the confirmation's Undo.
+  // Low on the screen, where the second tap lands on the confirmation's buttons.
   await page.setViewportSize({ width: 1180, height: 700 });
   await doubleTap(page, 100, 620);
   await see(page, 'Purchase saved');
   await expect.poll(() => shop.sales()).toMatchObject([{ voidedAt: null }]);
   await tap(page, 'More for Zoë', /Rope toy/);
   await tap(page, 'More for Zoë', 'Back');
-  await see(page, 'To pay, in all', '£14.40');
+  await see(page, '£14.40');
   await expect.poll(() => shop.sales()).toMatchObject([{ voidedAt: null }, { voidedAt: null }]);
 });
 
@@ -122,10 +122,10 @@ test('quantity, pet, pack days and another price are there when wanted', async (
   await shop.addMember('Marta Silva', ['Luna', 'Pip']);
   await openCounter(page, shop);
   await tap(page, 'Purchase', 'Marta Silva', 'Quantity: more', /Bath £72.00/, 'Luna', 'Pip');
-  await see(page, '2 × Bath', '2 of 10');
+  await see(page, 'Bath for Luna', 'Bath for Pip', '2 of 10');
   await tap(page, 'More for Marta', 'Pip', 'Pack days', '14', 'Use 14 days', 'Other price');
   await fill(page, { Price: ' £58,99 ' });
-  await tap(page, 'Use this price', /Salmon kibble for Pip £53.09/);
+  await tap(page, 'Use this price', /Salmon kibble £53.09/);
   await see(page, '£125.09');
   const summary = async () =>
     (await shop.sales())

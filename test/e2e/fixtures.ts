@@ -155,3 +155,10 @@ export async function longPress(page) {
   await see(page, 'Staff PIN');
   await page.mouse.up();
 }
+
+/** A keyboard-style scanner: every key at once, without waiting for the page to draw. */
+export const scan = (page, code) =>
+  Promise.all([...code, 'Enter'].flatMap((key) => [page.keyboard.down(key), page.keyboard.up(key)]));
+
+/** Waits until the members are in the tablet's storage. */
+export const cached = (page) => expect.poll(() => stored(page)).toContain('tagCode');

@@ -4,6 +4,7 @@ import { setOwnerPassword } from '@/api/auth/accounts';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { PINS } from '../support/world';
 import {
+  cached,
   control,
   enterPin,
   expect,
@@ -18,7 +19,7 @@ import {
 } from './fixtures';
 
 const sell = (page, item) => tap(page, 'Purchase', 'Zoë Martin', item, 'Finish');
-const cached = (page) => expect.poll(() => stored(page)).toContain('tagCode');
+
 const cutApi = (context) => context.route('**/api/**', (route) => route.abort());
 
 test('three queued sales, a restart, a 401 and a new sign-in: all three arrive, in order', async ({
@@ -87,8 +88,8 @@ test('a refused change stands in "Not saved" with its reason, and a stale sale i
   await see(page, 'Not saved', 'Someone else changed this booking first. It is now marked Cancelled.');
   await tap(page, 'Dismiss', 'Dismiss');
   await see(page, 'Nothing is waiting');
-  await tap(page, 'Back', 'Back', /Sales today/);
-  await see(page, '1 to check', 'Check: This visit had already been paid for.', '£72.00');
+  await tap(page, 'Back', 'Back', '1 to check');
+  await see(page, 'Check: This visit had already been paid for.');
 });
 
 test('a slow reply does not leave the diary behind another tablet’s change', async ({ page, shop, zoe }) => {

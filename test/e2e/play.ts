@@ -24,6 +24,17 @@ const STAGES = {
     await world.stranger(shopApi.create, { token, body: await shopFields() });
     await openCounter(page, { token });
   },
+  async 'two pets'(page, world) {
+    const shop = await world.openShop();
+    const marta = await shop.addMember('Marta Silva', ['Luna', 'Pip']);
+    await shop.sell(marta, shop.food, { petId: marta.pets[1].id, occurredAt: shop.at('10:00', -20) });
+    const groom = await shop.book(marta, '09:00', { service: shop.groom });
+    await shop.mark(groom, 'done');
+    await shop.book(marta, '11:00', { pet: 1 });
+    await shop.mark(await shop.book(await shop.addMember(), '09:30'), 'done');
+    page.otherTablet = () => shop.sell(marta, shop.groom, { bookingId: groom.id });
+    await openCounter(page, shop);
+  },
   async 'long names'(page, world) {
     const shop = await world.openShop({
       name: 'The Wigglesworth & Daughters Grooming Emporium of Upper Slaughter',

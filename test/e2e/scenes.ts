@@ -1,6 +1,6 @@
 import { STAFF } from '@/dev/demo/cast';
 import { DEMO_CODE } from '@/dev/demo/seed';
-import { enterPin, expect, fill, longPress, stored } from './fixtures';
+import { enterPin, expect, fill, longPress, see, stored } from './fixtures';
 
 const offline = async (page) => {
   await expect.poll(() => stored(page)).toContain('tagCode');
@@ -25,8 +25,14 @@ const readFails = (path) => (page) =>
     }),
   );
 
-const SELL = ['Purchase', 'Zoë Martin', /Bath £/];
+const SELL = ['Purchase', 'Zoë Martin', /Bath £/, 'As well'];
 const MARTA = ['Members', type({ 'Name, pet': 'marta' }), 'Marta Silva'];
+const PAID_TWICE = [
+  (page) => page.route('**/api/purchases', (route) => page.otherTablet().then(() => route.continue())),
+  'Today',
+  'Charge £54',
+  (page) => see(page, 'Already paid on another tablet'),
+];
 const SETUP = [type({ 'Shop name': 'Bubbles & Bark' }), 'Next'];
 
 /** Every screen and state: its name, its stage, the words that show that it has opened, and the way there. */
@@ -58,7 +64,7 @@ export const SCENES = [
   ['purchase-1-empty', 'empty', 'No members yet', 'Purchase'],
   ['purchase-1-no-camera', 'groomer', /^The camera/, 'Purchase', 'Scan a pet tag'],
   ['purchase-2-what', 'groomer', 'What is Zoë buying?', 'Purchase', 'Zoë Martin'],
-  ['purchase-2-visit', 'groomer', 'Full groom for Biscuit', 'Purchase', 'Priya Nair'],
+  ['purchase-2-visit', 'groomer', 'Biscuit’s Full groom', 'Purchase', 'Priya Nair'],
   [
     'purchase-2-pet',
     'groomer',
@@ -89,6 +95,26 @@ export const SCENES = [
     'Use this price',
   ],
   ['purchase-2-pack', 'groomer', 'Use 30 days', 'Purchase', 'Zoë Martin', 'Pack days'],
+  ['purchase-2-two-pets', 'two pets', 'Pays for the 11:00 visit', 'Purchase', 'Marta', 'Pip'],
+  ['purchase-2-instead', 'groomer', 'Instead of that visit', ...SELL.slice(0, -1)],
+  ['purchase-3-bill', 'two pets', '£81.00', 'Purchase', 'Marta', 'Pip', /Bath £/, 'More for', /kibble/],
+  ['purchase-3-paid-twice', 'two pets', 'Already paid on another tablet', ...PAID_TWICE],
+  ['home-attention', 'two pets', '1 to check', ...PAID_TWICE, 'Back', 'Back'],
+  ['checks', 'two pets', 'It’s fine', ...PAID_TWICE, 'Finish', 'Back', '1 to check'],
+  ['booking-check', 'two pets', 'It’s fine', ...PAID_TWICE, 'Finish', /^Luna.*groom/],
+  [
+    'booking-paid',
+    'two pets',
+    'What about the payment?',
+    'Purchase',
+    'Marta',
+    'Charge £36',
+    'Finish',
+    'Today',
+    /^Pip.*Bath/,
+    'No-show',
+  ],
+  ['uncharged', 'groomer', 'Charge £54.00', '1 done'],
   ['purchase-3-saved', 'groomer', '7 of 10', ...SELL],
   ['purchase-3-tenth', 'groomer', '10 of 10', 'Purchase', 'Jonas Weber', /Dental/, 'More for', /Bath £/],
   ['sales', 'groomer', 'from 4 sales', /Sales today/],
@@ -177,7 +203,7 @@ export const SCENES = [
   ['long-home', 'long names', 'Sales today'],
   ['long-today', 'long names', /^Charge/, 'Today'],
   ['long-booking', 'long names', 'To pay', 'Today', /Sir Biscuit/],
-  ['long-purchase', 'long names', 'Quantity', 'Purchase', /Maximiliana/],
+  ['long-purchase', 'long names', '× 1', 'Purchase', /Maximiliana/],
   ['long-saved', 'long names', 'Purchase saved', 'Today', 'Charge'],
   ['long-member', 'long names', 'Edit details', 'Members', /Maximiliana/],
   ['long-new-member', 'long names', /has joined/, 'New Member'],

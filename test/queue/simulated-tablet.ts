@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { newToken, sha256 } from '@/api/secrets';
-import { isPaid, movesOf } from '@/domain/bookings';
+import { servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
 import { toCall } from '@/domain/endpoints/endpoint';
 import { membersApi } from '@/domain/endpoints/members';
 import { salesApi } from '@/domain/endpoints/sales';
+import { shopApi } from '@/domain/endpoints/shop';
 import { applyToBooking, applyToLedger, applyToSales, memberIdOf } from '@/domain/ledger';
-import { sortBy, upsert } from '@/domain/lists';
-import { outcomeTap, saleTap, voidTap } from '@/domain/taps';
+import { upsert } from '@/domain/lists';
 import { offsetAfter } from '@/services/clock-offset';
 import { createHttp } from '@/services/http';
-import { createQueue } from '@/services/queue';
+import { createQueue, pendingChanges } from '@/services/queue';
 import { fetchFrom, mapStorage } from '../support/tablet-parts';
+import { chooseTap } from './staff-member';
 
 const FAULTS = ['request lost', 'reply lost', 'repeated', '5xx', '5xx after commit', '401', 'login page'];
 
@@ -29,7 +30,11 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
   async function reachServer(url, init) {
     const response = await fetchFrom(world.app)(url, init);
     const key = init.headers['idempotency-key'];
-    if (key && response.ok && !taken.has(key)) taken.set(key, Date.parse(world.clock()));
+    if (key && response.ok && !taken.has(key))
+      taken.set(key, {
+        takenAt: Date.parse(world.clock()),
+        flagged: (await response.clone().json()).purchase?.needsCheck,
+      });
     return response;
   }
 
@@ -95,61 +100,36 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
       members: toCall(membersApi.changes),
       diary: toCall(diaryApi.day, { query }),
       sales: toCall(salesApi.day, { query }),
+      services: toCall(servicesApi.list),
+      shop: toCall(shopApi.get),
     })) {
       known[name] = await http(call, { token }).then(
-        ({ items }) => items,
+        (reply) => reply.items ?? reply,
         () => known[name],
       );
     }
   }
 
-  /** Chooses a tap from what the screen would show, and says in plain terms what was meant by it. */
   function choose(tapper) {
-    const changes = queue.state
-      .getState()
-      .items.filter(({ refusal }) => !refusal)
-      .map(({ change }) => change);
-    const entry = changes.reduce(applyToBooking, random.pick(known.diary));
-    const member = changes
-      .filter((change) => memberIdOf(change) === entry.memberId)
-      .reduce(
-        applyToLedger,
-        known.members.find(({ id }) => id === entry.memberId),
-      );
-    const status = random.pick(movesOf(entry, tapper.at));
-    const sale = random.pick(
-      sortBy(applyToSales(known.sales, changes), ({ id }) => id).filter(({ voidedAt }) => !voidedAt),
-    );
-
-    if (status && random.chance(0.45))
-      return [
-        outcomeTap(tapper, entry, status),
-        { kind: 'mark', memberId: member.id, bookingId: entry.id, status },
-      ];
-    if (sale && random.chance(0.25))
-      return [voidTap(tapper, sale), { kind: 'void', memberId: sale.memberId, saleKey: sale.id }];
-    const item = random.pick(['bath', 'bath', 'food']);
-    const booking = item === 'bath' && entry.status === 'done' && !isPaid(entry) ? entry : undefined;
-    const quantity = item === 'food' ? 1 + random.below(3) : 1;
-    const tap = saleTap(
-      tapper,
-      { shop, services: [shop.bath], member },
-      { item: shop[item], quantity, booking, useFree: random.chance(0.7) },
-    );
-    const charged = tap.change.purchase.chargedCents;
-    return [
-      tap,
+    const changes = pendingChanges(queue.state.getState().items);
+    const service = ({ id }) => known.services.find((each) => each.id === id);
+    return chooseTap(
       {
-        kind: 'sale',
-        memberId: member.id,
-        bookingId: booking?.id,
-        shownId: tap.change.purchase.bookingId,
-        item,
-        quantity,
-        charged,
-        wantsFree: charged === 0,
+        random,
+        shop: known.shop,
+        items: { bath: service(shop.bath), groom: service(shop.groom), food: shop.food },
+        diary: known.diary.map((entry) => changes.reduce(applyToBooking, entry)),
+        sales: applyToSales(known.sales, changes),
+        memberOf: (id) =>
+          changes
+            .filter((change) => memberIdOf(change) === id)
+            .reduce(
+              applyToLedger,
+              known.members.find((member) => member.id === id),
+            ),
       },
-    ];
+      tapper,
+    );
   }
 
   async function tapOnce() {

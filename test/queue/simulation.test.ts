@@ -2,6 +2,9 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createAccounts } from '@/api/auth/accounts';
 import { createMemoryStore } from '@/dev/memory-store';
 import { seeded } from '@/dev/random';
+import { toTime } from '@/domain/calendar';
+import { servicesApi } from '@/domain/endpoints/catalogue';
+import { shopApi } from '@/domain/endpoints/shop';
 import { createWorld, MORNING } from '../support/world';
 import { expectedBooks } from './model';
 import { simulatedTablet } from './simulated-tablet';
@@ -14,22 +17,57 @@ const STEPS = 50;
 beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
 afterEach(() => vi.useRealTimers());
 
-async function actualBooks(store, shop, member) {
+async function actualBooks(store, shop, member, taps) {
   const theirs = { memberId: member.id };
+  const [visits, sales] = [
+    await store.bookings.find(theirs),
+    await store.purchases.find({ ...theirs, voidedAt: null }),
+  ];
   return {
     card: await shop.card(member),
     history: (await store.stampEntries.find(theirs)).reduce((sum, { stamps }) => sum + stamps, 0),
-    statuses: (await store.bookings.find(theirs, { orderBy: ['startAt'] })).map(({ status }) => status),
+    statuses: Object.fromEntries(visits.map(({ id, status }) => [id, status])),
     sales: Object.fromEntries(
-      (await store.purchases.find({ ...theirs, voidedAt: null })).map(({ id, chargedCents }) => [
-        id,
-        chargedCents,
-      ]),
+      sales.map((sale) => [sale.id, [sale.petId, sale.bookingId, sale.totalCents, sale.chargedCents]]),
+    ),
+    flaggedOnArrival: taps.filter(({ kind, flagged }) => kind === 'sale' && flagged).map(({ key }) => key),
+    unflaggedDoubles: visits.filter(
+      ({ id }) => sales.filter(({ bookingId, check }) => bookingId === id && !check).length > 1,
     ),
     reminders: Object.fromEntries(
-      (await store.reminders.find(theirs)).map(({ kind, dueAt }) => [kind, Date.parse(dueAt)]),
+      (await store.reminders.find(theirs)).map(({ petId, kind, dueAt }) => [
+        `${petId} ${kind}`,
+        Date.parse(dueAt),
+      ]),
     ),
   };
+}
+
+/** The back office, on a good line: it changes a price or the discount, or moves a booking. */
+async function meddle({ shop, random, tally, taken, newKey }, members) {
+  if (random.chance(0.3)) {
+    tally('price changes');
+    return shop.staff(servicesApi.update, {
+      params: random.pick([shop.bath, shop.groom]),
+      body: { priceCents: 2000 + random.below(5000) },
+    });
+  }
+  if (random.chance(0.3)) {
+    tally('price changes');
+    return shop.owner(shopApi.update, { body: { memberDiscountPct: random.below(30) } });
+  }
+  const member = random.pick(members);
+  const moved = await shop
+    .move(random.pick(member.visits), toTime(13 * 60 + random.below(12) * 15))
+    .catch((error) => void expect(error.status).toBe(409));
+  if (!moved?.startAt) return;
+  tally('bookings moved');
+  taken.set(newKey(), {
+    kind: 'move',
+    memberId: member.id,
+    bookingId: moved.id,
+    start: Date.parse(moved.startAt),
+  });
 }
 
 async function simulate(world, store, seed, tally) {
@@ -39,13 +77,26 @@ async function simulate(world, store, seed, tally) {
   const shop = await world.openShop();
   const members = [];
   for (const [name, times] of [
-    ['Zoë', ['09:00', '12:00']],
-    ['Sam', ['09:30', '11:00']],
+    ['Zoë', ['09:00', '10:30', '12:00']],
+    ['Sam', ['09:30', '10:00', '11:00']],
   ]) {
-    const member = { ...(await shop.addMember(name)), stamps: 6 + random.below(6), visits: [] };
+    const member = {
+      ...(await shop.addMember(
+        name,
+        [1, 2, 3].map((place) => `${name} ${place}`),
+      )),
+      stamps: 6 + random.below(6),
+      visits: [],
+    };
     await shop.giveStamps(member, member.stamps);
-    for (const time of times)
-      member.visits.push({ id: (await shop.book(member, time)).id, start: Date.parse(shop.at(time)) });
+    // The first pet has both services, the second a bath, and the third nothing.
+    for (const [index, time] of times.entries()) {
+      const { id, petId, startAt } = await shop.book(member, time, {
+        pet: index >> 1,
+        service: index === 1 ? shop.groom : shop.bath,
+      });
+      member.visits.push({ id, petId, start: Date.parse(startAt) });
+    }
     members.push(member);
   }
 
@@ -62,6 +113,7 @@ async function simulate(world, store, seed, tally) {
   const tablets = [await simulatedTablet(stage, shop.ana.id), await simulatedTablet(stage, shop.ben.id)];
   for (let step = 0; step < STEPS; step++) {
     world.pass(random.below(4));
+    if (random.chance(0.15)) await meddle(stage, members);
     await random.pick(tablets).step();
   }
   const left = [await tablets[0].heal(), await tablets[1].heal()];
@@ -85,23 +137,23 @@ async function simulate(world, store, seed, tally) {
 
   const meant = new Map(tablets.flatMap(({ confirmed }) => confirmed).map((tap) => [tap.key, tap]));
   expect(
-    applied.filter((key) => !meant.has(key)),
+    applied.filter((key) => !meant.has(key) && stage.taken.get(key).kind !== 'move'),
     `seed ${seed}: nothing unconfirmed was applied`,
   ).toEqual([]);
   const taps = applied.map((key) => ({
     ...meant.get(key),
-    at: Math.min(meant.get(key).at, stage.taken.get(key)),
+    ...stage.taken.get(key),
+    at: Math.min(meant.get(key)?.at, stage.taken.get(key).takenAt),
   }));
   expect(await store.purchases.find({}), `seed ${seed}: one record for each sale`).toHaveLength(
     taps.filter(({ kind }) => kind === 'sale').length,
   );
   for (const member of members) {
-    expect(await actualBooks(store, shop, member), `seed ${seed}: the books`).toEqual(
-      expectedBooks(
-        member,
-        taps.filter(({ memberId }) => memberId === member.id),
-      ),
+    const theirs = taps.filter(({ memberId }) => memberId === member.id);
+    expect(await actualBooks(store, shop, member, theirs), `seed ${seed}: the books`).toEqual(
+      expectedBooks(member, theirs),
     );
+    tally('sales marked Check', theirs.filter(({ kind, flagged }) => kind === 'sale' && flagged).length);
   }
 }
 

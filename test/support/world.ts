@@ -163,6 +163,11 @@ async function openShop({ app, clock, stranger }, { email, token }, fields) {
     mark: (booking, status, extra, key) =>
       staff(diaryApi.setStatus, { params: { id: booking.id }, body: { status, ...extra }, key }),
     undoSale: (purchase, call = staff) => call(salesApi.void, { params: { id: purchase.id }, body: {} }),
+    attach: (purchase, booking) =>
+      staff(salesApi.attach, { params: purchase, body: { bookingId: booking.id } }),
+    move: (booking, time, days = 0) =>
+      staff(diaryApi.move, { params: booking, body: { startAt: at(time, days) } }),
+    toCheck: async () => (await tablet(salesApi.toCheck)).items,
     giveStamps: (member, stamps) =>
       owner(membersApi.adjustStamps, { params: { id: member.id }, body: { stamps, reason: 'Paper card' } }),
     publish: (extra) =>

@@ -13,6 +13,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Instant } from '@/domain/calendar';
 import { type Pet, SPECIES } from '@/domain/schemas/pet';
 import { instant, primaryId } from '../columns';
 import { shopId, staffId } from './shops';
@@ -76,6 +77,7 @@ export const memberships = pgTable(
     stamps: integer().notNull(),
     freeUsed: integer().notNull(),
     foodPets: jsonb().$type<Record<string, string>>().notNull(),
+    lastBought: jsonb().$type<Record<string, Instant>>().notNull(),
   },
   (t) => [
     unique('memberships_once').on(t.memberId, t.shopId),

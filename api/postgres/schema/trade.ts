@@ -80,6 +80,9 @@ export const bookings = pgTable(
     serviceId: serviceId().notNull(),
     startAt: instant().notNull(),
     durationMin: integer().notNull(),
+    serviceName: text().notNull(),
+    priceCents: integer().notNull(),
+    memberDiscountPct: integer().notNull(),
     status: bookingStatus().notNull(),
     ...offerTerms(),
     updatedBy: staffId(),
@@ -94,6 +97,7 @@ export const bookings = pgTable(
       .where(sql`${t.status} in ('booked', 'done')`),
     index().on(t.shopId, t.startAt),
     index().on(t.memberId, t.shopId, t.startAt),
+    index().on(t.memberId, t.shopId, t.changedAt),
     index().on(t.serviceId),
     index().on(t.updatedBy),
     index()
@@ -126,6 +130,8 @@ export const purchases = pgTable(
     totalCents: bigint({ mode: 'number' }).notNull(),
     chargedCents: bigint({ mode: 'number' }).notNull(),
     check: text(),
+    needsCheck: boolean().notNull(),
+    checkedBy: staffId(),
     earnsStamp: boolean().notNull(),
     reminds: reminderKind(),
     staffId: staffId().notNull(),
@@ -135,6 +141,7 @@ export const purchases = pgTable(
   },
   (t) => [
     index().on(t.shopId, t.createdAt),
+    index().on(t.shopId, t.needsCheck),
     index().on(t.memberId, t.shopId, t.createdAt),
     index()
       .on(t.productId)

@@ -4,13 +4,16 @@ import { OutcomeBadge } from '@/components/diary/OutcomeBadge';
 import { OutcomeButtons } from '@/components/diary/OutcomeButtons';
 import { WithBooking } from '@/components/diary/WithBooking';
 import { Screen } from '@/components/layout/Screen';
+import { CheckNotice } from '@/components/purchase/CheckPanel';
 import { PendingBadge } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { useCounter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
+import { useChecks } from '@/hooks/useSales';
 
 export default function BookingDetail() {
   const { shop } = useCounter();
+  const checks = useChecks().data;
   return (
     <WithBooking>
       {(entry, pending) => (
@@ -37,6 +40,7 @@ export default function BookingDetail() {
           }
           footer={<OutcomeButtons entry={entry} />}
         >
+          {checks?.map((sale) => sale.bookingId === entry.id && <CheckNotice key={sale.id} sale={sale} />)}
           <BookingFacts entry={entry} />
         </Screen>
       )}

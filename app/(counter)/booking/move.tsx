@@ -8,14 +8,16 @@ export default function MoveBooking() {
   const { day } = useLocalSearchParams<{ day?: string }>();
   return (
     <WithBooking>
-      {({ id, pet, serviceId, durationMin }) => (
+      {(entry) => (
         <WhenScreen
-          title={`Move ${pet.name}’s booking`}
+          title={`Move ${entry.pet.name}’s booking`}
           verb="Move to"
           from={day}
-          service={{ id: serviceId, durationMin }}
-          movingId={id}
-          onSave={(startAt) => saveAndLeave(diaryApi.move, { params: { id }, body: { startAt } })}
+          memberId={entry.memberId}
+          petId={entry.petId}
+          service={{ id: entry.serviceId, durationMin: entry.durationMin }}
+          moving={entry}
+          onSave={(startAt) => saveAndLeave(diaryApi.move, { params: { id: entry.id }, body: { startAt } })}
         />
       )}
     </WithBooking>

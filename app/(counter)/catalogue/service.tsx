@@ -11,7 +11,7 @@ import { useCounter } from '@/contexts/counter';
 import { servicesApi } from '@/domain/endpoints/catalogue';
 import { moneyText } from '@/domain/money';
 import { BATH_KINDS, serviceFields, type ServiceKind } from '@/domain/schemas/catalogue';
-import { KIND_WORDS, nameDuration } from '@/domain/wording';
+import { KIND_WORDS, nameDuration, TENTH_IS_FREE } from '@/domain/wording';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useLeave } from '@/hooks/useLeave';
 import { save } from '@/repositories/server';
@@ -69,7 +69,7 @@ export default function ServiceForm() {
             {({ value }) => <Chips fill={2} options={KINDS} value={value} onChange={setKind} />}
           </Choice>
           <Choice form={form} name="earnsStamp">
-            {(field) => <Tick {...field} label="Earns a stamp" hint="Ten stamps earn a free one" />}
+            {(field) => <Tick {...field} label="Earns a stamp" hint={TENTH_IS_FREE} />}
           </Choice>
         </Card>
       </Split>

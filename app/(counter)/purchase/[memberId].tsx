@@ -1,69 +1,82 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useDeferredValue, useEffect, useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { WithMember } from '@/components/members/WithMember';
-import type { Basket } from '@/components/purchase/basket';
 import { SaleGrid } from '@/components/purchase/SaleGrid';
 import { type Options, SaleOptions } from '@/components/purchase/SaleOptions';
 import { TermsBadge } from '@/components/purchase/TermsBadge';
 import { StampBadge } from '@/components/stamps/StampBadge';
-import type { SaleChoice } from '@/domain/pricing';
+import { Notice } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { openBill, selectPet, useBillStore } from '@/contexts/bill';
+import { useCounter } from '@/contexts/counter';
+import { standing } from '@/domain/sales';
 import type { Member } from '@/domain/schemas/member';
+import { unpaidVisits } from '@/domain/till';
 import { firstName } from '@/domain/wording';
 import { goBack } from '@/hooks/useLeave';
 import { useSell } from '@/hooks/useSell';
+import { now } from '@/services/connection';
 
 const Selling = memo(function Selling({ member }: { member: Member }) {
-  const params = useLocalSearchParams<Basket>();
-  const [options, setOptions] = useState<Options>({});
-  const sell = useSell();
+  const { shop } = useCounter();
+  const { finish } = useLocalSearchParams<{ finish?: 'back' }>();
+  const [extras, setExtras] = useState<Options>({});
+  const selected = useBillStore((bill) => member.pets.find(({ id }) => id === bill.petId));
+  const options = { ...extras, petId: selected?.gone ? undefined : selected?.id };
+  const { sellOnTap } = useSell();
+  useEffect(() => openBill(member.id), [member.id]);
 
-  async function save(choice: SaleChoice) {
-    const receipt = await sell(member, choice, params.scanned);
-    if (receipt) router.replace({ pathname: '/purchase/saved', params: { ...params, ...receipt } });
-  }
+  // A visit that arrives now waits behind a button, since a new row would push the tiles down.
+  const unpaid = unpaidVisits({ shop, member, at: now() }).map(({ id }) => id);
+  const [listed, setListed] = useState(unpaid);
+  const arrived = unpaid.some((id) => !listed.includes(id));
 
-  // Halfway through a customer's sales, Back leads to their running total.
-  function back() {
-    const earlier = params.earlier?.split(',') ?? [];
-    const ids = earlier.pop();
-    if (ids)
-      router.replace({ pathname: '/purchase/saved', params: { ...params, ids, earlier: earlier.join() } });
-    else goBack();
-  }
+  const showBill = () => router.replace({ pathname: '/purchase/saved', params: { finish } });
 
   return (
     <Screen
-      onBack={back}
+      onBack={() => (standing(useBillStore.getState().sales).length > 0 ? showBill() : goBack())}
       title={`What is ${firstName(member.name)} buying?`}
       fixed
       actions={
         <>
-          <TermsBadge member={member} />
+          {arrived ? (
+            <Button look="waiting" label="Show new visit" onPress={() => setListed(unpaid)} />
+          ) : (
+            <TermsBadge member={member} />
+          )}
           <StampBadge card={member.stampCard} />
         </>
       }
     >
+      <Notice
+        tone="gold"
+        text={selected?.gone && `${selected.name} is no longer with ${firstName(member.name)}.`}
+      />
       <SaleGrid
         member={member}
         options={options}
+        visits={listed.flatMap((id) => member.visits.filter((visit) => visit.id === id))}
         header={
           <SaleOptions
             member={member}
-            scannedPetId={params.scanned}
             options={options}
-            onChange={setOptions}
+            onChange={({ petId, ...rest }) => {
+              selectPet(petId);
+              setExtras(rest);
+            }}
           />
         }
-        onSell={save}
+        onSell={async (choice) => (await sellOnTap(member, choice)) && showBill()}
       />
     </Screen>
   );
 });
 
 // A sale changes the member just as this screen leaves. Repricing every tile then must not hold up the confirmation.
-const Unhurried = ({ member }: { member: Member }) => <Selling member={useDeferredValue(member)} />;
+const Deferred = ({ member }: { member: Member }) => <Selling member={useDeferredValue(member)} />;
 
 export default function WhatIsBought() {
-  return <WithMember>{(member) => <Unhurried member={member} />}</WithMember>;
+  return <WithMember>{(member) => <Deferred key={member.id} member={member} />}</WithMember>;
 }

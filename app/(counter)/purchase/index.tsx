@@ -9,11 +9,11 @@ import { Column } from '@/components/ui/Flow';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { likelyBuyers } from '@/domain/bookings';
+import { startSale } from '@/hooks/useBill';
 import { useDiary } from '@/hooks/useDiary';
 import { useScan } from '@/hooks/useScan';
 
-const sellTo = (memberId: string, scanned?: string) =>
-  router.push({ pathname: '/purchase/[memberId]', params: { memberId, scanned } });
+const sellTo = (memberId: string, petId?: string) => startSale(memberId, { petId });
 
 export default function WhoIsBuying() {
   const { wide } = useLook();

@@ -1,89 +1,88 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
-import { useBasket } from '@/components/purchase/basket';
 import { Bill } from '@/components/purchase/Bill';
+import { CheckPanel } from '@/components/purchase/CheckPanel';
 import { StampPanel } from '@/components/stamps/StampPanel';
 import { PendingBadge } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Split } from '@/components/ui/Flow';
 import { Blank } from '@/components/ui/States';
+import { closeBill } from '@/contexts/bill';
+import { CHECKS } from '@/domain/checks';
 import { standing } from '@/domain/sales';
+import type { Purchase } from '@/domain/schemas/purchase';
 import { firstName } from '@/domain/wording';
+import { useBill } from '@/hooks/useBill';
 import { goBack } from '@/hooks/useLeave';
 import { useMember } from '@/hooks/useMembers';
 import { useUndoSales } from '@/hooks/useSales';
+import { PAID_ELSEWHERE } from '@/hooks/useSell';
 
 export default function PurchaseSaved() {
-  const { params, latest: all, earlier, pendingIds } = useBasket();
-  const { memberId = '', scanned, finish, stampsBefore } = params;
-  const member = useMember(memberId).data;
+  const { finish } = useLocalSearchParams<{ finish?: 'back' }>();
+  const { sales, stampsBefore, pending } = useBill();
   const undo = useUndoSales();
-  const latest = standing(all);
-  const [sale] = latest;
-  const sellMore = (soFar: typeof latest) =>
-    router.replace({
-      pathname: '/purchase/[memberId]',
-      params: { memberId, scanned, finish, earlier: soFar.map(({ id }) => id).join() },
-    });
+  const latest = sales.at(-1);
 
-  if (!sale) {
+  if (!latest) {
     return (
       <Screen title="Purchase">
-        <Blank
-          icon="receipt-outline"
-          tone="gold"
-          title="This sale doesn’t stand"
-          body="It was undone, or the server didn’t accept it."
-        >
+        <Blank icon="receipt-outline" tone="green" title="No bill is open" body="The last one was finished.">
           <Button look="soft" label="See today’s sales" onPress={() => router.replace('/sales')} />
         </Blank>
       </Screen>
     );
   }
 
+  const { memberId, memberName } = latest;
+  const doubtful = sales.find(({ needsCheck }) => needsCheck);
+  const sellMore = () => router.replace({ pathname: '/purchase/[memberId]', params: { memberId, finish } });
+  const undoLine = async (sale: Purchase) =>
+    (await undo([sale])) && standing(sales).length === 1 && sellMore();
+  function close() {
+    if (finish) goBack();
+    else router.dismissTo('/');
+    closeBill();
+  }
+
   return (
     <Screen
-      title="Purchase saved"
-      actions={latest.some(({ id }) => pendingIds.has(id)) && <PendingBadge />}
+      title={
+        doubtful?.check === CHECKS.paidTwice
+          ? PAID_ELSEWHERE
+          : standing(sales).length > 0
+            ? 'Purchase saved'
+            : 'Purchase undone'
+      }
+      actions={pending && <PendingBadge />}
       footer={
         <>
           <Button
-            look="plain"
-            icon="arrow-undo"
-            label="Undo"
-            size="large"
-            grow={1}
-            commits
-            onPress={async () => (await undo(latest)) && sellMore(earlier)}
-          />
-          <Button
             look="soft"
             icon="add"
-            label={`More for ${firstName(sale.memberName)}`}
+            label={`More for ${firstName(memberName)}`}
             size="large"
             grow={1}
             commits
-            onPress={() => sellMore([...earlier, ...latest])}
+            onPress={sellMore}
           />
-          <Button
-            label="Finish"
-            size="large"
-            grow={3}
-            commits
-            onPress={() => (finish ? goBack() : router.dismissTo('/'))}
-          />
+          <Button label="Finish" size="large" grow={2} commits onPress={close} />
         </>
       }
     >
-      <Split shares={[6, 7]}>
-        <Bill sale={sale} latest={latest} earlier={earlier} />
-        {member && (
-          <StampPanel
-            card={member.stampCard}
-            stampsBefore={stampsBefore ? Number(stampsBefore) : undefined}
-          />
+      <Split shares={[16, 15]}>
+        <Bill name={memberName} sales={sales} onUndo={undoLine} />
+        {doubtful ? (
+          <CheckPanel sale={doubtful} />
+        ) : (
+          <MemberStamps memberId={memberId} stampsBefore={stampsBefore} wasFree={latest.reason === 'free'} />
         )}
       </Split>
     </Screen>
   );
+}
+
+function MemberStamps({ memberId, ...sale }: { memberId: string; stampsBefore?: number; wasFree: boolean }) {
+  const member = useMember(memberId).data;
+  return member && <StampPanel card={member.stampCard} {...sale} />;
 }

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useCounter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
 import { nameMoment } from '@/domain/wording';
+import { startSale } from '@/hooks/useBill';
 
 export default function MemberScreen() {
   const { shop, today } = useCounter();
@@ -36,7 +37,7 @@ export default function MemberScreen() {
                 <Button
                   icon="bag-handle-outline"
                   label="Purchase"
-                  onPress={() => router.push(`/purchase/${member.id}?finish=back`)}
+                  onPress={() => startSale(member.id, { finish: 'back' })}
                 />
               </>
             }

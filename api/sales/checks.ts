@@ -1,0 +1,25 @@
+import { standingPayments } from '@/domain/bookings';
+import { checkFields, CHECKS, whyCheck } from '@/domain/checks';
+import type { Booking } from '@/domain/schemas/booking';
+import type { Desk } from '../desk';
+import type { MemberView } from '../members/view';
+
+/** Marks Check the payments of cancelled or missed visits, apart from those that staff chose to keep. */
+export async function flagPayments({ db }: Desk, visits: readonly Booking[], kept: readonly string[] = []) {
+  const ids = visits.flatMap(standingPayments).flatMap(({ id }) => (kept.includes(id) ? [] : [id]));
+  if (ids.length > 0)
+    await db.purchases.update(
+      { id: { in: ids }, needsCheck: false },
+      checkFields(visits[0]?.status === 'no_show' ? CHECKS.missed : CHECKS.cancelled),
+    );
+}
+
+/** A Check goes when its cause does: undoing either of two payments settles both. */
+export async function reviewChecks({ db, shop }: Desk, before: MemberView, after: MemberView) {
+  const open = await db.purchases.find({ shopId: shop.id, needsCheck: true, memberId: after.id });
+  const outdated = open.filter(
+    (sale) => sale.check !== CHECKS.moved && whyCheck(before, sale) && !whyCheck(after, sale),
+  );
+  if (outdated.length > 0)
+    await db.purchases.update({ id: { in: outdated.map(({ id }) => id) } }, checkFields(null));
+}
