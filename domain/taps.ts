@@ -1,11 +1,13 @@
 import { checkMove, standingPayments } from './bookings';
 import type { Instant } from './calendar';
+import { productsApi } from './endpoints/catalogue';
 import { diaryApi } from './endpoints/diary';
 import { type Call, toCall } from './endpoints/endpoint';
 import { salesApi } from './endpoints/sales';
 import type { Change, OutcomeChange, SaleChange } from './ledger';
 import { formatMoney } from './money';
 import type { Booking, BookingStatus, DiaryEntry } from './schemas/booking';
+import type { Product } from './schemas/catalogue';
 import type { Purchase } from './schemas/purchase';
 import { saleTitle, STATUS_WORDS } from './wording';
 
@@ -16,8 +18,14 @@ export interface Tapper {
   at: Instant;
 }
 
-/** A sale, a void or a status change, ready for the queue. This is a stored format: see docs/architecture.md. */
-export interface Tap<Kind extends Change = Change> extends Tapper {
+export interface BarcodeChange {
+  kind: 'barcode';
+  productId: string;
+  barcode: string;
+}
+
+/** Something done at the counter, ready for the queue. This is a stored format: see docs/architecture.md. */
+export interface Tap<Kind = Change | BarcodeChange> extends Tapper {
   /** What it was, in the shop's words, for the lists of what is pending or not saved. */
   label: string;
   call: Call;
@@ -106,3 +114,10 @@ export function outcomeTap(tapper: Tapper, entry: DiaryEntry, status: BookingSta
     change: { kind: 'outcome', booking, status, earnsStamp: service.earnsStamp, changeId: key, staffId, at },
   };
 }
+
+export const barcodeTap = (tapper: Tapper, { id, name }: Product, scanned: string): Tap<BarcodeChange> => ({
+  ...tapper,
+  label: `Barcode ${scanned} for ${name}`,
+  call: toCall(productsApi.setBarcode, { params: { id }, body: { barcode: scanned } }),
+  change: { kind: 'barcode', productId: id, barcode: scanned },
+});

@@ -1,21 +1,20 @@
+import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
+import { useCounter } from '@/contexts/counter';
 import { explain } from '@/contexts/toast';
+import { barcode, productWithBarcode } from '@/domain/barcode';
 import { membersApi } from '@/domain/endpoints/members';
 import { invalid } from '@/domain/refusal';
+import type { Product } from '@/domain/schemas/catalogue';
 import { readTagCode } from '@/domain/tag-code';
 import { cache } from '@/repositories/cache';
 import { keepMember, rosterQuery } from '@/repositories/roster';
 import { read } from '@/repositories/server';
 import { Unreachable } from '@/services/http';
+import { scans } from '@/services/key-reader';
+import { useHardwareInput } from './useHardwareInput';
 
-/** A camera reports a code for as long as it sees it. It counts again only after this long out of sight. */
-const OUT_OF_SIGHT_MS = 1500;
-
-async function ownerOf(text: string) {
-  if (/\/join\/[\w-]+$/.test(text))
-    throw invalid('code', 'That is a join QR, for the customer’s phone. Scan the pet’s tag.');
-  const code = readTagCode(text);
-  if (!code) throw invalid('code', 'That code is not a pet tag. Try the tag, or search by name.');
+async function ownerOfTag(code: string) {
   const pets = cache.getQueryData(rosterQuery.queryKey)?.members.flatMap((member) => member.pets);
   const pet = pets?.find(({ tagCode }) => tagCode === code);
   if (pet) return { memberId: pet.memberId, petId: pet.id };
@@ -24,29 +23,51 @@ async function ownerOf(text: string) {
   return { memberId: member.id, petId };
 }
 
-/** Turns what a camera or a keyboard-style scanner read into a member and a pet, once. */
-export function useScan(onFound: (found: { memberId: string; petId: string }) => void) {
-  const [problem, setProblem] = useState<string>();
-  const last = useRef({ text: '', seenAt: 0, busy: false });
+interface Handlers {
+  onTag(found: { memberId: string; petId: string }): unknown;
+  /** With no product, the barcode is a new one. */
+  onBarcode?(scanned: string, product?: Product): unknown;
+}
 
-  async function scan(text: string) {
-    const { busy, ...before } = last.current;
-    last.current = { text, seenAt: Date.now(), busy };
-    if (busy || (text === before.text && Date.now() - before.seenAt < OUT_OF_SIGHT_MS)) return;
-    last.current.busy = true;
-    try {
-      onFound(await ownerOf(text.trim()));
-      setProblem(undefined);
-    } catch (error) {
-      setProblem(
-        error instanceof Unreachable
-          ? 'Needs internet: this tag isn’t on the tablet. Search by name instead.'
-          : explain(error),
-      );
-    } finally {
-      last.current.busy = false;
-    }
+/** Turns what a scanner reads into a pet or a product, in order. It hears a keyboard-style one by itself. */
+export function useScan({ onTag, onBarcode }: Handlers) {
+  const { products, queue } = useCounter();
+  const [problem, setProblem] = useState<string>();
+  const previous = useRef<Promise<unknown>>(Promise.resolve());
+
+  async function handle(text: string) {
+    const unsent = queue.state
+      .getState()
+      .items.flatMap(({ change, refusal }) => (change.kind === 'barcode' && !refusal ? [change] : []));
+    const taughtId = productWithBarcode(unsent, text)?.productId;
+    const product = products.find(({ id }) => id === taughtId) ?? productWithBarcode(products, text);
+    const tagCode = !product && readTagCode(text);
+    if (tagCode) return onTag(await ownerOfTag(tagCode));
+    if (/\/join\/[\w-]+$/.test(text))
+      throw invalid('code', 'That is a join QR, for the customer’s phone. Scan the pet’s tag.');
+    const scanned = !text.includes('://') && barcode.safeParse(text).data;
+    if (scanned && onBarcode) return onBarcode(scanned, product);
+    throw invalid(
+      'code',
+      product
+        ? `That is ${product.name}. Pick the member first.`
+        : 'That code is not a pet tag. Try the tag, or search by name.',
+    );
   }
 
+  function scan(text: string) {
+    previous.current = previous.current
+      .then(() => handle(text.trim()))
+      .then(
+        () => setProblem(undefined),
+        (error) =>
+          setProblem(
+            error instanceof Unreachable
+              ? 'Needs internet: this tag isn’t on the tablet. Search by name instead.'
+              : explain(error),
+          ),
+      );
+  }
+  useHardwareInput(scans, useIsFocused(), scan);
   return { scan, problem, setProblem };
 }

@@ -3,13 +3,14 @@ import { dayOf } from '@/domain/calendar';
 import type { TapReply } from '@/domain/endpoints/tap-reply';
 import { upsert } from '@/domain/lists';
 import type { DiaryEntry } from '@/domain/schemas/booking';
+import type { Product } from '@/domain/schemas/catalogue';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { queueStorage } from '@/services/cache-storage';
 import { createQueue } from '@/services/queue';
 import { cache, saveCacheSoon } from './cache';
 import { keepMember } from './roster';
 import { sendAsCounter } from './server';
-import { checksQuery, diaryQuery, salesQuery, shopQuery } from './shop';
+import { checksQuery, diaryQuery, productsQuery, salesQuery, shopQuery } from './shop';
 
 function patch<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]) {
   // A read that set off before the tap landed must not bring the old list back.
@@ -19,10 +20,11 @@ function patch<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]) {
   else void cache.invalidateQueries({ queryKey });
 }
 
-function absorb({ member, booking, purchase }: TapReply) {
+function absorb({ member, booking, purchase, product }: Partial<TapReply> & { product?: Product }) {
   const shop = cache.getQueryData(shopQuery.queryKey);
   if (!shop) return;
   if (member) keepMember(member);
+  if (product) patch<Product>(productsQuery.queryKey, (products) => upsert(products, product));
   if (purchase)
     patch<Purchase>(salesQuery(dayOf(shop, purchase.createdAt)).queryKey, (sales) => upsert(sales, purchase));
   if (purchase?.check) patch<Purchase>(checksQuery.queryKey, (sales) => upsert(sales, purchase));

@@ -50,9 +50,11 @@ function readStored(text: string | null): Queued[] {
   }
 }
 
-/** The changes that are still on their way to the server, in order. */
+const recordIdOf = ({ change }: Tap) => (change.kind === 'barcode' ? change.productId : subjectOf(change));
+
+/** The changes to sales and bookings that are still on their way to the server, in order. */
 export const pendingChanges = (items: readonly Queued[]) =>
-  items.flatMap(({ refusal, change }) => (refusal === null ? [change] : []));
+  items.flatMap(({ refusal, change }) => (refusal === null && change.kind !== 'barcode' ? [change] : []));
 
 export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
 
@@ -157,9 +159,7 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
     async retry(item: Queued) {
       const chain = state
         .getState()
-        .items.filter(
-          ({ order, change }) => order >= item.order && subjectOf(change) === subjectOf(item.change),
-        );
+        .items.filter((each) => each.order >= item.order && recordIdOf(each) === recordIdOf(item));
       await keep(chain.map((each) => ({ ...each, refusal: null })));
       void run();
     },

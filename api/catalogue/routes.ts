@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { productWithBarcode } from '@/domain/barcode';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
+import { conflict } from '@/domain/refusal';
 import { byName } from '@/domain/search';
 import { type Desk, found } from '../desk';
 import { route, type StaffCaller } from '../http/route';
@@ -25,12 +27,13 @@ function shelf<Row extends Listed & { name: string }>(tableOf: (desk: Desk) => T
   }
 
   return {
+    get,
     change,
     list: async (desk: Desk) => ({ items: byName((await tableOf(desk).find(where(desk))) as Row[]) }),
-    async add(desk: StaffCaller, fields: Omit<Row, keyof Listed>) {
+    async add(desk: StaffCaller, fields: () => Promise<Omit<Row, keyof Listed>>) {
       const id = await desk.once(async () => {
         const item = {
-          ...fields,
+          ...(await fields()),
           id: randomUUID() as string,
           shopId: desk.shop.id,
           archived: false,
@@ -51,9 +54,25 @@ function shelf<Row extends Listed & { name: string }>(tableOf: (desk: Desk) => T
 const services = shelf(({ db }) => db.services);
 const products = shelf(({ db }) => db.products);
 
+/** One scan must sell one product. */
+async function withOwnBarcode<Fields extends { barcode?: string | null }>(
+  { db, shop }: Desk,
+  fields: Fields,
+  id?: string,
+) {
+  if (!fields.barcode) return fields.barcode === '' ? { ...fields, barcode: null } : fields;
+  const holder = productWithBarcode(
+    await db.products.find({ shopId: shop.id, deleted: false }, { only: ['id', 'name', 'barcode'] }),
+    fields.barcode,
+  );
+  if (holder && holder.id !== id)
+    throw conflict('barcode_taken', `${holder.name} already has this barcode.`, 'barcode');
+  return fields;
+}
+
 export const catalogueRoutes = [
   route(servicesApi.list, services.list),
-  route(servicesApi.create, (desk, { body }) => services.add(desk, body)),
+  route(servicesApi.create, (desk, { body }) => services.add(desk, async () => body)),
   route(servicesApi.update, (desk, { params, body }) => services.change(desk, params.id, body)),
   route(servicesApi.remove, async (desk, { params: { id: serviceId } }) => {
     const { bookings, purchases, offers } = desk.db;
@@ -65,8 +84,16 @@ export const catalogueRoutes = [
   }),
 
   route(productsApi.list, products.list),
-  route(productsApi.create, (desk, { body }) => products.add(desk, { defaultPackDays: null, ...body })),
-  route(productsApi.update, (desk, { params, body }) => products.change(desk, params.id, body)),
+  route(productsApi.create, (desk, { body }) =>
+    products.add(desk, () => withOwnBarcode(desk, { defaultPackDays: null, barcode: null, ...body })),
+  ),
+  route(productsApi.update, async (desk, { params: { id }, body }) =>
+    products.change(desk, id, await withOwnBarcode(desk, body, id)),
+  ),
+  route(productsApi.setBarcode, async (desk, { params: { id }, body }) => {
+    await desk.once(async () => (await products.change(desk, id, await withOwnBarcode(desk, body, id))).id);
+    return { product: await products.get(desk, id) };
+  }),
   route(productsApi.remove, async (desk, { params }) =>
     products.remove(desk, params.id, await desk.db.purchases.first({ productId: params.id })),
   ),

@@ -25,6 +25,7 @@ export function PasswordField<Values extends { password: string }>({
       name={'password' as Path<Values>}
       label={label}
       secureTextEntry={!shown}
+      keepsScans
       autoCapitalize="none"
       autoComplete="current-password"
       onSubmitEditing={onSubmit}

@@ -32,6 +32,7 @@ export function SignIn() {
           name="email"
           label="Email"
           inputMode="email"
+          keepsScans
           autoCapitalize="none"
           autoComplete="email"
           onSubmitEditing={() => form.setFocus('password')}

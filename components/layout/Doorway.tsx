@@ -6,6 +6,7 @@ import { brand } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
 import { Split } from '../ui/Flow';
+import { HardwareKeys } from '../ui/HardwareKeys';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 
@@ -44,6 +45,7 @@ export function Doorway({
             </Card>
           </Split>
         </ScrollView>
+        <HardwareKeys />
       </SafeAreaView>
     </KeyboardAvoidingView>
   );

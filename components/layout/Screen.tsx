@@ -10,6 +10,7 @@ import { goBack } from '@/hooks/useLeave';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flow';
+import { HardwareKeys } from '../ui/HardwareKeys';
 import { Text } from '../ui/Text';
 import { ToastHost } from './ToastHost';
 
@@ -41,6 +42,7 @@ export function Screen({
   children,
 }: PropsWithChildren<ScreenProps>) {
   const { colors, gutter, narrow } = useLook();
+  const focused = useIsFocused();
   const insets = useSafeAreaInsets();
   const { cramped, onLayout } = useCramped();
   const opacity = useEntrance(140).interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] });
@@ -109,6 +111,7 @@ export function Screen({
           )}
           <ToastHost />
         </Animated.View>
+        {focused && <HardwareKeys />}
         {footer && (
           <Column gap={12} style={[sides, { paddingTop: 12, paddingBottom: gutter }]}>
             <Notice text={problem} />

@@ -1,10 +1,13 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { sortBy } from '@/domain/lists';
 import type { Member } from '@/domain/schemas/member';
 import { readTagCode } from '@/domain/tag-code';
 import { dotted, petNames } from '@/domain/wording';
 import { useMemberSearch, useWithPending } from '@/hooks/useMembers';
+import { useScan } from '@/hooks/useScan';
+import { scans } from '@/services/key-reader';
 import { StampBadge } from '../stamps/StampBadge';
+import { Notice } from '../ui/Badge';
 import { Column } from '../ui/Flow';
 import { Avatar } from '../ui/Icon';
 import { List } from '../ui/List';
@@ -54,33 +57,30 @@ interface Props {
   onPick(memberId: string): void;
   /** Members due in today, who come first, in this order. */
   inToday?: readonly string[];
-  /** Gets what a keyboard-style scanner typed into the search. */
-  onScan?(text: string): void;
 }
 
 const NOBODY: string[] = [];
 
-export function MemberFinder({ onPick, inToday = NOBODY, onScan }: Props) {
+export function MemberFinder({ onPick, inToday = NOBODY }: Props) {
   const [query, setQuery] = useState('');
-  const search = useMemberSearch(query);
+  const search = useMemberSearch(useDeferredValue(query));
+  const { problem } = useScan({ onTag: ({ memberId }) => onPick(memberId) });
   const members = useMemo(() => {
     const due = new Set(inToday);
     const first = sortBy(search.data?.filter(({ id }) => due.has(id)) ?? [], ({ id }) => inToday.indexOf(id));
     return search.data && [...first, ...search.data.filter(({ id }) => !due.has(id))];
   }, [search.data, inToday]);
 
+  // A worn tag's code can be typed by hand.
   function submit(text: string) {
-    const code = readTagCode(text);
-    const owner = members?.find(({ pets }) => pets.some(({ tagCode }) => tagCode === code));
-    // Ten letters that found somebody by name are a name, not a tag.
-    if (!owner && !(onScan && (text.includes('://') || (code && !members?.length)))) return;
+    if (!members?.some(({ pets }) => pets.some(({ tagCode }) => tagCode === readTagCode(text)))) return;
     setQuery('');
-    if (onScan) onScan(text);
-    else if (owner) onPick(owner.id);
+    scans.tell(text);
   }
 
   return (
     <Column gap={12} style={{ flex: 1 }}>
+      <Notice tone="gold" text={problem} />
       <SearchBox
         label="Name, pet or phone"
         value={query}

@@ -56,7 +56,7 @@ export function Button({
   const canWrap = label.includes(' ');
   const width = iconOnly
     ? { width: minHeight }
-    : ({ paddingHorizontal: gutter - 2, maxWidth: '100%' } as const);
+    : ({ paddingHorizontal: gutter - 2, paddingVertical: 2, maxWidth: '100%' } as const);
   return (
     <Press
       aria-label={label}
@@ -71,7 +71,7 @@ export function Button({
             icon && <Icon name={icon} color={ink} size={huge ? 44 : iconSize} />
           )}
           {!iconOnly && (
-            <Text kind="button" color={ink} center lines={2} style={huge && { fontSize: 34, lineHeight: 42 }}>
+            <Text kind="button" color={ink} center style={huge && { fontSize: 34, lineHeight: 42 }}>
               {label}
             </Text>
           )}

@@ -2,10 +2,13 @@ import { type PropsWithChildren, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { ProblemContext } from '@/contexts/toast';
+import { useHardwareInput } from '@/hooks/useHardwareInput';
+import { scans } from '@/services/key-reader';
 import { radii } from '@/theme/tokens';
 import { Notice } from './Badge';
 import { Button } from './Button';
 import { Card } from './Card';
+import { HardwareKeys } from './HardwareKeys';
 import { Text } from './Text';
 
 /** Shown for as long as it is rendered. A tap inside it that fails is explained inside it. */
@@ -17,6 +20,7 @@ export function Dialog({
 }: PropsWithChildren<{ title: string; dismiss?: string; onClose(): void }>) {
   const { colors } = useLook();
   const [problem, setProblem] = useState<string>();
+  useHardwareInput(scans, true, () => setProblem('Finish this first, then scan again.'));
   return (
     <Modal
       transparent
@@ -38,6 +42,7 @@ export function Dialog({
             <Notice text={problem} />
             <Button look="quiet" label={dismiss} commits onPress={onClose} />
           </Card>
+          <HardwareKeys />
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,28 +1,28 @@
 import { useEffect, useRef } from 'react';
 import { Keyboard, TextInput } from 'react-native';
-
-export interface HardwareKeysProps {
-  /** Gets a character, "Backspace" or "Enter", and says whether it used it. */
-  onKey(key: string): boolean;
-}
+import { hearKey, SCAN_GAP_MS } from '@/services/key-reader';
 
 /** Hears a plugged-in keyboard or scanner. A tablet sends keys only to a focused field, so this is an unseen one. */
-export function HardwareKeys({ onKey }: HardwareKeysProps) {
+export function HardwareKeys() {
   const field = useRef<TextInput>(null);
   const before = useRef('');
 
   useEffect(() => {
-    const subscription = Keyboard.addListener(
-      'keyboardDidHide',
-      () => TextInput.State.currentlyFocusedInput() ?? field.current?.focus(),
-    );
-    return () => subscription.remove();
+    const listen = () => TextInput.State.currentlyFocusedInput() ?? field.current?.focus();
+    listen();
+    const subscription = Keyboard.addListener('keyboardDidHide', listen);
+    // Nothing announces that a dialog has closed and left the focus nowhere.
+    const timer = setInterval(listen, SCAN_GAP_MS);
+    return () => {
+      subscription.remove();
+      clearInterval(timer);
+    };
   }, []);
 
   // Android reports key presses from the on-screen keyboard only, so the keys are read from the text.
   function hear(text: string) {
-    if (text.length < before.current.length) onKey('Backspace');
-    for (const key of text.slice(before.current.length)) onKey(key);
+    if (text.length < before.current.length) hearKey('Backspace');
+    for (const key of text.slice(before.current.length)) hearKey(key);
     before.current = text;
   }
 
@@ -30,14 +30,13 @@ export function HardwareKeys({ onKey }: HardwareKeysProps) {
     <TextInput
       ref={field}
       aria-hidden
-      autoFocus
       caretHidden
       autoCorrect={false}
       autoCapitalize="none"
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       onChangeText={hear}
-      onSubmitEditing={() => onKey('Enter')}
+      onSubmitEditing={() => hearKey('Enter')}
       style={{ position: 'absolute', width: 1, height: 1, opacity: 0 }}
     />
   );

@@ -1,19 +1,15 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
-import type { HardwareKeysProps } from './HardwareKeys';
+import { hearKey } from '@/services/key-reader';
 
-/** Hears the keys that are not being typed into a field. */
-export function HardwareKeys({ onKey }: HardwareKeysProps) {
-  const hear = useEffectEvent((event: KeyboardEvent) => {
+window.addEventListener(
+  'keydown',
+  (event) => {
     const typing = event.target instanceof HTMLInputElement || event.target instanceof HTMLTextAreaElement;
-    if (typing || event.ctrlKey || event.metaKey || !onKey(event.key)) return;
-    // A scanner's closing Enter must not also press whichever button has the focus.
+    if (typing || event.ctrlKey || event.metaKey || !hearKey(event.key)) return;
     event.preventDefault();
     event.stopPropagation();
-  });
-  useLayoutEffect(() => {
-    const listener = (event: KeyboardEvent) => hear(event);
-    window.addEventListener('keydown', listener, true);
-    return () => window.removeEventListener('keydown', listener, true);
-  }, []);
-  return null;
-}
+  },
+  true,
+);
+
+/** A page hears every key by itself, so no screen needs to do anything. */
+export const HardwareKeys = () => null;

@@ -1,9 +1,10 @@
 import { useLayoutEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
+import { useHardwareInput } from '@/hooks/useHardwareInput';
+import { typedKeys } from '@/services/key-reader';
 import { radii } from '@/theme/tokens';
 import { Column, Grid, Row } from './Flow';
-import { HardwareKeys } from './HardwareKeys';
 import { Icon } from './Icon';
 import { Press } from './Press';
 import { Text } from './Text';
@@ -24,18 +25,18 @@ interface Props {
 export function Keypad({ value, onChange, secret, disabled, listening = true }: Props) {
   const { colors, control } = useLook();
 
-  // A scanner or a quick typist can send the next key before the last one is drawn.
+  // A quick typist can send the next key before the last one is drawn.
   const typed = useRef(value);
   useLayoutEffect(() => void (typed.current = value), [value]);
 
-  function type(key: string): boolean {
-    if (disabled || !KEYS.includes(key)) return false;
+  function type(key: string) {
+    if (disabled || !KEYS.includes(key)) return;
     const digits = typed.current;
     if (key.length > 1) typed.current = key === 'Clear' ? '' : digits.slice(0, -1);
     else typed.current = digits.length < PLACES.length ? digits + key : key;
     onChange(typed.current);
-    return true;
   }
+  useHardwareInput(typedKeys, listening, type);
 
   const cell = {
     minHeight: control,
@@ -45,7 +46,6 @@ export function Keypad({ value, onChange, secret, disabled, listening = true }: 
   } as const;
   return (
     <Column grow gap={12}>
-      {listening && <HardwareKeys onKey={type} />}
       <Row
         gap={12}
         role="status"

@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useLook } from '@/contexts/look';
+import { useScanInField } from '@/hooks/useScanInField';
 import { radii } from '@/theme/tokens';
 import { Button } from './Button';
 import { Row } from './Flow';
@@ -12,10 +13,13 @@ export interface TextBoxProps extends TextInputProps {
   icon?: IconName;
   wrong?: boolean;
   end?: ReactNode;
+  /** For a field that a scanner or a password manager is meant to type into. */
+  keepsScans?: boolean;
   ref?: Ref<TextInput>;
 }
 
-export function TextBox({ label, icon, wrong, end, multiline, ...rest }: TextBoxProps) {
+export function TextBox({ label, icon, wrong, end, multiline, keepsScans, ...rest }: TextBoxProps) {
+  const scanGuard = useScanInField(rest);
   const { colors, control, type } = useLook();
   const [focused, setFocused] = useState(false);
   const borderColor = wrong ? colors.red.ink : focused ? colors.main : colors.edge;
@@ -54,7 +58,8 @@ export function TextBox({ label, icon, wrong, end, multiline, ...rest }: TextBox
           multiline && { minHeight: control * 3, paddingVertical: 16, textAlignVertical: 'top' },
         ]}
         {...rest}
-      />
+        {...(!keepsScans && scanGuard)}
+      />{' '}
       {end}
     </Row>
   );

@@ -1,3 +1,5 @@
+import * as z from 'zod';
+import { barcode } from '../barcode';
 import { product, productFields, service, serviceFields } from '../schemas/catalogue';
 import { byId, listOf, removal } from '../schemas/fields';
 import type { Endpoints } from './endpoint';
@@ -54,7 +56,7 @@ export const productsApi = {
     access: 'staff',
     summary: 'Add a product',
     keyed: true,
-    body: productFields.partial({ defaultPackDays: true }),
+    body: productFields.partial({ defaultPackDays: true, barcode: true }),
     reply: product,
   },
   update: {
@@ -65,6 +67,16 @@ export const productsApi = {
     params: byId,
     body: product.omit(fixed).partial(),
     reply: product,
+  },
+  setBarcode: {
+    method: 'PUT',
+    path: '/products/:id/barcode',
+    access: 'queued',
+    summary: 'Give a product the barcode that was scanned at the till',
+    keyed: true,
+    params: byId,
+    body: z.object({ barcode }),
+    reply: z.object({ product }),
   },
   remove: {
     method: 'DELETE',

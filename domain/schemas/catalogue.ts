@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { barcode } from '../barcode';
 import { LIMITS } from '../limits';
 import { id, line, priceCents, wholeNumber } from './fields';
 
@@ -23,6 +24,7 @@ export const productFields = z.object({
   priceCents,
   isFood: z.boolean(),
   defaultPackDays: packDays.nullable(),
+  barcode: barcode.nullable(),
 });
 
 const listed = { id, shopId: id, archived: z.boolean() };

@@ -129,3 +129,17 @@ test('a forgotten PIN takes the owner’s password', async ({ world, shop }) => 
   });
   expect((await reset({ password, pinHash })).pinHash).toBe(pinHash);
 });
+
+test('a barcode belongs to one product, however it is typed or padded', async ({ shop }) => {
+  const give = (params, code) => shop.staff(productsApi.update, { params, body: { barcode: code } });
+  expect((await give(shop.food, ' 0 36000 29145 2 ')).barcode).toBe('036000291452');
+  expect(await refusal(give(shop.toy, '0036000291452'))).toMatchObject({
+    status: 409,
+    message: 'Salmon kibble already has this barcode.',
+  });
+  expect((await refusal(give(shop.toy, '12'))).fields).toEqual({
+    barcode: 'A barcode has 5 to 48 digits or letters',
+  });
+  expect((await give(shop.food, '')).barcode).toBeNull();
+  expect((await give(shop.toy, '036000291452')).barcode).toBe('036000291452');
+});

@@ -106,6 +106,9 @@ export async function openCounter() {
     '/shop': shop,
     '/staff': { items: [{ id: 'ana', name: 'Ana', role: 'owner', active: true, pinHash }] },
     '/services': { items: [bath] },
+    '/products': {
+      items: [{ id: 'chews', name: 'Chews', priceCents: 800, isFood: false, barcode: '5012345678900' }],
+    },
     '/members/changes': { shopId: 'shop', revision: 1, whole: true, items: [zoe], left: [] },
     '/members/changes?since=1': { shopId: 'shop', revision: 1, whole: false, items: [], left: [] },
     '/bookings?date=2027-01-12': { items: [{ ...visit, pet: nala, member: zoe, service: bath }] },

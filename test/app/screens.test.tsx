@@ -72,6 +72,25 @@ describe('scanning', () => {
     await see('What is Zoë buying?');
   });
 
+  test('a barcode held in front of the camera sells its product once', async () => {
+    Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+    await openCounter();
+    await tap('Purchase', 'Zoë Martin');
+    await act(async () => fireEvent.press(screen.getByLabelText('Scan a barcode')));
+    const { barcodeScannerSettings, onBarcodeScanned } = screen.UNSAFE_getByType('CameraView').props;
+    expect(barcodeScannerSettings.barcodeTypes).toContain('ean13');
+    await act(async () => [1, 2, 3].forEach(() => onBarcodeScanned({ data: '5012345678900' })));
+    await see('Purchase saved');
+    expect(screen.getAllByText('Chews')).toHaveLength(1);
+  });
+
+  test('a camera that never answers can be stopped', async () => {
+    Camera.requestCameraPermissionsAsync.mockReturnValue(new Promise(() => undefined));
+    await openCounter();
+    await tap('Purchase', 'Scan a pet tag', 'Stop');
+    await see('Scan a pet tag', 'Zoë Martin');
+  });
+
   test('a refused camera leaves search at hand', async () => {
     Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
     await openCounter();

@@ -1,6 +1,6 @@
 import { STAFF } from '@/dev/demo/cast';
 import { DEMO_CODE } from '@/dev/demo/seed';
-import { enterPin, expect, fill, longPress, see, stored } from './fixtures';
+import { enterPin, expect, fill, longPress, scan, see, stored } from './fixtures';
 
 const offline = async (page) => {
   await expect.poll(() => stored(page)).toContain('tagCode');
@@ -96,6 +96,15 @@ export const SCENES = [
   ],
   ['purchase-2-pack', 'groomer', 'Use 30 days', 'Purchase', 'Zoë Martin', 'Pack days'],
   ['purchase-2-two-pets', 'two pets', 'Pays for the 11:00 visit', 'Purchase', 'Marta', 'Pip'],
+  [
+    'purchase-2-barcode',
+    'groomer',
+    'Which product?',
+    'Purchase',
+    'Zoë Martin',
+    'Quantity: more',
+    (page) => scan(page, '5012345678900'),
+  ],
   ['purchase-2-instead', 'groomer', 'Instead of that visit', ...SELL.slice(0, -1)],
   ['purchase-3-bill', 'two pets', '£81.00', 'Purchase', 'Marta', 'Pip', /Bath £/, 'More for', /kibble/],
   ['purchase-3-paid-twice', 'two pets', 'Already paid on another tablet', ...PAID_TWICE],

@@ -84,6 +84,7 @@ export const RULES = {
   'GET /products': ['counter'],
   'POST /products': ['staff', sending({ name: 'Chews', priceCents: 100, isFood: true, defaultPackDays: 5 })],
   'PATCH /products/:id': ['staff', on('product', { name: 'Chews', defaultPackDays: 5 })],
+  'PUT /products/:id/barcode': ['queued', on('product', { barcode: '5012345678900' })],
   'DELETE /products/:id': ['owner', on('product')],
   'GET /members': ['counter', () => ({ query: { q: 'member', limit: 5, cursor: '0' } })],
   'GET /members/changes': ['counter', () => ({ query: { since: 0 } })],

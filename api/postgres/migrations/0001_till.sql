@@ -1,4 +1,5 @@
 ALTER TABLE "memberships" ADD COLUMN "last_bought" jsonb;--> statement-breakpoint
+ALTER TABLE "products" ADD COLUMN "barcode" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "service_name" text;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "price_cents" integer;--> statement-breakpoint
 ALTER TABLE "bookings" ADD COLUMN "member_discount_pct" integer;--> statement-breakpoint

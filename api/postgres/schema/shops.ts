@@ -126,7 +126,7 @@ export const services = pgTable(
 
 export const products = pgTable(
   'products',
-  { ...listed(), isFood: boolean().notNull(), defaultPackDays: integer() },
+  { ...listed(), isFood: boolean().notNull(), defaultPackDays: integer(), barcode: text() },
   (t) => [index().on(t.shopId), check('products_price', sql`${t.priceCents} >= 0`)],
 );
 

@@ -8,6 +8,7 @@ import { Choice, Field } from '@/components/ui/Field';
 import { Split } from '@/components/ui/Flow';
 import { Tick } from '@/components/ui/Tick';
 import { useCounter } from '@/contexts/counter';
+import { barcode } from '@/domain/barcode';
 import { productsApi } from '@/domain/endpoints/catalogue';
 import { moneyText } from '@/domain/money';
 import { packDays, productFields } from '@/domain/schemas/catalogue';
@@ -21,11 +22,12 @@ export default function ProductForm() {
   const item = products.find((product) => product.id === id);
   const leave = useLeave();
   const form = useCheckedForm(
-    productFields.extend({ ...typedPrice(shop.currency), defaultPackDays: packDays }),
+    productFields.extend({ ...typedPrice(shop.currency), defaultPackDays: packDays, barcode }),
     {
       name: item?.name ?? '',
       priceCents: item ? moneyText(item.priceCents, shop.currency) : '',
       isFood: item?.isFood ?? false,
+      barcode: item?.barcode ?? '',
       defaultPackDays: item?.defaultPackDays ?? 30,
     },
   );
@@ -45,6 +47,14 @@ export default function ProductForm() {
         <Card grow style={{ gap: 24 }}>
           <Field form={form} name="name" label="Name" />
           <PriceField form={form} />
+          <Field
+            form={form}
+            name="barcode"
+            label="Barcode (optional)"
+            placeholder="Scan it, or type it"
+            autoCapitalize="none"
+            keepsScans
+          />
         </Card>
         <Card grow style={{ gap: 24 }}>
           <Choice form={form} name="isFood">

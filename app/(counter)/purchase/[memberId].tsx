@@ -5,6 +5,7 @@ import { WithMember } from '@/components/members/WithMember';
 import { SaleGrid } from '@/components/purchase/SaleGrid';
 import { type Options, SaleOptions } from '@/components/purchase/SaleOptions';
 import { TermsBadge } from '@/components/purchase/TermsBadge';
+import { useSaleScanner } from '@/components/purchase/useSaleScanner';
 import { StampBadge } from '@/components/stamps/StampBadge';
 import { Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +34,7 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
   const arrived = unpaid.some((id) => !listed.includes(id));
 
   const showBill = () => router.replace({ pathname: '/purchase/saved', params: { finish } });
+  const scanner = useSaleScanner(member, options, showBill);
 
   return (
     <Screen
@@ -54,6 +56,7 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
         tone="gold"
         text={selected?.gone && `${selected.name} is no longer with ${firstName(member.name)}.`}
       />
+      {scanner.view}
       <SaleGrid
         member={member}
         options={options}
@@ -66,7 +69,15 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
               selectPet(petId);
               setExtras(rest);
             }}
-          />
+          >
+            <Button
+              look="plain"
+              iconOnly
+              icon="barcode-outline"
+              label="Scan a barcode"
+              onPress={scanner.openCamera}
+            />
+          </SaleOptions>
         }
         onSell={async (choice) => (await sellOnTap(member, choice)) && showBill()}
       />

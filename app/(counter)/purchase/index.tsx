@@ -19,7 +19,7 @@ export default function WhoIsBuying() {
   const { wide } = useLook();
   const bookings = useDiary(useCounter().today).data;
   const inToday = useMemo(() => likelyBuyers(bookings ?? []), [bookings]);
-  const { scan, problem, setProblem } = useScan(({ memberId, petId }) => sellTo(memberId, petId));
+  const { scan, problem, setProblem } = useScan({ onTag: ({ memberId, petId }) => sellTo(memberId, petId) });
   const add = (
     <Button
       look="plain"
@@ -37,7 +37,7 @@ export default function WhoIsBuying() {
           <Scanner onScan={scan} onProblem={setProblem} />
           {wide && add}
         </Column>
-        <MemberFinder inToday={inToday} onPick={sellTo} onScan={scan} />
+        <MemberFinder inToday={inToday} onPick={sellTo} />
       </Column>
     </Screen>
   );

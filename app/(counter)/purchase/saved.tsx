@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
 import { Bill } from '@/components/purchase/Bill';
 import { CheckPanel } from '@/components/purchase/CheckPanel';
+import { useSaleScanner } from '@/components/purchase/useSaleScanner';
 import { StampPanel } from '@/components/stamps/StampPanel';
 import { PendingBadge } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
@@ -9,20 +10,26 @@ import { Split } from '@/components/ui/Flow';
 import { Blank } from '@/components/ui/States';
 import { closeBill } from '@/contexts/bill';
 import { CHECKS } from '@/domain/checks';
-import { standing } from '@/domain/sales';
+import { petsAtHome, standing } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { firstName } from '@/domain/wording';
 import { useBill } from '@/hooks/useBill';
 import { goBack } from '@/hooks/useLeave';
-import { useMember } from '@/hooks/useMembers';
+import { useRoster, useWithPending } from '@/hooks/useMembers';
 import { useUndoSales } from '@/hooks/useSales';
 import { PAID_ELSEWHERE } from '@/hooks/useSell';
 
 export default function PurchaseSaved() {
   const { finish } = useLocalSearchParams<{ finish?: 'back' }>();
-  const { sales, stampsBefore, pending } = useBill();
+  const { sales, stampsBefore, pending, petId } = useBill();
   const undo = useUndoSales();
   const latest = sales.at(-1);
+  const member = useWithPending(
+    useRoster((members) => members.find(({ id }) => id === latest?.memberId)).data,
+  );
+  const scanner = useSaleScanner(member, {
+    petId: member && petsAtHome(member).find(({ id }) => id === petId)?.id,
+  });
 
   if (!latest) {
     return (
@@ -70,19 +77,21 @@ export default function PurchaseSaved() {
         </>
       }
     >
+      {scanner.view}
       <Split shares={[16, 15]}>
         <Bill name={memberName} sales={sales} onUndo={undoLine} />
         {doubtful ? (
           <CheckPanel sale={doubtful} />
         ) : (
-          <MemberStamps memberId={memberId} stampsBefore={stampsBefore} wasFree={latest.reason === 'free'} />
+          member && (
+            <StampPanel
+              card={member.stampCard}
+              stampsBefore={stampsBefore}
+              wasFree={latest.reason === 'free'}
+            />
+          )
         )}
       </Split>
     </Screen>
   );
-}
-
-function MemberStamps({ memberId, ...sale }: { memberId: string; stampsBefore?: number; wasFree: boolean }) {
-  const member = useMember(memberId).data;
-  return member && <StampPanel card={member.stampCard} {...sale} />;
 }
