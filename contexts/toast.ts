@@ -9,16 +9,26 @@ export interface Toast {
   action?: { label: 'Undo' | 'Show'; run(): unknown };
 }
 
-export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
-
+/** A toast that has `faded` still holds its place, so that a late tap on its Undo lands on nothing. */
+export const useToast = create<{ toast: (Toast & { faded?: boolean }) | null }>(() => ({ toast: null }));
 let timer: ReturnType<typeof setTimeout> | undefined;
 
-export const hideToast = () => useToast.setState({ toast: null });
+export function hideToast() {
+  clearTimeout(timer);
+  useToast.setState({ toast: null });
+}
 
 export function showToast(message: string, rest?: Omit<Toast, 'message'>) {
-  useToast.setState({ toast: { message, ...rest } });
+  const toast = { message, ...rest };
+  useToast.setState({ toast });
   clearTimeout(timer);
-  timer = setTimeout(hideToast, rest ? 8000 : 4000);
+  timer = setTimeout(
+    () => {
+      useToast.setState({ toast: { ...toast, faded: true } });
+      timer = setTimeout(hideToast, toast.action ? 1000 : 0);
+    },
+    rest ? 8000 : 4000,
+  );
 }
 
 /** Words for an error that staff or members can act on. */

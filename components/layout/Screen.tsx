@@ -109,8 +109,8 @@ export function Screen({
               {children}
             </ScrollView>
           )}
-          <ToastHost />
         </Animated.View>
+        <ToastHost />
         {focused && <HardwareKeys />}
         {footer && (
           <Column gap={12} style={[sides, { paddingTop: 12, paddingBottom: gutter }]}>

@@ -1,5 +1,4 @@
 import { useIsFocused } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { hideToast, useToast } from '@/contexts/toast';
 import { radii } from '@/theme/tokens';
@@ -10,15 +9,15 @@ import { Text } from '../ui/Text';
 
 const ICONS = { done: 'checkmark-circle', stamp: 'paw', problem: 'alert-circle' } as const;
 
-/** Sits at the foot of a screen's body, so it never covers the main buttons. */
+/** Takes its own room under a screen's body, so it covers nothing. */
 export function ToastHost() {
   const { colors, control } = useLook();
   const focused = useIsFocused();
   const toast = useToast((state) => (focused ? state.toast : null));
   if (!toast) return null;
-  const { message, kind = 'done', action } = toast;
+  const { message, kind = 'done', action, faded } = toast;
   return (
-    <Column center style={styles.dock}>
+    <Column center style={{ paddingHorizontal: 16, paddingVertical: 8, opacity: faded ? 0 : 1 }}>
       <Row
         role={kind === 'problem' ? 'alert' : 'status'}
         style={[
@@ -40,6 +39,7 @@ export function ToastHost() {
           <Button
             look="quiet"
             size="small"
+            disabled={faded}
             commits
             icon={action.label === 'Undo' ? 'arrow-undo' : undefined}
             label={action.label}
@@ -53,7 +53,3 @@ export function ToastHost() {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  dock: { position: 'absolute', left: 16, right: 16, bottom: 16, pointerEvents: 'box-none' },
-});

@@ -2,8 +2,6 @@ import { FlatList, type FlatListProps } from 'react-native';
 import { useLook } from '@/contexts/look';
 
 export const LIST_GAP = 12;
-/** Room under the last row, so that a toast never hides it for good. */
-const TOAST_ROOM = 104;
 
 /** A long list that fills a `fixed` Screen and draws only the rows near the view. */
 export function List<Item>({ data, ...rest }: FlatListProps<Item>) {
@@ -23,7 +21,7 @@ export function List<Item>({ data, ...rest }: FlatListProps<Item>) {
         flexGrow: 1,
         gap: LIST_GAP,
         paddingHorizontal: 12,
-        paddingBottom: data?.length ? TOAST_ROOM : gutter,
+        paddingBottom: gutter,
       }}
       {...rest}
     />

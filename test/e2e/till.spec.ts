@@ -1,3 +1,4 @@
+import { toTime } from '@/domain/calendar';
 import { servicesApi } from '@/domain/endpoints/catalogue';
 import { membersApi } from '@/domain/endpoints/members';
 import { standing } from '@/domain/sales';
@@ -288,4 +289,15 @@ test('a day that has not loaded is not shown as empty', async ({ page, shop }) =
   await tap(page, /Sales today/);
   await see(page, 'Needs internet');
   await expect(page.locator('body')).not.toContainText(/£0.00|No sales|No bookings/);
+});
+
+test('the toast covers no row of the diary', async ({ page, shop, zoe }) => {
+  for (let hour = 9; hour < 17; hour++) await shop.book(zoe, toTime(hour * 60));
+  await openCounter(page, shop);
+  await tap(page, 'Today', /Nala/, 'Done');
+  const toast = await page.getByRole('status').filter({ hasText: 'is done' }).boundingBox();
+  const diary = await page
+    .locator('[tabindex="0"]', { has: page.getByText('Now', { exact: true }) })
+    .boundingBox();
+  expect(diary.y + diary.height).toBeLessThanOrEqual(toast.y);
 });
