@@ -80,11 +80,11 @@ export function useMemberSearch(typed: string) {
     beyondRoster && q === query
       ? (server.data ?? []).filter(({ id }) => !held?.some((member) => member.id === id))
       : [];
-  const stillLooking = beyondRoster && held?.length === 0 && (q !== query || server.isLoading);
+  const stillLooking = beyondRoster && held?.length === 0 && (q !== query || !server.data);
   return {
     data: stillLooking ? undefined : further.length > 0 ? held?.concat(further) : held,
-    error: members ? null : error,
-    refetch,
+    error: members ? server.error : error,
+    refetch: members ? server.refetch : refetch,
     more: server.more,
   };
 }

@@ -7,17 +7,23 @@ import { useMinute, useTicking } from './useTicking';
 
 /** Offers, newest first. They end by the tablet's clock, so offline too. */
 export function useOffers() {
-  const { data = [] } = useQuery(offersQuery);
+  const { data, error, refetch } = useQuery(offersQuery);
+  const offers = data ?? [];
   const liveIds = useTicking((now) =>
-    data.flatMap((offer) => (isOfferLive(offer, now) ? [offer.id] : [])).join(),
+    offers.flatMap((offer) => (isOfferLive(offer, now) ? [offer.id] : [])).join(),
   );
   return {
-    live: data.filter(({ id }) => liveIds.includes(id)),
-    ended: data.filter(({ id }) => !liveIds.includes(id)),
+    data,
+    error,
+    refetch,
+    live: offers.filter(({ id }) => liveIds.includes(id)),
+    ended: offers.filter(({ id }) => !liveIds.includes(id)),
   };
 }
 
-export function useShopToday(): ShopToday {
+/** Undefined until today's diary has loaded, since no slot is known to be free before then. */
+export function useShopToday(): ShopToday | undefined {
   const { shop, services, today } = useCounter();
-  return { shop, services, bookings: useDiary(today).data ?? [], now: useMinute() };
+  const [bookings, now] = [useDiary(today).data, useMinute()];
+  return bookings && { shop, services, bookings, now };
 }

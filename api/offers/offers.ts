@@ -46,6 +46,9 @@ async function checked(desk: Desk, input: OfferInput, held: readonly Instant[] =
   const free = [...held, ...freeTimesToday(await shopToday(desk), serviceId)];
   const gone = slotTimes.find((time) => !free.includes(time));
   if (gone) throw conflict('slot_taken', `${timeOf(shop, gone)} is not a free time today.`, 'slotTimes');
+  const last = slotTimes.at(-1);
+  if (last && expiresAt < last)
+    throw invalid('expiresAt', `The offer cannot end before its ${timeOf(shop, last)} slot.`);
   return { title, discountPct, serviceId, slotTimes, expiresAt };
 }
 

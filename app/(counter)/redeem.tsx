@@ -17,14 +17,20 @@ import { useOfflineNotice } from '@/services/connection';
 export default function RedeemCode() {
   const { buyer } = useLocalSearchParams<{ buyer?: string }>();
   const [code, setCode] = useState('');
+  const [spent, setSpent] = useState<string>();
   const leave = useLeave();
   const lookup = useCodeLookup(code);
   const offline = useOfflineNotice();
 
   async function redeem() {
-    const { member } = await write(codesApi.redeem, { body: { code } });
-    keepMember(member);
-    leave(member.id === buyer ? undefined : () => router.replace(`/purchase/${member.id}`));
+    try {
+      const { member } = await write(codesApi.redeem, { body: { code } });
+      keepMember(member);
+      leave(member.id === buyer ? undefined : () => router.replace(`/purchase/${member.id}`));
+    } catch (error) {
+      if (!isRefusal(error, 'code_not_valid')) throw error;
+      setSpent(code);
+    }
   }
 
   function answer() {
@@ -46,7 +52,7 @@ export default function RedeemCode() {
           body="The member has them on their phone."
         />
       );
-    if (isRefusal(lookup.error, 'code_not_valid'))
+    if (code === spent || isRefusal(lookup.error, 'code_not_valid'))
       return (
         <Blank
           icon="close-circle-outline"

@@ -3,6 +3,7 @@ import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { timeOf } from '@/domain/calendar';
 import { remainingSlots } from '@/domain/offers';
+import type { Offer } from '@/domain/schemas/offer';
 import { useOffers, useShopToday } from '@/hooks/useOffers';
 import { brand, radii } from '@/theme/tokens';
 import { Badge } from '../ui/Badge';
@@ -11,16 +12,17 @@ import { Text } from '../ui/Text';
 
 const MOST_SLOTS = 8;
 
-/** The newest live offer, else the member discount, else the stamp card. */
+/** The newest live offer that can still be had, else the member discount, else the stamp card. */
 export function Headline() {
   const { shop, services } = useCounter();
   const { wide, narrow } = useLook();
-  const [offer] = useOffers().live;
   const today = useShopToday();
+  const slotsOf = (each: Offer) => (today ? remainingSlots(today, each) : []);
+  const offer = useOffers().live.find((each) => each.slotTimes.length === 0 || slotsOf(each).length > 0);
   const pct = offer?.discountPct ?? shop.memberDiscountPct;
   const fontSize = Math.min(140, useWindowDimensions().width / (wide ? 8.8 : 4.6));
   const service = services.find(({ id }) => id === offer?.serviceId)?.name ?? 'Any service';
-  const slots = offer ? remainingSlots(today, offer).slice(0, narrow ? MOST_SLOTS / 2 : MOST_SLOTS) : [];
+  const slots = offer ? slotsOf(offer).slice(0, narrow ? MOST_SLOTS / 2 : MOST_SLOTS) : [];
 
   return (
     <>

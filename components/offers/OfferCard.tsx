@@ -17,7 +17,8 @@ import { ListRow } from '../ui/ListRow';
 
 export function LiveOffer({ offer }: { offer: Offer }) {
   const { shop, services, today } = useCounter();
-  const slots = remainingSlots(useShopToday(), offer);
+  const diary = useShopToday();
+  const slots = diary && remainingSlots(diary, offer);
   const service = services.find(({ id }) => id === offer.serviceId)?.name ?? 'any service';
   const withdraw = async () =>
     (await confirm(
@@ -32,10 +33,10 @@ export function LiveOffer({ offer }: { offer: Offer }) {
       lead={<IconSquare name="flash" tone="violet" />}
       below={
         <Row wrap gap={8} style={{ paddingVertical: 4 }}>
-          {slots.map((time) => (
+          {slots?.map((time) => (
             <Badge key={time} tone="violet" label={timeOf(shop, time)} />
           ))}
-          {slots.length === 0 && <Badge tone="grey" label="No slots left" />}
+          {slots?.length === 0 && <Badge tone="grey" label="No slots left" />}
         </Row>
       }
     >

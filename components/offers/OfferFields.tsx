@@ -1,8 +1,8 @@
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { type Instant, timeOf, toMinutes, toTime } from '@/domain/calendar';
+import { type Instant, later, plusMinutes, timeOf, toMinutes, toTime } from '@/domain/calendar';
 import { lineTotal } from '@/domain/money';
 import { offerInput } from '@/domain/schemas/offer';
 import { useMinute } from '@/hooks/useTicking';
@@ -73,7 +73,11 @@ export function OfferTerms({ form }: OfferForm) {
 export function OfferTimes({ form, free }: OfferForm & { free: Instant[] }) {
   const { shop } = useCounter();
   const { wide, narrow } = useLook();
-  const soonest = Math.ceil((toMinutes(timeOf(shop, useMinute())) + 1) / 15) * 15;
+  const now = plusMinutes(useMinute(), 1);
+  const endsAt = useController({ control: form.control, name: 'endsAt' }).field;
+  const endAfter = (slots: Instant[]) =>
+    Math.ceil(toMinutes(timeOf(shop, slots.reduce(later, now))) / 15) * 15;
+  const soonest = endAfter(useWatch({ control: form.control, name: 'slotTimes' }));
   if (free.length === 0)
     return (
       <Blank
@@ -104,9 +108,11 @@ export function OfferTimes({ form, free }: OfferForm & { free: Instant[] }) {
                 tight
                 label={timeOf(shop, time)}
                 chosen={value.includes(time)}
-                onPress={() =>
-                  onChange(value.includes(time) ? value.filter((each) => each !== time) : [...value, time])
-                }
+                onPress={() => {
+                  const slots = free.filter((each) => value.includes(each) !== (each === time));
+                  onChange(slots);
+                  endsAt.onChange(Math.max(endsAt.value, endAfter(slots)));
+                }}
               />
             ))}
           </Grid>

@@ -214,3 +214,12 @@ test('an edit sent with a withdrawal is kept', async ({ shop }) => {
   const body = { title: 'Rained off', status: 'withdrawn' };
   expect(await shop.staff(offersApi.update, { params: await shop.publish(), body })).toMatchObject(body);
 });
+
+test('an offer cannot end before its slots', async ({ shop }) => {
+  const early = { expiresAt: shop.at('15:00') };
+  const fields = { expiresAt: 'The offer cannot end before its 15:30 slot.' };
+  expect(await refusal(shop.publish(early))).toMatchObject({ fields });
+  expect(
+    await refusal(shop.staff(offersApi.update, { params: await shop.publish(), body: early })),
+  ).toMatchObject({ fields });
+});

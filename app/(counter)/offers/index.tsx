@@ -5,14 +5,14 @@ import { EndedOffer, LiveOffer } from '@/components/offers/OfferCard';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Column, Split } from '@/components/ui/Flow';
-import { Blank } from '@/components/ui/States';
+import { Blank, Missing } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { useOffers } from '@/hooks/useOffers';
 import { useRole } from '@/hooks/useRole';
 
 export default function Offers() {
   const { shop, services } = useCounter();
-  const { live, ended } = useOffers();
+  const { live, ended, data, ...source } = useOffers();
   return (
     <Screen
       title="Offers"
@@ -50,12 +50,16 @@ export default function Offers() {
             </Section>
           ) : (
             <Card grow>
-              <Blank
-                icon="flash-outline"
-                tone="violet"
-                title="No live offer"
-                body="Quiet afternoon? Offer today’s free slots to your members."
-              />
+              {data ? (
+                <Blank
+                  icon="flash-outline"
+                  tone="violet"
+                  title="No live offer"
+                  body="Quiet afternoon? Offer today’s free slots to your members."
+                />
+              ) : (
+                <Missing {...source} />
+              )}
             </Card>
           )}
           {ended.length > 0 && (

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Screen } from '@/components/layout/Screen';
 import { offerDraft, OfferTerms, OfferTimes } from '@/components/offers/OfferFields';
 import { Button } from '@/components/ui/Button';
+import { Missing } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { instantAt, toMinutes } from '@/domain/calendar';
@@ -10,6 +11,7 @@ import { offersApi } from '@/domain/endpoints/offers';
 import { freeTimesToday } from '@/domain/offers';
 import { openingOn } from '@/domain/slots';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useDiary } from '@/hooks/useDiary';
 import { useLeave } from '@/hooks/useLeave';
 import { useShopToday } from '@/hooks/useOffers';
 import { save } from '@/repositories/server';
@@ -26,8 +28,10 @@ export default function NewOffer() {
     endsAt: toMinutes(openingOn(shop.hours, today).at(-1)?.close ?? '24:00'),
   });
   const [serviceId, ticked] = useWatch({ control: form.control, name: ['serviceId', 'slotTimes'] });
-  const free = freeTimesToday(useShopToday(), serviceId);
-  const slotTimes = free.filter((time) => ticked.includes(time));
+  const diary = useShopToday();
+  const free = diary && freeTimesToday(diary, serviceId);
+  const slotTimes = free?.filter((time) => ticked.includes(time)) ?? [];
+  const source = useDiary(today);
 
   const publish = form.submit(async ({ endsAt, ...terms }) => {
     await save(offersApi.create, {
@@ -42,7 +46,13 @@ export default function NewOffer() {
       <Screen
         title="New offer"
         {...form.screen}
-        footer={<Button label="Choose times" grow={1} onPress={form.submit(async () => setTiming(true))} />}
+        footer={
+          <Button
+            label="Choose times"
+            grow={1}
+            onPress={async () => setTiming(await form.trigger(['title', 'serviceId', 'discountPct']))}
+          />
+        }
       >
         <OfferTerms form={form} />
       </Screen>
@@ -64,7 +74,7 @@ export default function NewOffer() {
         />
       }
     >
-      <OfferTimes form={form} free={free} />
+      {free ? <OfferTimes form={form} free={free} /> : <Missing {...source} />}
     </Screen>
   );
 }
