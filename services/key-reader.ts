@@ -37,7 +37,7 @@ function endBurst() {
 export function hearKey(key: string): boolean {
   if (key.length > 1 && key !== 'Enter' && key !== 'Backspace') return false;
   const gap = performance.now() - lastKeyAt;
-  lastKeyAt += gap;
+  lastKeyAt = performance.now();
   const before = gap < SCAN_GAP_MS ? line : '';
 
   if (key === 'Enter') {

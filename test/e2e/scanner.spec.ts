@@ -36,10 +36,10 @@ test('a scan works with text left in a search box', async ({ page, shop, zoe }) 
   await scan(page, zoe.pets[0].tagCode);
   await see(page, 'What is Zoë buying?');
   await tap(page, 'Other price');
-  await fill(page, { Price: '5' });
+  await fill(page, { Price: '12' });
   await scan(page, EAN);
   await see(page, 'Finish this first, then scan again.');
-  await expect(page.getByLabel(/^Price/)).toHaveValue('5');
+  await expect(page.getByLabel(/^Price/)).toHaveValue('12');
 });
 
 test('a scan presses no button and no keypad', async ({ page, shop }) => {
