@@ -71,6 +71,9 @@ export function nameWhen(shop: Zoned, at: Instant, today: Day) {
   return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${timeOf(shop, at)}`;
 }
 
+export const paysFor = (shop: Zoned, startAt: Instant, today: Day) =>
+  `Pays for the ${dayOf(shop, startAt) === today ? timeOf(shop, startAt) : formatDay(dayOf(shop, startAt))} visit`;
+
 /** "17:00" today, and otherwise "Sun 10 Jan, 17:00". */
 export const nameTime = (shop: Zoned, at: Instant, today: Day) =>
   dayOf(shop, at) === today ? timeOf(shop, at) : `${formatDay(dayOf(shop, at))}, ${timeOf(shop, at)}`;

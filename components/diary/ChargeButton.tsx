@@ -10,6 +10,7 @@ export function ChargeButton({
   booking: Booking;
   size?: 'huge';
   disabled?: boolean;
+  grow?: number;
 }) {
   const { money } = useCounter();
   const due = useCharge(booking);

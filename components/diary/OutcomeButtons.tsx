@@ -68,7 +68,9 @@ export function OutcomeButtons({ entry }: { entry: DiaryEntry }) {
     const timer = setTimeout(() => setSettledId(changeId), SETTLE_MS);
     return () => clearTimeout(timer);
   }, [changeId]);
+  const stretch = useLook().narrow && { grow: 1 };
   const button = {
+    ...stretch,
     size: 'huge',
     commits: true,
     disabled: settledId !== changeId && !wasChangedHere(entry),

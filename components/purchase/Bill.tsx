@@ -7,7 +7,7 @@ import { indexById } from '@/domain/lists';
 import { foodDue } from '@/domain/reminders';
 import { standing, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { dotted, formatDay, nameDay, nameWhen, saleTitle } from '@/domain/wording';
+import { dotted, formatDay, nameDay, paysFor, saleTitle } from '@/domain/wording';
 import { useMember } from '@/hooks/useMembers';
 import { useQueueItems } from '@/hooks/useQueue';
 import { useSales } from '@/hooks/useSales';
@@ -51,16 +51,16 @@ function Line({ sale, sales, onUndo }: Props & { sale: Purchase }) {
     due?.sourceId === sale.id ? `reminder ${formatDay(dayOf(shop, due.dueAt), 'd MMM')}` : terms,
   );
 
+  const stacked = narrow || title.length > 40;
+
   return (
-    <Row wrap={narrow} style={{ minHeight: control, rowGap: 0, justifyContent: 'flex-end' }}>
-      <Fill style={narrow && { minWidth: '100%' }}>
+    <Row wrap={stacked} style={{ minHeight: control, rowGap: 0, justifyContent: 'flex-end' }}>
+      <Fill style={stacked && { minWidth: '100%' }}>
         <Text kind="button" struck={undone} quiet={undone}>
           {title}
         </Text>
         <Text quiet>{detail}</Text>
-        {visit && !undone && (
-          <Text color={colors.green.ink}>{`Pays for the visit ${nameWhen(shop, visit.startAt, today)}`}</Text>
-        )}
+        {visit && !undone && <Text color={colors.green.ink}>{paysFor(shop, visit.startAt, today)}</Text>}
         {refusal && <Text kind="label" color={colors.red.ink}>{`Not saved: ${refusal}`}</Text>}
       </Fill>
       {undone ? (

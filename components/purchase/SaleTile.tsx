@@ -1,11 +1,11 @@
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { holdsStamp } from '@/domain/bookings';
-import { timeOf } from '@/domain/calendar';
 import type { SaleChoice, Till } from '@/domain/pricing';
 import { petsAtHome, takings } from '@/domain/sales';
 import { isService } from '@/domain/schemas/catalogue';
 import { planSales, splitQuantity } from '@/domain/till';
+import { paysFor } from '@/domain/wording';
 import { ItemBadge, ItemIcon } from '../catalogue/ItemRow';
 import { OfferBadge } from '../diary/OutcomeBadge';
 import { Badge } from '../ui/Badge';
@@ -26,7 +26,7 @@ interface Props {
 
 /** Shows what tapping it will charge this member, for which pet, and whether that pays for a visit. */
 export function SaleTile({ till, choice, usual, brief, disabled, onPress }: Props) {
-  const { shop, money } = useCounter();
+  const { shop, today, money } = useCounter();
   const { colors, type } = useLook();
   const { item } = choice;
   const plan = planSales(till, splitQuantity(choice));
@@ -35,9 +35,7 @@ export function SaleTile({ till, choice, usual, brief, disabled, onPress }: Prop
   const full = sales.reduce((sum, sale) => sum + sale.unitPriceCents * sale.quantity, 0);
   const { purchase, booking } = plan[0]?.change ?? {};
   const unselectedPet = !choice.petId && petsAtHome(till.member).length > 1 && purchase?.petName;
-  const note = booking
-    ? `Pays for the ${timeOf(shop, booking.startAt)} visit`
-    : unselectedPet && `For ${unselectedPet}`;
+  const note = booking ? paysFor(shop, booking.startAt, today) : unselectedPet && `For ${unselectedPet}`;
 
   function badge() {
     if (purchase?.reason === 'offer') return <OfferBadge pct={purchase.discountPct} />;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useLook } from '@/contexts/look';
 import type { Tone } from '@/theme/tokens';
 import { cardSurface } from './Card';
@@ -59,10 +59,11 @@ function Tile({ title, hint, icon, tone, onPress, beside }: TileProps & { beside
   );
 }
 
-/** Doors to one task each, filling the screen. More than eight go three across, with the icon beside the words. */
+/** Doors to one task each, filling the screen. More than eight, or any on a low screen, go three across, with the icon beside the words. */
 export function Tiles({ tiles }: { tiles: readonly TileProps[] }) {
   const { wide, narrow } = useLook();
-  const beside = tiles.length > 8 || !wide;
+  const { height } = useWindowDimensions();
+  const beside = height < 820 || tiles.length > 8 || !wide;
   return (
     <Grid grow stretchLast columns={wide ? (beside ? 3 : 4) : narrow ? 1 : 2}>
       {tiles.map((tile) => (

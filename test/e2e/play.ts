@@ -1,5 +1,5 @@
 import { seedDemo } from '@/dev/demo/seed';
-import { servicesApi } from '@/domain/endpoints/catalogue';
+import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
 import { shopApi } from '@/domain/endpoints/shop';
 import { shopFields } from '../support/world';
@@ -51,6 +51,14 @@ const STAGES = {
       params: await shop.book(member, '09:00'),
       body: { status: 'done' },
     });
+    for (const size of [2, 6, 12])
+      await shop.staff(productsApi.create, {
+        body: {
+          name: `Orchard Valley grain-free salmon and sweet potato for senior dogs ${size} kg`,
+          priceCents: size * 600,
+          isFood: true,
+        },
+      });
     await shop.publish({ title: 'A rainy afternoon special for very muddy dogs and their tired owners' });
     await openCounter(page, shop);
   },

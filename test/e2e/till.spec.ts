@@ -60,11 +60,11 @@ test('a tile says which visit it pays for, and asks about any other', async ({ p
   await openCounter(page, shop);
   await scanAtTill(page, home.pets[0]);
   await tap(page, /Pays for the 11:00 visit Bath/);
-  await see(page, 'Pays for the visit today at 11:00');
+  await see(page, 'Pays for the 11:00 visit');
   await tap(page, 'More for Zoë', /Bath £/);
   await see(page, 'Nala has Full groom today at 12:00, not paid yet.');
   await tap(page, 'As well', 'More for Zoë', /Bath £/, 'Instead of that visit');
-  await see(page, 'Pays for the visit today at 12:00', '3 of 10');
+  await see(page, 'Pays for the 12:00 visit', '3 of 10');
   await sold(shop).toEqual([
     'Bath for Nala 3600 visit',
     'Bath for Nala 3600 visit',

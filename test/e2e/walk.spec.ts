@@ -17,6 +17,14 @@ function measure({ smallestText, smallestTarget }) {
     const isTarget = element.matches('button, input, textarea, [role=button], [role=radio], [role=checkbox]');
     if (hasText && parseFloat(getComputedStyle(element).fontSize) < smallestText)
       flaws.push(`Small text: ${words}`);
+    if (isTarget && /^\w{1,12}$/.test(element.ariaLabel ?? '') && element.lastElementChild?.clientHeight > 60)
+      flaws.push(`A word is broken: ${words}`);
+    if (
+      hasText &&
+      /\d kg$/.test(element.textContent) &&
+      (element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 4)
+    )
+      flaws.push(`A pack size is cut off: ${words}`);
     if (isTarget && box.height < smallestTarget - 0.5) flaws.push(`Small target: ${words}`);
     if ((hasText || isTarget) && (box.left < -0.5 || box.right > innerWidth + 0.5))
       flaws.push(`Runs off the side: ${words}`);

@@ -50,6 +50,10 @@ test('a database and a tablet’s queue of format 1 open whole', async () => {
     whenKept: async () => undefined,
   });
   await queue.load();
+  const [visit] = (await member()).visits;
+  expect(visit).toMatchObject({ serviceName: 'Bath', priceCents: 4000, memberDiscountPct: 10 });
+  expect(Object.keys((await member()).lastBought)).toContain(visit.serviceId);
+  await world.store.services.update({ name: 'Full groom' }, { priceCents: 9000 });
 
   const card = { count: 8, freeEarned: 0, freeUsed: 0 };
   const waiting = queue.state.getState().items.filter(({ refusal }) => !refusal);
@@ -65,6 +69,15 @@ test('a database and a tablet’s queue of format 1 open whole', async () => {
       .map(({ itemName, chargedCents, voidedAt }) => `${itemName} ${voidedAt ? 'undone' : chargedCents}`)
       .sort(),
   ).toEqual(['Bath 3600', 'Full groom 5400', 'Salmon kibble undone']);
+  expect(sales).toContainEqual(
+    expect.objectContaining({
+      unitPriceCents: 6000,
+      discountPct: 10,
+      petName: 'Nala',
+      bookingId: null,
+      check: null,
+    }),
+  );
 });
 
 test.skipIf(!hasPrograms)(
