@@ -9,9 +9,9 @@ import { Refusal } from '@/domain/refusal';
 import { sendError } from './http/errors';
 import { registerRoutes } from './http/register';
 import { serveWebApp } from './http/web-app';
-import type { Parts } from './parts';
 import { scheduleReminders } from './reminders/send-due';
 import { routes } from './routes';
+import type { ServerDeps } from './server-deps';
 
 export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   /** The folder of the web build, to serve beside the API. */
@@ -20,7 +20,7 @@ export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'tr
   appOrigins?: string[];
 }
 
-export async function buildServer(parts: Parts, { webRoot, appOrigins, ...options }: ServerOptions = {}) {
+export async function buildServer(deps: ServerDeps, { webRoot, appOrigins, ...options }: ServerOptions = {}) {
   const app = Fastify({
     trustProxy: 'loopback',
     ...options,
@@ -32,7 +32,7 @@ export async function buildServer(parts: Parts, { webRoot, appOrigins, ...option
   app.addHook('onRequest', (request, reply, done) => {
     // no-store also keeps clinical records out of the device's HTTP cache.
     if (request.url.startsWith('/api/'))
-      reply.header(SERVER_TIME_HEADER, parts.clock()).header('cache-control', 'no-store');
+      reply.header(SERVER_TIME_HEADER, deps.clock()).header('cache-control', 'no-store');
     done();
   });
 
@@ -65,8 +65,8 @@ export async function buildServer(parts: Parts, { webRoot, appOrigins, ...option
       new Refusal(429, 'too_many_tries', 'Too many tries. Wait a minute and try again.'),
   });
 
-  await registerRoutes(app, parts, routes);
+  await registerRoutes(app, deps, routes);
   await app.register((scope) => serveWebApp(scope, webRoot));
-  scheduleReminders(app, parts);
+  scheduleReminders(app, deps);
   return app;
 }

@@ -1,10 +1,10 @@
 import { resolve } from 'node:path';
 import { createAccounts } from './auth/accounts';
-import { systemClock } from './parts';
 import { openPostgres } from './postgres/store';
 import type { PushSender } from './reminders/push-sender';
 import { randomCode } from './secrets';
 import { buildServer } from './server';
+import { systemClock } from './server-deps';
 import { readSettings } from './settings';
 
 /** The production server: PostgreSQL, real accounts and the web build. */
@@ -22,7 +22,7 @@ export async function start(push?: PushSender) {
       store,
       signIn: createAccounts(store, systemClock),
       clock: systemClock,
-      drawCode: randomCode,
+      randomDigits: randomCode,
       push,
       publicUrl: PUBLIC_URL,
     },

@@ -38,7 +38,7 @@ export interface Table<Row> {
 export type Tables = { [Name in keyof Rows]: Table<Rows[Name]> };
 
 /** A store only keeps and finds records. The rules live in the use cases, so they exist once. */
-export interface Records extends Tables {
+export interface Db extends Tables {
   /** Bookings, each with its pet, member and service. */
   diary(
     where: Where<Rows['bookings']>,
@@ -46,16 +46,16 @@ export interface Records extends Tables {
   ): Promise<(DiaryEntry & { member: Pick<Rows['memberships'], 'petsOnLeaving'> })[]>;
 }
 
-export interface Transaction extends Records {
+export interface Transaction extends Db {
   /** Waits for the shop's other writers and raises its revision. */
   lockShop(where: { id: string } | { accountId: string }): Promise<Rows['shops'] | undefined>;
 }
 
-export interface Store extends Records {
+export interface Store extends Db {
   /** Keeps all of the work's writes or, if it throws, none. */
   transact<Result>(work: (db: Transaction) => Promise<Result>): Promise<Result>;
   /** Reads that all see the same moment. */
-  snapshot<Result>(work: (db: Records) => Promise<Result>): Promise<Result>;
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;
 }
 

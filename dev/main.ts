@@ -1,7 +1,7 @@
-import { type Parts, systemClock } from '@/api/parts';
 import { openPostgres } from '@/api/postgres/store';
 import { randomCode } from '@/api/secrets';
 import { buildServer } from '@/api/server';
+import { type ServerDeps, systemClock } from '@/api/server-deps';
 import { stopWith } from '@/api/settings';
 import { copyScannerEngine } from '@/scripts/scanner-engine';
 import { DEMO_CODE, seedDemo } from './demo/seed';
@@ -18,10 +18,10 @@ const {
 } = process.env;
 const [mode, type = 'groomer'] = process.argv.slice(2);
 
-async function demoLines(parts: Parts) {
+async function demoLines(deps: ServerDeps) {
   if (type !== 'groomer' && type !== 'clinic')
     throw new Error('The demos are "npm run demo" and "npm run demo -- clinic".');
-  const { shop, staff, memberLink } = await seedDemo(parts, FIXED_TOKEN, type);
+  const { shop, staff, memberLink } = await seedDemo(deps, FIXED_TOKEN, type);
   return [
     `PINs       ${staff.map(({ name, role, pin }) => `${pin} ${name} (${role})`).join(', ')}`,
     `A code     ${DEMO_CODE}`,
@@ -35,20 +35,20 @@ async function main() {
   // The demo is always made afresh, so that its diary is around now and no database is filled with it.
   const inMemory = !DATABASE_URL || mode === 'demo';
   const store = inMemory ? createMemoryStore() : await openPostgres(DATABASE_URL);
-  const parts: Parts = {
+  const deps: ServerDeps = {
     store,
     signIn: await fixedOwner(store),
     clock: systemClock,
-    drawCode: randomCode,
+    randomDigits: randomCode,
     push: { send: async (_, title, body) => console.log(`Push: ${title}: ${body}`) },
     publicUrl: new URL(PUBLIC_URL).origin,
   };
   const counter = `http://localhost:${APP_PORT}`;
   const apiUrl = `http://${HOST}:${PORT}`;
-  const lines = mode === 'demo' ? await demoLines(parts) : [];
-  const app = await buildServer(parts, {
+  const lines = mode === 'demo' ? await demoLines(deps) : [];
+  const app = await buildServer(deps, {
     logger: { level: 'warn' },
-    appOrigins: [counter, `http://127.0.0.1:${APP_PORT}`, parts.publicUrl],
+    appOrigins: [counter, `http://127.0.0.1:${APP_PORT}`, deps.publicUrl],
   });
   await app.listen({ host: HOST, port: Number(PORT) });
   await copyScannerEngine();

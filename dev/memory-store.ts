@@ -1,5 +1,5 @@
-import { found } from '@/api/desk';
 import { tables } from '@/api/postgres/tables';
+import { found } from '@/api/shop-context';
 import {
   type Condition,
   conditionsOf,
@@ -80,7 +80,7 @@ export function createMemoryStore(): Store {
     };
   }
 
-  function recordsOn(draft?: Data): Transaction {
+  function dbOn(draft?: Data): Transaction {
     const db = Object.fromEntries(
       Object.keys(tables).map((name) => [name, table(name, draft)]),
     ) as unknown as Tables;
@@ -110,9 +110,9 @@ export function createMemoryStore(): Store {
   }
 
   return {
-    ...recordsOn(),
-    transact: (work) => inTurn((draft) => work(recordsOn(draft))),
-    snapshot: (work) => work(recordsOn(committed)),
+    ...dbOn(),
+    transact: (work) => inTurn((draft) => work(dbOn(draft))),
+    snapshot: (work) => work(dbOn(committed)),
     close: async () => undefined,
   };
 }

@@ -4,14 +4,14 @@ import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import type { Day } from '@/domain/calendar';
 import { applyToBooking, bookingIdOf, stampsMoved } from '@/domain/ledger';
+import { attachWrite, outcomeWrite } from '@/domain/queued-writes';
 import type { Booking, BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
 import type { Member, StampCard } from '@/domain/schemas/member';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { addStamps, CARD_SIZE, freeOnes } from '@/domain/stamps';
-import { attachTap, outcomeTap } from '@/domain/taps';
 import { diaryQuery } from '@/repositories/shop';
 import { feelSaved } from '@/services/haptics';
-import { newTapper, useIsHeldUp, usePendingChanges } from './useQueue';
+import { newWriteMeta, useIsHeldUp, usePendingChanges } from './useQueue';
 
 /** A day's bookings with the unsent taps laid over them, and the ids of those that have some. */
 export function useDiary(day: Day) {
@@ -55,21 +55,25 @@ export function useMarkBooking() {
     member?: Member,
     walkIn?: Purchase | null,
   ): Promise<void> {
-    const tap = outcomeTap(newTapper(), entry, status);
-    ownChanges.add(tap.key);
+    const queued = outcomeWrite(newWriteMeta(), entry, status);
+    ownChanges.add(queued.key);
     await queue.add(
-      walkIn ? [tap, attachTap(newTapper(), walkIn, applyToBooking(tap.change.booking, tap.change))] : [tap],
+      walkIn
+        ? [queued, attachWrite(newWriteMeta(), walkIn, applyToBooking(queued.change.booking, queued.change))]
+        : [queued],
     );
     feelSaved();
 
     const stamp =
-      member && stampsMoved(entry, tap.change) > 0 && ` ${describeNewStamp(addStamps(member.stampCard, 1))}`;
+      member &&
+      stampsMoved(entry, queued.change) > 0 &&
+      ` ${describeNewStamp(addStamps(member.stampCard, 1))}`;
     showToast(`${entry.pet.name} ${OUTCOMES[status]}.${stamp || ''}`, {
       kind: stamp ? 'stamp' : 'done',
       action:
         status !== 'done'
           ? undefined
-          : { label: 'Undo', run: () => mark(applyToBooking(entry, tap.change), 'booked') },
+          : { label: 'Undo', run: () => mark(applyToBooking(entry, queued.change), 'booked') },
     });
   };
 }

@@ -2,7 +2,7 @@ import { focusManager, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Day } from '@/domain/calendar';
-import { cache, keptDays } from '@/repositories/cache';
+import { cache, persistedDays } from '@/repositories/cache';
 import { rosterQuery } from '@/repositories/roster';
 import { checksQuery, diaryQuery, offersQuery, salesQuery } from '@/repositories/shop';
 
@@ -17,7 +17,7 @@ export function useKeepFresh(today: Day) {
   useQuery({ ...salesQuery(today), notifyOnChangeProps: [] });
 
   useEffect(() => {
-    const days = keptDays(today);
+    const days = persistedDays(today);
     cache.removeQueries({
       type: 'inactive',
       predicate: ({ queryKey: [name, day] }) =>

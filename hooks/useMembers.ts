@@ -6,7 +6,7 @@ import { LIMITS } from '@/domain/limits';
 import type { Member } from '@/domain/schemas/member';
 import { matches, memberSearchText, searchTerms } from '@/domain/search';
 import { cache } from '@/repositories/cache';
-import { keepMember, rosterQuery } from '@/repositories/roster';
+import { cacheMember, rosterQuery } from '@/repositories/roster';
 import { read } from '@/repositories/server';
 import { pendingChanges, type Queue } from '@/services/queue';
 import { usePendingChanges } from './useQueue';
@@ -40,7 +40,7 @@ export function useMember(id: string) {
     queryKey: ['member', id],
     enabled: !held,
     gcTime: 0,
-    queryFn: async () => Boolean(keepMember(await read(membersApi.get, { params: { id } }))),
+    queryFn: async () => Boolean(cacheMember(await read(membersApi.get, { params: { id } }))),
   });
   return { data: useWithPending(held), error, refetch };
 }

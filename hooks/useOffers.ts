@@ -2,14 +2,14 @@ import { useQuery } from '@tanstack/react-query';
 import { useCounter } from '@/contexts/counter';
 import { isOfferLive, type ShopToday } from '@/domain/offers';
 import { offersQuery } from '@/repositories/shop';
+import { useClock, useMinute } from './useClock';
 import { useDiary } from './useDiary';
-import { useMinute, useTicking } from './useTicking';
 
 /** Offers, newest first. They end by the tablet's clock, so offline too. */
 export function useOffers() {
   const { data, error, refetch } = useQuery(offersQuery);
   const offers = data ?? [];
-  const liveIds = useTicking((now) =>
+  const liveIds = useClock((now) =>
     offers.flatMap((offer) => (isOfferLive(offer, now) ? [offer.id] : [])).join(),
   );
   return {

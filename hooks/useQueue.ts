@@ -4,12 +4,12 @@ import { useShallow } from 'zustand/react/shallow';
 import { useCounter } from '@/contexts/counter';
 import { minutesBetween } from '@/domain/calendar';
 import type { Change } from '@/domain/ledger';
+import type { WriteMeta } from '@/domain/queued-writes';
 import { forbidden } from '@/domain/refusal';
-import type { Tapper } from '@/domain/taps';
 import { useSession } from '@/repositories/session';
 import { now, useConnection } from '@/services/connection';
 import { pendingChanges } from '@/services/queue';
-import { useTicking } from './useTicking';
+import { useClock } from './useClock';
 
 /** The changes that are still on their way to the server, in order, to lay over what it last said. */
 export const usePendingChanges = (concerns: (change: Change) => unknown) =>
@@ -23,7 +23,7 @@ export function useIsHeldUp(): boolean {
   const { state } = useCounter().queue;
   const online = useConnection((connection) => connection.online);
   return (
-    useTicking((at) =>
+    useClock((at) =>
       state
         .getState()
         .items.some((item) => item.refusal === null && Math.abs(minutesBetween(item.at, at)) > 1 / 60),
@@ -40,7 +40,7 @@ export function useQueueItems() {
   };
 }
 
-export function newTapper(): Tapper {
+export function newWriteMeta(): WriteMeta {
   const { atTill } = useSession.getState();
   if (!atTill) throw forbidden('no_staff', 'Enter a staff PIN first.');
   return { key: randomUUID(), staffId: atTill.staffId, at: now() };

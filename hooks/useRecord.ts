@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { minutesBetween } from '@/domain/calendar';
 import { now } from '@/services/connection';
 import { Unreachable } from '@/services/http';
-import { useTicking } from './useTicking';
+import { useClock } from './useClock';
 
 const ASK_EVERY_MS = 1500;
 const TRUST_MINUTES = 4.5 / 60;
@@ -24,7 +24,7 @@ export function useRecord<Record>(name: string, readRecord: () => Promise<Record
       );
     },
   });
-  const stale = useTicking((at) => data !== undefined && minutesBetween(data.askedAt, at) > TRUST_MINUTES);
+  const stale = useClock((at) => data !== undefined && minutesBetween(data.askedAt, at) > TRUST_MINUTES);
   return {
     data: stale ? undefined : data?.record,
     error: data?.error ?? (stale ? new Unreachable() : null),

@@ -5,12 +5,12 @@ import { showToast } from '@/contexts/toast';
 import { type Day, dayRange } from '@/domain/calendar';
 import { applyToSales, subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
+import { acceptWrite, voidWrite } from '@/domain/queued-writes';
 import { roleToVoid, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { acceptTap, voidTap } from '@/domain/taps';
 import { checksQuery, salesQuery } from '@/repositories/shop';
 import { now } from '@/services/connection';
-import { newTapper, useIsHeldUp, usePendingChanges } from './useQueue';
+import { newWriteMeta, useIsHeldUp, usePendingChanges } from './useQueue';
 import { useRole } from './useRole';
 
 /** Sales with the unsent ones that belong among them, newest first, and the ids of those still on their way. */
@@ -46,7 +46,7 @@ export function useChecks() {
 
 export function useAcceptSale() {
   const { queue } = useCounter();
-  return (sale: Purchase) => queue.add([acceptTap(newTapper(), sale)]);
+  return (sale: Purchase) => queue.add([acceptWrite(newWriteMeta(), sale)]);
 }
 
 /** Undoes sales, after the owner's PIN if any is over 10 minutes old. Answers whether it did. */
@@ -55,7 +55,7 @@ export function useUndoSales() {
   const { obtain } = useRole();
   return async (sales: readonly Purchase[]) => {
     if (sales.some((sale) => roleToVoid(sale, now()) === 'owner') && !(await obtain('owner'))) return false;
-    await queue.add(sales.map((sale) => voidTap(newTapper(), sale)));
+    await queue.add(sales.map((sale) => voidWrite(newWriteMeta(), sale)));
     showToast(`Sale of ${money(takings(sales))} undone.`);
     return true;
   };

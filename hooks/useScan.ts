@@ -8,7 +8,7 @@ import { invalid } from '@/domain/refusal';
 import type { Product } from '@/domain/schemas/catalogue';
 import { readTagCode } from '@/domain/tag-code';
 import { cache } from '@/repositories/cache';
-import { keepMember, rosterQuery } from '@/repositories/roster';
+import { cacheMember, rosterQuery } from '@/repositories/roster';
 import { read } from '@/repositories/server';
 import { Unreachable } from '@/services/http';
 import { scans } from '@/services/key-reader';
@@ -19,7 +19,7 @@ async function ownerOfTag(code: string) {
   const pet = pets?.find(({ tagCode }) => tagCode === code);
   if (pet) return { memberId: pet.memberId, petId: pet.id };
   const { member, petId } = await read(membersApi.byTag, { params: { code } });
-  keepMember(member);
+  cacheMember(member);
   return { memberId: member.id, petId };
 }
 

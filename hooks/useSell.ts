@@ -4,17 +4,17 @@ import { useCounter } from '@/contexts/counter';
 import { hideToast } from '@/contexts/toast';
 import { isLive, isPaid } from '@/domain/bookings';
 import type { SaleChoice } from '@/domain/pricing';
+import { saleWrite } from '@/domain/queued-writes';
 import { conflict } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { stampsOn } from '@/domain/stamps';
-import { saleTap } from '@/domain/taps';
 import { type PlannedSale, planSales, splitQuantity } from '@/domain/till';
 import { STATUS_WORDS } from '@/domain/wording';
 import { now } from '@/services/connection';
 import { feelSaved } from '@/services/haptics';
 import { askAboutSale } from './till-questions';
 import { latestMember } from './useMembers';
-import { newTapper } from './useQueue';
+import { newWriteMeta } from './useQueue';
 
 const LEAVING_MS = 1000;
 export const PAID_ELSEWHERE = 'Already paid on another tablet';
@@ -49,11 +49,11 @@ export function useSell() {
       );
       return answer !== undefined && sellAll(buyer, answered);
     }
-    const taps = plan.map(({ change }) => saleTap(newTapper(), change, shop.currency));
-    await queue.add(taps);
+    const writes = plan.map(({ change }) => saleWrite(newWriteMeta(), change, shop.currency));
+    await queue.add(writes);
     addToBill(
       member.id,
-      taps.map(({ change }) => change.purchase),
+      writes.map(({ change }) => change.purchase),
       stampsOn(member.stampCard),
     );
     hideToast();

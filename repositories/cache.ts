@@ -24,19 +24,19 @@ export const cache = new QueryClient({
 });
 
 /** For what the tablet keeps. It stays fresh until the shop's revision moves. */
-export const KEPT = { staleTime: Infinity, gcTime: Infinity };
+export const PERSISTED = { staleTime: Infinity, gcTime: Infinity };
 
 /** Yesterday, today and the six days after. */
-export const keptDays = (today: Day) => [-1, 0, 1, 2, 3, 4, 5, 6].map((days) => shiftDay(today, days));
+export const persistedDays = (today: Day) => [-1, 0, 1, 2, 3, 4, 5, 6].map((days) => shiftDay(today, days));
 
 export const isSetup = (queryName: unknown) =>
   ['shop', 'staff', 'services', 'products', 'offers'].includes(String(queryName));
 
 /** The allow-list. Nothing else reaches the tablet's storage, and so no clinical or custody record does. */
-function isKept({ queryKey: [name, day], state }: Query): boolean {
+function isPersisted({ queryKey: [name, day], state }: Query): boolean {
   const shop = cache.getQueryData<Shop | null>(['shop']);
   if (!shop || state.data === undefined) return false;
-  if (name === 'diary') return keptDays(dayOf(shop, now())).includes(String(day));
+  if (name === 'diary') return persistedDays(dayOf(shop, now())).includes(String(day));
   if (name === 'sales') return day === dayOf(shop, now());
   return name === 'roster' || name === 'checks' || isSetup(name);
 }
@@ -54,7 +54,10 @@ let nextSave: Promise<void> | null = null;
 export function saveCacheSoon(): Promise<void> {
   nextSave ??= new Promise((resolve) => setTimeout(resolve, SAVE_AFTER_MS)).then(() => {
     nextSave = null;
-    return persistQueryClientSave({ ...persistence, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+    return persistQueryClientSave({
+      ...persistence,
+      dehydrateOptions: { shouldDehydrateQuery: isPersisted },
+    });
   });
   return nextSave;
 }
@@ -65,7 +68,7 @@ const lastSeen = new WeakMap<Query, unknown>();
 cache.getQueryCache().subscribe(({ type, query }) => {
   if (type !== 'updated' || lastSeen.get(query) === query.state.data) return;
   lastSeen.set(query, query.state.data);
-  if (isKept(query)) void saveCacheSoon();
+  if (isPersisted(query)) void saveCacheSoon();
 });
 
 /** A cache that cannot be read is dropped by the library, and the server has it all. */

@@ -16,7 +16,7 @@ cache.getQueryCache().subscribe((event) => {
 });
 
 /** Called after every poll. Whatever was read before this revision is read again: now if it is on screen, else when next wanted. */
-export function catchUp(heard: typeof latest) {
+export function invalidateOutdated(heard: typeof latest) {
   latest = heard;
   void cache.invalidateQueries({
     predicate: (query) => query.state.fetchStatus === 'idle' && readUnder.get(query) !== revisionFor(query),

@@ -6,7 +6,7 @@ import { notFound } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
 import { cache, POLL_MS } from './cache';
-import { catchUp } from './freshness';
+import { invalidateOutdated } from './freshness';
 import { read } from './server';
 import { nullWithoutShop, shopQuery } from './shop';
 
@@ -51,7 +51,7 @@ export const rosterQuery = queryOptions({
       minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined,
     );
     const held = cache.getQueryData<Roster>(KEY) ?? { members: [] };
-    catchUp({ revision, setupRevision });
+    invalidateOutdated({ revision, setupRevision });
     if (!whole && revision === held.revision) return held;
     if (!whole) return { revision, members: merge(held.members, items, left) };
     renewedAt = now();
@@ -66,7 +66,7 @@ export const rosterQuery = queryOptions({
   },
 });
 
-export const keepMember = (member: Member) =>
+export const cacheMember = (member: Member) =>
   cache.setQueryData<Roster>(KEY, (held = { members: [] }) => ({
     ...held,
     members: merge(held.members, [member]),

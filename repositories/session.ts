@@ -2,7 +2,7 @@ import { create } from 'zustand';
 import type { Instant } from '@/domain/calendar';
 import { now } from '@/services/connection';
 import { usePreferences } from '@/services/preferences';
-import { keepSecret, readSecret } from '@/services/secrets';
+import { writeSecret, readSecret } from '@/services/secrets';
 import { clearCache, restoreCache } from './cache';
 
 export const TOKEN_KEY = 'wagtill.token';
@@ -32,7 +32,7 @@ export async function restoreSession() {
 
 /** Starts or ends a session. The shop's cached data goes; its queue stays. */
 export async function changeSession(token: string | null, expired = false) {
-  await keepSecret(TOKEN_KEY, token);
+  await writeSecret(TOKEN_KEY, token);
   const cleared = clearCache();
   useSession.setState({ token, expired, atTill: null, firstRun: false });
   usePreferences.setState({ counterMode: false });

@@ -12,7 +12,7 @@ import type { Purchase } from '@/domain/schemas/purchase';
 import type { Shop } from '@/domain/schemas/shop';
 import { cacheStorage } from '@/services/cache-storage';
 import { usePreferences } from '@/services/preferences';
-import { cache, KEPT, POLL_MS } from './cache';
+import { cache, PERSISTED, POLL_MS } from './cache';
 import { read } from './server';
 import { lockTill } from './session';
 
@@ -40,45 +40,45 @@ export const shopQuery = queryOptions<Shop | null>({
 });
 
 export const staffQuery = queryOptions({
-  ...KEPT,
+  ...PERSISTED,
   queryKey: ['staff'],
   queryFn: () => read(staffApi.list).then(itemsOf),
 });
 
 export const servicesQuery = queryOptions({
-  ...KEPT,
+  ...PERSISTED,
   queryKey: ['services'],
   queryFn: () => read(servicesApi.list).then(itemsOf),
 });
 
 export const productsQuery = queryOptions({
-  ...KEPT,
+  ...PERSISTED,
   queryKey: ['products'],
   queryFn: () => read(productsApi.list).then(itemsOf),
 });
 
 export const offersQuery = queryOptions({
-  ...KEPT,
+  ...PERSISTED,
   queryKey: ['offers'],
   queryFn: () => read(offersApi.list).then(itemsOf),
 });
 
 export const diaryQuery = (date: Day) =>
   queryOptions({
-    ...KEPT,
+    ...PERSISTED,
     queryKey: ['diary', date],
     queryFn: () => read(diaryApi.day, { query: { date } }).then(itemsOf),
   });
 
 export const salesQuery = (date: Day) =>
   queryOptions({
-    ...KEPT,
+    ...PERSISTED,
     queryKey: ['sales', date],
     queryFn: () => read(salesApi.day, { query: { date } }).then(itemsOf),
   });
 
 export const checksQuery = queryOptions({
-  ...KEPT,
+  ...PERSISTED,
   queryKey: ['checks'],
   queryFn: () => read(salesApi.toCheck).then(itemsOf),
 });

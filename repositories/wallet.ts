@@ -10,7 +10,7 @@ import {
 import type { Welcome } from '@/domain/endpoints/join';
 import { isRefusal } from '@/domain/refusal';
 import { http } from '@/services/connection';
-import { keepSecret, readSecret } from '@/services/secrets';
+import { writeSecret, readSecret } from '@/services/secrets';
 import { cache } from './cache';
 
 /** One membership, on the member's own phone. It has nothing to do with the counter's session. */
@@ -28,8 +28,8 @@ export const useWallet = create(
     name: 'wagtill.cards',
     storage: createJSONStorage(() => ({
       getItem: readSecret,
-      setItem: keepSecret,
-      removeItem: (name) => keepSecret(name, null),
+      setItem: writeSecret,
+      removeItem: (name) => writeSecret(name, null),
     })),
     skipHydration: true,
   }),

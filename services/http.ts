@@ -16,7 +16,7 @@ export class Unreachable extends Error {
 export const isFinal = (error: unknown): error is Refusal =>
   error instanceof Refusal && error.status < 500 && ![401, 408, 429].includes(error.status);
 
-interface Line {
+interface HttpDeps {
   serverUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   /** Called as a request starts. What it returns hears the server's time, or null if no answer came. */
@@ -24,7 +24,7 @@ interface Line {
 }
 
 export const createHttp =
-  ({ serverUrl, fetch, listen }: Line) =>
+  ({ serverUrl, fetch, listen }: HttpDeps) =>
   async ({ method, url, body }: Call, credentials: Credentials): Promise<unknown> => {
     const heard = listen();
     const abort = new AbortController();

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
+import { type QueuedWrite, saleCall } from '@/domain/queued-writes';
 import { Refusal } from '@/domain/refusal';
-import { saleCall, type Tap } from '@/domain/taps';
 import { isFinal } from './http';
 
 const FORMAT_VERSION = 2;
@@ -10,7 +10,7 @@ const LONGEST_WAIT_MS = 30_000;
 /** After this many failures in a row, the first tap is shown as stuck if the server is answering other calls. */
 export const STUCK_AFTER = 3;
 
-export interface Queued extends Tap {
+export interface QueueEntry extends QueuedWrite {
   version: typeof FORMAT_VERSION;
   order: number;
   /** Why it stands in "Not saved". Null while it waits to be sent. */
@@ -24,23 +24,23 @@ export interface QueueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
-interface QueueParts<Reply> {
+interface QueueDeps<Reply> {
   shopId: string;
   storage: QueueStorage;
-  send(tap: Tap): Promise<Reply>;
+  send(queued: QueuedWrite): Promise<Reply>;
   /** Puts the server's answer where the screens read it. */
-  absorb(reply: Reply): void;
+  cacheReply(reply: Reply): void;
   /** Settles once what was absorbed would survive a restart. */
-  whenKept(): Promise<unknown>;
+  whenPersisted(): Promise<unknown>;
 }
 
 /** In format 1 a sale's call left the server to choose. Its change has all that the tablet showed. */
-function fromFormat1({ change, call, ...item }: Queued): Queued {
+function fromFormat1({ change, call, ...item }: QueueEntry): QueueEntry {
   return { ...item, change, call: change.kind === 'sale' ? saleCall(change) : call, version: FORMAT_VERSION };
 }
 
 /** An entry that is damaged, or from a later release, stays in storage untouched and must not hold up the rest. */
-function readStored(text: string | null): Queued[] {
+function readStored(text: string | null): QueueEntry[] {
   try {
     const item = JSON.parse(text ?? '');
     if (item.version === 1) return [fromFormat1(item)];
@@ -50,10 +50,11 @@ function readStored(text: string | null): Queued[] {
   }
 }
 
-const recordIdOf = ({ change }: Tap) => (change.kind === 'barcode' ? change.productId : subjectOf(change));
+const recordIdOf = ({ change }: QueuedWrite) =>
+  change.kind === 'barcode' ? change.productId : subjectOf(change);
 
 /** The changes to sales and bookings that are still on their way to the server, in order. */
-export const pendingChanges = (items: readonly Queued[]) =>
+export const pendingChanges = (items: readonly QueueEntry[]) =>
   items.flatMap(({ refusal, change }) => (refusal === null && change.kind !== 'barcode' ? [change] : []));
 
 export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
@@ -62,26 +63,26 @@ export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
  * One shop's taps on their way to the server, in order. Each is stored under a key of its own, so two windows cannot
  * overwrite each other's. Sending one twice is harmless, so whenever there is doubt it is kept.
  */
-export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: QueueParts<Reply>) {
-  const state = createStore(() => ({ items: [] as Queued[], failures: 0 }));
-  const keyOf = ({ key }: Tap) => queuePrefix(shopId) + key;
+export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPersisted }: QueueDeps<Reply>) {
+  const state = createStore(() => ({ items: [] as QueueEntry[], failures: 0 }));
+  const keyOf = ({ key }: QueuedWrite) => queuePrefix(shopId) + key;
   const sent = new Set<string>();
   let lastOrder = 0;
   let running: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let stopped = false;
 
-  const others = (taps: readonly Tap[]) =>
-    state.getState().items.filter((item) => !taps.some(({ key }) => key === item.key));
-  const show = (items: Queued[]) => state.setState({ items: sortBy(items, ({ order }) => order) });
+  const others = (writes: readonly QueuedWrite[]) =>
+    state.getState().items.filter((item) => !writes.some(({ key }) => key === item.key));
+  const show = (items: QueueEntry[]) => state.setState({ items: sortBy(items, ({ order }) => order) });
   const next = () => (stopped ? undefined : state.getState().items.find(({ refusal }) => refusal === null));
 
-  async function keep(items: Queued[]) {
+  async function keep(items: QueueEntry[]) {
     await storage.multiSet(items.map((item) => [keyOf(item), JSON.stringify(item)]));
     show([...others(items), ...items.filter(({ key }) => !sent.has(key))]);
   }
 
-  async function deliver(item: Queued) {
+  async function deliver(item: QueueEntry) {
     let reply: Reply;
     try {
       reply = await send(item);
@@ -90,12 +91,12 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
       return keep([{ ...item, refusal: error.message }]);
     }
     if (stopped) return;
-    absorb(reply);
+    cacheReply(reply);
     sent.add(item.key);
     show(others([item]));
     // Until the answer is on disk, the stored tap is what a restart with no network would show. If it stays, it is sent again.
     const forget = () => storage.multiRemove([keyOf(item)]).catch(() => undefined);
-    void whenKept().then(forget, forget);
+    void whenPersisted().then(forget, forget);
   }
 
   async function drain() {
@@ -135,9 +136,9 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
     },
 
     /** Resolves once the taps are stored. If it rejects, they will not be sent. */
-    async add(taps: readonly Tap[]) {
-      const items = taps.map((tap): Queued => ({
-        ...tap,
+    async add(writes: readonly QueuedWrite[]) {
+      const items = writes.map((queued): QueueEntry => ({
+        ...queued,
         version: FORMAT_VERSION,
         order: (lastOrder = Math.max(lastOrder + 1, Date.now())),
         refusal: null,
@@ -156,7 +157,7 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
     },
 
     /** Later taps on the same sale or booking go with it, or a sale would come back without its Undo. */
-    async retry(item: Queued) {
+    async retry(item: QueueEntry) {
       const chain = state
         .getState()
         .items.filter((each) => each.order >= item.order && recordIdOf(each) === recordIdOf(item));
@@ -164,13 +165,13 @@ export function createQueue<Reply>({ shopId, storage, send, absorb, whenKept }: 
       void run();
     },
 
-    async setAside(item: Queued) {
+    async setAside(item: QueueEntry) {
       await keep([{ ...item, refusal: 'The server kept failing on this one.' }]);
       state.setState({ failures: 0 });
       void run();
     },
 
-    dismiss: (item: Queued) => storage.multiRemove([keyOf(item)]).then(() => show(others([item]))),
+    dismiss: (item: QueueEntry) => storage.multiRemove([keyOf(item)]).then(() => show(others([item]))),
 
     stop() {
       stopped = true;

@@ -2,5 +2,5 @@ import * as SecureStore from 'expo-secure-store';
 
 export const readSecret = (name: string) => SecureStore.getItemAsync(name);
 
-export const keepSecret = (name: string, value: string | null) =>
+export const writeSecret = (name: string, value: string | null) =>
   value === null ? SecureStore.deleteItemAsync(name) : SecureStore.setItemAsync(name, value);

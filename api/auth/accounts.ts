@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { hash, verify } from '@node-rs/argon2';
 import { plusDays } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
-import type { Parts } from '../parts';
 import { newToken, sha256 } from '../secrets';
+import type { ServerDeps } from '../server-deps';
 import type { Rows, Store } from '../store';
 import type { SignInService } from './sign-in-service';
 
@@ -13,17 +13,17 @@ const SHORTEST_PASSWORD = 10;
 // Keyboards differ in how they compose an accented letter.
 const hashPassword = (password: string) => hash(password.normalize());
 
-async function opens(account: Rows['accounts'] | undefined, password: string) {
+async function passwordMatches(account: Rows['accounts'] | undefined, password: string) {
   if (account) return verify(account.passwordHash, password.normalize());
   // An unknown email takes as long as a wrong password.
   await hashPassword(password);
   return false;
 }
 
-export const createAccounts = (store: Store, clock: Parts['clock']): SignInService => ({
+export const createAccounts = (store: Store, clock: ServerDeps['clock']): SignInService => ({
   async signIn(email, password) {
     const account = await store.accounts.first({ email });
-    if (!(await opens(account, password)) || !account) return null;
+    if (!(await passwordMatches(account, password)) || !account) return null;
     return store.transact(async (db) => {
       // Takes the account's row, so that a reset made while the password was being checked leaves no session behind.
       if (!(await db.accounts.update(account, { email }))) return null;
@@ -52,7 +52,7 @@ export const createAccounts = (store: Store, clock: Parts['clock']): SignInServi
 
   signOut: (token) => store.sessions.remove({ tokenHash: sha256(token) }),
 
-  isPassword: async (id, password) => opens(await store.accounts.first({ id }), password),
+  isPassword: async (id, password) => passwordMatches(await store.accounts.first({ id }), password),
 });
 
 /** Creates the account, or resets its password and revokes its tokens. */

@@ -3,8 +3,8 @@ import { Refusal } from '@/domain/refusal';
 import { OK, route } from '../http/route';
 
 export const authRoutes = [
-  route(authApi.health, async ({ parts }) => {
-    await parts.store.shops.find({}, { only: ['id'], limit: 1 }).catch(() => {
+  route(authApi.health, async ({ deps }) => {
+    await deps.store.shops.find({}, { only: ['id'], limit: 1 }).catch(() => {
       throw new Refusal(503, 'store_down', 'The database is not answering.');
     });
     return OK;
@@ -12,14 +12,14 @@ export const authRoutes = [
 
   route(authApi.openApi, ({ reply }) => reply.server.swagger()),
 
-  route(authApi.signIn, async ({ parts }, { body }) => {
-    const token = await parts.signIn.signIn(body.email, body.password);
+  route(authApi.signIn, async ({ deps }, { body }) => {
+    const token = await deps.signIn.signIn(body.email, body.password);
     if (!token) throw new Refusal(401, 'wrong_password', 'That email and password don’t match.');
     return { token };
   }),
 
-  route(authApi.signOut, async ({ parts, token }) => {
-    await parts.signIn.signOut(token);
+  route(authApi.signOut, async ({ deps, token }) => {
+    await deps.signIn.signOut(token);
     return OK;
   }),
 ];

@@ -3,60 +3,67 @@ import { productWithBarcode } from '@/domain/barcode';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { conflict } from '@/domain/refusal';
 import { byName } from '@/domain/search';
-import { type Desk, found } from '../desk';
 import { route, type StaffCaller } from '../http/route';
 import { liveOffers, withdrawOffer } from '../offers/offers';
+import { found, type ShopContext } from '../shop-context';
 import type { Table, Where } from '../store';
 
 type Listed = { id: string; shopId: string; archived: boolean; deleted: boolean };
 
 /** What services and products have in common. */
-function shelf<Row extends Listed & { name: string }>(tableOf: (desk: Desk) => Table<Row>) {
-  const where = ({ shop }: Desk, id?: string) =>
+function itemCrud<Row extends Listed & { name: string }>(tableOf: (context: ShopContext) => Table<Row>) {
+  const where = ({ shop }: ShopContext, id?: string) =>
     ({ ...(id && { id }), shopId: shop.id, deleted: false }) as Where<Row>;
-  const get = async (desk: Desk, id: string) => found(await tableOf(desk).first(where(desk, id)), 'Item');
+  const get = async (context: ShopContext, id: string) =>
+    found(await tableOf(context).first(where(context, id)), 'Item');
 
-  async function change(desk: Desk, id: string, changes: Partial<Row> | Partial<Listed>): Promise<Row> {
-    const item = await get(desk, id);
-    await tableOf(desk).update(where(desk, id), changes as Partial<Row>);
+  async function change(
+    context: ShopContext,
+    id: string,
+    changes: Partial<Row> | Partial<Listed>,
+  ): Promise<Row> {
+    const item = await get(context, id);
+    await tableOf(context).update(where(context, id), changes as Partial<Row>);
     // Nobody could book an offer for a service that is gone.
     if (changes.archived)
-      for (const offer of await liveOffers(desk))
-        if (offer.serviceId === id) await withdrawOffer(desk, offer.id);
+      for (const offer of await liveOffers(context))
+        if (offer.serviceId === id) await withdrawOffer(context, offer.id);
     return { ...item, ...changes };
   }
 
   return {
     get,
     change,
-    list: async (desk: Desk) => ({ items: byName((await tableOf(desk).find(where(desk))) as Row[]) }),
-    async add(desk: StaffCaller, fields: () => Promise<Omit<Row, keyof Listed>>) {
-      const id = await desk.once(async () => {
+    list: async (context: ShopContext) => ({
+      items: byName((await tableOf(context).find(where(context))) as Row[]),
+    }),
+    async add(context: StaffCaller, fields: () => Promise<Omit<Row, keyof Listed>>) {
+      const id = await context.once(async () => {
         const item = {
           ...(await fields()),
           id: randomUUID() as string,
-          shopId: desk.shop.id,
+          shopId: context.shop.id,
           archived: false,
           deleted: false,
         } as Row;
-        await tableOf(desk).insert(item);
+        await tableOf(context).insert(item);
         return item.id;
       });
-      return get(desk, id);
+      return get(context, id);
     },
-    async remove(desk: Desk, id: string, reference: object | undefined) {
-      await change(desk, id, { archived: true, deleted: !reference });
+    async remove(context: ShopContext, id: string, reference: object | undefined) {
+      await change(context, id, { archived: true, deleted: !reference });
       return { outcome: reference ? 'archived' : 'deleted' } as const;
     },
   };
 }
 
-const services = shelf(({ db }) => db.services);
-const products = shelf(({ db }) => db.products);
+const services = itemCrud(({ db }) => db.services);
+const products = itemCrud(({ db }) => db.products);
 
 /** One scan must sell one product. */
 async function withOwnBarcode<Fields extends { barcode?: string | null }>(
-  { db, shop }: Desk,
+  { db, shop }: ShopContext,
   fields: Fields,
   id?: string,
 ) {
@@ -72,29 +79,31 @@ async function withOwnBarcode<Fields extends { barcode?: string | null }>(
 
 export const catalogueRoutes = [
   route(servicesApi.list, services.list),
-  route(servicesApi.create, (desk, { body }) => services.add(desk, async () => body)),
-  route(servicesApi.update, (desk, { params, body }) => services.change(desk, params.id, body)),
-  route(servicesApi.remove, async (desk, { params: { id: serviceId } }) => {
-    const { bookings, purchases, offers } = desk.db;
+  route(servicesApi.create, (context, { body }) => services.add(context, async () => body)),
+  route(servicesApi.update, (context, { params, body }) => services.change(context, params.id, body)),
+  route(servicesApi.remove, async (context, { params: { id: serviceId } }) => {
+    const { bookings, purchases, offers } = context.db;
     const reference =
       (await bookings.first({ serviceId })) ??
       (await purchases.first({ serviceId })) ??
-      (await offers.first({ shopId: desk.shop.id, serviceId }));
-    return services.remove(desk, serviceId, reference);
+      (await offers.first({ shopId: context.shop.id, serviceId }));
+    return services.remove(context, serviceId, reference);
   }),
 
   route(productsApi.list, products.list),
-  route(productsApi.create, (desk, { body }) =>
-    products.add(desk, () => withOwnBarcode(desk, { defaultPackDays: null, barcode: null, ...body })),
+  route(productsApi.create, (context, { body }) =>
+    products.add(context, () => withOwnBarcode(context, { defaultPackDays: null, barcode: null, ...body })),
   ),
-  route(productsApi.update, async (desk, { params: { id }, body }) =>
-    products.change(desk, id, await withOwnBarcode(desk, body, id)),
+  route(productsApi.update, async (context, { params: { id }, body }) =>
+    products.change(context, id, await withOwnBarcode(context, body, id)),
   ),
-  route(productsApi.setBarcode, async (desk, { params: { id }, body }) => {
-    await desk.once(async () => (await products.change(desk, id, await withOwnBarcode(desk, body, id))).id);
-    return { product: await products.get(desk, id) };
+  route(productsApi.setBarcode, async (context, { params: { id }, body }) => {
+    await context.once(
+      async () => (await products.change(context, id, await withOwnBarcode(context, body, id))).id,
+    );
+    return { product: await products.get(context, id) };
   }),
-  route(productsApi.remove, async (desk, { params }) =>
-    products.remove(desk, params.id, await desk.db.purchases.first({ productId: params.id })),
+  route(productsApi.remove, async (context, { params }) =>
+    products.remove(context, params.id, await context.db.purchases.first({ productId: params.id })),
   ),
 ];

@@ -3,25 +3,28 @@ import { plusDays } from '@/domain/calendar';
 import { isCodeValid, termsOf } from '@/domain/offers';
 import { conflict, Refusal } from '@/domain/refusal';
 import type { Code } from '@/domain/schemas/offer';
-import type { Desk } from '../desk';
 import { markSeen } from '../members/seen';
 import { activeMembership } from '../members/view';
 import { offerOf } from '../offers/offers';
-import type { Parts } from '../parts';
+import type { ServerDeps } from '../server-deps';
+import type { ShopContext } from '../shop-context';
 
 const REST_DAYS = 7;
 const ALL_CODES = 10_000;
 
 /** The drawn digits or, if they are in use or resting, some that are not. */
-async function freeDigits({ db, shop, now }: Desk, drawCode: Parts['drawCode']): Promise<string> {
+async function freeDigits(
+  { db, shop, now }: ShopContext,
+  randomDigits: ServerDeps['randomDigits'],
+): Promise<string> {
   const resting = { shopId: shop.id, expiresAt: { gt: plusDays(now, -REST_DAYS) } };
-  const drawn = drawCode();
+  const drawn = randomDigits();
   if (!(await db.codes.first({ ...resting, code: drawn }))) return drawn;
   const taken = new Set((await db.codes.find(resting, { only: ['code'] })).map(({ code }) => code));
   const free = Array.from({ length: ALL_CODES }, (_, digits) => String(digits).padStart(4, '0')).filter(
     (code) => !taken.has(code),
   );
-  const code = free[Number(drawCode()) % free.length];
+  const code = free[Number(randomDigits()) % free.length];
   if (!code)
     throw conflict(
       'no_codes_left',
@@ -32,14 +35,14 @@ async function freeDigits({ db, shop, now }: Desk, drawCode: Parts['drawCode']):
 
 /** A member has one code for an offer, so asking again gives the same one. With no offer it stands for the member discount. */
 export async function giveCode(
-  desk: Desk,
-  drawCode: Parts['drawCode'],
+  context: ShopContext,
+  randomDigits: ServerDeps['randomDigits'],
   memberId: string,
   offerId: string | null = null,
 ): Promise<Code> {
-  const { db, shop, now } = desk;
-  await activeMembership(desk, memberId);
-  const offer = offerId ? await offerOf(desk, offerId) : null;
+  const { db, shop, now } = context;
+  await activeMembership(context, memberId);
+  const offer = offerId ? await offerOf(context, offerId) : null;
   if (offer && offer.status !== 'active') throw conflict('offer_ended', 'This offer has ended.', 'offerId');
 
   const theirs = { memberId, shopId: shop.id, offerId };
@@ -55,26 +58,26 @@ export async function giveCode(
     id: randomUUID(),
     shopId: shop.id,
     memberId,
-    code: await freeDigits(desk, drawCode),
+    code: await freeDigits(context, randomDigits),
     issuedAt: now,
     expiresAt: offer?.expiresAt ?? plusDays(now, 1),
     redeemedAt: null,
     spentOn: null,
   };
   await db.codes.insert(code);
-  await markSeen(desk, memberId);
+  await markSeen(context, memberId);
   return code;
 }
 
-export async function validCode({ db, shop, now }: Desk, digits: string): Promise<Code> {
+export async function validCode({ db, shop, now }: ShopContext, digits: string): Promise<Code> {
   const code = await db.codes.first({ shopId: shop.id, code: digits, expiresAt: { gt: now } });
   if (!code || !isCodeValid(code, now)) throw new Refusal(404, 'code_not_valid', 'Code not valid');
   return code;
 }
 
-export async function redeemCode(desk: Desk, digits: string): Promise<string> {
-  const { id, memberId } = await validCode(desk, digits);
-  await desk.db.codes.update({ id }, { redeemedAt: desk.now });
-  await markSeen(desk, memberId);
+export async function redeemCode(context: ShopContext, digits: string): Promise<string> {
+  const { id, memberId } = await validCode(context, digits);
+  await context.db.codes.update({ id }, { redeemedAt: context.now });
+  await markSeen(context, memberId);
   return id;
 }

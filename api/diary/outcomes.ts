@@ -7,15 +7,15 @@ import { mayTakeOffer, termsOf } from '@/domain/offers';
 import { conflict } from '@/domain/refusal';
 import type { Booking, OutcomeInput } from '@/domain/schemas/booking';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
-import type { Desk } from '../desk';
 import { saveCard } from '../members/stamps';
 import { type MemberView, viewAnyMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
 import { flagPayments, reviewChecks } from '../sales/checks';
+import type { ShopContext } from '../shop-context';
 import { checkPet } from './booking';
 import { diaryEntryOf } from './read';
 
-async function checkRevival({ db }: Desk, { serviceId, startAt, petId }: Booking, member: MemberView) {
+async function checkRevival({ db }: ShopContext, { serviceId, startAt, petId }: Booking, member: MemberView) {
   if (!member.active) throw conflict('member_left', `${member.name} is no longer a member.`);
   checkPet(member, petId);
   if (await db.bookings.first({ serviceId, startAt, status: { in: LIVE_STATUSES } })) {
@@ -24,17 +24,17 @@ async function checkRevival({ db }: Desk, { serviceId, startAt, petId }: Booking
 }
 
 export async function setStatus(
-  desk: Desk,
+  context: ShopContext,
   tap: { id: string; staffId: string | null; changeId: string },
   input: OutcomeInput,
 ) {
   const { id, staffId, changeId } = tap;
-  const at = earlier(input.occurredAt ?? desk.now, desk.now);
-  const entry = await diaryEntryOf(desk, id);
+  const at = earlier(input.occurredAt ?? context.now, context.now);
+  const entry = await diaryEntryOf(context, id);
   checkMove(entry, input, at);
   const { service, pet } = entry;
-  const before = await viewAnyMember(desk, entry.memberId, entry.startAt);
-  if (!isLive(entry)) await checkRevival(desk, entry, before);
+  const before = await viewAnyMember(context, entry.memberId, entry.startAt);
+  if (!isLive(entry)) await checkRevival(context, entry, before);
 
   const change: OutcomeChange = {
     kind: 'outcome',
@@ -48,7 +48,7 @@ export async function setStatus(
   // While it was cancelled, its offer may have gone to another of the member's visits or sales.
   const terms = !isLive(entry) && entry.offerId && !mayTakeOffer(before, entry.offerId) ? termsOf() : {};
   const booking = { ...applyToBooking(entry, change), ...terms };
-  await desk.db.bookings.update(
+  await context.db.bookings.update(
     { id },
     {
       ...terms,
@@ -60,21 +60,21 @@ export async function setStatus(
     },
   );
   const after = { ...applyToLedger(before, change), visits: upsert(before.visits, booking) };
-  if (!isLive(booking)) await flagPayments(desk, [booking], input.keptPayments);
-  if (!isLive(entry) && isPaid(entry)) await reviewChecks(desk, before, after);
+  if (!isLive(booking)) await flagPayments(context, [booking], input.keptPayments);
+  if (!isLive(entry) && isPaid(entry)) await reviewChecks(context, before, after);
   const reason = `${service.name} for ${pet.name}${input.status === 'booked' ? ', undone' : ''}`;
-  const member = await saveCard(desk, before, after, { reason, staffId, at });
-  if (BATH_KINDS.includes(service.kind)) await refreshReminder(desk, member, pet.id, 'bath');
+  const member = await saveCard(context, before, after, { reason, staffId, at });
+  if (BATH_KINDS.includes(service.kind)) await refreshReminder(context, member, pet.id, 'bath');
   return { booking, member };
 }
 
 /** For a member who leaves or a pet that is gone. Cancelling moves no stamp; the caller sees to the reminders. */
-export async function cancelUpcoming(desk: Desk, whose: { memberId: string; petId?: string }) {
-  const { db, shop, now } = desk;
+export async function cancelUpcoming(context: ShopContext, whose: { memberId: string; petId?: string }) {
+  const { db, shop, now } = context;
   const upcoming = { ...whose, shopId: shop.id, status: 'booked', startAt: { gte: now } } as const;
   const cancelled = { status: 'cancelled', changeId: randomUUID(), changedAt: now, updatedBy: null } as const;
   await flagPayments(
-    desk,
+    context,
     (await db.bookings.find(upcoming)).map((booking) => ({ ...booking, ...cancelled })),
   );
   await db.bookings.update(upcoming, cancelled);

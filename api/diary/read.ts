@@ -1,10 +1,10 @@
 import type { DiaryEntry } from '@/domain/schemas/booking';
-import { type Desk, found } from '../desk';
+import { found, type ShopContext } from '../shop-context';
 import type { Range, Rows, Where } from '../store';
 
 /** The shop's bookings, each with its service as it was booked. A former member's pet is as it was when they left. */
 export async function readDiary(
-  { db, shop }: Desk,
+  { db, shop }: ShopContext,
   where: Where<Rows['bookings']>,
   range?: Range<Rows['bookings']>,
 ): Promise<DiaryEntry[]> {
@@ -16,5 +16,5 @@ export async function readDiary(
   return entries;
 }
 
-export const diaryEntryOf = async (desk: Desk, id: string) =>
-  found((await readDiary(desk, { id }))[0], 'Booking');
+export const diaryEntryOf = async (context: ShopContext, id: string) =>
+  found((await readDiary(context, { id }))[0], 'Booking');

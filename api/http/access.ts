@@ -4,16 +4,16 @@ import { conflict, forbidden, invalid, Refusal } from '@/domain/refusal';
 import { changeKey } from '@/domain/schemas/booking';
 import { id } from '@/domain/schemas/fields';
 import { mayActAs, type Role } from '@/domain/schemas/staff';
-import { type Desk, deskAt } from '../desk';
-import type { Parts } from '../parts';
 import { sha256 } from '../secrets';
-import type { Records, Rows, Transaction } from '../store';
+import type { ServerDeps } from '../server-deps';
+import { type ShopContext, shopContext } from '../shop-context';
+import type { Db, Rows, Transaction } from '../store';
 import { describeFault } from './errors';
 import type { Caller, Route, StaffCaller } from './route';
 
 const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
-export async function memberWithToken(db: Records, token: string | null) {
+export async function memberWithToken(db: Db, token: string | null) {
   const member = token && (await db.members.first({ tokenHash: sha256(token) }));
   if (!member) throw signedOut();
   return member;
@@ -23,7 +23,7 @@ export type Identity = { token: string | null; member?: Rows['members']; account
 
 /** Checks the token, before any body is read. */
 export async function identify(
-  { store, signIn }: Parts,
+  { store, signIn }: ServerDeps,
   access: Access,
   request: FastifyRequest,
 ): Promise<Identity> {
@@ -35,7 +35,7 @@ export async function identify(
   return { token, accountId };
 }
 
-async function actingStaff({ db, shop }: Desk, access: Role | 'queued', request: FastifyRequest) {
+async function actingStaff({ db, shop }: ShopContext, access: Role | 'queued', request: FastifyRequest) {
   const staffId = id.safeParse(request.headers['x-staff-id']).data;
   const staff = staffId && (await db.staff.first({ id: staffId, shopId: shop.id }));
   if (staff && access === 'queued') return staff;
@@ -54,7 +54,12 @@ function keyOf(request: FastifyRequest) {
   return key.data;
 }
 
-async function once({ db, shop }: Desk, key: string, request: FastifyRequest, write: () => Promise<string>) {
+async function once(
+  { db, shop }: ShopContext,
+  key: string,
+  request: FastifyRequest,
+  write: () => Promise<string>,
+) {
   const requestHash = sha256(JSON.stringify([request.routeOptions.url, request.params, request.body]));
   const used = await db.usedKeys.first({ shopId: shop.id, key });
   if (used && used.requestHash !== requestHash)
@@ -77,39 +82,39 @@ export async function lockFor({ path }: Endpoint, db: Transaction, accountId: st
 
 /** Runs a route for its caller. A staff member's write gets the shop's lock and a transaction here, so none can forget them. */
 export async function serve(
-  parts: Parts,
+  deps: ServerDeps,
   { endpoint, handle }: Route,
   identity: Identity,
   reply: FastifyReply,
 ) {
-  const { store, clock } = parts;
+  const { store, clock } = deps;
   const { request, log } = reply;
   const { access } = endpoint;
   const { accountId = '' } = identity;
-  const caller: Caller = { ...identity, parts, now: clock(), reply, log };
+  const caller: Caller = { ...identity, deps, now: clock(), reply, log };
   if (access === 'public' || access === 'member' || access === 'account') return handle(caller, request);
 
   const followUps: (() => Promise<void>)[] = [];
 
-  const atDesk = async (db: Records, shop: Rows['shops'] | undefined) => {
+  const inShop = async (db: Db, shop: Rows['shops'] | undefined) => {
     if (!shop) throw new Refusal(404, 'no_shop', 'Set up your shop first.');
-    const desk = deskAt(db, shop, clock());
-    if (access === 'counter') return handle({ ...caller, ...desk }, request);
+    const context = shopContext(db, shop, clock());
+    if (access === 'counter') return handle({ ...caller, ...context }, request);
     const key = endpoint.keyed ? keyOf(request) : undefined;
     const staffCaller: StaffCaller = {
       ...caller,
-      ...desk,
+      ...context,
       key,
-      staff: await actingStaff(desk, access, request),
-      once: (write) => (key ? once(desk, key, request, write) : write()),
+      staff: await actingStaff(context, access, request),
+      once: (write) => (key ? once(context, key, request, write) : write()),
       afterCommit: (work) => followUps.push(work),
     };
     return handle(staffCaller, request);
   };
 
   if (access === 'counter' || endpoint.method === 'GET' || endpoint.readOnly)
-    return atDesk(store, await store.shops.first({ accountId }));
-  const result = await store.transact(async (db) => atDesk(db, await lockFor(endpoint, db, accountId)));
+    return inShop(store, await store.shops.first({ accountId }));
+  const result = await store.transact(async (db) => inShop(db, await lockFor(endpoint, db, accountId)));
   for (const work of followUps)
     work().catch((error) => log.error(describeFault(error), 'Follow-up work failed'));
   return result;

@@ -4,8 +4,8 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Endpoint } from '@/domain/endpoints/endpoint';
-import type { Parts } from '../parts';
-import { type Identity, identify, serve } from './access';
+import type { ServerDeps } from '../server-deps';
+import { identify, type Identity, serve } from './access';
 import type { Route } from './route';
 
 const serializers = new WeakMap<z.ZodType, (value: unknown) => string>();
@@ -31,7 +31,7 @@ const schemaOf = ({ summary, access, keyed, params, query, body, reply }: Endpoi
   response: { 200: reply },
 });
 
-export async function registerRoutes(app: FastifyInstance, parts: Parts, routes: readonly Route[]) {
+export async function registerRoutes(app: FastifyInstance, deps: ServerDeps, routes: readonly Route[]) {
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>
@@ -60,8 +60,8 @@ export async function registerRoutes(app: FastifyInstance, parts: Parts, routes:
       schema: schemaOf(route.endpoint),
       bodyLimit: bodyBytes,
       config: perMinute ? { rateLimit: { max: perMinute, timeWindow: '1 minute' } } : {},
-      onRequest: async (request) => void identities.set(request, await identify(parts, access, request)),
-      handler: (request, reply) => serve(parts, route, identities.get(request) as Identity, reply),
+      onRequest: async (request) => void identities.set(request, await identify(deps, access, request)),
+      handler: (request, reply) => serve(deps, route, identities.get(request) as Identity, reply),
     });
   }
 }

@@ -1,12 +1,12 @@
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import type { Instant } from '@/domain/calendar';
 import type { Endpoint, ParsedOf, ReplyOf } from '@/domain/endpoints/endpoint';
-import type { Desk } from '../desk';
-import type { Parts } from '../parts';
+import type { ServerDeps } from '../server-deps';
+import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 
 export interface Caller {
-  parts: Parts;
+  deps: ServerDeps;
   now: Instant;
   token: string | null;
   reply: FastifyReply;
@@ -17,7 +17,7 @@ export interface MemberCaller extends Caller {
   member: Rows['members'];
 }
 
-export interface StaffCaller extends Caller, Desk {
+export interface StaffCaller extends Caller, ShopContext {
   staff: Rows['staff'];
   key: string | undefined;
   /** Runs a write once for its Idempotency-Key, and answers with the id of the record that it made or changed. */
@@ -30,7 +30,7 @@ interface Callers {
   public: Caller;
   member: MemberCaller;
   account: Caller & { accountId: string; token: string };
-  counter: Caller & Desk;
+  counter: Caller & ShopContext;
   queued: StaffCaller;
   staff: StaffCaller;
   clinician: StaffCaller;

@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { plusMinutes } from '@/domain/calendar';
 import { conflict, Refusal } from '@/domain/refusal';
-import { type Desk, found } from '../desk';
 import { withShop } from '../me/profile-lock';
 import { activeMembership } from '../members/view';
-import type { Parts } from '../parts';
 import { newLinkToken, newToken, sha256 } from '../secrets';
+import type { ServerDeps } from '../server-deps';
+import { found, type ShopContext } from '../shop-context';
 import { welcome } from './join';
 
 const LINK_MINUTES = 10;
 
 /** A shop could scan the link itself, so it must not open anything that was closed to that shop. */
-async function checkLinkable(desk: Desk, memberId: string) {
-  const { db, shop } = desk;
-  if ((await activeMembership(desk, memberId)).shared)
+async function checkLinkable(context: ShopContext, memberId: string) {
+  const { db, shop } = context;
+  if ((await activeMembership(context, memberId)).shared)
     throw conflict(
       'link_refused',
       'This member has joined another shop too, so a phone cannot be linked from here.',
@@ -29,9 +29,9 @@ async function checkLinkable(desk: Desk, memberId: string) {
   }
 }
 
-export async function offerLink(desk: Desk, staffId: string, memberId: string) {
-  const { db, shop, now } = desk;
-  await checkLinkable(desk, memberId);
+export async function offerLink(context: ShopContext, staffId: string, memberId: string) {
+  const { db, shop, now } = context;
+  await checkLinkable(context, memberId);
   const linkToken = newLinkToken();
   const link = {
     id: randomUUID(),
@@ -48,22 +48,22 @@ export async function offerLink(desk: Desk, staffId: string, memberId: string) {
   return { ...link, linkToken };
 }
 
-export async function claimLink(parts: Parts, linkToken: string) {
+export async function claimLink(deps: ServerDeps, linkToken: string) {
   const spent = new Refusal(
     404,
     'old_link',
     'This link has been used or is too old. Ask at the counter for a new one.',
   );
-  const usable = { tokenHash: sha256(linkToken), usedAt: null, expiresAt: { gt: parts.clock() } };
-  const link = await parts.store.phoneLinks.first(usable);
+  const usable = { tokenHash: sha256(linkToken), usedAt: null, expiresAt: { gt: deps.clock() } };
+  const link = await deps.store.phoneLinks.first(usable);
   if (!link) throw spent;
-  return withShop(parts, link.memberId, link.shopId, async (desk) => {
-    const { db, now } = desk;
+  return withShop(deps, link.memberId, link.shopId, async (context) => {
+    const { db, now } = context;
     if (!(await db.phoneLinks.update(usable, { usedAt: now }))) throw spent;
-    await checkLinkable(desk, link.memberId);
+    await checkLinkable(context, link.memberId);
     const token = newToken();
     // The earlier phone loses its sign-in and its notifications.
     await db.members.update({ id: link.memberId }, { tokenHash: sha256(token), pushToken: null });
-    return welcome(desk, found(await db.members.first({ id: link.memberId }), 'Member'), token);
+    return welcome(context, found(await db.members.first({ id: link.memberId }), 'Member'), token);
   });
 }

@@ -4,17 +4,17 @@ import { plusDays } from '@/domain/calendar';
 import { formatMoney } from '@/domain/money';
 import { conflict, invalid } from '@/domain/refusal';
 import type { BookingInput } from '@/domain/schemas/booking';
-import type { Desk } from '../desk';
 import { addBooking } from '../diary/booking';
 import { setStatus } from '../diary/outcomes';
 import { diaryEntryOf } from '../diary/read';
+import type { ShopContext } from '../shop-context';
 import { ownBooking } from './shop-view';
 
 export async function bookOwn(
-  desk: Desk,
+  context: ShopContext,
   { totalCents = Infinity, ...input }: BookingInput & { totalCents?: number },
 ) {
-  const { db, shop, now } = desk;
+  const { db, shop, now } = context;
   if (input.startAt < now) throw invalid('startAt', 'That time has passed. Choose a later one.');
   if (input.startAt > plusDays(now, BOOK_AHEAD_DAYS))
     throw invalid('startAt', `You can book up to ${BOOK_AHEAD_DAYS} days ahead.`);
@@ -30,7 +30,7 @@ export async function bookOwn(
       'too_many_bookings',
       `You can hold ${MOST_FUTURE_BOOKINGS} bookings at a time. Ask the shop for more.`,
     );
-  const booking = await ownBooking(desk, await addBooking(desk, null, input));
+  const booking = await ownBooking(context, await addBooking(context, null, input));
   if (booking.totalCents > totalCents)
     throw conflict(
       'price_changed',
@@ -39,10 +39,10 @@ export async function bookOwn(
   return booking;
 }
 
-export async function cancelOwn(desk: Desk, id: string) {
-  if (desk.now > cancelUntil(await diaryEntryOf(desk, id))) {
+export async function cancelOwn(context: ShopContext, id: string) {
+  if (context.now > cancelUntil(await diaryEntryOf(context, id))) {
     throw conflict('too_late', `You can cancel until ${CANCEL_HOURS} hours before. Please call the shop.`);
   }
-  await setStatus(desk, { id, staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
-  return ownBooking(desk, id);
+  await setStatus(context, { id, staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
+  return ownBooking(context, id);
 }

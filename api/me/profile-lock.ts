@@ -1,44 +1,44 @@
-import { type Desk, deskAt, found } from '../desk';
 import type { Profile } from '../members/profile';
 import { activeMembership } from '../members/view';
-import type { Parts } from '../parts';
+import type { ServerDeps } from '../server-deps';
+import { found, type ShopContext, shopContext } from '../shop-context';
 
 /** Changes a member's own details, holding the lock of every shop that sees them and of one that they are joining. */
 export async function withProfile<Result>(
-  parts: Parts,
+  deps: ServerDeps,
   memberId: string,
   work: (profile: Profile) => Promise<Result>,
   joining?: string,
 ): Promise<Result> {
-  const { store, clock } = parts;
+  const { store, clock } = deps;
   const done = await store.transact(async (db) => {
     const shopsNow = async () => {
       const joined = await db.memberships.find({ memberId }, { only: ['shopId'] });
       return new Set([...joined.map(({ shopId }) => shopId), ...(joining ? [joining] : [])].sort());
     };
     // Locks are always taken in the same order, so that two of these cannot wait for each other.
-    const desks: Desk[] = [];
+    const contexts: ShopContext[] = [];
     for (const id of await shopsNow())
-      desks.push(deskAt(db, found(await db.lockShop({ id }), 'Shop'), clock()));
+      contexts.push(shopContext(db, found(await db.lockShop({ id }), 'Shop'), clock()));
     // If the member joined another shop during the wait, its lock may be out of order now, so this starts again.
     return (
-      (await shopsNow()).size === desks.length && {
-        result: await work({ db, now: clock(), memberId, desks }),
+      (await shopsNow()).size === contexts.length && {
+        result: await work({ db, now: clock(), memberId, contexts }),
       }
     );
   });
-  return done ? done.result : withProfile(parts, memberId, work, joining);
+  return done ? done.result : withProfile(deps, memberId, work, joining);
 }
 
 /** Makes a change in one shop, for one of its active members. */
 export const withShop = <Result>(
-  { store, clock }: Parts,
+  { store, clock }: ServerDeps,
   memberId: string,
   shopId: string,
-  work: (desk: Desk) => Promise<Result>,
+  work: (context: ShopContext) => Promise<Result>,
 ) =>
   store.transact(async (db) => {
-    const desk = deskAt(db, found(await db.lockShop({ id: shopId }), 'Member'), clock());
-    await activeMembership(desk, memberId);
-    return work(desk);
+    const context = shopContext(db, found(await db.lockShop({ id: shopId }), 'Member'), clock());
+    await activeMembership(context, memberId);
+    return work(context);
   });

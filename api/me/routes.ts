@@ -1,16 +1,16 @@
 import { meApi } from '@/domain/endpoints/me';
 import { byName } from '@/domain/search';
 import { giveCode } from '../codes/codes';
-import { found } from '../desk';
 import { type MemberCaller, OK, route } from '../http/route';
 import { endMembership } from '../members/leave';
-import { addPet, announceProfile, changePet } from '../members/profile';
+import { addPet, changePet, syncMemberships } from '../members/profile';
 import { setPermission } from '../records/permissions';
+import { found } from '../shop-context';
 import { bookOwn, cancelOwn } from './bookings';
 import { withProfile, withShop } from './profile-lock';
-import { cardSummary, freeSlots, visit, wholeCard } from './shop-view';
+import { cardSummary, freeSlots, memberShopContext, wholeCard } from './shop-view';
 
-async function profileOf({ parts: { store }, member }: MemberCaller) {
+async function profileOf({ deps: { store }, member }: MemberCaller) {
   const pets = byName(await store.pets.find({ memberId: member.id }));
   return {
     member,
@@ -23,74 +23,74 @@ export const meRoutes = [
   route(meApi.profile, profileOf),
 
   route(meApi.update, async (caller, { body }) => {
-    await withProfile(caller.parts, caller.member.id, async ({ db, desks, memberId }) => {
+    await withProfile(caller.deps, caller.member.id, async ({ db, contexts, memberId }) => {
       await db.members.update({ id: memberId }, body);
-      await announceProfile(desks, memberId);
+      await syncMemberships(contexts, memberId);
     });
     return profileOf({ ...caller, member: { ...caller.member, ...body } });
   }),
 
-  route(meApi.setPushToken, ({ parts, member }, { body }) =>
-    parts.store.members.update({ id: member.id }, body).then(() => OK),
+  route(meApi.setPushToken, ({ deps, member }, { body }) =>
+    deps.store.members.update({ id: member.id }, body).then(() => OK),
   ),
 
-  route(meApi.addPet, ({ parts, member }, { body }) =>
-    withProfile(parts, member.id, (profile) => addPet(profile, body)),
+  route(meApi.addPet, ({ deps, member }, { body }) =>
+    withProfile(deps, member.id, (profile) => addPet(profile, body)),
   ),
 
-  route(meApi.updatePet, ({ parts, member }, { params, body }) =>
-    withProfile(parts, member.id, (profile) => changePet(profile, params.id, body)),
+  route(meApi.updatePet, ({ deps, member }, { params, body }) =>
+    withProfile(deps, member.id, (profile) => changePet(profile, params.id, body)),
   ),
 
-  route(meApi.setPermission, ({ parts, member }, { body }) =>
-    withShop(parts, member.id, body.shopId, (desk) => setPermission(desk, member.id, body)),
+  route(meApi.setPermission, ({ deps, member }, { body }) =>
+    withShop(deps, member.id, body.shopId, (context) => setPermission(context, member.id, body)),
   ),
 
   route(meApi.shops, async (caller) => {
     const items = [];
-    for (const { shopId } of await caller.parts.store.memberships.find(
+    for (const { shopId } of await caller.deps.store.memberships.find(
       { memberId: caller.member.id, status: 'active' },
       { orderBy: ['joinedAt'] },
     )) {
-      const { desk, membership } = await visit(caller, shopId);
-      items.push(cardSummary(desk, membership));
+      const { context, membership } = await memberShopContext(caller, shopId);
+      items.push(cardSummary(context, membership));
     }
     return { items };
   }),
 
   route(meApi.card, async (caller, { params }) => {
-    const { desk, membership } = await visit(caller, params.shopId);
-    return wholeCard(desk, membership);
+    const { context, membership } = await memberShopContext(caller, params.shopId);
+    return wholeCard(context, membership);
   }),
 
-  route(meApi.leave, ({ parts, member }, { params }) =>
-    withShop(parts, member.id, params.shopId, (desk) => endMembership(desk, member.id)).then(() => OK),
+  route(meApi.leave, ({ deps, member }, { params }) =>
+    withShop(deps, member.id, params.shopId, (context) => endMembership(context, member.id)).then(() => OK),
   ),
 
   route(meApi.slots, async (caller, { params, query }) => ({
     items: await freeSlots(
-      (await visit(caller, params.shopId)).desk,
+      (await memberShopContext(caller, params.shopId)).context,
       caller.member.id,
       query.serviceId,
       query.date,
     ),
   })),
 
-  route(meApi.book, ({ parts, member }, { params, body }) =>
-    withShop(parts, member.id, params.shopId, (desk) => bookOwn(desk, { ...body, memberId: member.id })),
+  route(meApi.book, ({ deps, member }, { params, body }) =>
+    withShop(deps, member.id, params.shopId, (context) => bookOwn(context, { ...body, memberId: member.id })),
   ),
 
-  route(meApi.cancel, async ({ parts, member }, { params }) => {
+  route(meApi.cancel, async ({ deps, member }, { params }) => {
     const { id, shopId } = found(
-      await parts.store.bookings.first({ id: params.id, memberId: member.id }),
+      await deps.store.bookings.first({ id: params.id, memberId: member.id }),
       'Booking',
     );
-    return withShop(parts, member.id, shopId, (desk) => cancelOwn(desk, id));
+    return withShop(deps, member.id, shopId, (context) => cancelOwn(context, id));
   }),
 
-  route(meApi.claim, ({ parts, member }, { params, body }) =>
-    withShop(parts, member.id, params.shopId, (desk) =>
-      giveCode(desk, parts.drawCode, member.id, body.offerId),
+  route(meApi.claim, ({ deps, member }, { params, body }) =>
+    withShop(deps, member.id, params.shopId, (context) =>
+      giveCode(context, deps.randomDigits, member.id, body.offerId),
     ),
   ),
 ];

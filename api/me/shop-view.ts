@@ -7,7 +7,6 @@ import type { DiaryEntry } from '@/domain/schemas/booking';
 import { byName } from '@/domain/search';
 import { slotsOn } from '@/domain/slots';
 import { cardOf } from '@/domain/stamps';
-import { type Desk, deskAt, found } from '../desk';
 import { bookableService, bookingsOn } from '../diary/booking';
 import { readDiary } from '../diary/read';
 import type { MemberCaller } from '../http/route';
@@ -15,16 +14,17 @@ import { activeMembership, viewMember } from '../members/view';
 import { liveOffers, offerView, shopToday } from '../offers/offers';
 import { pendingReminders } from '../reminders/refresh';
 import { shopFront } from '../shop/shop';
+import { found, type ShopContext, shopContext } from '../shop-context';
 import type { Rows } from '../store';
 
 /** A desk for reading, at a shop where the caller is an active member. */
-export async function visit({ parts: { store }, member, now }: MemberCaller, shopId: string) {
-  const desk = deskAt(store, found(await store.shops.first({ id: shopId }), 'Member'), now);
-  return { desk, membership: await activeMembership(desk, member.id) };
+export async function memberShopContext({ deps: { store }, member, now }: MemberCaller, shopId: string) {
+  const context = shopContext(store, found(await store.shops.first({ id: shopId }), 'Member'), now);
+  return { context, membership: await activeMembership(context, member.id) };
 }
 
-export const cardSummary = (desk: Desk, { stamps, freeUsed }: Rows['memberships']) => ({
-  shop: shopFront(desk.shop),
+export const cardSummary = (context: ShopContext, { stamps, freeUsed }: Rows['memberships']) => ({
+  shop: shopFront(context.shop),
   stampCard: cardOf(stamps, freeUsed),
 });
 
@@ -34,7 +34,7 @@ const shownPrice = ({ totalCents, offerId, discountPct }: Price) => ({
 });
 
 /** Bookings as their member sees them, each with what was paid or what will be asked. */
-export async function ownBookings({ db, shop }: Desk, entries: readonly DiaryEntry[]) {
+export async function ownBookings({ db, shop }: ShopContext, entries: readonly DiaryEntry[]) {
   const services = indexById(await db.services.find({ shopId: shop.id }));
   return entries.map((booking) => ({
     ...booking,
@@ -47,30 +47,30 @@ export async function ownBookings({ db, shop }: Desk, entries: readonly DiaryEnt
   }));
 }
 
-export const ownBooking = async (desk: Desk, id: string) =>
-  found((await ownBookings(desk, await readDiary(desk, { id })))[0], 'Booking');
+export const ownBooking = async (context: ShopContext, id: string) =>
+  found((await ownBookings(context, await readDiary(context, { id })))[0], 'Booking');
 
-export async function wholeCard(desk: Desk, membership: Rows['memberships']) {
-  const { db, now } = desk;
+export async function wholeCard(context: ShopContext, membership: Rows['memberships']) {
+  const { db, now } = context;
   const { memberId, shopId } = membership;
-  const today = await shopToday(desk);
+  const today = await shopToday(context);
   const codes = await db.codes.find({ memberId, shopId, expiresAt: { gt: now } });
   const bookings = await readDiary(
-    desk,
+    context,
     { memberId, status: 'booked', startAt: { gte: now } },
     { orderBy: ['startAt'] },
   );
-  const offers = await liveOffers(desk);
+  const offers = await liveOffers(context);
   const sales = await db.purchases.find(
     { memberId, offerId: { in: offers.map(({ id }) => id) }, voidedAt: null },
     { only: ['offerId'] },
   );
   const used = [...sales, ...codes.filter((code) => !isCodeValid(code, now))].map(({ offerId }) => offerId);
   return {
-    ...cardSummary(desk, membership),
+    ...cardSummary(context, membership),
     services: byName(today.services),
-    bookings: await ownBookings(desk, bookings),
-    reminders: await pendingReminders(desk, { memberId }),
+    bookings: await ownBookings(context, bookings),
+    reminders: await pendingReminders(context, { memberId }),
     codes: codes.filter((code) => isCodeValid(code, now)),
     offers: offers.map((offer) => ({
       ...offerView(offer, now),
@@ -80,12 +80,12 @@ export async function wholeCard(desk: Desk, membership: Rows['memberships']) {
   };
 }
 
-export async function freeSlots(desk: Desk, memberId: string, serviceId: string, day: Day) {
-  const { shop, now } = desk;
-  const offers = day === dayOf(shop, now) ? await liveOffers(desk) : [];
-  const item = await bookableService(desk, serviceId);
-  const buyer = { shop, member: await viewMember(desk, memberId), at: now };
-  return slotsOn(shop, day, item, await bookingsOn(desk, day))
+export async function freeSlots(context: ShopContext, memberId: string, serviceId: string, day: Day) {
+  const { shop, now } = context;
+  const offers = day === dayOf(shop, now) ? await liveOffers(context) : [];
+  const item = await bookableService(context, serviceId);
+  const buyer = { shop, member: await viewMember(context, memberId), at: now };
+  return slotsOn(shop, day, item, await bookingsOn(context, day))
     .filter(
       ({ state, startAt }) => state === 'free' && startAt >= now && startAt <= plusDays(now, BOOK_AHEAD_DAYS),
     )

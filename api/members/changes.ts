@@ -1,14 +1,14 @@
 import { plusDays } from '@/domain/calendar';
 import { LEDGER_DAYS } from '@/domain/ledger';
 import { LIMITS } from '@/domain/limits';
-import type { Desk } from '../desk';
+import type { ShopContext } from '../shop-context';
 import { viewMembers } from './view';
 
 export const MOST_RECENT = { orderBy: ['lastSeenAt', 'id'], descending: true } as const;
 
 /** The most recent members, and anyone else in the diary that a tablet keeps. */
-async function allKept(desk: Desk) {
-  const { db, shop, now } = desk;
+async function wholeRoster(context: ShopContext) {
+  const { db, shop, now } = context;
   const active = { shopId: shop.id, status: 'active' } as const;
   const recent = await db.memberships.find(active, { ...MOST_RECENT, limit: LIMITS.cachedMembers });
   const due = await db.bookings.find(
@@ -18,22 +18,22 @@ async function allKept(desk: Desk) {
   const missing = new Set(due.map(({ memberId }) => memberId));
   for (const { memberId } of recent) missing.delete(memberId);
   const others = await db.memberships.find({ ...active, memberId: { in: [...missing] } });
-  return { whole: true, items: await viewMembers(desk, [...recent, ...others]), left: [] };
+  return { whole: true, items: await viewMembers(context, [...recent, ...others]), left: [] };
 }
 
-export async function changesSince(desk: Desk, since: number | undefined) {
-  const { db, shop } = desk;
+export async function changesSince(context: ShopContext, since: number | undefined) {
+  const { db, shop } = context;
   // A tablet is ahead of the shop only when the database was restored from a backup.
-  if (since === undefined || since > shop.revision) return allKept(desk);
+  if (since === undefined || since > shop.revision) return wholeRoster(context);
   const changed = await db.memberships.find(
     { shopId: shop.id, revision: { gt: since } },
     { orderBy: ['revision'], limit: LIMITS.cachedMembers },
   );
-  if (changed.length === LIMITS.cachedMembers) return allKept(desk);
+  if (changed.length === LIMITS.cachedMembers) return wholeRoster(context);
   return {
     whole: false,
     items: await viewMembers(
-      desk,
+      context,
       changed.filter(({ status }) => status === 'active'),
     ),
     left: changed.filter(({ status }) => status === 'left').map(({ memberId }) => memberId),

@@ -3,13 +3,13 @@ import { conflict } from '@/domain/refusal';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
 import { digitsOf, fold } from '@/domain/search';
-import type { Desk } from '../desk';
+import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
-import { announceProfile, insertPets } from './profile';
+import { insertPets, syncMemberships } from './profile';
 
 /** The memberships with this name and number. Two people may share a number. */
 export async function namesakes(
-  { db, shop }: Desk,
+  { db, shop }: ShopContext,
   { name, phone }: ContactInput,
   status: 'active' | 'left',
 ) {
@@ -23,7 +23,7 @@ export async function namesakes(
 }
 
 export async function startMembership(
-  { db, shop, now }: Desk,
+  { db, shop, now }: ShopContext,
   { id: memberId, name, phone, email }: Rows['members'],
 ) {
   await db.memberships.insert({
@@ -49,7 +49,7 @@ export async function startMembership(
 
 /** Makes a new member of this shop. One added at the counter has no token until a phone is linked. */
 export async function enrol(
-  desk: Desk,
+  context: ShopContext,
   { name, phone, email = '' }: ContactInput,
   pets: readonly PetInput[],
   tokenHash: string | null,
@@ -62,16 +62,16 @@ export async function enrol(
     email,
     pushToken: null,
     tokenHash,
-    createdAt: desk.now,
+    createdAt: context.now,
   };
-  await desk.db.members.insert(member);
-  await insertPets(desk, member.id, pets);
-  await startMembership(desk, member);
-  await announceProfile([desk], member.id);
+  await context.db.members.insert(member);
+  await insertPets(context, member.id, pets);
+  await startMembership(context, member);
+  await syncMemberships([context], member.id);
   return member;
 }
 
-export const resumeMembership = ({ db, shop, now }: Desk, memberId: string) =>
+export const resumeMembership = ({ db, shop, now }: ShopContext, memberId: string) =>
   db.memberships.update(
     { memberId, shopId: shop.id, status: 'left' },
     { status: 'active', joinedAt: now, lastSeenAt: now, petsOnLeaving: [] },
@@ -79,28 +79,28 @@ export const resumeMembership = ({ db, shop, now }: Desk, memberId: string) =>
 
 /** A former member who never had a phone cannot rejoin by QR, so adding them again gives them their card back. */
 export async function addAtCounter(
-  desk: Desk,
+  context: ShopContext,
   contact: ContactInput,
   pets: readonly PetInput[],
 ): Promise<string> {
-  const { db } = desk;
-  if ((await namesakes(desk, contact, 'active')).length > 0)
+  const { db } = context;
+  if ((await namesakes(context, contact, 'active')).length > 0)
     throw conflict('already_member', `${contact.name} is already a member, with this number.`, 'name');
-  const left = await namesakes(desk, contact, 'left');
+  const left = await namesakes(context, contact, 'left');
   const former = await db.members.first({
     id: { in: left.map(({ memberId }) => memberId) },
     tokenHash: null,
   });
-  if (!former) return (await enrol(desk, contact, pets, null)).id;
+  if (!former) return (await enrol(context, contact, pets, null)).id;
 
   const known = (await db.pets.find({ memberId: former.id, gone: false })).map(({ name }) => fold(name));
   await insertPets(
-    desk,
+    context,
     former.id,
     pets.filter(({ name }) => !known.includes(fold(name))),
   );
   await db.members.update({ id: former.id }, { email: contact.email || undefined });
-  await resumeMembership(desk, former.id);
-  await announceProfile([desk], former.id);
+  await resumeMembership(context, former.id);
+  await syncMemberships([context], former.id);
   return former.id;
 }

@@ -1,14 +1,14 @@
-import type { Desk } from '../desk';
 import { cancelUpcoming } from '../diary/outcomes';
+import type { ShopContext } from '../shop-context';
 import { activeMembership } from './view';
 
 /** Ends a membership. The stamps stay for a rejoin; the permissions don't. */
-export async function endMembership(desk: Desk, memberId: string) {
-  const { db, shop, now } = desk;
-  const { id } = await activeMembership(desk, memberId);
+export async function endMembership(context: ShopContext, memberId: string) {
+  const { db, shop, now } = context;
+  const { id } = await activeMembership(context, memberId);
   const theirs = { memberId, shopId: shop.id };
   const pets = await db.pets.find({ memberId });
-  await cancelUpcoming(desk, { memberId });
+  await cancelUpcoming(context, { memberId });
   await db.codes.update({ ...theirs, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
   await db.phoneLinks.update({ ...theirs, expiresAt: { gt: now } }, { expiresAt: now });
   await db.reminders.remove({ ...theirs, sentAt: null });

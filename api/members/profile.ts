@@ -5,21 +5,21 @@ import { invalid } from '@/domain/refusal';
 import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
 import { REMINDER_KINDS } from '@/domain/schemas/reminder';
 import { memberSearchText } from '@/domain/search';
-import { type Desk, found } from '../desk';
 import { cancelUpcoming } from '../diary/outcomes';
 import { refreshReminder } from '../reminders/refresh';
 import { newTagCode } from '../secrets';
+import { found, type ShopContext } from '../shop-context';
 import { viewAnyMember } from './view';
 
 /** A member's own details, with a locked desk at each shop that sees them. */
-export interface Profile extends Pick<Desk, 'db' | 'now'> {
+export interface Profile extends Pick<ShopContext, 'db' | 'now'> {
   memberId: string;
-  desks: readonly Desk[];
+  contexts: readonly ShopContext[];
 }
 
 /** Tells each shop's search and tablets that the member's details or pets changed. */
-export async function announceProfile(desks: readonly Desk[], memberId: string) {
-  for (const { db, shop } of desks) {
+export async function syncMemberships(contexts: readonly ShopContext[], memberId: string) {
+  for (const { db, shop } of contexts) {
     const { name, phone, email } = found(await db.members.first({ id: memberId }), 'Member');
     const searchText = memberSearchText({ name, phone }, await db.pets.find({ memberId }));
     await db.memberships.update(
@@ -36,7 +36,7 @@ function checkBirthDate(birthDate: string | null | undefined, now: Instant, fiel
 }
 
 export async function insertPets(
-  { db, now }: Pick<Desk, 'db' | 'now'>,
+  { db, now }: Pick<ShopContext, 'db' | 'now'>,
   memberId: string,
   inputs: readonly PetInput[],
 ) {
@@ -63,7 +63,7 @@ export async function insertPets(
 }
 
 export async function addPet(profile: Profile, input: PetInput): Promise<Pet> {
-  const { db, memberId, desks, now } = profile;
+  const { db, memberId, contexts, now } = profile;
   checkBirthDate(input.birthDate, now, 'birthDate');
   const pets = await db.pets.find({ memberId });
   // Sending the form again after a lost reply must not make a second pet.
@@ -72,12 +72,12 @@ export async function addPet(profile: Profile, input: PetInput): Promise<Pet> {
   );
   if (same) throw invalid('name', `${same.name} is already on this card`);
   const [pet] = await insertPets(profile, memberId, [input]);
-  await announceProfile(desks, memberId);
+  await syncMemberships(contexts, memberId);
   return found(pet, 'Pet');
 }
 
 export async function changePet(
-  { db, now, memberId, desks }: Profile,
+  { db, now, memberId, contexts }: Profile,
   id: string,
   input: PetChanges,
 ): Promise<Pet> {
@@ -86,11 +86,11 @@ export async function changePet(
   const changes = input.breed === '' ? { ...input, breed: null } : input;
   const pet = { ...before, ...changes };
   await db.pets.update({ id }, changes);
-  for (const desk of pet.gone === before.gone ? [] : desks) {
-    if (pet.gone) await cancelUpcoming(desk, { memberId, petId: id });
-    const member = await viewAnyMember(desk, memberId);
-    for (const kind of REMINDER_KINDS) await refreshReminder(desk, member, id, kind);
+  for (const context of pet.gone === before.gone ? [] : contexts) {
+    if (pet.gone) await cancelUpcoming(context, { memberId, petId: id });
+    const member = await viewAnyMember(context, memberId);
+    for (const kind of REMINDER_KINDS) await refreshReminder(context, member, id, kind);
   }
-  await announceProfile(desks, memberId);
+  await syncMemberships(contexts, memberId);
   return pet;
 }

@@ -3,32 +3,32 @@ import { LIMITS } from '@/domain/limits';
 import { forbidden, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
 import { readTagCode } from '@/domain/tag-code';
-import { type Desk, found } from '../desk';
 import { readDiary } from '../diary/read';
 import { readPage } from '../http/page';
 import { OK, route } from '../http/route';
+import { found, type ShopContext } from '../shop-context';
 import { changesSince, MOST_RECENT } from './changes';
 import { addAtCounter } from './enrol';
 import { endMembership } from './leave';
-import { addPet, announceProfile, changePet, type Profile } from './profile';
+import { addPet, changePet, type Profile, syncMemberships } from './profile';
 import { adjustStamps } from './stamps';
-import { activeMembership, atOneMoment, viewMember, viewMembers } from './view';
+import { activeMembership, inSnapshot, viewMember, viewMembers } from './view';
 
 /** One shop must not change what another sees, so staff edit a member only while no other shop has them. */
-async function editable(desk: Desk, memberId: string): Promise<Profile> {
-  const { shared } = await activeMembership(desk, memberId);
+async function editable(context: ShopContext, memberId: string): Promise<Profile> {
+  const { shared } = await activeMembership(context, memberId);
   if (shared)
     throw forbidden(
       'shared_member',
       'This member has joined another shop too, so only they can change their details, from their phone.',
     );
-  return { db: desk.db, now: desk.now, memberId, desks: [desk] };
+  return { db: context.db, now: context.now, memberId, contexts: [context] };
 }
 
-async function ownerOfTag(desk: Desk, text: string) {
-  const pet = await desk.db.pets.first({ tagCode: readTagCode(text) ?? '' });
+async function ownerOfTag(context: ShopContext, text: string) {
+  const pet = await context.db.pets.first({ tagCode: readTagCode(text) ?? '' });
   const membership =
-    pet && (await desk.db.memberships.first({ memberId: pet.memberId, shopId: desk.shop.id }));
+    pet && (await context.db.memberships.first({ memberId: pet.memberId, shopId: context.shop.id }));
   if (!pet || !membership)
     throw new Refusal(404, 'unknown_tag', 'This tag doesn’t belong to a member of this shop.');
   if (membership.status === 'left')
@@ -37,20 +37,20 @@ async function ownerOfTag(desk: Desk, text: string) {
       'former_member',
       'This tag’s owner is no longer a member. They can rejoin from New Member.',
     );
-  return { member: await viewMember(desk, pet.memberId), petId: pet.id };
+  return { member: await viewMember(context, pet.memberId), petId: pet.id };
 }
 
 export const memberRoutes = [
   route(membersApi.search, (caller, { query }) =>
-    atOneMoment(caller, async (desk) => {
+    inSnapshot(caller, async (context) => {
       const searchText = { containsAll: searchTerms(query.q) };
       const { rows, next } = await readPage(query, (range) =>
-        desk.db.memberships.find(
-          { shopId: desk.shop.id, status: 'active', searchText },
+        context.db.memberships.find(
+          { shopId: context.shop.id, status: 'active', searchText },
           { ...MOST_RECENT, ...range },
         ),
       );
-      return { items: await viewMembers(desk, rows), next };
+      return { items: await viewMembers(context, rows), next };
     }),
   ),
 
@@ -66,49 +66,53 @@ export const memberRoutes = [
     };
     return since === revision
       ? nothing
-      : { ...nothing, ...(await atOneMoment(caller, (desk) => changesSince(desk, since))) };
+      : { ...nothing, ...(await inSnapshot(caller, (context) => changesSince(context, since))) };
   }),
 
-  route(membersApi.get, (caller, { params }) => atOneMoment(caller, (desk) => viewMember(desk, params.id))),
-
-  route(membersApi.byTag, (caller, { params }) =>
-    atOneMoment(caller, (desk) => ownerOfTag(desk, params.code)),
+  route(membersApi.get, (caller, { params }) =>
+    inSnapshot(caller, (context) => viewMember(context, params.id)),
   ),
 
-  route(membersApi.history, async (desk, { params }) => {
-    const { db } = desk;
-    const { memberId, shopId } = await activeMembership(desk, params.id);
+  route(membersApi.byTag, (caller, { params }) =>
+    inSnapshot(caller, (context) => ownerOfTag(context, params.code)),
+  ),
+
+  route(membersApi.history, async (context, { params }) => {
+    const { db } = context;
+    const { memberId, shopId } = await activeMembership(context, params.id);
     const newest = { descending: true, limit: LIMITS.pageSize };
     return {
       stamps: await db.stampEntries.find({ memberId, shopId }, { ...newest, orderBy: ['revision'] }),
-      bookings: await readDiary(desk, { memberId }, { ...newest, orderBy: ['startAt'] }),
+      bookings: await readDiary(context, { memberId }, { ...newest, orderBy: ['startAt'] }),
       purchases: await db.purchases.find({ memberId, shopId }, { ...newest, orderBy: ['createdAt'] }),
       phoneLinks: await db.phoneLinks.find({ memberId, shopId }, { ...newest, orderBy: ['createdAt'] }),
     };
   }),
 
-  route(membersApi.create, async (desk, { body }) => {
-    const id = await desk.once(() => addAtCounter(desk, body, body.pets));
-    return viewMember(desk, id);
+  route(membersApi.create, async (context, { body }) => {
+    const id = await context.once(() => addAtCounter(context, body, body.pets));
+    return viewMember(context, id);
   }),
 
-  route(membersApi.update, async (desk, { params: { id }, body }) => {
-    const { desks } = await editable(desk, id);
-    await desk.db.members.update({ id }, body);
-    await announceProfile(desks, id);
-    return viewMember(desk, id);
+  route(membersApi.update, async (context, { params: { id }, body }) => {
+    const { contexts } = await editable(context, id);
+    await context.db.members.update({ id }, body);
+    await syncMemberships(contexts, id);
+    return viewMember(context, id);
   }),
 
-  route(membersApi.remove, (desk, { params }) => endMembership(desk, params.id).then(() => OK)),
+  route(membersApi.remove, (context, { params }) => endMembership(context, params.id).then(() => OK)),
 
-  route(membersApi.addPet, async (desk, { params, body }) => addPet(await editable(desk, params.id), body)),
+  route(membersApi.addPet, async (context, { params, body }) =>
+    addPet(await editable(context, params.id), body),
+  ),
 
-  route(membersApi.updatePet, async (desk, { params, body }) => {
-    const { memberId } = found(await desk.db.pets.first({ id: params.id }), 'Member');
-    return changePet(await editable(desk, memberId), params.id, body);
+  route(membersApi.updatePet, async (context, { params, body }) => {
+    const { memberId } = found(await context.db.pets.first({ id: params.id }), 'Member');
+    return changePet(await editable(context, memberId), params.id, body);
   }),
 
-  route(membersApi.adjustStamps, async (desk, { params, body }) =>
-    viewMember(desk, await desk.once(() => adjustStamps(desk, desk.staff.id, params.id, body))),
+  route(membersApi.adjustStamps, async (context, { params, body }) =>
+    viewMember(context, await context.once(() => adjustStamps(context, context.staff.id, params.id, body))),
   ),
 ];

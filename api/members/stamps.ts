@@ -3,7 +3,7 @@ import { type Instant, later } from '@/domain/calendar';
 import { invalid } from '@/domain/refusal';
 import { addStamps, stampsOn } from '@/domain/stamps';
 import { plural } from '@/domain/wording';
-import type { Desk } from '../desk';
+import type { ShopContext } from '../shop-context';
 import { type MemberView, viewMember } from './view';
 
 interface Cause {
@@ -14,7 +14,7 @@ interface Cause {
 
 /** Stores a member's card after a change, with a line of history if it moved. Nothing else writes a card. */
 export async function saveCard(
-  { db, shop }: Desk,
+  { db, shop }: ShopContext,
   before: MemberView,
   after: MemberView,
   cause: Cause,
@@ -42,19 +42,19 @@ export async function saveCard(
 }
 
 export async function adjustStamps(
-  desk: Desk,
+  context: ShopContext,
   staffId: string,
   memberId: string,
   { stamps, reason }: { stamps: number; reason: string },
 ) {
-  const member = await viewMember(desk, memberId);
+  const member = await viewMember(context, memberId);
   const held = stampsOn(member.stampCard);
   if (held + stamps < 0) throw invalid('stamps', `${member.name} has only ${plural(held, 'stamp')}`);
   await saveCard(
-    desk,
+    context,
     member,
     { ...member, stampCard: addStamps(member.stampCard, stamps) },
-    { reason, staffId, at: desk.now },
+    { reason, staffId, at: context.now },
   );
   return memberId;
 }

@@ -4,8 +4,8 @@ import { groupBy } from '@/domain/lists';
 import type { Member } from '@/domain/schemas/member';
 import { byName } from '@/domain/search';
 import { cardOf } from '@/domain/stamps';
-import { type Desk, found } from '../desk';
 import type { Caller } from '../http/route';
+import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 
 type Membership = Rows['memberships'];
@@ -18,7 +18,7 @@ const byMember = <Row extends { memberId: string }>(rows: Row[]) => groupBy(rows
 
 /** Members as one shop sees them. The ledgers reach a week back from `from`, or from now if that is earlier. */
 export async function viewMembers(
-  { db, shop, now }: Desk,
+  { db, shop, now }: ShopContext,
   memberships: readonly Membership[],
   from: Instant = now,
 ): Promise<MemberView[]> {
@@ -77,26 +77,30 @@ export async function viewMembers(
   );
 }
 
-export const activeMembership = async ({ db, shop }: Desk, memberId: string) =>
+export const activeMembership = async ({ db, shop }: ShopContext, memberId: string) =>
   found(await db.memberships.first({ memberId, shopId: shop.id, status: 'active' }), 'Member');
 
 /** A member or a former one, whose queued sales still count. */
-export async function viewAnyMember(desk: Desk, memberId: string, from?: Instant): Promise<MemberView> {
+export async function viewAnyMember(
+  context: ShopContext,
+  memberId: string,
+  from?: Instant,
+): Promise<MemberView> {
   const [member] = await viewMembers(
-    desk,
-    await desk.db.memberships.find({ memberId, shopId: desk.shop.id }),
+    context,
+    await context.db.memberships.find({ memberId, shopId: context.shop.id }),
     from,
   );
   return found(member, 'Member');
 }
 
-export async function viewMember(desk: Desk, memberId: string): Promise<MemberView> {
-  const member = await viewAnyMember(desk, memberId);
+export async function viewMember(context: ShopContext, memberId: string): Promise<MemberView> {
+  const member = await viewAnyMember(context, memberId);
   return found(member.active ? member : null, 'Member');
 }
 
 /** For reading members outside the shop's lock: a card must agree with the visits and sales beside it. */
-export const atOneMoment = <Result>(
-  desk: Desk & Pick<Caller, 'parts'>,
-  read: (desk: Desk) => Promise<Result>,
-) => desk.parts.store.snapshot((db) => read({ ...desk, db }));
+export const inSnapshot = <Result>(
+  context: ShopContext & Pick<Caller, 'deps'>,
+  read: (context: ShopContext) => Promise<Result>,
+) => context.deps.store.snapshot((db) => read({ ...context, db }));

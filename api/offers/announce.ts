@@ -1,13 +1,13 @@
 import { timeOf } from '@/domain/calendar';
-import type { Desk } from '../desk';
 import type { Caller } from '../http/route';
 import { deliver, PUSH_BATCH } from '../reminders/deliver';
+import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 
 /** Tells each of the shop's members who has a push token about a new offer. */
 export async function announceOffer(
-  { parts: { store, push }, log }: Caller,
-  shop: Desk['shop'],
+  { deps: { store, push }, log }: Caller,
+  shop: ShopContext['shop'],
   offer: Rows['offers'],
 ) {
   if (!push) return;

@@ -3,8 +3,8 @@ import { dayOf, type Instant, plusDays, timeOf } from '@/domain/calendar';
 import { freeTimesToday, isOfferLive, type ShopToday, termsOf } from '@/domain/offers';
 import { conflict, invalid } from '@/domain/refusal';
 import type { Offer, OfferInput } from '@/domain/schemas/offer';
-import { type Desk, found } from '../desk';
 import { bookableService, bookingsOn } from '../diary/booking';
+import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 
 const LONGEST_OFFER_DAYS = 7;
@@ -17,33 +17,33 @@ export const offerView = (offer: Rows['offers'], now: Instant): Offer => ({
   status: offer.status === 'active' && !isOfferLive(offer, now) ? 'expired' : offer.status,
 });
 
-export const offerOf = async ({ db, shop, now }: Desk, id: string) =>
+export const offerOf = async ({ db, shop, now }: ShopContext, id: string) =>
   offerView(found(await db.offers.first({ id, shopId: shop.id }), 'Offer'), now);
 
-export const liveOffers = ({ db, shop, now }: Desk) =>
+export const liveOffers = ({ db, shop, now }: ShopContext) =>
   db.offers.find({ shopId: shop.id, status: 'active', expiresAt: { gt: now } }, NEWEST_OFFER);
 
-export async function shopToday(desk: Desk): Promise<ShopToday> {
-  const { db, shop, now } = desk;
+export async function shopToday(context: ShopContext): Promise<ShopToday> {
+  const { db, shop, now } = context;
   return {
     shop,
     now,
     services: await db.services.find({ shopId: shop.id, archived: false }),
-    bookings: await bookingsOn(desk, dayOf(shop, now)),
+    bookings: await bookingsOn(context, dayOf(shop, now)),
   };
 }
 
 /** `held` are slots that the offer already has, which need not still be free. */
-async function checked(desk: Desk, input: OfferInput, held: readonly Instant[] = []) {
-  const { shop, now } = desk;
+async function checked(context: ShopContext, input: OfferInput, held: readonly Instant[] = []) {
+  const { shop, now } = context;
   const { title, discountPct, serviceId = null, expiresAt } = input;
-  if (serviceId) await bookableService(desk, serviceId);
+  if (serviceId) await bookableService(context, serviceId);
   if (expiresAt <= now) throw invalid('expiresAt', 'The offer must end in the future.');
   if (expiresAt > plusDays(now, LONGEST_OFFER_DAYS))
     throw invalid('expiresAt', `An offer can run for at most ${LONGEST_OFFER_DAYS} days.`);
 
   const slotTimes = [...new Set(input.slotTimes)].sort();
-  const free = [...held, ...freeTimesToday(await shopToday(desk), serviceId)];
+  const free = [...held, ...freeTimesToday(await shopToday(context), serviceId)];
   const gone = slotTimes.find((time) => !free.includes(time));
   if (gone) throw conflict('slot_taken', `${timeOf(shop, gone)} is not a free time today.`, 'slotTimes');
   const last = slotTimes.at(-1);
@@ -52,10 +52,10 @@ async function checked(desk: Desk, input: OfferInput, held: readonly Instant[] =
   return { title, discountPct, serviceId, slotTimes, expiresAt };
 }
 
-export async function publishOffer(desk: Desk, input: OfferInput): Promise<Rows['offers']> {
-  const { db, shop, now } = desk;
+export async function publishOffer(context: ShopContext, input: OfferInput): Promise<Rows['offers']> {
+  const { db, shop, now } = context;
   const offer: Rows['offers'] = {
-    ...(await checked(desk, input)),
+    ...(await checked(context, input)),
     id: randomUUID(),
     shopId: shop.id,
     status: 'active',
@@ -67,19 +67,19 @@ export async function publishOffer(desk: Desk, input: OfferInput): Promise<Rows[
 }
 
 /** Unredeemed codes follow the change. Bookings and redeemed codes keep the terms that they were given. */
-export async function editOffer(desk: Desk, offer: Offer, changes: Partial<OfferInput>) {
+export async function editOffer(context: ShopContext, offer: Offer, changes: Partial<OfferInput>) {
   const { id } = offer;
   if (offer.status !== 'active') throw conflict('offer_ended', 'This offer has ended.');
-  const edited = await checked(desk, { ...offer, ...changes }, offer.slotTimes);
-  await desk.db.offers.update({ id }, edited);
-  await desk.db.codes.update(
-    { offerId: id, redeemedAt: null, expiresAt: { gt: desk.now } },
+  const edited = await checked(context, { ...offer, ...changes }, offer.slotTimes);
+  await context.db.offers.update({ id }, edited);
+  await context.db.codes.update(
+    { offerId: id, redeemedAt: null, expiresAt: { gt: context.now } },
     { ...termsOf({ ...edited, id }), expiresAt: edited.expiresAt },
   );
 }
 
 /** Ends the offer and its unredeemed codes. Bookings already made keep their discount. */
-export async function withdrawOffer({ db, now }: Desk, id: string) {
+export async function withdrawOffer({ db, now }: ShopContext, id: string) {
   await db.offers.update({ id, expiresAt: { gt: now } }, { status: 'withdrawn' });
   await db.codes.update({ offerId: id, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
 }

@@ -13,30 +13,30 @@ export const offerRoutes = [
     return { items: offers.map((offer) => offerView(offer, now)) };
   }),
 
-  route(offersApi.create, async (desk, { body }) => {
-    const id = await desk.once(async () => {
-      const offer = await publishOffer(desk, body);
-      desk.afterCommit(() => announceOffer(desk, desk.shop, offer));
+  route(offersApi.create, async (context, { body }) => {
+    const id = await context.once(async () => {
+      const offer = await publishOffer(context, body);
+      context.afterCommit(() => announceOffer(context, context.shop, offer));
       return offer.id;
     });
-    return offerOf(desk, id);
+    return offerOf(context, id);
   }),
 
-  route(offersApi.update, async (desk, { params, body: { status, ...changes } }) => {
-    const offer = await offerOf(desk, params.id);
-    if (Object.keys(changes).length > 0) await editOffer(desk, offer, changes);
-    if (status) await withdrawOffer(desk, offer.id);
-    return offerOf(desk, offer.id);
+  route(offersApi.update, async (context, { params, body: { status, ...changes } }) => {
+    const offer = await offerOf(context, params.id);
+    if (Object.keys(changes).length > 0) await editOffer(context, offer, changes);
+    if (status) await withdrawOffer(context, offer.id);
+    return offerOf(context, offer.id);
   }),
 
-  route(offersApi.remove, async (desk, { params }) => {
-    const { offers, bookings, codes, purchases } = desk.db;
-    const { id } = await offerOf(desk, params.id);
+  route(offersApi.remove, async (context, { params }) => {
+    const { offers, bookings, codes, purchases } = context.db;
+    const { id } = await offerOf(context, params.id);
     const reference =
       (await bookings.first({ offerId: id })) ??
       (await codes.first({ offerId: id })) ??
       (await purchases.first({ offerId: id }));
-    await withdrawOffer(desk, id);
+    await withdrawOffer(context, id);
     await (reference ? offers.update({ id }, { archived: true }) : offers.remove({ id }));
     return { outcome: reference ? 'archived' : 'deleted' } as const;
   }),

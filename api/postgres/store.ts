@@ -2,7 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg, { type PoolClient } from 'pg';
 import type { Store, Transaction } from '../store';
-import { recordsOn } from './records';
+import { dbOn } from './db';
 
 const MIGRATIONS_FOLDER = 'api/postgres/migrations';
 
@@ -33,12 +33,12 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   const ignore = () => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-  const recordsByClient = new WeakMap<PoolClient, Transaction>();
+  const dbByClient = new WeakMap<PoolClient, Transaction>();
 
   async function within<Result>(begin: string, work: (db: Transaction) => Promise<Result>) {
     const client = await pool.connect();
-    const records = recordsByClient.get(client) ?? recordsOn(client);
-    recordsByClient.set(client, records);
+    const records = dbByClient.get(client) ?? dbOn(client);
+    dbByClient.set(client, records);
     let broken = false;
     try {
       await client.query(begin);
@@ -54,7 +54,7 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   }
 
   return {
-    ...recordsOn(pool),
+    ...dbOn(pool),
     transact: (work) => within('begin', work),
     snapshot: (work) => within('begin isolation level repeatable read read only', work),
     close: () => pool.end(),

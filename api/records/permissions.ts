@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
 import { forbidden } from '@/domain/refusal';
 import { type Permission, type permissionInput, type Scope, scopesOf } from '@/domain/schemas/permission';
-import { type Desk, found } from '../desk';
+import { found, type ShopContext } from '../shop-context';
 
 /** The grant that opens a pet's records to this shop. Every read and write of them goes through here. */
-export async function grantFor({ db, shop }: Desk, petId: string, scope: Scope) {
+export async function grantFor({ db, shop }: ShopContext, petId: string, scope: Scope) {
   const pet = await db.pets.first({ id: petId });
   found(pet && (await db.memberships.first({ memberId: pet.memberId, shopId: shop.id })), 'Pet');
   if (!scopesOf(shop).includes(scope))
@@ -16,7 +16,7 @@ export async function grantFor({ db, shop }: Desk, petId: string, scope: Scope) 
 }
 
 export async function setPermission(
-  { db, now }: Desk,
+  { db, now }: ShopContext,
   memberId: string,
   input: z.output<typeof permissionInput>,
 ): Promise<Permission> {

@@ -4,8 +4,8 @@ import { indexById } from '@/domain/lists';
 import { conflict } from '@/domain/refusal';
 import { CUSTODY_KINDS } from '@/domain/schemas/record';
 import { byName } from '@/domain/search';
-import { type Desk, found } from '../desk';
 import { route, type StaffCaller } from '../http/route';
+import { found, type ShopContext } from '../shop-context';
 import { grantFor } from './permissions';
 
 const NEWEST = { orderBy: ['revision'], descending: true } as const;
@@ -18,7 +18,10 @@ const newEntry = ({ shop, staff }: StaffCaller, petId: string) => ({
   revision: shop.revision,
 });
 
-async function signed<Entry extends { staffId: string }>({ db, shop }: Desk, entries: Entry[]) {
+async function withStaffNames<Entry extends { staffId: string }>(
+  { db, shop }: ShopContext,
+  entries: Entry[],
+) {
   const staff = indexById(await db.staff.find({ shopId: shop.id }, { only: ['id', 'name'] }));
   return entries.map((entry) => ({
     ...entry,
@@ -26,14 +29,17 @@ async function signed<Entry extends { staffId: string }>({ db, shop }: Desk, ent
   }));
 }
 
-async function notesOf(desk: Desk, petId: string) {
-  const notes = await signed(desk, await desk.db.clinicalNotes.find({ petId, shopId: desk.shop.id }, NEWEST));
+async function notesOf(context: ShopContext, petId: string) {
+  const notes = await withStaffNames(
+    context,
+    await context.db.clinicalNotes.find({ petId, shopId: context.shop.id }, NEWEST),
+  );
   const corrected = new Set(notes.map(({ corrects }) => corrects));
   return notes.map((note) => ({ ...note, struck: corrected.has(note.id) }));
 }
 
-const custodyOf = async (desk: Desk, petId: string) =>
-  signed(desk, await desk.db.custodyEvents.find({ petId, shopId: desk.shop.id }, NEWEST));
+const custodyOf = async (context: ShopContext, petId: string) =>
+  withStaffNames(context, await context.db.custodyEvents.find({ petId, shopId: context.shop.id }, NEWEST));
 
 export const recordRoutes = [
   route(recordsApi.inCare, async ({ db, shop }) => {
@@ -45,48 +51,48 @@ export const recordRoutes = [
     return { items: pets.map((pet) => ({ pet, member: found(members.get(pet.memberId), 'Member') })) };
   }),
 
-  route(recordsApi.notes, async (desk, { params }) => {
-    await grantFor(desk, params.id, 'clinical');
-    return { items: await notesOf(desk, params.id) };
+  route(recordsApi.notes, async (context, { params }) => {
+    await grantFor(context, params.id, 'clinical');
+    return { items: await notesOf(context, params.id) };
   }),
 
-  route(recordsApi.addNote, async (desk, { params, body: { text, weightKg = null, corrects = null } }) => {
-    const { petId } = await grantFor(desk, params.id, 'clinical');
+  route(recordsApi.addNote, async (context, { params, body: { text, weightKg = null, corrects = null } }) => {
+    const { petId } = await grantFor(context, params.id, 'clinical');
     const noteOf = async (id: string) =>
       found(
-        (await notesOf(desk, petId)).find((note) => note.id === id),
+        (await notesOf(context, petId)).find((note) => note.id === id),
         'Note',
       );
-    const id = await desk.once(async () => {
+    const id = await context.once(async () => {
       if (corrects && (await noteOf(corrects)).struck)
         throw conflict('already_corrected', 'Someone has already corrected this note.');
-      const note = { ...newEntry(desk, petId), createdAt: desk.now, text, weightKg, corrects };
-      await desk.db.clinicalNotes.insert(note);
+      const note = { ...newEntry(context, petId), createdAt: context.now, text, weightKg, corrects };
+      await context.db.clinicalNotes.insert(note);
       return note.id;
     });
     return noteOf(id);
   }),
 
-  route(recordsApi.custody, async (desk, { params }) => {
-    const { petId, lastCustody } = await grantFor(desk, params.id, 'custody');
+  route(recordsApi.custody, async (context, { params }) => {
+    const { petId, lastCustody } = await grantFor(context, params.id, 'custody');
     return {
-      items: await custodyOf(desk, petId),
+      items: await custodyOf(context, petId),
       allowed: CUSTODY_KINDS.filter((kind) => kind !== lastCustody),
     };
   }),
 
-  route(recordsApi.addCustody, async (desk, { params, body: { kind, note } }) => {
-    const grant = await grantFor(desk, params.id, 'custody');
-    const id = await desk.once(async () => {
+  route(recordsApi.addCustody, async (context, { params, body: { kind, note } }) => {
+    const grant = await grantFor(context, params.id, 'custody');
+    const id = await context.once(async () => {
       if (grant.lastCustody === kind)
         throw conflict('out_of_turn', `This pet is already checked ${kind === 'check_in' ? 'in' : 'out'}.`);
-      const event = { ...newEntry(desk, grant.petId), kind, at: desk.now, note: note || null };
-      await desk.db.custodyEvents.insert(event);
-      await desk.db.permissions.update({ id: grant.id }, { lastCustody: kind });
+      const event = { ...newEntry(context, grant.petId), kind, at: context.now, note: note || null };
+      await context.db.custodyEvents.insert(event);
+      await context.db.permissions.update({ id: grant.id }, { lastCustody: kind });
       return event.id;
     });
     return found(
-      (await custodyOf(desk, grant.petId)).find((event) => event.id === id),
+      (await custodyOf(context, grant.petId)).find((event) => event.id === id),
       'Event',
     );
   }),

@@ -3,13 +3,13 @@ import { bathDue, type Due, foodDue } from '@/domain/reminders';
 import { petsAtHome } from '@/domain/sales';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import type { ReminderKind } from '@/domain/schemas/reminder';
-import type { Desk } from '../desk';
 import type { MemberView } from '../members/view';
+import type { ShopContext } from '../shop-context';
 import type { Range, Rows, Where } from '../store';
 
 type OnePet = { memberId: string; shopId: string; petId: string };
 
-const WORK_OUT: Record<ReminderKind, (desk: Desk, pet: OnePet) => Promise<Due | null>> = {
+const WORK_OUT: Record<ReminderKind, (context: ShopContext, pet: OnePet) => Promise<Due | null>> = {
   async food({ db, shop }, pet) {
     return foodDue(
       shop,
@@ -40,11 +40,16 @@ const WORK_OUT: Record<ReminderKind, (desk: Desk, pet: OnePet) => Promise<Due | 
 };
 
 /** Makes a pet's pending reminder match its history. One that was already sent is not raised again. */
-export async function refreshReminder(desk: Desk, member: MemberView, petId: string, kind: ReminderKind) {
-  const { db, shop } = desk;
+export async function refreshReminder(
+  context: ShopContext,
+  member: MemberView,
+  petId: string,
+  kind: ReminderKind,
+) {
+  const { db, shop } = context;
   const pet = { memberId: member.id, shopId: shop.id, petId };
   const wanted = member.active && petsAtHome(member).some(({ id }) => id === petId);
-  const due = wanted ? await WORK_OUT[kind](desk, pet) : null;
+  const due = wanted ? await WORK_OUT[kind](context, pet) : null;
 
   const stored = await db.reminders.find(
     { petId, shopId: shop.id, kind },
@@ -60,7 +65,7 @@ export async function refreshReminder(desk: Desk, member: MemberView, petId: str
 
 /** Unsent reminders that no upcoming booking holds back, soonest first. */
 export const pendingReminders = (
-  { db, shop, now }: Desk,
+  { db, shop, now }: ShopContext,
   where: Where<Rows['reminders']>,
   range?: Range<Rows['reminders']>,
 ) =>

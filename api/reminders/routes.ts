@@ -1,22 +1,22 @@
 import { plusDays } from '@/domain/calendar';
 import { remindersApi } from '@/domain/endpoints/reminders';
 import { indexById } from '@/domain/lists';
-import { found } from '../desk';
 import { readPage } from '../http/page';
 import { route } from '../http/route';
 import { activeMembership } from '../members/view';
+import { found } from '../shop-context';
 import { pendingReminders } from './refresh';
 
 export const reminderRoutes = [
-  route(remindersApi.pending, async (desk, { query }) => {
-    const { memberId } = await activeMembership(desk, query.memberId);
-    return { items: await pendingReminders(desk, { memberId }) };
+  route(remindersApi.pending, async (context, { query }) => {
+    const { memberId } = await activeMembership(context, query.memberId);
+    return { items: await pendingReminders(context, { memberId }) };
   }),
 
-  route(remindersApi.due, async (desk, { query }) => {
-    const { db, now } = desk;
+  route(remindersApi.due, async (context, { query }) => {
+    const { db, now } = context;
     const { rows, next } = await readPage(query, (range) =>
-      pendingReminders(desk, { dueAt: { gte: plusDays(now, -7), lt: plusDays(now, 7) } }, range),
+      pendingReminders(context, { dueAt: { gte: plusDays(now, -7), lt: plusDays(now, 7) } }, range),
     );
     const members = indexById(
       await db.members.find(

@@ -2,9 +2,9 @@ import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { plusDays, plusMinutes } from '@/domain/calendar';
 import { indexById } from '@/domain/lists';
 import { reminderSentence } from '@/domain/wording';
-import { found } from '../desk';
 import { describeFault } from '../http/errors';
-import type { Parts } from '../parts';
+import type { ServerDeps } from '../server-deps';
+import { found } from '../shop-context';
 import type { Rows } from '../store';
 import { deliver, PUSH_BATCH } from './deliver';
 
@@ -13,7 +13,7 @@ const RUN_EVERY_MS = 60_000;
 const CLAIM_MINUTES = 15;
 
 /** Sends every reminder that is due. Any number of runs may overlap, on any number of instances. */
-export async function sendDueReminders({ store, clock, push }: Parts, log: FastifyBaseLogger) {
+export async function sendDueReminders({ store, clock, push }: ServerDeps, log: FastifyBaseLogger) {
   if (!push) return;
   const passed = { notAfter: clock() };
   // A booking that nobody has marked gets a day's grace, or the push could arrive while the dog is in the bath.
@@ -59,9 +59,9 @@ export async function sendDueReminders({ store, clock, push }: Parts, log: Fasti
   }
 }
 
-export function scheduleReminders(app: FastifyInstance, parts: Parts) {
+export function scheduleReminders(app: FastifyInstance, deps: ServerDeps) {
   const run = () =>
-    sendDueReminders(parts, app.log).catch((error) =>
+    sendDueReminders(deps, app.log).catch((error) =>
       app.log.error(describeFault(error), 'The reminder run failed'),
     );
   let timer: ReturnType<typeof setInterval> | undefined;

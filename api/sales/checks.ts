@@ -1,11 +1,15 @@
 import { standingPayments } from '@/domain/bookings';
 import { checkFields, CHECKS, whyCheck } from '@/domain/checks';
 import type { Booking } from '@/domain/schemas/booking';
-import type { Desk } from '../desk';
 import type { MemberView } from '../members/view';
+import type { ShopContext } from '../shop-context';
 
 /** Marks Check the payments of cancelled or missed visits, apart from those that staff chose to keep. */
-export async function flagPayments({ db }: Desk, visits: readonly Booking[], kept: readonly string[] = []) {
+export async function flagPayments(
+  { db }: ShopContext,
+  visits: readonly Booking[],
+  kept: readonly string[] = [],
+) {
   const ids = visits.flatMap(standingPayments).flatMap(({ id }) => (kept.includes(id) ? [] : [id]));
   if (ids.length > 0)
     await db.purchases.update(
@@ -15,7 +19,7 @@ export async function flagPayments({ db }: Desk, visits: readonly Booking[], kep
 }
 
 /** A Check goes when its cause does: undoing either of two payments settles both. */
-export async function reviewChecks({ db, shop }: Desk, before: MemberView, after: MemberView) {
+export async function reviewChecks({ db, shop }: ShopContext, before: MemberView, after: MemberView) {
   const open = await db.purchases.find({ shopId: shop.id, needsCheck: true, memberId: after.id });
   const outdated = open.filter(
     (sale) => sale.check !== CHECKS.moved && whyCheck(before, sale) && !whyCheck(after, sale),

@@ -13,8 +13,8 @@ import type { Booking } from '@/domain/schemas/booking';
 import { isService, type Item } from '@/domain/schemas/catalogue';
 import type { Purchase, PurchaseInput } from '@/domain/schemas/purchase';
 import { certainPet, matchingVisit } from '@/domain/till';
-import { type Desk, found } from '../desk';
 import { type MemberView, viewAnyMember } from '../members/view';
+import { found, type ShopContext } from '../shop-context';
 import { readSale } from './amend-sale';
 import { storeSaleChange } from './store-change';
 
@@ -40,7 +40,7 @@ function choiceOf(buyer: Buyer, input: PurchaseInput, item: Item, named?: Bookin
 }
 
 /** With `chargedCents` the money has changed hands, so the sale keeps its price whatever has changed since. */
-async function priceCharged({ db, shop }: Desk, input: PurchaseInput, current: Price): Promise<Price> {
+async function priceCharged({ db, shop }: ShopContext, input: PurchaseInput, current: Price): Promise<Price> {
   const { chargedCents: totalCents, discountPct, quantity, unitPriceCents = current.unitPriceCents } = input;
   if (totalCents === undefined) return current;
   if (input.useFree && totalCents === 0) return asFreeOne(current);
@@ -76,16 +76,16 @@ function refuseStale({ member }: Buyer, choice: SaleChoice) {
     throw conflict('no_free_one', CHECKS.freeTwice, 'useFree');
 }
 
-export async function logSale(desk: Desk, staffId: string, id: string, input: PurchaseInput) {
-  const { db, shop, now } = desk;
+export async function logSale(context: ShopContext, staffId: string, id: string, input: PurchaseInput) {
+  const { db, shop, now } = context;
   const { memberId, bookingId = input.serviceId && input.shownBookingId, bookingStartAt } = input;
   const known = input.id && (await db.purchases.first({ id }));
   if (known && !isSameSale(known, input))
     throw conflict('id_reused', 'Another sale already has this id.', 'id');
-  if (known) return readSale(desk, id);
+  if (known) return readSale(context, id);
 
   const at = earlier(input.occurredAt ?? now, now);
-  const buyer = { shop, at, member: await viewAnyMember(desk, memberId, at) };
+  const buyer = { shop, at, member: await viewAnyMember(context, memberId, at) };
   const listed = { id: itemIdOf(input), shopId: shop.id };
   const item = input.productId
     ? found(await db.products.first(listed), 'Product')
@@ -101,7 +101,7 @@ export async function logSale(desk: Desk, staffId: string, id: string, input: Pu
   const choice = choiceOf(buyer, input, item, named);
   if (input.chargedCents === undefined) refuseStale(buyer, choice);
 
-  const change = ringUp(buyer, choice, await priceCharged(desk, input, quote(buyer, choice)), {
+  const change = ringUp(buyer, choice, await priceCharged(context, input, quote(buyer, choice)), {
     id,
     staffId,
   });
@@ -112,5 +112,5 @@ export async function logSale(desk: Desk, staffId: string, id: string, input: Pu
     ...checkFields(whyCheck(after, change.purchase) ?? (moved ? CHECKS.moved : null)),
   };
   await db.purchases.insert(purchase);
-  return storeSaleChange(desk, { ...change, purchase }, buyer.member, after);
+  return storeSaleChange(context, { ...change, purchase }, buyer.member, after);
 }

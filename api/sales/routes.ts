@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { dayRange } from '@/domain/calendar';
 import { salesApi } from '@/domain/endpoints/sales';
-import { found } from '../desk';
 import { route } from '../http/route';
+import { found } from '../shop-context';
 import { acceptSale, attachSale, readSale, voidSale } from './amend-sale';
-import { answerTap } from './answer-tap';
+import { applyOnce } from './apply-once';
 import { logSale } from './log-sale';
 
 const NEWEST = { orderBy: ['createdAt', 'id'], descending: true } as const;
@@ -20,31 +20,31 @@ export const salesRoutes = [
   route(salesApi.get, async ({ db, shop }, { params }) =>
     found(await db.purchases.first({ id: params.id, shopId: shop.id }), 'Sale'),
   ),
-  route(salesApi.create, (desk, { body }) => {
+  route(salesApi.create, (context, { body }) => {
     const { id = randomUUID() } = body;
-    return answerTap(desk, id, {
-      apply: () => logSale(desk, desk.staff.id, id, body),
-      reread: (saleId) => readSale(desk, saleId),
-      repeatable: desk.key === id,
+    return applyOnce(context, id, {
+      apply: () => logSale(context, context.staff.id, id, body),
+      reread: (saleId) => readSale(context, saleId),
+      repeatable: context.key === id,
     });
   }),
 
-  route(salesApi.void, (desk, { params: { id }, body }) =>
-    answerTap(desk, id, {
-      apply: () => voidSale(desk, desk.staff, id, body?.occurredAt),
-      reread: () => readSale(desk, id),
+  route(salesApi.void, (context, { params: { id }, body }) =>
+    applyOnce(context, id, {
+      apply: () => voidSale(context, context.staff, id, body?.occurredAt),
+      reread: () => readSale(context, id),
     }),
   ),
-  route(salesApi.accept, (desk, { params: { id } }) =>
-    answerTap(desk, id, {
-      apply: () => acceptSale(desk, desk.staff.id, id),
-      reread: () => readSale(desk, id),
+  route(salesApi.accept, (context, { params: { id } }) =>
+    applyOnce(context, id, {
+      apply: () => acceptSale(context, context.staff.id, id),
+      reread: () => readSale(context, id),
     }),
   ),
-  route(salesApi.attach, (desk, { params: { id }, body }) =>
-    answerTap(desk, id, {
-      apply: () => attachSale(desk, id, body.bookingId),
-      reread: () => readSale(desk, id),
+  route(salesApi.attach, (context, { params: { id }, body }) =>
+    applyOnce(context, id, {
+      apply: () => attachSale(context, id, body.bookingId),
+      reread: () => readSale(context, id),
     }),
   ),
 ];

@@ -1,24 +1,29 @@
 import { applyToBooking, type SaleChange } from '@/domain/ledger';
 import { saleTitle } from '@/domain/wording';
-import type { Desk } from '../desk';
 import { saveCard } from '../members/stamps';
 import type { MemberView } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
+import type { ShopContext } from '../shop-context';
 
 /** Stores all that follows from a change to a sale: the visit's payment, the code, the card and the reminder. */
-export async function storeSaleChange(desk: Desk, change: SaleChange, before: MemberView, after: MemberView) {
-  const { db } = desk;
+export async function storeSaleChange(
+  context: ShopContext,
+  change: SaleChange,
+  before: MemberView,
+  after: MemberView,
+) {
+  const { db } = context;
   const { purchase } = change;
   const booking = change.booking && applyToBooking(change.booking, change);
   if (booking) await db.bookings.update({ id: booking.id }, { payments: booking.payments });
   const code = after.codes.find(({ offerId }) => offerId && offerId === purchase.offerId);
   if (code) await db.codes.update({ id: code.id }, { spentOn: code.spentOn });
-  const member = await saveCard(desk, before, after, {
+  const member = await saveCard(context, before, after, {
     reason: purchase.voidedAt ? `${saleTitle(purchase)}, undone` : saleTitle(purchase),
     staffId: purchase.voidedBy ?? purchase.staffId,
     at: purchase.voidedAt ?? purchase.createdAt,
   });
   if (purchase.reminds && purchase.petId)
-    await refreshReminder(desk, member, purchase.petId, purchase.reminds);
+    await refreshReminder(context, member, purchase.petId, purchase.reminds);
   return { purchase, booking, member };
 }

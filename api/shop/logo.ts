@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@/domain/limits';
 import { invalid } from '@/domain/refusal';
-import type { Desk } from '../desk';
+import type { ShopContext } from '../shop-context';
 
 const SIGNATURES = { 'image/png': '89504e470d0a1a0a', 'image/jpeg': 'ffd8ff' };
 
@@ -17,7 +17,10 @@ function mediaTypeOf(base64: string): string {
 }
 
 /** Replaces or removes the logo. Each one gets a new address, so it can be cached for good. */
-export async function setLogo({ db, shop }: Desk, base64: string | null): Promise<Desk['shop']> {
+export async function setLogo(
+  { db, shop }: ShopContext,
+  base64: string | null,
+): Promise<ShopContext['shop']> {
   const logo =
     base64 === null ? null : { id: randomUUID(), shopId: shop.id, mediaType: mediaTypeOf(base64), base64 };
   await db.logos.remove({ shopId: shop.id });

@@ -1,33 +1,33 @@
 import { shopApi } from '@/domain/endpoints/shop';
-import { deskAt, found } from '../desk';
 import { type Caller, route } from '../http/route';
 import { newLinkToken } from '../secrets';
+import { found, shopContext } from '../shop-context';
 import type { Rows } from '../store';
 import { setLogo } from './logo';
 import { createShop, shopView, updateShop } from './shop';
 
-const view = ({ parts, now }: Caller, shop: Rows['shops']) =>
-  shopView(deskAt(parts.store, shop, now).shop, parts.publicUrl);
+const view = ({ deps, now }: Caller, shop: Rows['shops']) =>
+  shopView(shopContext(deps.store, shop, now).shop, deps.publicUrl);
 
 export const shopRoutes = [
   route(shopApi.create, async (caller, { body }) =>
-    view(caller, await caller.parts.store.transact((db) => createShop(db, caller.accountId, body))),
+    view(caller, await caller.deps.store.transact((db) => createShop(db, caller.accountId, body))),
   ),
 
-  route(shopApi.get, (desk) => view(desk, desk.shop)),
+  route(shopApi.get, (context) => view(context, context.shop)),
 
-  route(shopApi.update, async (desk, { body }) => view(desk, await updateShop(desk, body))),
+  route(shopApi.update, async (context, { body }) => view(context, await updateShop(context, body))),
 
-  route(shopApi.rotateJoinToken, async (desk) => {
+  route(shopApi.rotateJoinToken, async (context) => {
     const joinToken = newLinkToken();
-    await desk.db.shops.update({ id: desk.shop.id }, { joinToken });
-    return view(desk, { ...desk.shop, joinToken });
+    await context.db.shops.update({ id: context.shop.id }, { joinToken });
+    return view(context, { ...context.shop, joinToken });
   }),
 
-  route(shopApi.setLogo, async (desk, { body }) => view(desk, await setLogo(desk, body.image))),
+  route(shopApi.setLogo, async (context, { body }) => view(context, await setLogo(context, body.image))),
 
-  route(shopApi.logo, async ({ parts, reply }, { params }) => {
-    const logo = found(await parts.store.logos.first({ id: params.id }), 'Logo');
+  route(shopApi.logo, async ({ deps, reply }, { params }) => {
+    const logo = found(await deps.store.logos.first({ id: params.id }), 'Logo');
     reply.type(logo.mediaType).header('cache-control', 'public, max-age=31536000, immutable');
     return Buffer.from(logo.base64, 'base64');
   }),

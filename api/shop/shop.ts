@@ -10,20 +10,20 @@ import {
   type ShopType,
 } from '@/domain/schemas/shop';
 import { repriceCatalogue } from '../catalogue/reprice';
-import type { Desk } from '../desk';
 import { newLinkToken } from '../secrets';
-import type { Records, Rows } from '../store';
+import type { ShopContext } from '../shop-context';
+import type { Db, Rows } from '../store';
 import { isTimeZone } from './offsets';
 
 type Fields = Partial<z.output<typeof shopFields>>;
 
 /** What anyone may see of a shop. The reply's schema leaves out the rest. */
-export const shopFront = (shop: Desk['shop']) => ({
+export const shopFront = (shop: ShopContext['shop']) => ({
   ...shop,
   logoUrl: shop.logoId && `/api/logos/${shop.logoId}`,
 });
 
-export const shopView = (shop: Desk['shop'], publicUrl: string): Shop => ({
+export const shopView = (shop: ShopContext['shop'], publicUrl: string): Shop => ({
   ...shopFront(shop),
   joinUrl: `${publicUrl}/join/${shop.joinToken}`,
 });
@@ -40,7 +40,7 @@ function checkFields(fields: Fields, type: ShopType) {
 }
 
 export async function createShop(
-  db: Records,
+  db: Db,
   accountId: string,
   { owner, ...fields }: z.output<typeof shopInput>,
 ) {
@@ -73,14 +73,14 @@ export async function createShop(
   return shop;
 }
 
-export async function updateShop(desk: Desk, fields: Fields): Promise<Rows['shops']> {
-  const { db, shop } = desk;
+export async function updateShop(context: ShopContext, fields: Fields): Promise<Rows['shops']> {
+  const { db, shop } = context;
   const { type = shop.type, currency = shop.currency, bathIntervalDays = shop.bathIntervalDays } = fields;
   checkFields(fields, type);
   if (currency !== shop.currency) {
     if (await db.purchases.first({ shopId: shop.id }))
       throw conflict('currency_fixed', 'The currency cannot change once there is a sale.', 'currency');
-    await repriceCatalogue(desk, currency);
+    await repriceCatalogue(context, currency);
   }
   if (bathIntervalDays !== shop.bathIntervalDays) {
     for (const { id, dueAt } of await db.reminders.find({ shopId: shop.id, kind: 'bath', sentAt: null })) {

@@ -2,17 +2,17 @@ import { randomUUID } from 'node:crypto';
 import { staffApi } from '@/domain/endpoints/staff';
 import { conflict, invalid } from '@/domain/refusal';
 import { byName } from '@/domain/search';
-import { type Desk, found } from '../desk';
 import { lockFor } from '../http/access';
 import { route } from '../http/route';
+import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 
-const staffOf = async ({ db, shop }: Desk, id: string) =>
+const staffOf = async ({ db, shop }: ShopContext, id: string) =>
   found(await db.staff.first({ id, shopId: shop.id, deleted: false }), 'Staff member');
 
-async function changeStaff(desk: Desk, id: string, changes: Partial<Rows['staff']>) {
-  const { db, shop } = desk;
-  const before = await staffOf(desk, id);
+async function changeStaff(context: ShopContext, id: string, changes: Partial<Rows['staff']>) {
+  const { db, shop } = context;
+  const before = await staffOf(context, id);
   // Only the tablet can tell whether the old PIN has gone to someone else, and only from the digits.
   if (changes.active && !before.active && !changes.pinHash)
     throw invalid('pinHash', 'Choose a new PIN to bring someone back');
@@ -23,7 +23,7 @@ async function changeStaff(desk: Desk, id: string, changes: Partial<Rows['staff'
   return { ...before, ...changes };
 }
 
-async function hasHistory({ db, shop }: Desk, staffId: string) {
+async function hasHistory({ db, shop }: ShopContext, staffId: string) {
   const shopId = shop.id;
   return Boolean(
     (await db.purchases.first({ shopId, staffId })) ??
@@ -41,30 +41,30 @@ export const staffRoutes = [
     items: byName(await db.staff.find({ shopId: shop.id, deleted: false })),
   })),
 
-  route(staffApi.create, async (desk, { body }) => {
-    const id = await desk.once(async () => {
-      const staff = { ...body, id: randomUUID(), shopId: desk.shop.id, active: true, deleted: false };
-      await desk.db.staff.insert(staff);
+  route(staffApi.create, async (context, { body }) => {
+    const id = await context.once(async () => {
+      const staff = { ...body, id: randomUUID(), shopId: context.shop.id, active: true, deleted: false };
+      await context.db.staff.insert(staff);
       return staff.id;
     });
-    return staffOf(desk, id);
+    return staffOf(context, id);
   }),
 
-  route(staffApi.update, (desk, { params, body }) => changeStaff(desk, params.id, body)),
+  route(staffApi.update, (context, { params, body }) => changeStaff(context, params.id, body)),
 
-  route(staffApi.remove, async (desk, { params }) => {
-    const keep = await hasHistory(desk, params.id);
-    await changeStaff(desk, params.id, { active: false, deleted: !keep });
+  route(staffApi.remove, async (context, { params }) => {
+    const keep = await hasHistory(context, params.id);
+    await changeStaff(context, params.id, { active: false, deleted: !keep });
     return { outcome: keep ? 'archived' : 'deleted' } as const;
   }),
 
-  route(staffApi.resetPin, async (desk, { params, body }) => {
-    const { signIn, store } = desk.parts;
-    if (!(await signIn.isPassword(desk.shop.accountId, body.password)))
+  route(staffApi.resetPin, async (context, { params, body }) => {
+    const { signIn, store } = context.deps;
+    if (!(await signIn.isPassword(context.shop.accountId, body.password)))
       throw invalid('password', 'That is not the owner’s password');
     return store.transact(async (db) => {
-      await lockFor(staffApi.resetPin, db, desk.shop.accountId);
-      return changeStaff({ ...desk, db }, params.id, { pinHash: body.pinHash });
+      await lockFor(staffApi.resetPin, db, context.shop.accountId);
+      return changeStaff({ ...context, db }, params.id, { pinHash: body.pinHash });
     });
   }),
 ];

@@ -5,12 +5,12 @@ import { CodeResult } from '@/components/offers/CodeResult';
 import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
 import { Keypad } from '@/components/ui/Keypad';
-import { Blank, Loaded } from '@/components/ui/States';
+import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { codesApi } from '@/domain/endpoints/offers';
 import { isRefusal } from '@/domain/refusal';
 import { useCodeLookup } from '@/hooks/useCodeLookup';
 import { useLeave } from '@/hooks/useLeave';
-import { keepMember } from '@/repositories/roster';
+import { cacheMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 import { useOfflineNotice } from '@/services/connection';
 
@@ -25,7 +25,7 @@ export default function RedeemCode() {
   async function redeem() {
     try {
       const { member } = await write(codesApi.redeem, { body: { code } });
-      keepMember(member);
+      cacheMember(member);
       leave(member.id === buyer ? undefined : () => router.replace(`/purchase/${member.id}`));
     } catch (error) {
       if (!isRefusal(error, 'code_not_valid')) throw error;
@@ -36,7 +36,7 @@ export default function RedeemCode() {
   function answer() {
     if (offline)
       return (
-        <Blank
+        <EmptyNotice
           icon="cloud-offline-outline"
           tone="gold"
           title={offline}
@@ -45,7 +45,7 @@ export default function RedeemCode() {
       );
     if (code.length < 4)
       return (
-        <Blank
+        <EmptyNotice
           icon="ticket-outline"
           tone="gold"
           title="Enter the 4 digits"
@@ -54,7 +54,7 @@ export default function RedeemCode() {
       );
     if (code === spent || isRefusal(lookup.error, 'code_not_valid'))
       return (
-        <Blank
+        <EmptyNotice
           icon="close-circle-outline"
           tone="red"
           title="Code not valid"

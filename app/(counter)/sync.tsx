@@ -3,7 +3,7 @@ import { QueuedRow } from '@/components/sync/QueuedRow';
 import { Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { useQueueItems } from '@/hooks/useQueue';
 import { useConnection } from '@/services/connection';
@@ -33,7 +33,7 @@ export default function Sync() {
         data={[...notSaved, ...pending]}
         renderItem={({ item }) => <QueuedRow item={item} stuck={item === stuck} />}
         ListEmptyComponent={
-          <Blank
+          <EmptyNotice
             icon="cloud-done-outline"
             tone="green"
             title="Nothing is waiting"

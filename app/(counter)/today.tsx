@@ -3,7 +3,7 @@ import { DayArrows, useShownDay } from '@/components/diary/DayArrows';
 import { Timeline } from '@/components/diary/Timeline';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { Blank, Loaded } from '@/components/ui/States';
+import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { openingOn } from '@/domain/slots';
@@ -18,7 +18,7 @@ export default function Today() {
 
   const empty =
     day === today ? (
-      <Blank
+      <EmptyNotice
         icon="calendar-outline"
         title="No bookings today"
         body={closed ? 'The shop is closed today.' : 'A last-minute offer can fill the free slots.'}
@@ -29,9 +29,9 @@ export default function Today() {
           size="large"
           onPress={() => router.push('/offers/new')}
         />
-      </Blank>
+      </EmptyNotice>
     ) : (
-      <Blank
+      <EmptyNotice
         icon="calendar-outline"
         title="No bookings"
         body={closed ? 'The shop is closed that day.' : 'The whole day is free.'}

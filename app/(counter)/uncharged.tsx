@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { DiaryRow } from '@/components/diary/DiaryRow';
 import { Screen } from '@/components/layout/Screen';
 import { List } from '@/components/ui/List';
-import { Blank, Loaded } from '@/components/ui/States';
+import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { isPaid } from '@/domain/bookings';
 import { useDiary } from '@/hooks/useDiary';
@@ -28,7 +28,7 @@ export default function NotCharged() {
               <DiaryRow entry={item} pending={diary.pendingIds.has(item.id)} toCheck={false} />
             )}
             ListEmptyComponent={
-              <Blank
+              <EmptyNotice
                 icon="checkmark-circle-outline"
                 tone="green"
                 title="All charged"

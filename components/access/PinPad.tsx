@@ -4,7 +4,7 @@ import { useLook } from '@/contexts/look';
 import { showToast } from '@/contexts/toast';
 import { PIN_LENGTH } from '@/domain/pin';
 import { mayActAs, type Role } from '@/domain/schemas/staff';
-import { useTicking } from '@/hooks/useTicking';
+import { useClock } from '@/hooks/useClock';
 import { takeTill, useSession } from '@/repositories/session';
 import { secondsLocked, tryPin } from '@/services/pins';
 import { Column } from '../ui/Flow';
@@ -25,7 +25,7 @@ export function PinPad({
   const { colors } = useLook();
   const [pin, setPin] = useState('');
   const [mistake, setMistake] = useState<string>();
-  const wait = useTicking(secondsLocked);
+  const wait = useClock(secondsLocked);
 
   async function type(digits: string) {
     onType?.();

@@ -4,7 +4,7 @@ import { changeSession, restoreSession, TOKEN_KEY, useSession } from '@/reposito
 import { isSecureHost, keepAppOffline, onOtherWindowWrite } from '@/services/host';
 import { readSecret } from '@/services/secrets';
 import { BrandScreen } from '../layout/BrandScreen';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { SignIn } from './SignIn';
 
 export function SessionGate({ children }: PropsWithChildren) {
@@ -19,7 +19,7 @@ export function SessionGate({ children }: PropsWithChildren) {
   if (!isSecureHost()) {
     return (
       <BrandScreen>
-        <Blank
+        <EmptyNotice
           icon="lock-closed-outline"
           tone="gold"
           title="The counter needs a secure address"

@@ -4,16 +4,16 @@ import { CounterContext } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
 import { formatMoney } from '@/domain/money';
 import type { Shop } from '@/domain/schemas/shop';
+import { useClock } from '@/hooks/useClock';
 import { useKeepFresh } from '@/hooks/useKeepFresh';
 import { useOpenQueue } from '@/hooks/useOpenQueue';
-import { useTicking } from '@/hooks/useTicking';
 import { productsQuery, servicesQuery, shopQuery, staffQuery } from '@/repositories/shop';
 import { BrandScreen } from '../layout/BrandScreen';
 import { Setup } from '../shop/Setup';
 import { Missing } from '../ui/States';
 
 function OpenCounter({ shop, children }: PropsWithChildren<{ shop: Shop }>) {
-  const today = useTicking((now) => dayOf(shop, now));
+  const today = useClock((now) => dayOf(shop, now));
   const { data: staff, error, refetch } = useQuery(staffQuery);
   const { data: services } = useQuery(servicesQuery);
   const { data: products } = useQuery(productsQuery);

@@ -2,7 +2,7 @@ import { authApi } from '@/domain/endpoints/auth';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { signIn } from '@/repositories/server';
 import { useSession } from '@/repositories/session';
-import { Doorway } from '../layout/Doorway';
+import { SignInLayout } from '../layout/SignInLayout';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -15,7 +15,7 @@ export function SignIn() {
   const form = useCheckedForm(authApi.signIn.body, { email: '', password: '' });
   const submit = form.submit(signIn);
   return (
-    <Doorway name="Wagtill" motto="The diary, sales, stamps and tags for your counter.">
+    <SignInLayout name="Wagtill" motto="The diary, sales, stamps and tags for your counter.">
       <Column gap={24}>
         <Column gap={8}>
           <Text kind="display" role="heading" aria-level={1}>
@@ -41,6 +41,6 @@ export function SignIn() {
         <Notice text={form.screen.problem} />
         <Button label="Sign in" size="large" onPress={submit} />
       </Column>
-    </Doorway>
+    </SignInLayout>
   );
 }

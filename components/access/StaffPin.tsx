@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { formatDay } from '@/domain/wording';
 import { PIN_TITLES } from '@/hooks/useRole';
-import { Doorway } from '../layout/Doorway';
+import { SignInLayout } from '../layout/SignInLayout';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
 import { ForgotPin } from './ForgotPin';
@@ -13,12 +13,12 @@ export function StaffPin() {
   const [forgot, setForgot] = useState(false);
   if (forgot) return <ForgotPin onBack={() => setForgot(false)} />;
   return (
-    <Doorway name={shop.name} logoUrl={shop.logoUrl} motto={formatDay(today, 'EEEE d MMMM')}>
+    <SignInLayout name={shop.name} logoUrl={shop.logoUrl} motto={formatDay(today, 'EEEE d MMMM')}>
       <Text kind="title" role="heading" aria-level={1} center>
         {PIN_TITLES.staff}
       </Text>
       <PinPad />
       <Button look="quiet" label="Forgot PIN" onPress={() => setForgot(true)} />
-    </Doorway>
+    </SignInLayout>
   );
 }

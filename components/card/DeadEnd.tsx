@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { type HeldCard, showCard, useWallet } from '@/repositories/wallet';
 import { BrandScreen } from '../layout/BrandScreen';
 import { Button } from '../ui/Button';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 
 function open(card: HeldCard) {
   showCard(card);
@@ -29,7 +29,7 @@ export function OtherCards({ from }: { from: 0 | 1 }) {
 /** A member's page with nothing to show. It says what to do, and offers any cards that this phone has. */
 export const DeadEnd = ({ from = 0, ...words }: { title: string; body: string; from?: 0 | 1 }) => (
   <BrandScreen>
-    <Blank icon="qr-code-outline" tone="gold" {...words} />
+    <EmptyNotice icon="qr-code-outline" tone="gold" {...words} />
     <OtherCards from={from} />
   </BrandScreen>
 );

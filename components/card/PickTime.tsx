@@ -9,16 +9,16 @@ import type { Service } from '@/domain/schemas/catalogue';
 import type { Pet } from '@/domain/schemas/pet';
 import { nextOpenDay, openingOn } from '@/domain/slots';
 import { nameDay, nameMoment } from '@/domain/wording';
+import { useMinute } from '@/hooks/useClock';
 import { goBack, useLeave } from '@/hooks/useLeave';
 import { MEMBER_POLL_MS, type OwnCard } from '@/hooks/useOwnCard';
-import { useMinute } from '@/hooks/useTicking';
 import { callAsMember } from '@/repositories/wallet';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
 import { Grid, Row } from '../ui/Flow';
 import { MonthGrid } from '../ui/MonthGrid';
-import { Blank, Loaded } from '../ui/States';
+import { EmptyNotice, Loaded } from '../ui/States';
 
 export function PickTime({
   card: { shop, token },
@@ -115,7 +115,7 @@ export function PickTime({
       <Loaded key={day} from={slots}>
         {({ items }) =>
           items.length === 0 ? (
-            <Blank
+            <EmptyNotice
               icon="time-outline"
               title={openingOn(shop.hours, day).length ? 'No free times' : 'Closed that day'}
               body="Try another day."

@@ -10,14 +10,14 @@ import { Screen, type ScreenProps } from '../layout/Screen';
 import { Button } from '../ui/Button';
 
 interface Props extends Pick<ScreenProps, 'unsaved' | 'problem'> {
-  shelf: 'service' | 'product';
+  itemType: 'service' | 'product';
   item?: Item;
   onSave(): unknown;
 }
 
 /** The frame around a service's or product's form: Save, Archive and, for the owner, Delete. */
-export function ItemEditor({ shelf, item, onSave, ...screen }: PropsWithChildren<Props>) {
-  const api = shelf === 'service' ? servicesApi : productsApi;
+export function ItemEditor({ itemType, item, onSave, ...screen }: PropsWithChildren<Props>) {
+  const api = itemType === 'service' ? servicesApi : productsApi;
   const leave = useLeave();
   const remove = useRemove(api.remove);
   const { me } = useRole();
@@ -49,7 +49,7 @@ export function ItemEditor({ shelf, item, onSave, ...screen }: PropsWithChildren
   );
   return (
     <Screen
-      title={`${item ? 'Edit' : 'New'} ${shelf}`}
+      title={`${item ? 'Edit' : 'New'} ${itemType}`}
       actions={actions}
       footer={<Button label="Save" grow={1} commits onPress={onSave} />}
       {...screen}

@@ -9,7 +9,7 @@ import { TENTH_IS_FREE } from '@/domain/wording';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { brand, SCHEMES } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
-import { expectEcho } from '../ui/echo';
+import { armDoubleTapGuard } from '../ui/double-tap-guard';
 import { Column, Row } from '../ui/Flow';
 import { Logo } from '../ui/Logo';
 import { QrCode } from '../ui/QrCode';
@@ -80,7 +80,7 @@ export function CounterMode() {
         .runOnJS(true)
         .onStart(() => setLeaving(true))
         // Some browsers turn the lifting finger into a tap on the keypad under it.
-        .onEnd(({ absoluteX, absoluteY }) => expectEcho(absoluteX, absoluteY)),
+        .onEnd(({ absoluteX, absoluteY }) => armDoubleTapGuard(absoluteX, absoluteY)),
     [],
   );
 

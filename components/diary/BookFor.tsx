@@ -10,7 +10,7 @@ import { save } from '@/repositories/server';
 import { ItemRow } from '../catalogue/ItemRow';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { WhenScreen } from './WhenScreen';
 
 export type BookingStart = { day?: string; petId?: string; serviceId?: string };
@@ -45,17 +45,21 @@ export function BookFor({ member, start, onBack }: { member: Member; start: Book
   return (
     <Screen title={`What is ${firstName(member.name)} booking?`} onBack={onBack}>
       {pets.length === 0 ? (
-        <Blank icon="paw-outline" title="No pet on this card" body="A booking is for a pet. Add one first.">
+        <EmptyNotice
+          icon="paw-outline"
+          title="No pet on this card"
+          body="A booking is for a pet. Add one first."
+        >
           <Button icon="add" label="Add a pet" onPress={() => router.push(`/members/${member.id}/pet`)} />
-        </Blank>
+        </EmptyNotice>
       ) : services.length === 0 ? (
-        <Blank
+        <EmptyNotice
           icon="cut-outline"
           title="No services yet"
           body="Add what your shop offers, and it can be booked."
         >
           <Button icon="add" label="Add a service" onPress={() => router.push('/catalogue')} />
-        </Blank>
+        </EmptyNotice>
       ) : (
         services.map((item) => <ItemRow key={item.id} item={item} onPress={() => choose(item.id)} />)
       )}

@@ -7,10 +7,10 @@ import { isLive, isPaid, movesOf } from '@/domain/bookings';
 import { dayOf } from '@/domain/calendar';
 import type { BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
 import { dotted, firstName, formatDay, nameTime, STATUS_WORDS } from '@/domain/wording';
+import { useClock } from '@/hooks/useClock';
 import { useMarkBooking, wasChangedHere } from '@/hooks/useDiary';
 import { goBack } from '@/hooks/useLeave';
 import { useMember } from '@/hooks/useMembers';
-import { useTicking } from '@/hooks/useTicking';
 import { useAskAboutWalkIn, useSettlePayment } from '@/hooks/useVisitPayment';
 import { radii } from '@/theme/tokens';
 import { Button } from '../ui/Button';
@@ -60,7 +60,7 @@ export function OutcomeButtons({ entry }: { entry: DiaryEntry }) {
   const settlePayment = useSettlePayment();
   const askAboutWalkIn = useAskAboutWalkIn(day);
   const member = useMember(entry.memberId).data;
-  const canUndo = useTicking((now) => movesOf(entry, now).includes('booked'));
+  const canUndo = useClock((now) => movesOf(entry, now).includes('booked'));
   const { memberId, petId, serviceId, changeId } = entry;
 
   const [settledId, setSettledId] = useState(changeId);

@@ -6,16 +6,16 @@ import { showToast } from '@/contexts/toast';
 import { isPaid } from '@/domain/bookings';
 import { type Day, dayOf, type Instant, plusMinutes, timeOf } from '@/domain/calendar';
 import { offerAt } from '@/domain/offers';
+import { attachWrite } from '@/domain/queued-writes';
 import type { Booking } from '@/domain/schemas/booking';
 import { nextOpenDay, openingOn, slotsOn } from '@/domain/slots';
-import { attachTap } from '@/domain/taps';
 import { nameMoment } from '@/domain/wording';
+import { useMinute } from '@/hooks/useClock';
 import { useDiary } from '@/hooks/useDiary';
 import { useLeave } from '@/hooks/useLeave';
 import { useMember } from '@/hooks/useMembers';
 import { useOffers } from '@/hooks/useOffers';
-import { newTapper } from '@/hooks/useQueue';
-import { useMinute } from '@/hooks/useTicking';
+import { newWriteMeta } from '@/hooks/useQueue';
 import { useAskAboutWalkIn } from '@/hooks/useVisitPayment';
 import { useOfflineNotice } from '@/services/connection';
 import { Screen } from '../layout/Screen';
@@ -23,7 +23,7 @@ import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
 import { Grid, Split } from '../ui/Flow';
 import { MonthGrid } from '../ui/MonthGrid';
-import { Blank, Loaded } from '../ui/States';
+import { EmptyNotice, Loaded } from '../ui/States';
 
 interface Props {
   title: string;
@@ -76,7 +76,7 @@ export function WhenScreen({ title, verb, from, memberId, petId, service, moving
     // A cancellation that freed this slot may still be in the queue.
     await queue.run();
     const booking = await onSave(time);
-    if (walkIn) await queue.add([attachTap(newTapper(), walkIn, booking)]);
+    if (walkIn) await queue.add([attachWrite(newWriteMeta(), walkIn, booking)]);
     const saved = dayOf(shop, booking.startAt);
     showToast(`Booked: ${nameMoment(shop, time, today)}.`);
     leave(() => router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } }));
@@ -110,7 +110,7 @@ export function WhenScreen({ title, verb, from, memberId, petId, service, moving
         <Loaded key={day} from={diary}>
           {() =>
             slots.length === 0 ? (
-              <Blank icon="time-outline" title="No free times" body="Try another day." />
+              <EmptyNotice icon="time-outline" title="No free times" body="Try another day." />
             ) : (
               <Grid role="radiogroup" gap={8} columns={narrow ? 3 : wide ? 4 : 6}>
                 {slots.map((slot) => {

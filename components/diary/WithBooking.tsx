@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { useDiary } from '@/hooks/useDiary';
 import { Screen } from '../layout/Screen';
-import { Blank, Loaded } from '../ui/States';
+import { EmptyNotice, Loaded } from '../ui/States';
 import { useShownDay } from './DayArrows';
 
 /** Finds the booking that the address names. */
@@ -16,7 +16,7 @@ export function WithBooking({ children }: { children(entry: DiaryEntry, pending:
     <Screen title="Booking">
       <Loaded from={diary}>
         {() => (
-          <Blank
+          <EmptyNotice
             icon="calendar-outline"
             title="This booking has moved"
             body="It is on another day now. You will find it on the member’s screen."

@@ -15,11 +15,11 @@ function startCounterMode() {
 
 export function HomeTiles() {
   const bookings = useDiary(useCounter().today).data;
-  return <Doors toCome={bookings?.filter(({ status }) => status === 'booked').length} />;
+  return <TileGrid toCome={bookings?.filter(({ status }) => status === 'booked').length} />;
 }
 
 // Home stays under every other screen, so it redraws only when one of its figures changes.
-const Doors = memo(function Doors({ toCome }: { toCome?: number }) {
+const TileGrid = memo(function TileGrid({ toCome }: { toCome?: number }) {
   const { shop } = useCounter();
   const live = useOffers().live.length;
   const tiles: TileProps[] = [

@@ -20,9 +20,9 @@ import { PAPER_THEMES } from '@/theme/paper';
 
 void SplashScreen.preventAutoHideAsync();
 
-const REMEMBERED = [usePreferences.persist, useWallet.persist, useBillStore.persist];
+const PERSISTED_STORES = [usePreferences.persist, useWallet.persist, useBillStore.persist];
 
-const recall = () => Promise.all(REMEMBERED.map((store) => store.rehydrate()));
+const rehydrateStores = () => Promise.all(PERSISTED_STORES.map((store) => store.rehydrate()));
 
 function Themed({ children }: PropsWithChildren) {
   const { scheme, colors } = useLook();
@@ -44,13 +44,15 @@ export function AppFrame({ children }: PropsWithChildren) {
     Figtree_800ExtraBold,
     ...Ionicons.font,
   });
-  const recalled = useReady(recall);
+  const rehydrated = useReady(rehydrateStores);
   useEffect(
     () =>
-      onOtherWindowWrite((key) => REMEMBERED.find((store) => store.getOptions().name === key)?.rehydrate()),
+      onOtherWindowWrite((key) =>
+        PERSISTED_STORES.find((store) => store.getOptions().name === key)?.rehydrate(),
+      ),
     [],
   );
-  if (!recalled || !(fontsIn || fontsFailed)) return null;
+  if (!rehydrated || !(fontsIn || fontsFailed)) return null;
   return (
     <QueryClientProvider client={cache}>
       <LookProvider scale="counter">

@@ -5,7 +5,7 @@ import { authApi } from '@/domain/endpoints/auth';
 import { clearCache } from '@/repositories/cache';
 import { read } from '@/repositories/server';
 import { Button } from '../ui/Button';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 
 /** Stands in for a screen that failed to draw. The queue is under its own keys and is never touched. */
 export function Recovery({ retry }: ErrorBoundaryProps) {
@@ -13,14 +13,14 @@ export function Recovery({ retry }: ErrorBoundaryProps) {
   const reopen = () => read(authApi.health).then(clearCache).then(retry, retry);
   return (
     <View role="main" style={{ flex: 1, backgroundColor: useLook().colors.page }}>
-      <Blank
+      <EmptyNotice
         icon="bandage-outline"
         tone="gold"
         title="Something went wrong"
         body="Every sale and stamp that was saved is safe. Open Wagtill again to carry on."
       >
         <Button icon="refresh" label="Open again" size="large" onPress={reopen} />
-      </Blank>
+      </EmptyNotice>
     </View>
   );
 }

@@ -4,8 +4,8 @@ import { Animated, BackHandler, KeyboardAvoidingView, Platform, ScrollView, View
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
-import { useCramped } from '@/hooks/useCramped';
 import { useEntrance } from '@/hooks/useEntrance';
+import { useKeyboardCrowding } from '@/hooks/useKeyboardCrowding';
 import { goBack } from '@/hooks/useLeave';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -44,7 +44,7 @@ export function Screen({
   const { colors, gutter, narrow } = useLook();
   const focused = useIsFocused();
   const insets = useSafeAreaInsets();
-  const { cramped, onLayout } = useCramped();
+  const { crowded, onLayout } = useKeyboardCrowding();
   const opacity = useEntrance(140).interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] });
 
   async function back() {
@@ -72,7 +72,7 @@ export function Screen({
               paddingTop: 16 + insets.top,
               paddingBottom: 15,
               // While typing in a small space, the fields need the room more.
-              display: cramped ? 'none' : 'flex',
+              display: crowded ? 'none' : 'flex',
               backgroundColor: colors.card,
               borderBottomWidth: 1,
               borderColor: colors.edge,

@@ -13,7 +13,7 @@ import { Badge } from '../ui/Badge';
 import { Avatar } from '../ui/Icon';
 import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 
 type Props = ReplyOf<typeof membersApi.history> & { memberId: string };
 
@@ -40,7 +40,12 @@ export function StampHistory({ stamps }: Props) {
         </ListRow>
       )}
       ListEmptyComponent={
-        <Blank icon="paw-outline" tone="gold" title="No stamps yet" body="Each bath or groom adds one." />
+        <EmptyNotice
+          icon="paw-outline"
+          tone="gold"
+          title="No stamps yet"
+          body="Each bath or groom adds one."
+        />
       }
     />
   );
@@ -64,7 +69,7 @@ export function BookingHistory({ bookings }: Props) {
         </ListRow>
       )}
       ListEmptyComponent={
-        <Blank
+        <EmptyNotice
           icon="calendar-outline"
           title="No bookings yet"
           body="Go back and tap Book to make the first."

@@ -12,7 +12,7 @@ import { Column } from '../ui/Flow';
 import { Avatar } from '../ui/Icon';
 import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
-import { Blank, Loaded } from '../ui/States';
+import { EmptyNotice, Loaded } from '../ui/States';
 import { SearchBox } from '../ui/TextBox';
 
 const MemberRow = memo(function MemberRow({
@@ -39,13 +39,13 @@ const MemberRow = memo(function MemberRow({
 
 export const NobodyFound = ({ searching }: { searching: boolean }) =>
   searching ? (
-    <Blank
+    <EmptyNotice
       icon="search-outline"
       title="Nobody found"
       body="Try the pet’s name, or part of the phone number."
     />
   ) : (
-    <Blank
+    <EmptyNotice
       icon="people-outline"
       tone="teal"
       title="No members yet"

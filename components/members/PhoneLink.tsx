@@ -6,14 +6,14 @@ import { isRefusal } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { CARD_SIZE, freeOnes } from '@/domain/stamps';
 import { firstName, nameMoment, nameTime, plural } from '@/domain/wording';
+import { useClock } from '@/hooks/useClock';
 import { useRead } from '@/hooks/useRead';
-import { useTicking } from '@/hooks/useTicking';
 import { write } from '@/repositories/server';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { QrCode } from '../ui/QrCode';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 
 export function PhoneLink({ member: { id, name, stampCard } }: { member: Member }) {
@@ -27,23 +27,23 @@ export function PhoneLink({ member: { id, name, stampCard } }: { member: Member 
   const lastUsed = useRead(membersApi.history, { params: { id } }).data?.phoneLinks.find(
     ({ usedAt }) => usedAt,
   );
-  const live = useTicking((now) => link !== undefined && now < link.expiresAt);
+  const live = useClock((now) => link !== undefined && now < link.expiresAt);
 
   if (isRefusal(error, 'link_refused')) {
     const stamps = plural(stampCard.count + freeOnes(stampCard) * CARD_SIZE, 'stamp');
     return (
-      <Blank icon="shield-outline" tone="gold" title="This phone can’t be linked" body={error.message}>
+      <EmptyNotice icon="shield-outline" tone="gold" title="This phone can’t be linked" body={error.message}>
         <Card>
           <Text kind="label">1. Remove the member.</Text>
           <Text kind="label">2. Let them join afresh with the join QR.</Text>
           <Text kind="label">{`3. Give the new card their ${stamps}.`}</Text>
         </Card>
-      </Blank>
+      </EmptyNotice>
     );
   }
   if (link && lastUsed?.id === link.id)
     return (
-      <Blank
+      <EmptyNotice
         icon="checkmark-circle-outline"
         tone="green"
         title="Phone linked"
@@ -60,7 +60,7 @@ export function PhoneLink({ member: { id, name, stampCard } }: { member: Member 
     );
   }
   return (
-    <Blank
+    <EmptyNotice
       icon="phone-portrait-outline"
       title={`Put ${firstName(name)}’s card on a phone`}
       body="Make sure that it is really them. Whoever scans the QR is signed in as this member, and any earlier phone is signed out."
@@ -79,6 +79,6 @@ export function PhoneLink({ member: { id, name, stampCard } }: { member: Member 
           center
         >{`Last linked: ${nameMoment(shop, lastUsed.usedAt, today)}, by ${staff.find((each) => each.id === lastUsed.staffId)?.name}`}</Text>
       )}
-    </Blank>
+    </EmptyNotice>
   );
 }

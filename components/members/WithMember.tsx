@@ -5,10 +5,10 @@ import type { Member } from '@/domain/schemas/member';
 import type { Pet } from '@/domain/schemas/pet';
 import { useMember } from '@/hooks/useMembers';
 import { Screen } from '../layout/Screen';
-import { Blank, Missing } from '../ui/States';
+import { EmptyNotice, Missing } from '../ui/States';
 
 const Gone = () => (
-  <Blank
+  <EmptyNotice
     icon="person-outline"
     tone="grey"
     title="No longer a member"

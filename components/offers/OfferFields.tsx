@@ -5,13 +5,13 @@ import { useLook } from '@/contexts/look';
 import { type Instant, later, plusMinutes, timeOf, toMinutes, toTime } from '@/domain/calendar';
 import { lineTotal } from '@/domain/money';
 import { offerInput } from '@/domain/schemas/offer';
-import { useMinute } from '@/hooks/useTicking';
+import { useMinute } from '@/hooks/useClock';
 import { Notice } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { Chip, Chips } from '../ui/Chips';
 import { Choice, Field, type InForm } from '../ui/Field';
 import { Column, Grid, Row, Split } from '../ui/Flow';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 
@@ -80,7 +80,7 @@ export function OfferTimes({ form, free }: OfferForm & { free: Instant[] }) {
   const soonest = endAfter(useWatch({ control: form.control, name: 'slotTimes' }));
   if (free.length === 0)
     return (
-      <Blank
+      <EmptyNotice
         icon="time-outline"
         title="No free slots left today"
         body="Go back and try another service, or make the offer on the next open day."

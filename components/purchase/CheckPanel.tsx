@@ -6,7 +6,7 @@ import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flow';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 
 function Answers({ sale, grow }: { sale: Purchase; grow?: number }) {
   const undo = useUndoSales();
@@ -45,7 +45,7 @@ export const CheckNotice = ({ sale }: { sale: Purchase }) => (
 /** The same beside an open bill, while the customer is still at the till. */
 export const CheckPanel = ({ sale }: { sale: Purchase }) => (
   <Card grow role="alert">
-    <Blank
+    <EmptyNotice
       icon="alert-circle-outline"
       tone="red"
       title={`Check ${saleTitle(sale)}`}

@@ -11,7 +11,7 @@ import { Button } from '../ui/Button';
 import { Row } from '../ui/Flow';
 import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { CheckNotice } from './CheckPanel';
 
@@ -71,6 +71,6 @@ export const SaleList = ({
   <List
     data={sales}
     renderItem={({ item }) => <SaleRow sale={item} pending={pendingIds.has(item.id)} />}
-    ListEmptyComponent={<Blank icon="receipt-outline" tone="green" {...empty} />}
+    ListEmptyComponent={<EmptyNotice icon="receipt-outline" tone="green" {...empty} />}
   />
 );

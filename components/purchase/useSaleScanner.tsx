@@ -2,13 +2,13 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { sortBy } from '@/domain/lists';
+import { barcodeWrite } from '@/domain/queued-writes';
 import { conflict } from '@/domain/refusal';
 import type { Product } from '@/domain/schemas/catalogue';
 import type { Member } from '@/domain/schemas/member';
 import { searchByName } from '@/domain/search';
-import { barcodeTap } from '@/domain/taps';
 import { startSale } from '@/hooks/useBill';
-import { newTapper } from '@/hooks/useQueue';
+import { newWriteMeta } from '@/hooks/useQueue';
 import { useScan } from '@/hooks/useScan';
 import { useSell } from '@/hooks/useSell';
 import { Notice } from '../ui/Badge';
@@ -57,7 +57,7 @@ export function useSaleScanner(member: Member | undefined, options: Options, onS
   async function learn(scanned: string) {
     const product = await new Promise<Product | undefined>((answer) => setAsking({ answer }));
     setAsking(undefined);
-    if (product) await queue.add([barcodeTap(newTapper(), product, scanned)]);
+    if (product) await queue.add([barcodeWrite(newWriteMeta(), product, scanned)]);
     return product;
   }
 

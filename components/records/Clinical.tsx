@@ -9,7 +9,7 @@ import { read } from '@/repositories/server';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { NoteEditor } from './NoteEditor';
 import { PetProfile, type Profile } from './PetProfile';
@@ -39,7 +39,11 @@ export function Clinical(profile: Profile) {
     >
       {({ items }) =>
         items.length === 0 ? (
-          <Blank icon="document-text-outline" title="No notes yet" body="Tap New note to write the first." />
+          <EmptyNotice
+            icon="document-text-outline"
+            title="No notes yet"
+            body="Tap New note to write the first."
+          />
         ) : (
           items.map((note) => (
             <ListRow

@@ -14,7 +14,7 @@ import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
 import { IconSquare } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 import { PetProfile, type Profile } from './PetProfile';
 
@@ -68,7 +68,7 @@ export function Custody(profile: Profile) {
       <PetProfile {...profile} record={custody} footer={footer}>
         {({ items }) =>
           items.length === 0 ? (
-            <Blank
+            <EmptyNotice
               icon="home-outline"
               tone="green"
               title="No stays yet"

@@ -10,7 +10,7 @@ import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 
 const typedWeight = typedNumber((text) => readNumber(text.replace(/kg/i, ''), 2))
@@ -53,7 +53,7 @@ export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
     >
       {/* A correction holds the old note's words, so it hides whenever that note would. */}
       {corrects && lock ? (
-        <Blank
+        <EmptyNotice
           icon="lock-closed-outline"
           tone="gold"
           title={lock.message}

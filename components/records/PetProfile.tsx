@@ -12,7 +12,7 @@ import { Card, Rule } from '../ui/Card';
 import { Column, Split } from '../ui/Flow';
 import { Avatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { Blank, Loaded, type Source } from '../ui/States';
+import { EmptyNotice, Loaded, type Source } from '../ui/States';
 import { Text } from '../ui/Text';
 
 export interface Profile {
@@ -61,7 +61,7 @@ export function PetProfile<Record>({ pet, member, tabs, record, footer, children
         <Column grow gap={12}>
           {tabs}
           {isRefusal(record.error, 'no_permission') ? (
-            <Blank
+            <EmptyNotice
               icon="lock-closed-outline"
               tone="gold"
               title="Permission not granted"

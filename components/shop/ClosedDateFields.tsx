@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { Column, Split } from '../ui/Flow';
 import { ListRow } from '../ui/ListRow';
 import { MonthGrid } from '../ui/MonthGrid';
-import { Blank } from '../ui/States';
+import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 import type { ShopForm } from './ShopFields';
 
@@ -23,7 +23,7 @@ export function ClosedDateFields({ form }: ShopForm) {
     <Split>
       <MonthGrid today={today} chosen={dates} allows={() => true} onPick={toggle} />
       {dates.length === 0 ? (
-        <Blank
+        <EmptyNotice
           icon="sunny-outline"
           tone="gold"
           title="No closed dates"

@@ -3,13 +3,13 @@ import { useCounter } from '@/contexts/counter';
 import { confirm } from '@/contexts/question';
 import { nameMoment } from '@/domain/wording';
 import { useRole } from '@/hooks/useRole';
-import type { Queued } from '@/services/queue';
+import type { QueueEntry } from '@/services/queue';
 import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { PendingBadge } from './SyncStatus';
 
-export function QueuedRow({ item, stuck }: { item: Queued; stuck: boolean }) {
+export function QueuedRow({ item, stuck }: { item: QueueEntry; stuck: boolean }) {
   const { shop, today, queue } = useCounter();
   const { obtain } = useRole();
   async function dismiss() {

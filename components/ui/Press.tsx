@@ -4,7 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 import { useQuestion } from '@/contexts/question';
 import { explain, ProblemContext } from '@/contexts/toast';
 import { feelTap } from '@/services/haptics';
-import { expectEcho, isEcho } from './echo';
+import { armDoubleTapGuard, isDoubleTap } from './double-tap-guard';
 
 export interface PressProps extends AccessibilityProps {
   /** While a promise from it is under way, further presses are ignored. If that rejects, the reason is shown. */
@@ -32,9 +32,9 @@ export function Press({
 
   async function press(event?: GestureResponderEvent) {
     const { pageX, pageY } = event?.nativeEvent ?? {};
-    if (working.current || isEcho(pageX, pageY)) return;
-    if (commits) expectEcho(pageX, pageY);
-    else expectEcho();
+    if (working.current || isDoubleTap(pageX, pageY)) return;
+    if (commits) armDoubleTapGuard(pageX, pageY);
+    else armDoubleTapGuard();
     feelTap();
     // Only a wait long enough to notice gets a spinner, and waiting for an answer in a dialog is not one.
     const spinner = setTimeout(() => setBusy(!useQuestion.getState().open), 200);

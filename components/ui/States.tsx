@@ -10,7 +10,7 @@ import { type IconName, IconSquare } from './Icon';
 import { Text } from './Text';
 
 /** Fills a place that has nothing to show, and says what to do next. */
-export function Blank({
+export function EmptyNotice({
   icon,
   tone = 'blue',
   title,
@@ -67,9 +67,9 @@ export function Missing({ error: latest, refetch }: Omit<Source<unknown>, 'data'
           body: explain(error),
         } as const);
   return (
-    <Blank {...reason}>
+    <EmptyNotice {...reason}>
       <Button look="soft" icon="refresh" label="Try again" onPress={refetch} />
-    </Blank>
+    </EmptyNotice>
   );
 }
 

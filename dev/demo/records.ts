@@ -1,5 +1,5 @@
 import type { FastifyInstance } from 'fastify';
-import { found } from '@/api/desk';
+import { found } from '@/api/shop-context';
 import { type Instant, plusDays, plusMinutes } from '@/domain/calendar';
 import type { Welcome } from '@/domain/endpoints/join';
 import { meApi } from '@/domain/endpoints/me';

@@ -1,7 +1,7 @@
-import { found } from '@/api/desk';
-import type { Parts } from '@/api/parts';
 import { buildServer } from '@/api/server';
+import type { ServerDeps } from '@/api/server-deps';
 import { offsetsOf } from '@/api/shop/offsets';
+import { found } from '@/api/shop-context';
 import { dayOf, type Instant, plusDays, plusMinutes, shiftDay, timeOf, toTime } from '@/domain/calendar';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
@@ -30,13 +30,13 @@ function daytimeZone(now: Instant, timeZone = new Intl.DateTimeFormat().resolved
 const at = <T>(list: readonly T[], index: number) => found(list[index % list.length], 'Demo entry');
 
 /** Lives a few months in a new shop, through the real routes, on a clock of its own. */
-export async function seedDemo(parts: Parts, token: string, type: keyof typeof SHOPS, zone?: string) {
-  const now = parts.clock();
+export async function seedDemo(deps: ServerDeps, token: string, type: keyof typeof SHOPS, zone?: string) {
+  const now = deps.clock();
   const clock = { now: plusDays(now, -120) };
   const app = await buildServer({
-    ...parts,
+    ...deps,
     clock: () => clock.now,
-    drawCode: () => DEMO_CODE,
+    randomDigits: () => DEMO_CODE,
     push: undefined,
   });
   const { timeZone, hour } = daytimeZone(now, zone);
@@ -134,7 +134,7 @@ export async function seedDemo(parts: Parts, token: string, type: keyof typeof S
 
   clock.now = now;
   const link = await call(joinApi.offerLink, { params: { id: whose(4).memberId } });
-  await parts.store.phoneLinks.update({ id: link.id }, { expiresAt: plusDays(now, 7) });
+  await deps.store.phoneLinks.update({ id: link.id }, { expiresAt: plusDays(now, 7) });
   await app.close();
   return { shop, staff, members, services, products, memberLink: link.url };
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { booking, bookingInput, diaryEntry, outcomeInput } from '../schemas/booking';
 import { byId, day, listOf } from '../schemas/fields';
 import type { Endpoints } from './endpoint';
-import { tapReply } from './tap-reply';
+import { writeReply } from './write-reply';
 
 export const diaryApi = {
   day: {
@@ -39,6 +39,6 @@ export const diaryApi = {
     keyed: true,
     params: byId,
     body: outcomeInput,
-    reply: tapReply.extend({ booking }),
+    reply: writeReply.extend({ booking }),
   },
 } satisfies Endpoints;

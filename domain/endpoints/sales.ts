@@ -2,9 +2,9 @@ import * as z from 'zod';
 import { byId, day, id, instant, listOf } from '../schemas/fields';
 import { purchase, purchaseInput } from '../schemas/purchase';
 import type { Endpoints } from './endpoint';
-import { tapReply } from './tap-reply';
+import { writeReply } from './write-reply';
 
-const saleReply = tapReply.extend({ purchase });
+const saleReply = writeReply.extend({ purchase });
 
 export const salesApi = {
   day: {

@@ -46,7 +46,7 @@ for (const { endpoint } of routes) {
   test(`${nameOf(endpoint)} admits only whom it should, and leaks nothing`, async ({ world }) => {
     const [access, sample = () => ({}), status = 200] = RULES[nameOf(endpoint)];
     world.nextCodes.push('1111', '2222');
-    world.parts.signIn.isPassword = async (_, password) => password === 'right';
+    world.deps.signIn.isPassword = async (_, password) => password === 'right';
     const [own, other] = [await furnish(world, 'Own'), await furnish(world, 'Other')];
     const untouched = await everythingOf(world, other);
     const rightful = credentialsFor(access, own);
@@ -108,7 +108,7 @@ test('another shop’s product or sale id cannot be used in a sale', async ({ sh
 });
 
 test('a failure logs neither the address nor the values in the query', async ({ world }) => {
-  world.parts.store = {
+  world.deps.store = {
     shops: {
       first: ({ joinToken }) =>
         Promise.reject(new DrizzleQueryError('select', [joinToken], new Error('connection lost'))),

@@ -13,7 +13,7 @@ test.for([
 ])('at %s in %s, the %s demo has a diary around now', async ([now, zone, type], { world }) => {
   world.setTime(now);
   const { token } = await world.newAccount();
-  const { shop } = await seedDemo(world.parts, token, type, zone);
+  const { shop } = await seedDemo(world.deps, token, type, zone);
   const { items } = await world.stranger(diaryApi.day, { token, query: { date: dayOf(shop, now) } });
   expect([items.filter(({ startAt }) => startAt < now).length, items.length]).toEqual([3, 8]);
 });

@@ -61,7 +61,7 @@ function withValue(input, path, value) {
 for (const [seed, { endpoint }] of routes.entries()) {
   const [access, sample] = RULES[nameOf(endpoint)];
   test(`${nameOf(endpoint)} answers malformed input without a 500`, async ({ world }) => {
-    world.parts.signIn.isPassword = async () => true;
+    world.deps.signIn.isPassword = async () => true;
     const own = await furnish(world, 'Own');
     const input = sample?.(own) ?? (endpoint.method === 'GET' ? { query: { stray: '' } } : { body: {} });
     const paths = pathsIn(input);

@@ -10,7 +10,7 @@ import { refusal, test } from '../support/api-test';
 
 const DAY = 24 * 60;
 const dueDates = async (shop, member) => (await shop.reminders(member)).map(({ dueAt }) => dueAt);
-const run = (world) => sendDueReminders(world.parts, world.app.log);
+const run = (world) => sendDueReminders(world.deps, world.app.log);
 
 async function withFoodAndPhone(shop, name) {
   const member = await shop.join(name);

@@ -4,8 +4,8 @@ import { movesOf } from '@/domain/bookings';
 import { plusDays } from '@/domain/calendar';
 import { applyToLedger } from '@/domain/ledger';
 import { quote } from '@/domain/pricing';
+import { outcomeWrite, saleWrite, voidWrite } from '@/domain/queued-writes';
 import { cardOf, freeOnes, stampsOn } from '@/domain/stamps';
-import { outcomeTap, saleTap, voidTap } from '@/domain/taps';
 import { planSales } from '@/domain/till';
 import { describeCard } from '@/domain/wording';
 
@@ -100,23 +100,23 @@ test('after any taps the card has one stamp for each visit done or paid, and rep
         const standing = [];
         const changes = [];
         for (const [index, [action, pick, useFree]] of steps.entries()) {
-          const tapper = { key: `tap${index}`, staffId: 'ben', at };
+          const meta = { key: `tap${index}`, staffId: 'ben', at };
           const booking = till.member.visits[pick % 3];
           const moves = movesOf(booking, at);
           let tap;
           if (action === 'mark')
-            tap = outcomeTap(
-              tapper,
+            tap = outcomeWrite(
+              meta,
               { ...booking, pet: nala, member: till.member, service: bath },
               moves[(pick >> 2) % moves.length],
             );
           else if (action === 'void')
-            tap = standing.length && voidTap(tapper, standing.splice(pick % standing.length, 1)[0]);
+            tap = standing.length && voidWrite(meta, standing.splice(pick % standing.length, 1)[0]);
           else {
             const [{ change }] = planSales(till, [
               { item: bath, useFree, booking: action === 'charge' ? booking : undefined },
             ]);
-            tap = saleTap(tapper, change, 'GBP');
+            tap = saleWrite(meta, change, 'GBP');
           }
           if (!tap) continue;
           if (tap.change.kind === 'sale') standing.push(tap.change.purchase);

@@ -186,7 +186,7 @@ test('a forgotten PIN is replaced with the owner’s password, and must be uniqu
   await setOwnerPassword(world.store, shop.email, TEST_LOGIN.password);
   await openCounter(
     page,
-    { token: await world.parts.signIn.signIn(shop.email, TEST_LOGIN.password) },
+    { token: await world.deps.signIn.signIn(shop.email, TEST_LOGIN.password) },
     '/',
     null,
   );

@@ -236,14 +236,14 @@ test('when the same token leads to another shop, or to none, nothing of the old 
 }) => {
   await openCounter(page, shop, '/members');
   await see(page, zoe.name);
-  const { accountOf } = world.parts.signIn;
-  world.parts.signIn.accountOf = () => accountOf(clinic.token);
+  const { accountOf } = world.deps.signIn;
+  world.deps.signIn.accountOf = () => accountOf(clinic.token);
   await see(page, 'Willow Lane Vets');
   await page.goto('/members');
   await enterPin(page);
   await see(page, 'No members yet');
   const { token } = await world.newAccount();
-  world.parts.signIn.accountOf = () => accountOf(token);
+  world.deps.signIn.accountOf = () => accountOf(token);
   await see(page, 'Set up your shop');
 });
 
@@ -261,7 +261,7 @@ test('signing out warns of unsent items, revokes the token and clears the member
   await see(page, /^1 item has not reached the server/);
   await tap(page, 'Sign out');
   await see(page, 'Sign in');
-  expect(await world.parts.signIn.accountOf(shop.token)).toBeNull();
+  expect(await world.deps.signIn.accountOf(shop.token)).toBeNull();
   await expect.poll(() => stored(page)).not.toContain(zoe.phone);
   expect(await stored(page)).toContain('wagtill.queue.');
 });

@@ -13,7 +13,7 @@ const SIZES = [
   [390, 844],
 ].map(([width, height]) => ({ width, height }));
 
-const demo = async (world, { token }, type) => seedDemo(world.parts, token, type, 'Europe/London');
+const demo = async (world, { token }, type) => seedDemo(world.deps, token, type, 'Europe/London');
 
 const STAGES = {
   'signed out': (page) => page.goto('/'),

@@ -46,8 +46,8 @@ test('a database and a tablet’s queue of format 1 open whole', async () => {
     shopId: (await tablet(shopApi.get)).id,
     storage,
     send,
-    absorb: () => undefined,
-    whenKept: async () => undefined,
+    cacheReply: () => undefined,
+    whenPersisted: async () => undefined,
   });
   await queue.load();
   const [visit] = (await member()).visits;

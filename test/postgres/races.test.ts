@@ -20,8 +20,8 @@ const test = base.extend({
   /** Twenty callers at once, over two server instances. Answers with how many got each status. */
   race: async ({ world, database, shop }, provide) => {
     const store = await openPostgres(database.url);
-    const parts = { ...world.parts, store, signIn: createAccounts(store, world.clock) };
-    const second = { parts, app: await buildServer(parts) };
+    const deps = { ...world.deps, store, signIn: createAccounts(store, world.clock) };
+    const second = { deps, app: await buildServer(deps) };
     await provide(async (attempt) => {
       const counts = {};
       const callers = Array.from({ length: 20 }, async (_, index) => {
@@ -125,7 +125,7 @@ test('one due reminder', async ({ race, world, shop, zoe }) => {
   await zoe.me(meApi.setPushToken, { body: { pushToken: 'zoe-phone' } });
   await shop.sell(zoe, shop.food);
   world.pass(26 * 24 * 60);
-  expect(await race((_, index, { parts, app }) => sendDueReminders(parts, app.log))).toEqual({ 200: 20 });
+  expect(await race((_, index, { deps, app }) => sendDueReminders(deps, app.log))).toEqual({ 200: 20 });
   expect(world.push.sent).toHaveLength(1);
 });
 

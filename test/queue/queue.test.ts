@@ -23,7 +23,7 @@ async function open({
   storage = mapStorage(),
   shopId = 'shop',
   answer = () => ours(200),
-  whenKept = async () => undefined,
+  whenPersisted = async () => undefined,
 } = {}) {
   const line = { answer, asked: [] };
   const fetch = async (url, init) => line.answer(line.asked[line.asked.push(url.slice(5)) - 1], init);
@@ -32,8 +32,8 @@ async function open({
     shopId,
     storage,
     send: ({ call }) => http(call, {}),
-    absorb: () => undefined,
-    whenKept,
+    cacheReply: () => undefined,
+    whenPersisted,
   });
   await queue.load();
   const add = (...keys) => queue.add(taps(...keys)).then(() => vi.advanceTimersByTimeAsync(0));
@@ -124,7 +124,7 @@ test('taps that could not all be stored are refused, and none is sent later', as
 
 test('a sent tap stays in storage until the server’s answer is stored too', async () => {
   const { add, items, storage } = await open({
-    whenKept: () => new Promise((resolve) => setTimeout(resolve, 1000)),
+    whenPersisted: () => new Promise((resolve) => setTimeout(resolve, 1000)),
   });
   await add('a');
   expect([items(), storage.held.size]).toEqual([[], 1]);

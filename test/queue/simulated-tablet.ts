@@ -21,7 +21,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
   const storage = mapStorage();
   const known = { members: [], diary: [], sales: [] };
   const confirmed = [];
-  const { accountId } = await world.parts.store.shops.first({ id: shop.id });
+  const { accountId } = await world.deps.store.shops.first({ id: shop.id });
   let [healthy, offline, skew, offset, clockChecked] = [true, false, 0, 0, false];
   let token, queue;
 
@@ -43,7 +43,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
     if (fault) tally(fault);
     if (fault === 'login page')
       return new Response('<form>Accept the terms</form>', { status: random.pick([200, 403]) });
-    if (fault === '401') await world.parts.signIn.signOut(token);
+    if (fault === '401') await world.deps.signIn.signOut(token);
     if (['reply lost', 'repeated', '5xx after commit'].includes(fault)) await reachServer(url, init);
     if (fault === 'request lost' || fault === 'reply lost') throw new TypeError('Network request failed');
     if (fault && fault.startsWith('5xx'))
@@ -68,7 +68,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
     throw new Error('Disk error');
   };
 
-  function absorb({ member, booking, purchase }) {
+  function cacheReply({ member, booking, purchase }) {
     known.members = upsert(known.members, member);
     known.diary = known.diary.map((entry) => (entry.id === booking?.id ? { ...entry, ...booking } : entry));
     if (purchase) known.sales = upsert(known.sales, purchase);
@@ -77,7 +77,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
   async function restart() {
     queue?.stop();
     token = newToken();
-    await world.parts.store.sessions.insert({
+    await world.deps.store.sessions.insert({
       id: randomUUID(),
       accountId,
       tokenHash: sha256(token),
@@ -87,9 +87,9 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
     queue = createQueue({
       shopId: shop.id,
       storage,
-      absorb,
+      cacheReply,
       send: ({ call, key }) => http(call, { token, key, staffId }),
-      whenKept: async () => undefined,
+      whenPersisted: async () => undefined,
     });
     await queue.load();
   }
@@ -110,7 +110,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
     }
   }
 
-  function choose(tapper) {
+  function choose(meta) {
     const changes = pendingChanges(queue.state.getState().items);
     const service = ({ id }) => known.services.find((each) => each.id === id);
     return chooseTap(
@@ -128,7 +128,7 @@ export async function simulatedTablet({ world, shop, random, tally, taken, newKe
               known.members.find((member) => member.id === id),
             ),
       },
-      tapper,
+      meta,
     );
   }
 

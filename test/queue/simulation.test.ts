@@ -71,7 +71,7 @@ async function meddle({ shop, random, tally, taken, newKey }, members) {
 }
 
 async function simulate(world, store, seed, tally) {
-  Object.assign(world.parts, { store, signIn: createAccounts(store, world.clock) });
+  Object.assign(world.deps, { store, signIn: createAccounts(store, world.clock) });
   world.setTime(MORNING);
   const random = seeded(seed);
   const shop = await world.openShop();

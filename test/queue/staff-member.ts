@@ -1,32 +1,32 @@
 import { isLive, isPaid, movesOf } from '@/domain/bookings';
 import { sortBy } from '@/domain/lists';
+import { acceptWrite, attachWrite, outcomeWrite, saleWrite, voidWrite } from '@/domain/queued-writes';
 import { couldPayFor, standing } from '@/domain/sales';
-import { acceptTap, attachTap, outcomeTap, saleTap, voidTap } from '@/domain/taps';
 import { planSales } from '@/domain/till';
 
 /** Chooses a tap from what a tablet's screens would show, and says in plain terms what was meant by it. */
-export function chooseTap({ random, shop, items, diary, sales, memberOf }, tapper) {
+export function chooseTap({ random, shop, items, diary, sales, memberOf }, meta) {
   const entry = random.pick(
     sortBy(diary, ({ startAt, serviceName, pet }) => startAt + serviceName + pet.name),
   );
   const member = memberOf(entry.memberId);
   const memberId = member.id;
-  const status = random.pick(movesOf(entry, tapper.at));
+  const status = random.pick(movesOf(entry, meta.at));
   const theirs = sortBy(standing(sales), ({ id }) => id).filter((sale) => sale.memberId === memberId);
   const [sale, doubtful] = [random.pick(theirs), theirs.find(({ needsCheck }) => needsCheck)];
   const due = isLive(entry) && !isPaid(entry);
   const walkIn = due && theirs.find((each) => couldPayFor(shop, each, entry));
 
   if (status && random.chance(0.3))
-    return [outcomeTap(tapper, entry, status), { kind: 'mark', memberId, bookingId: entry.id, status }];
+    return [outcomeWrite(meta, entry, status), { kind: 'mark', memberId, bookingId: entry.id, status }];
   if (walkIn && random.chance(0.5))
     return [
-      attachTap(tapper, walkIn, entry),
+      attachWrite(meta, walkIn, entry),
       { kind: 'attach', memberId, saleKey: walkIn.id, bookingId: entry.id },
     ];
-  if (doubtful && random.chance(0.2)) return [acceptTap(tapper, doubtful), { kind: 'accept', memberId }];
+  if (doubtful && random.chance(0.2)) return [acceptWrite(meta, doubtful), { kind: 'accept', memberId }];
   if (sale && random.chance(0.25))
-    return [voidTap(tapper, sale), { kind: 'void', memberId, saleKey: sale.id }];
+    return [voidWrite(meta, sale), { kind: 'void', memberId, saleKey: sale.id }];
 
   const charge = due && random.chance(0.4);
   const item = charge
@@ -36,7 +36,7 @@ export function chooseTap({ random, shop, items, diary, sales, memberOf }, tappe
     : random.pick(['bath', 'groom', 'food']);
   const pet = () => random.pick(member.pets).id;
   const selected = charge ? entry.petId : random.chance(0.5) ? pet() : undefined;
-  const till = { shop, services: [items.bath, items.groom], member, at: tapper.at };
+  const till = { shop, services: [items.bath, items.groom], member, at: meta.at };
   const quantity = item === 'food' ? 1 + random.below(3) : 1;
   let [planned] = planSales(till, [
     { item: items[item], quantity, petId: selected, booking: charge ? entry : undefined },
@@ -53,7 +53,7 @@ export function chooseTap({ random, shop, items, diary, sales, memberOf }, tappe
   }
   const { purchase, booking } = planned.change;
   return [
-    saleTap(tapper, planned.change, shop.currency),
+    saleWrite(meta, planned.change, shop.currency),
     {
       kind: 'sale',
       memberId,

@@ -30,22 +30,22 @@ export async function createWorld(store, { running = false, ...options } = {}) {
   const nextCodes = [];
   const logs = [];
   const push = recordingPushSender();
-  const parts = {
+  const deps = {
     store,
     clock,
     push,
     signIn: createAccounts(store, clock),
-    drawCode: () => nextCodes.shift() ?? randomCode(),
+    randomDigits: () => nextCodes.shift() ?? randomCode(),
     publicUrl: 'https://wagtill.test',
   };
-  const app = await buildServer(parts, {
+  const app = await buildServer(deps, {
     logger: { level: 'warn', stream: { write: (line) => logs.push(line) } },
     ...options,
   });
 
   const world = {
     app,
-    parts,
+    deps,
     store,
     push,
     logs,
@@ -58,8 +58,8 @@ export async function createWorld(store, { running = false, ...options } = {}) {
     async newAccount() {
       const [accountId, token] = [randomUUID(), newToken()];
       const email = `${accountId}@example.com`;
-      await parts.store.accounts.insert({ id: accountId, email, passwordHash: '' });
-      await parts.store.sessions.insert({
+      await deps.store.accounts.insert({ id: accountId, email, passwordHash: '' });
+      await deps.store.sessions.insert({
         id: randomUUID(),
         accountId,
         tokenHash: sha256(token),

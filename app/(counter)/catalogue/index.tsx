@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Chips, optionsOf } from '@/components/ui/Chips';
 import { List } from '@/components/ui/List';
 import { Logo } from '@/components/ui/Logo';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { SearchBox } from '@/components/ui/TextBox';
 import { useCounter } from '@/contexts/counter';
 import { sortBy } from '@/domain/lists';
@@ -15,7 +15,7 @@ import type { Item } from '@/domain/schemas/catalogue';
 import { searchByName } from '@/domain/search';
 import { useSession } from '@/repositories/session';
 
-const SHELVES = { service: 'Services', product: 'Products' };
+const ITEM_TYPES = { service: 'Services', product: 'Products' };
 const ABOUT = {
   service: 'Services are what members book. Baths and grooms earn stamps.',
   product: 'Add food with the days that a pack lasts, and members are reminded before it runs out.',
@@ -29,34 +29,34 @@ function finishSetup() {
 export default function Catalogue() {
   const { shop, services, products } = useCounter();
   const firstRun = useSession((session) => session.firstRun);
-  const [shelf, setShelf] = useState<keyof typeof SHELVES>('service');
+  const [itemType, setItemType] = useState<keyof typeof ITEM_TYPES>('service');
   const [query, setQuery] = useState('');
-  const items: Item[] = shelf === 'service' ? services : products;
+  const items: Item[] = itemType === 'service' ? services : products;
   const long = items.length > 12;
-  const open = (id?: string) => router.push({ pathname: `/catalogue/${shelf}`, params: { id } });
+  const open = (id?: string) => router.push({ pathname: `/catalogue/${itemType}`, params: { id } });
 
   return (
     <Screen
-      title={SHELVES[shelf]}
+      title={ITEM_TYPES[itemType]}
       fixed
       lead={firstRun ? <Logo url={shop.logoUrl} size={72} /> : undefined}
-      actions={<Button look="soft" icon="add" label={`New ${shelf}`} onPress={() => open()} />}
+      actions={<Button look="soft" icon="add" label={`New ${itemType}`} onPress={() => open()} />}
       footer={firstRun && <Button label="Open the counter" grow={1} onPress={finishSetup} />}
     >
-      <Chips fill options={optionsOf(SHELVES)} value={shelf} onChange={setShelf} />
+      <Chips fill options={optionsOf(ITEM_TYPES)} value={itemType} onChange={setItemType} />
       {long && <SearchBox label="Search by name" value={query} onChangeText={setQuery} />}
       <List
-        key={shelf}
+        key={itemType}
         data={sortBy(searchByName(items, long ? query : ''), ({ archived }) => Number(archived))}
         renderItem={({ item }) => <ItemRow item={item} onPress={() => open(item.id)} />}
         ListEmptyComponent={
-          <Blank
-            icon={shelf === 'service' ? 'cut-outline' : 'fish-outline'}
-            title={long ? 'Nothing by that name' : `No ${shelf}s yet`}
-            body={ABOUT[shelf]}
+          <EmptyNotice
+            icon={itemType === 'service' ? 'cut-outline' : 'fish-outline'}
+            title={long ? 'Nothing by that name' : `No ${itemType}s yet`}
+            body={ABOUT[itemType]}
           />
         }
-        ListFooterComponent={shelf === 'service' ? <Suggestions /> : null}
+        ListFooterComponent={itemType === 'service' ? <Suggestions /> : null}
       />
     </Screen>
   );

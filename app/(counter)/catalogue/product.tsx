@@ -42,7 +42,7 @@ export default function ProductForm() {
   });
 
   return (
-    <ItemEditor shelf="product" item={item} onSave={submit} {...form.screen}>
+    <ItemEditor itemType="product" item={item} onSave={submit} {...form.screen}>
       <Split>
         <Card grow style={{ gap: 24 }}>
           <Field form={form} name="name" label="Name" />

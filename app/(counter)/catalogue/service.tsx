@@ -45,7 +45,7 @@ export default function ServiceForm() {
   }
 
   return (
-    <ItemEditor shelf="service" item={item} onSave={submit} {...form.screen}>
+    <ItemEditor itemType="service" item={item} onSave={submit} {...form.screen}>
       <Split>
         <Card grow style={{ gap: 24 }}>
           <Field form={form} name="name" label="Name" />

@@ -9,7 +9,7 @@ import { membersApi } from '@/domain/endpoints/members';
 import { contactWithPets, draftOf } from '@/domain/pet-draft';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useLeave } from '@/hooks/useLeave';
-import { keepMember } from '@/repositories/roster';
+import { cacheMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 
 export default function AddMember() {
@@ -19,7 +19,7 @@ export default function AddMember() {
 
   const submit = form.submit(async (body) => {
     const member = await write(membersApi.create, { body });
-    keepMember(member);
+    cacheMember(member);
     showToast(`${member.name} is a member.`);
     leave(() =>
       router.replace(

@@ -4,7 +4,7 @@ import { ReminderIcon } from '@/components/members/ReminderIcon';
 import { Badge } from '@/components/ui/Badge';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
-import { Blank, Loaded } from '@/components/ui/States';
+import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
 import { remindersApi } from '@/domain/endpoints/reminders';
@@ -38,7 +38,7 @@ export default function DueThisWeek() {
               </ListRow>
             )}
             ListEmptyComponent={
-              <Blank
+              <EmptyNotice
                 icon="notifications-outline"
                 title="Nobody is due"
                 body="Pets show up here when their food is running low or a bath is due, with a number to call."

@@ -5,7 +5,7 @@ import { EndedOffer, LiveOffer } from '@/components/offers/OfferCard';
 import { Button } from '@/components/ui/Button';
 import { Card, Section } from '@/components/ui/Card';
 import { Column, Split } from '@/components/ui/Flow';
-import { Blank, Missing } from '@/components/ui/States';
+import { EmptyNotice, Missing } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { useOffers } from '@/hooks/useOffers';
 import { useRole } from '@/hooks/useRole';
@@ -51,7 +51,7 @@ export default function Offers() {
           ) : (
             <Card grow>
               {data ? (
-                <Blank
+                <EmptyNotice
                   icon="flash-outline"
                   tone="violet"
                   title="No live offer"

@@ -7,7 +7,7 @@ import { StampPanel } from '@/components/stamps/StampPanel';
 import { PendingBadge } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Split } from '@/components/ui/Flow';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { closeBill } from '@/contexts/bill';
 import { CHECKS } from '@/domain/checks';
 import { petsAtHome, standing } from '@/domain/sales';
@@ -34,9 +34,14 @@ export default function PurchaseSaved() {
   if (!latest) {
     return (
       <Screen title="Purchase">
-        <Blank icon="receipt-outline" tone="green" title="No bill is open" body="The last one was finished.">
+        <EmptyNotice
+          icon="receipt-outline"
+          tone="green"
+          title="No bill is open"
+          body="The last one was finished."
+        >
           <Button look="soft" label="See today’s sales" onPress={() => router.replace('/sales')} />
-        </Blank>
+        </EmptyNotice>
       </Screen>
     );
   }

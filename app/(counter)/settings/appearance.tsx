@@ -1,6 +1,6 @@
 import { Screen } from '@/components/layout/Screen';
 import { Column } from '@/components/ui/Flow';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { Tick } from '@/components/ui/Tick';
 import { usePreferences } from '@/services/preferences';
 
@@ -25,7 +25,7 @@ export default function Appearance() {
           />
         ))}
       </Column>
-      <Blank
+      <EmptyNotice
         icon="contrast-outline"
         tone="violet"
         title="Just this tablet"

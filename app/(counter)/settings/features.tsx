@@ -3,7 +3,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ShopEditor } from '@/components/shop/ShopEditor';
 import { RecordFields } from '@/components/shop/ShopFields';
 import { Button } from '@/components/ui/Button';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { keepsRecords } from '@/domain/schemas/shop';
 
@@ -14,7 +14,7 @@ export default function Features() {
         {(form) => (
           <>
             <RecordFields form={form} />
-            <Blank
+            <EmptyNotice
               icon="shield-checkmark-outline"
               tone="green"
               title="Owners decide"
@@ -27,14 +27,14 @@ export default function Features() {
   }
   return (
     <Screen title="Features">
-      <Blank
+      <EmptyNotice
         icon="medkit-outline"
         tone="green"
         title="Clinical and custody records"
         body="These are for clinics, hotels and daycares. Change the type of shop to turn them on."
       >
         <Button look="soft" label="Shop details" onPress={() => router.push('/settings/shop')} />
-      </Blank>
+      </EmptyNotice>
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
 import { Avatar } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { formatMoney, lineTotal } from '@/domain/money';
 import { petsAtHome } from '@/domain/sales';
 import { nameDuration } from '@/domain/wording';
@@ -27,7 +27,7 @@ function Steps({ card }: { card: OwnCard }) {
   function question() {
     if (services.length === 0)
       return (
-        <Blank
+        <EmptyNotice
           icon="calendar-outline"
           title="Nothing to book yet"
           body="This shop has no services to book. Ask at the counter."
@@ -35,9 +35,9 @@ function Steps({ card }: { card: OwnCard }) {
       );
     if (pets.length === 0) {
       return (
-        <Blank icon="paw-outline" title="Add a pet first" body="A booking is for one of your pets.">
+        <EmptyNotice icon="paw-outline" title="Add a pet first" body="A booking is for one of your pets.">
           <Button label="Pets and privacy" onPress={() => router.replace('/card/pets')} />
-        </Blank>
+        </EmptyNotice>
       );
     }
     if (!pet)

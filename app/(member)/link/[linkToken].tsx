@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { DeadEnd } from '@/components/card/DeadEnd';
 import { BrandScreen } from '@/components/layout/BrandScreen';
 import { Button } from '@/components/ui/Button';
-import { Blank } from '@/components/ui/States';
+import { EmptyNotice } from '@/components/ui/States';
 import { joinApi } from '@/domain/endpoints/join';
 import { callAsMember, keepCard } from '@/repositories/wallet';
 import { isFinal } from '@/services/http';
@@ -26,7 +26,7 @@ export default function ClaimLink() {
   if (refusal) return <DeadEnd title="This link didn’t work" body={refusal} />;
   return (
     <BrandScreen footer={<Button label="Open my card" grow={1} onPress={claim} />}>
-      <Blank
+      <EmptyNotice
         icon="phone-portrait-outline"
         title="Your card, on this phone"
         body="See your stamps, book a visit and get offers. Any phone that had your card before is signed out."

@@ -15,7 +15,7 @@ import { addStamps, stampsOn } from '@/domain/stamps';
 import { firstName } from '@/domain/wording';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { useLeave } from '@/hooks/useLeave';
-import { keepMember } from '@/repositories/roster';
+import { cacheMember } from '@/repositories/roster';
 import { write } from '@/repositories/server';
 
 const REASONS = ['Paper card', 'Mistake', 'Goodwill'].map((value) => ({ value, label: value }));
@@ -25,7 +25,7 @@ function Adjustment({ member: { id, name, stampCard } }: { member: Member }) {
   const form = useCheckedForm(stampAdjustment, { stamps: 0, reason: '' });
   const stamps = useWatch({ control: form.control, name: 'stamps' });
   const submit = form.submit(async (body) => {
-    keepMember(await write(membersApi.adjustStamps, { params: { id }, body }));
+    cacheMember(await write(membersApi.adjustStamps, { params: { id }, body }));
     leave();
   });
   return (

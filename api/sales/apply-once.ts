@@ -2,8 +2,8 @@ import type { StaffCaller } from '../http/route';
 import type { MemberView } from '../members/view';
 
 /** Applies a queued write once. A repeat changes nothing and gets the records as they now stand. */
-export async function answerTap<Outcome extends { member: MemberView }>(
-  desk: StaffCaller,
+export async function applyOnce<Outcome extends { member: MemberView }>(
+  context: StaffCaller,
   id: string,
   steps: {
     apply(): Promise<Outcome>;
@@ -17,7 +17,7 @@ export async function answerTap<Outcome extends { member: MemberView }>(
     applied = await steps.apply();
     return id;
   };
-  const recordId = await (steps.repeatable ? apply() : desk.once(apply));
+  const recordId = await (steps.repeatable ? apply() : context.once(apply));
   const { member, ...records } = applied ?? (await steps.reread(recordId));
   return { ...records, stampCard: member.stampCard, member: member.active ? member : null };
 }

@@ -1,6 +1,6 @@
 import type { QueryKey } from '@tanstack/react-query';
 import { dayOf } from '@/domain/calendar';
-import type { TapReply } from '@/domain/endpoints/tap-reply';
+import type { WriteReply } from '@/domain/endpoints/write-reply';
 import { upsert } from '@/domain/lists';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import type { Product } from '@/domain/schemas/catalogue';
@@ -8,7 +8,7 @@ import type { Purchase } from '@/domain/schemas/purchase';
 import { queueStorage } from '@/services/cache-storage';
 import { createQueue } from '@/services/queue';
 import { cache, saveCacheSoon } from './cache';
-import { keepMember } from './roster';
+import { cacheMember } from './roster';
 import { sendAsCounter } from './server';
 import { checksQuery, diaryQuery, productsQuery, salesQuery, shopQuery } from './shop';
 
@@ -20,10 +20,10 @@ function patch<Item>(queryKey: QueryKey, change: (items: Item[]) => Item[]) {
   else void cache.invalidateQueries({ queryKey });
 }
 
-function absorb({ member, booking, purchase, product }: Partial<TapReply> & { product?: Product }) {
+function cacheReply({ member, booking, purchase, product }: Partial<WriteReply> & { product?: Product }) {
   const shop = cache.getQueryData(shopQuery.queryKey);
   if (!shop) return;
-  if (member) keepMember(member);
+  if (member) cacheMember(member);
   if (product) patch<Product>(productsQuery.queryKey, (products) => upsert(products, product));
   if (purchase)
     patch<Purchase>(salesQuery(dayOf(shop, purchase.createdAt)).queryKey, (sales) => upsert(sales, purchase));
@@ -40,7 +40,7 @@ export const openQueue = (shopId: string, token: string | null) =>
   createQueue({
     shopId,
     storage: queueStorage,
-    send: ({ call, key, staffId }) => sendAsCounter(call, { token, key, staffId }) as Promise<TapReply>,
-    absorb,
-    whenKept: saveCacheSoon,
+    send: ({ call, key, staffId }) => sendAsCounter(call, { token, key, staffId }) as Promise<WriteReply>,
+    cacheReply,
+    whenPersisted: saveCacheSoon,
   });

@@ -12,7 +12,7 @@ import type { Purchase } from './schemas/purchase';
 import { saleTitle, STATUS_WORDS } from './wording';
 
 /** Who tapped and when. The key is a new UUID, sent as the Idempotency-Key. */
-export interface Tapper {
+export interface WriteMeta {
   key: string;
   staffId: string;
   at: Instant;
@@ -25,7 +25,7 @@ export interface BarcodeChange {
 }
 
 /** Something done at the counter, ready for the queue. This is a stored format: see docs/architecture.md. */
-export interface Tap<Kind = Change | BarcodeChange> extends Tapper {
+export interface QueuedWrite<Kind = Change | BarcodeChange> extends WriteMeta {
   /** What it was, in the shop's words, for the lists of what is pending or not saved. */
   label: string;
   call: Call;
@@ -54,53 +54,61 @@ export const saleCall = ({ purchase, booking }: SaleChange) =>
     },
   });
 
-export function saleTap(tapper: Tapper, planned: SaleChange, currency: string): Tap<SaleChange> {
-  const purchase = { ...planned.purchase, id: tapper.key, staffId: tapper.staffId, createdAt: tapper.at };
+export function saleWrite(meta: WriteMeta, planned: SaleChange, currency: string): QueuedWrite<SaleChange> {
+  const purchase = { ...planned.purchase, id: meta.key, staffId: meta.staffId, createdAt: meta.at };
   const change = { ...planned, purchase };
   return {
-    ...tapper,
+    ...meta,
     label: `${saleTitle(purchase)} (${purchase.memberName}), ${formatMoney(purchase.chargedCents, currency)}`,
     call: saleCall(change),
     change,
   };
 }
 
-export const acceptTap = (tapper: Tapper, purchase: Purchase): Tap<SaleChange> => ({
-  ...tapper,
+export const acceptWrite = (meta: WriteMeta, purchase: Purchase): QueuedWrite<SaleChange> => ({
+  ...meta,
   label: `It’s fine: ${saleTitle(purchase)} (${purchase.memberName})`,
   call: toCall(salesApi.accept, { params: { id: purchase.id } }),
   change: {
     kind: 'accept',
-    purchase: { ...purchase, needsCheck: false, checkedBy: tapper.staffId },
+    purchase: { ...purchase, needsCheck: false, checkedBy: meta.staffId },
     booking: null,
   },
 });
 
-export const attachTap = (tapper: Tapper, purchase: Purchase, booking: Booking): Tap<SaleChange> => ({
-  ...tapper,
+export const attachWrite = (
+  meta: WriteMeta,
+  purchase: Purchase,
+  booking: Booking,
+): QueuedWrite<SaleChange> => ({
+  ...meta,
   label: `Already paid: ${saleTitle(purchase)} (${purchase.memberName})`,
   call: toCall(salesApi.attach, { params: { id: purchase.id }, body: { bookingId: booking.id } }),
   change: { kind: 'attach', purchase: { ...purchase, bookingId: booking.id }, booking },
 });
 
-export const voidTap = (tapper: Tapper, purchase: Purchase): Tap<SaleChange> => ({
-  ...tapper,
+export const voidWrite = (meta: WriteMeta, purchase: Purchase): QueuedWrite<SaleChange> => ({
+  ...meta,
   label: `Undo the sale of ${purchase.itemName} to ${purchase.memberName}`,
-  call: toCall(salesApi.void, { params: { id: purchase.id }, body: { occurredAt: tapper.at } }),
+  call: toCall(salesApi.void, { params: { id: purchase.id }, body: { occurredAt: meta.at } }),
   change: {
     kind: 'void',
-    purchase: { ...purchase, voidedAt: tapper.at, voidedBy: tapper.staffId, needsCheck: false },
+    purchase: { ...purchase, voidedAt: meta.at, voidedBy: meta.staffId, needsCheck: false },
     booking: null,
   },
 });
 
 /** Whatever payments the entry still has are ones that staff have seen and kept. */
-export function outcomeTap(tapper: Tapper, entry: DiaryEntry, status: BookingStatus): Tap<OutcomeChange> {
+export function outcomeWrite(
+  meta: WriteMeta,
+  entry: DiaryEntry,
+  status: BookingStatus,
+): QueuedWrite<OutcomeChange> {
   const { pet, member, service, ...booking } = entry;
-  const { key, staffId, at } = tapper;
+  const { key, staffId, at } = meta;
   checkMove(booking, { status }, at);
   return {
-    ...tapper,
+    ...meta,
     label: `${status === 'booked' ? 'Undo' : STATUS_WORDS[status]}: ${service.name} for ${pet.name} (${member.name})`,
     call: toCall(diaryApi.setStatus, {
       params: { id: booking.id },
@@ -115,8 +123,12 @@ export function outcomeTap(tapper: Tapper, entry: DiaryEntry, status: BookingSta
   };
 }
 
-export const barcodeTap = (tapper: Tapper, { id, name }: Product, scanned: string): Tap<BarcodeChange> => ({
-  ...tapper,
+export const barcodeWrite = (
+  meta: WriteMeta,
+  { id, name }: Product,
+  scanned: string,
+): QueuedWrite<BarcodeChange> => ({
+  ...meta,
   label: `Barcode ${scanned} for ${name}`,
   call: toCall(productsApi.setBarcode, { params: { id }, body: { barcode: scanned } }),
   change: { kind: 'barcode', productId: id, barcode: scanned },

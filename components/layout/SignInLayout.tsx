@@ -11,7 +11,7 @@ import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 
 /** The layout of Sign-in and Staff PIN: a welcome beside the one thing to do. */
-export function Doorway({
+export function SignInLayout({
   name,
   motto,
   logoUrl,

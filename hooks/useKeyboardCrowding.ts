@@ -4,8 +4,8 @@ import type { LayoutChangeEvent } from 'react-native';
 const CRAMPED_HEIGHT = 480;
 
 /** Whether the keyboard has taken most of a view's height, as it does on a tablet in landscape. */
-export function useCramped() {
-  const [cramped, setCramped] = useState(false);
+export function useKeyboardCrowding() {
+  const [crowded, setCramped] = useState(false);
   const tallest = useRef({ width: 0, height: 0 });
 
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
@@ -14,5 +14,5 @@ export function useCramped() {
     setCramped(layout.height < Math.min(CRAMPED_HEIGHT, tallest.current.height * 0.7));
   }
 
-  return { cramped, onLayout };
+  return { crowded, onLayout };
 }

@@ -8,8 +8,8 @@ function everyHalfSecond(tick: () => void) {
 }
 
 /** A plain value that depends on the time. The screen redraws only when the value changes. */
-export const useTicking = <Value extends string | number | boolean>(read: (now: Instant) => Value) =>
+export const useClock = <Value extends string | number | boolean>(read: (now: Instant) => Value) =>
   useSyncExternalStore(everyHalfSecond, () => read(now()));
 
 /** The present minute, one second in, so that a slot which starts in it counts as begun. */
-export const useMinute = (): Instant => useTicking((at) => `${at.slice(0, 17)}01.000Z`);
+export const useMinute = (): Instant => useClock((at) => `${at.slice(0, 17)}01.000Z`);

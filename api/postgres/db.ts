@@ -56,7 +56,7 @@ function tableOn(db: NodePgDatabase, run: Run, table: PgTable): Table<Row> {
   };
 }
 
-export function recordsOn(client: Pool | PoolClient): Transaction {
+export function dbOn(client: Pool | PoolClient): Transaction {
   const db = drizzle({ client, casing: 'snake_case' });
   const run = createRunner();
   const { bookings, memberships, pets, services, shops } = tables;

@@ -4,12 +4,12 @@ import type { PushSender } from './reminders/push-sender';
 import type { Store } from './store';
 
 /** What the server is handed by its entry point. */
-export interface Parts {
+export interface ServerDeps {
   store: Store;
   signIn: SignInService;
   clock: () => Instant;
   /** Four digits to try for a new code. */
-  drawCode: () => string;
+  randomDigits: () => string;
   push?: PushSender;
   /** Where members' phones reach the web app. */
   publicUrl: string;

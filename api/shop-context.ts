@@ -1,16 +1,16 @@
 import type { Instant, Zoned } from '@/domain/calendar';
 import { notFound } from '@/domain/refusal';
 import { offsetsOf } from './shop/offsets';
-import type { Records, Rows } from './store';
+import type { Db, Rows } from './store';
 
 /** What a use case works at: one shop, its records and the time. For a write, the shop is locked. */
-export interface Desk {
-  db: Records;
+export interface ShopContext {
+  db: Db;
   shop: Rows['shops'] & Zoned;
   now: Instant;
 }
 
-export const deskAt = (db: Records, shop: Rows['shops'], now: Instant): Desk => ({
+export const shopContext = (db: Db, shop: Rows['shops'], now: Instant): ShopContext => ({
   db,
   shop: { ...shop, offsets: offsetsOf(shop.timeZone, now) },
   now,

@@ -4,10 +4,10 @@ import { member, stampCard } from '../schemas/member';
 import type { Purchase } from '../schemas/purchase';
 
 /** Everything that a queued write touched, as it now stands. */
-export const tapReply = z.object({
+export const writeReply = z.object({
   booking: booking.nullable(),
   stampCard,
   member: member.nullable().describe('Null once the member has left'),
 });
 
-export type TapReply = z.infer<typeof tapReply> & { purchase?: Purchase };
+export type WriteReply = z.infer<typeof writeReply> & { purchase?: Purchase };
