@@ -1,5 +1,10 @@
-import type { DiaryEntry } from '@/domain/schemas/booking';
+import type { DiaryQueries } from './diary/queries';
+import type { MemberQueries } from './members/queries';
 import type { tables } from './postgres/tables';
+import type { RecordQueries } from './records/queries';
+import type { ReminderQueries } from './reminders/queries';
+import type { SaleQueries } from './sales/queries';
+import type { ShopQueries } from './shop/queries';
 
 export type Rows = { [Name in keyof typeof tables]: (typeof tables)[Name]['$inferSelect'] };
 
@@ -37,14 +42,12 @@ export interface Table<Row> {
 
 export type Tables = { [Name in keyof Rows]: Table<Rows[Name]> };
 
-/** A store only keeps and finds records. The rules live in the use cases, so they exist once. */
-export interface Db extends Tables {
-  /** Bookings, each with its pet, member and service. */
-  diary(
-    where: Where<Rows['bookings']>,
-    range?: Range<Rows['bookings']>,
-  ): Promise<(DiaryEntry & { member: Pick<Rows['memberships'], 'petsOnLeaving'> })[]>;
-}
+/**
+ * A store only keeps and finds rows, so the rules exist once, in the use cases. A `Table` reads and writes plain rows of
+ * one table and gains no operators. Whatever joins, counts, sums or writes many rows is a feature's named query.
+ */
+export interface Db
+  extends Tables, DiaryQueries, MemberQueries, RecordQueries, ReminderQueries, SaleQueries, ShopQueries {}
 
 export interface Transaction extends Db {
   /** Waits for the shop's other writers and raises its revision. */

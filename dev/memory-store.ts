@@ -1,5 +1,4 @@
 import { tables } from '@/api/postgres/tables';
-import { found } from '@/api/shop-context';
 import {
   type Condition,
   conditionsOf,
@@ -10,6 +9,13 @@ import {
   type Transaction,
 } from '@/api/store';
 import { sortBy } from '@/domain/lists';
+import type { Arrays } from './queries/arrays';
+import { diaryTwins } from './queries/diary';
+import { memberTwins } from './queries/members';
+import { recordTwins } from './queries/records';
+import { reminderTwins } from './queries/reminders';
+import { saleTwins } from './queries/sales';
+import { shopTwins } from './queries/shop';
 
 type Row = Record<string, string>;
 
@@ -47,60 +53,60 @@ export function createMemoryStore(): Store {
     return result;
   }
 
-  function table(name: string, draft?: Data) {
-    const rewrite = async (change: (rows: readonly Row[]) => readonly Row[]) => {
-      const apply = (data: Data) => void (data[name] = change(data[name] ?? []));
+  function arraysOn(draft?: Data) {
+    const rewrite = async (name: string, edit: (rows: readonly Row[]) => readonly Row[]) => {
+      const apply = (data: Data) => void (data[name] = edit(data[name] ?? []));
       return draft ? apply(draft) : inTurn(apply);
     };
-    const find = async (
-      where: object,
-      { orderBy = [], descending, limit = Infinity, offset = 0 }: Range<Row> = {},
-    ) => {
-      const rows = ((draft ?? committed)[name] ?? []).filter(passing(where));
-      const sorted = orderBy.reduceRight(
-        (list, field) => sortBy(list, (row) => row[field] ?? '', descending ? 'desc' : 'asc'),
-        rows,
-      );
-      return sorted.slice(offset, offset + limit);
-    };
     return {
-      find,
-      first: async (where: object, range?: Range<Row>) => (await find(where, range))[0],
-      insert: (row: Row) => rewrite((rows) => [...rows, { ...row }]),
-      async update(where: object, values: object) {
+      rows(
+        name: string,
+        where = {},
+        { orderBy = [], descending, limit = Infinity, offset = 0 }: Range<Row> = {},
+      ) {
+        const rows = ((draft ?? committed)[name] ?? []).filter(passing(where));
+        const sorted = orderBy.reduceRight(
+          (list, field) => sortBy(list, (row) => row[field] ?? '', descending ? 'desc' : 'asc'),
+          rows,
+        );
+        return sorted.slice(offset, offset + limit);
+      },
+      add: (name: string, added: readonly Row[]) =>
+        rewrite(name, (rows) => [...rows, ...added.map((row) => ({ ...row }))]),
+      async change(name: string, where: object, changes: (row: Row) => object) {
         const passes = passing(where);
         let count = 0;
-        await rewrite((rows) =>
-          rows.map((row) => (passes(row) && ++count ? ({ ...row, ...givenOf(values) } as Row) : row)),
+        await rewrite(name, (rows) =>
+          rows.map((row) => (passes(row) && ++count ? ({ ...row, ...givenOf(changes(row)) } as Row) : row)),
         );
         return count;
       },
-      remove: (where: object, passes = passing(where)) =>
-        rewrite((rows) => rows.filter((row) => !passes(row))),
+      remove: (name: string, where: object, passes = passing(where)) =>
+        rewrite(name, (rows) => rows.filter((row) => !passes(row))),
     };
   }
 
   function dbOn(draft?: Data): Transaction {
+    const { rows, add, change, remove } = arraysOn(draft);
+    const arrays = { rows, add, change } as unknown as Arrays;
+    const table = (name: string) => ({
+      find: async (where: object, range?: Range<Row>) => rows(name, where, range),
+      first: async (where: object, range?: Range<Row>) => rows(name, where, range)[0],
+      insert: (row: Row) => add(name, [row]),
+      update: (where: object, values: object) => change(name, where, () => values),
+      remove: (where: object) => remove(name, where),
+    });
     const db = Object.fromEntries(
-      Object.keys(tables).map((name) => [name, table(name, draft)]),
+      Object.keys(tables).map((name) => [name, table(name)]),
     ) as unknown as Tables;
     return {
       ...db,
-      diary: async (where, range) =>
-        Promise.all(
-          (await db.bookings.find(where, range)).map(async (booking) => ({
-            ...booking,
-            pet: found(await db.pets.first({ id: booking.petId }), 'Pet'),
-            member: {
-              ...found(
-                await db.memberships.first({ memberId: booking.memberId, shopId: booking.shopId }),
-                'Member',
-              ),
-              id: booking.memberId,
-            },
-            service: found(await db.services.first({ id: booking.serviceId }), 'Service'),
-          })),
-        ),
+      ...diaryTwins(arrays),
+      ...memberTwins(arrays),
+      ...recordTwins(arrays),
+      ...reminderTwins(arrays),
+      ...saleTwins(arrays),
+      ...shopTwins(arrays),
       async lockShop(where) {
         const shop = await db.shops.first(where);
         if (shop) await db.shops.update(where, { revision: shop.revision + 1 });

@@ -4,7 +4,7 @@ import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { conflict } from '@/domain/refusal';
 import { byName } from '@/domain/search';
 import { route, type StaffCaller } from '../http/route';
-import { liveOffers, withdrawOffer } from '../offers/offers';
+import { liveOffers, withdrawOffers } from '../offers/offers';
 import { found, type ShopContext } from '../shop-context';
 import type { Table, Where } from '../store';
 
@@ -26,8 +26,10 @@ function itemCrud<Row extends Listed & { name: string }>(tableOf: (context: Shop
     await tableOf(context).update(where(context, id), changes as Partial<Row>);
     // Nobody could book an offer for a service that is gone.
     if (changes.archived)
-      for (const offer of await liveOffers(context))
-        if (offer.serviceId === id) await withdrawOffer(context, offer.id);
+      await withdrawOffers(
+        context,
+        (await liveOffers(context)).filter(({ serviceId }) => serviceId === id),
+      );
     return { ...item, ...changes };
   }
 
@@ -51,7 +53,8 @@ function itemCrud<Row extends Listed & { name: string }>(tableOf: (context: Shop
       });
       return get(context, id);
     },
-    async remove(context: ShopContext, id: string, reference: object | undefined) {
+    async remove(context: ShopContext, id: string, kind: 'service' | 'product') {
+      const reference = await context.db.isReferenced(context.shop.id, kind, id);
       await change(context, id, { archived: true, deleted: !reference });
       return { outcome: reference ? 'archived' : 'deleted' } as const;
     },
@@ -81,14 +84,7 @@ export const catalogueRoutes = [
   route(servicesApi.list, services.list),
   route(servicesApi.create, (context, { body }) => services.add(context, async () => body)),
   route(servicesApi.update, (context, { params, body }) => services.change(context, params.id, body)),
-  route(servicesApi.remove, async (context, { params: { id: serviceId } }) => {
-    const { bookings, purchases, offers } = context.db;
-    const reference =
-      (await bookings.first({ serviceId })) ??
-      (await purchases.first({ serviceId })) ??
-      (await offers.first({ shopId: context.shop.id, serviceId }));
-    return services.remove(context, serviceId, reference);
-  }),
+  route(servicesApi.remove, (context, { params }) => services.remove(context, params.id, 'service')),
 
   route(productsApi.list, products.list),
   route(productsApi.create, (context, { body }) =>
@@ -103,7 +99,5 @@ export const catalogueRoutes = [
     );
     return { product: await products.get(context, id) };
   }),
-  route(productsApi.remove, async (context, { params }) =>
-    products.remove(context, params.id, await context.db.purchases.first({ productId: params.id })),
-  ),
+  route(productsApi.remove, async (context, { params }) => products.remove(context, params.id, 'product')),
 ];

@@ -48,22 +48,12 @@ export async function setStatus(
   // While it was cancelled, its offer may have gone to another of the member's visits or sales.
   const terms = !isLive(entry) && entry.offerId && !mayTakeOffer(before, entry.offerId) ? termsOf() : {};
   const booking = { ...applyToBooking(entry, change), ...terms };
-  await context.db.bookings.update(
-    { id },
-    {
-      ...terms,
-      status: booking.status,
-      doneStamp: booking.doneStamp,
-      changeId,
-      changedAt: at,
-      updatedBy: staffId,
-    },
-  );
+
   const after = { ...applyToLedger(before, change), visits: upsert(before.visits, booking) };
   if (!isLive(booking)) await flagPayments(context, [booking], input.keptPayments);
   if (!isLive(entry) && isPaid(entry)) await reviewChecks(context, before, after);
   const reason = `${service.name} for ${pet.name}${input.status === 'booked' ? ', undone' : ''}`;
-  const member = await saveCard(context, before, after, { reason, staffId, at });
+  const member = await saveCard(context, before, after, { reason, staffId, at }, { booking });
   if (BATH_KINDS.includes(service.kind)) await refreshReminder(context, member, pet.id, 'bath');
   return { booking, member };
 }

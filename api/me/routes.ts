@@ -5,7 +5,7 @@ import { type MemberCaller, OK, route } from '../http/route';
 import { endMembership } from '../members/leave';
 import { addPet, changePet, syncMemberships } from '../members/profile';
 import { setPermission } from '../records/permissions';
-import { found } from '../shop-context';
+import { found, shopContext } from '../shop-context';
 import { bookOwn, cancelOwn } from './bookings';
 import { withProfile, withShop } from './profile-lock';
 import { cardSummary, freeSlots, memberShopContext, wholeCard } from './shop-view';
@@ -46,17 +46,11 @@ export const meRoutes = [
     withShop(deps, member.id, body.shopId, (context) => setPermission(context, member.id, body)),
   ),
 
-  route(meApi.shops, async (caller) => {
-    const items = [];
-    for (const { shopId } of await caller.deps.store.memberships.find(
-      { memberId: caller.member.id, status: 'active' },
-      { orderBy: ['joinedAt'] },
-    )) {
-      const { context, membership } = await memberShopContext(caller, shopId);
-      items.push(cardSummary(context, membership));
-    }
-    return { items };
-  }),
+  route(meApi.shops, async ({ deps: { store }, member, now }) => ({
+    items: (await store.shopsOf(member.id)).map(({ shop, membership }) =>
+      cardSummary(shopContext(store, shop, now), membership),
+    ),
+  })),
 
   route(meApi.card, async (caller, { params }) => {
     const { context, membership } = await memberShopContext(caller, params.shopId);

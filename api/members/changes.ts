@@ -10,7 +10,11 @@ export const MOST_RECENT = { orderBy: ['lastSeenAt', 'id'], descending: true } a
 async function wholeRoster(context: ShopContext) {
   const { db, shop, now } = context;
   const active = { shopId: shop.id, status: 'active' } as const;
-  const recent = await db.memberships.find(active, { ...MOST_RECENT, limit: LIMITS.cachedMembers });
+  const recent = await db.memberships.find(active, {
+    ...MOST_RECENT,
+    only: ['memberId'],
+    limit: LIMITS.cachedMembers,
+  });
   const due = await db.bookings.find(
     { shopId: shop.id, startAt: { gte: plusDays(now, -1), lt: plusDays(now, LEDGER_DAYS) } },
     { only: ['memberId'] },

@@ -4,6 +4,7 @@ import { invalid } from '@/domain/refusal';
 import { addStamps, stampsOn } from '@/domain/stamps';
 import { plural } from '@/domain/wording';
 import type { ShopContext } from '../shop-context';
+import type { LedgerRows } from './queries';
 import { type MemberView, viewMember } from './view';
 
 interface Cause {
@@ -12,12 +13,13 @@ interface Cause {
   at: Instant;
 }
 
-/** Stores a member's card after a change, with a line of history if it moved. Nothing else writes a card. */
+/** Stores a member's card after a change, with the change's own rows and a line of history if it moved. */
 export async function saveCard(
   { db, shop }: ShopContext,
   before: MemberView,
   after: MemberView,
   cause: Cause,
+  rows: Pick<LedgerRows, 'newSale' | 'booking'> = {},
 ): Promise<MemberView> {
   const { revision } = shop;
   const theirs = { memberId: before.id, shopId: shop.id };
@@ -27,16 +29,16 @@ export async function saveCard(
     stamps: stamps - stampsOn(before.stampCard),
     freeUsed: freeUsed - before.stampCard.freeUsed,
   };
-  if (moved.stamps || moved.freeUsed)
-    await db.stampEntries.insert({ id: randomUUID(), ...theirs, ...moved, ...cause, revision });
+  const stampEntry =
+    moved.stamps || moved.freeUsed
+      ? { id: randomUUID(), ...theirs, ...moved, ...cause, revision }
+      : undefined;
+  const { foodPets, lastBought } = after;
   const lastSeenAt = later(before.lastSeenAt, cause.at);
-  await db.memberships.update(theirs, {
-    stamps,
-    freeUsed,
-    foodPets: after.foodPets,
-    lastBought: after.lastBought,
-    lastSeenAt,
-    revision,
+  await db.saveLedgerRows({
+    ...rows,
+    stampEntry,
+    card: { ...theirs, stamps, freeUsed, foodPets, lastBought, lastSeenAt, revision },
   });
   return { ...after, lastSeenAt, revision };
 }

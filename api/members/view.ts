@@ -6,75 +6,32 @@ import { byName } from '@/domain/search';
 import { cardOf } from '@/domain/stamps';
 import type { Caller } from '../http/route';
 import { found, type ShopContext } from '../shop-context';
-import type { Rows } from '../store';
-
-type Membership = Rows['memberships'];
 
 export interface MemberView extends Member {
   active: boolean;
 }
 
-const byMember = <Row extends { memberId: string }>(rows: Row[]) => groupBy(rows, (row) => row.memberId);
-
-/** Members as one shop sees them. The ledgers reach a week back from `from`, or from now if that is earlier. */
+/** Members as one shop sees them, in the order given. The ledgers reach a week back from `from`, or from now. */
 export async function viewMembers(
   { db, shop, now }: ShopContext,
-  memberships: readonly Membership[],
+  wanted: readonly { memberId: string }[],
   from: Instant = now,
 ): Promise<MemberView[]> {
-  if (memberships.length === 0) return [];
+  if (wanted.length === 0) return [];
   const since = plusDays(earlier(from, now), -LEDGER_DAYS);
-  const ids = { in: memberships.map(({ memberId }) => memberId) };
-  const theirs = { memberId: ids, shopId: shop.id };
-  const pets = byMember(await db.pets.find({ memberId: ids }));
-  const visits = byMember([
-    ...(await db.bookings.find({ ...theirs, startAt: { gte: since } })),
-    ...(await db.bookings.find({ ...theirs, startAt: { lt: since }, changedAt: { gte: since } })),
-  ]);
-  const sales = byMember(
-    await db.purchases.find(
-      { ...theirs, createdAt: { gte: since } },
-      { only: ['id', 'memberId', 'voidedAt', 'bookingId', 'offerId'] },
-    ),
-  );
-  const codes = byMember(await db.codes.find({ ...theirs, expiresAt: { gte: since } }));
-
-  return memberships.map(
-    ({
-      memberId,
-      name,
-      phone,
-      email,
-      joinedAt,
-      lastSeenAt,
-      revision,
-      shared,
-      status,
-      stamps,
-      freeUsed,
-      foodPets,
-      lastBought,
-      petsOnLeaving,
-    }) => ({
-      id: memberId,
-      name,
-      phone,
-      email,
-      joinedAt,
-      lastSeenAt,
-      revision,
-      editable: !shared,
-      active: status === 'active',
-      pets: status === 'active' ? byName(pets.get(memberId) ?? []) : petsOnLeaving,
-      stampCard: cardOf(stamps, freeUsed),
+  const ids = wanted.map(({ memberId }) => memberId);
+  const records = groupBy(await db.memberRecords(shop.id, ids, since), ({ memberId }) => memberId);
+  return ids
+    .flatMap((id) => records.get(id) ?? [])
+    .map((record) => ({
+      ...record,
+      id: record.memberId,
+      editable: !record.shared,
+      active: record.status === 'active',
+      pets: record.status === 'active' ? byName(record.pets) : record.petsOnLeaving,
+      stampCard: cardOf(record.stamps, record.freeUsed),
       since,
-      visits: visits.get(memberId) ?? [],
-      sales: sales.get(memberId) ?? [],
-      codes: codes.get(memberId) ?? [],
-      foodPets,
-      lastBought,
-    }),
-  );
+    }));
 }
 
 export const activeMembership = async ({ db, shop }: ShopContext, memberId: string) =>
@@ -86,11 +43,7 @@ export async function viewAnyMember(
   memberId: string,
   from?: Instant,
 ): Promise<MemberView> {
-  const [member] = await viewMembers(
-    context,
-    await context.db.memberships.find({ memberId, shopId: context.shop.id }),
-    from,
-  );
+  const [member] = await viewMembers(context, [{ memberId }], from);
   return found(member, 'Member');
 }
 

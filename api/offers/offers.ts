@@ -78,8 +78,9 @@ export async function editOffer(context: ShopContext, offer: Offer, changes: Par
   );
 }
 
-/** Ends the offer and its unredeemed codes. Bookings already made keep their discount. */
-export async function withdrawOffer({ db, now }: ShopContext, id: string) {
-  await db.offers.update({ id, expiresAt: { gt: now } }, { status: 'withdrawn' });
-  await db.codes.update({ offerId: id, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
+/** Ends offers and their unredeemed codes. Bookings already made keep their discount. */
+export async function withdrawOffers({ db, now }: ShopContext, offers: readonly { id: string }[]) {
+  const ids = { in: offers.map(({ id }) => id) };
+  await db.offers.update({ id: ids, expiresAt: { gt: now } }, { status: 'withdrawn' });
+  await db.codes.update({ offerId: ids, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
 }

@@ -2,7 +2,7 @@ import { plusDays } from '@/domain/calendar';
 import { offersApi } from '@/domain/endpoints/offers';
 import { route } from '../http/route';
 import { announceOffer } from './announce';
-import { editOffer, NEWEST_OFFER, offerOf, offerView, publishOffer, withdrawOffer } from './offers';
+import { editOffer, NEWEST_OFFER, offerOf, offerView, publishOffer, withdrawOffers } from './offers';
 
 export const offerRoutes = [
   route(offersApi.list, async ({ db, shop, now }) => {
@@ -25,18 +25,15 @@ export const offerRoutes = [
   route(offersApi.update, async (context, { params, body: { status, ...changes } }) => {
     const offer = await offerOf(context, params.id);
     if (Object.keys(changes).length > 0) await editOffer(context, offer, changes);
-    if (status) await withdrawOffer(context, offer.id);
+    if (status) await withdrawOffers(context, [offer]);
     return offerOf(context, offer.id);
   }),
 
   route(offersApi.remove, async (context, { params }) => {
-    const { offers, bookings, codes, purchases } = context.db;
+    const { offers } = context.db;
     const { id } = await offerOf(context, params.id);
-    const reference =
-      (await bookings.first({ offerId: id })) ??
-      (await codes.first({ offerId: id })) ??
-      (await purchases.first({ offerId: id }));
-    await withdrawOffer(context, id);
+    const reference = await context.db.isReferenced(context.shop.id, 'offer', id);
+    await withdrawOffers(context, [{ id }]);
     await (reference ? offers.update({ id }, { archived: true }) : offers.remove({ id }));
     return { outcome: reference ? 'archived' : 'deleted' } as const;
   }),

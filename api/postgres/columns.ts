@@ -6,9 +6,10 @@ export const primaryId = () => uuid().primaryKey();
 
 export const instant = customType<{ data: Instant; driverData: string }>({
   dataType: () => 'timestamptz',
-  // Connections are on UTC, so this gets "2027-01-12 10:00:00.5+00". Going through Date costs a tenth of a large read.
+  // Connections are on UTC, so this gets "2027-01-12 10:00:00.5+00", or "+00:00" inside JSON.
+  // Going through Date costs a tenth of a large read.
   fromDriver: (text) =>
-    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0').slice(0, 3)}Z`,
+    `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, text.indexOf('+')).padEnd(3, '0').slice(0, 3)}Z`,
 });
 
 /** Drizzle's own numeric column sends a prepared statement's null as the text "null". */

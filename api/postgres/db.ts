@@ -1,15 +1,27 @@
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { Pool, PoolClient } from 'pg';
 import { givenOf, type Table, type Tables, type Transaction } from '../store';
-import { type AnyRange, columnOf, createRunner, ranged, type Run, shapeOfRange } from './statements';
+import { diaryQueries } from './queries/diary';
+import { memberQueries } from './queries/members';
+import { recordQueries } from './queries/records';
+import { reminderQueries } from './queries/reminders';
+import { saleQueries } from './queries/sales';
+import { shopQueries } from './queries/shop';
+import { shops } from './schema/shops';
+import {
+  type AnyRange,
+  columnOf,
+  createRunner,
+  placeholders,
+  ranged,
+  type Run,
+  shapeOfRange,
+} from './statements';
 import { tables } from './tables';
 
 type Row = Record<string, unknown>;
-
-const placeholders = (fields: string[]) =>
-  Object.fromEntries(fields.map((field) => [field, sql.placeholder(field)]));
 
 function tableOn(db: NodePgDatabase, run: Run, table: PgTable): Table<Row> {
   const fields = Object.keys(getTableColumns(table));
@@ -59,54 +71,19 @@ function tableOn(db: NodePgDatabase, run: Run, table: PgTable): Table<Row> {
 export function dbOn(client: Pool | PoolClient): Transaction {
   const db = drizzle({ client, casing: 'snake_case' });
   const run = createRunner();
-  const { bookings, memberships, pets, services, shops } = tables;
+
   const plain = Object.fromEntries(
     Object.entries(tables).map(([name, table]) => [name, tableOn(db, run, table)]),
   );
 
-  const diary = () =>
-    db
-      .select({
-        ...getTableColumns(bookings),
-        pet: {
-          id: pets.id,
-          name: pets.name,
-          species: pets.species,
-          breed: pets.breed,
-          birthDate: pets.birthDate,
-        },
-        member: {
-          id: memberships.memberId,
-          name: memberships.name,
-          phone: memberships.phone,
-          petsOnLeaving: memberships.petsOnLeaving,
-        },
-        service: {
-          id: services.id,
-          name: services.name,
-          kind: services.kind,
-          priceCents: services.priceCents,
-          earnsStamp: services.earnsStamp,
-        },
-      })
-      .from(bookings)
-      .innerJoin(pets, eq(pets.id, bookings.petId))
-      .innerJoin(
-        memberships,
-        and(eq(memberships.memberId, bookings.memberId), eq(memberships.shopId, bookings.shopId)),
-      )
-      .innerJoin(services, eq(services.id, bookings.serviceId));
-
   return {
     ...(plain as unknown as Tables),
-    diary: (where, range = {}) =>
-      run({
-        table: bookings,
-        where,
-        shape: `diary ${shapeOfRange(range)}`,
-        values: { offset: range.offset },
-        build: (filter) => ranged(diary().where(filter).$dynamic(), bookings, range),
-      }),
+    ...diaryQueries(db, run),
+    ...memberQueries(db),
+    ...recordQueries(db),
+    ...reminderQueries(db, run),
+    ...saleQueries(db),
+    ...shopQueries(db),
     async lockShop(where) {
       const [shop] = await run({
         table: shops,

@@ -35,7 +35,7 @@ export function ranged<Select extends PgSelect>(select: Select, table: PgTable, 
 export const shapeOfRange = ({ orderBy, descending, limit, offset }: AnyRange) =>
   `${orderBy} ${descending} ${limit} ${Boolean(offset)}`;
 
-interface Statement<Result> {
+export interface Statement<Result> {
   execute(values: Record<string, unknown>): Promise<Result>;
 }
 
@@ -78,3 +78,21 @@ export function createRunner(): Run {
     return statement.execute(bound) as Promise<Result>;
   };
 }
+
+/** A join that takes its main table's usual filter and range. */
+export const filtered =
+  <Select extends PgSelect>(run: Run, name: string, table: PgTable, select: () => Select) =>
+  (where: object, range: AnyRange = {}) =>
+    run({
+      table,
+      where,
+      shape: `${name} ${shapeOfRange(range)}`,
+      values: { offset: range.offset },
+      build: (filter) => ranged(select().where(filter), table, range),
+    }) as Promise<Awaited<Select>>;
+
+export const placeholders = <Field extends string>(fields: readonly Field[], prefix = '') =>
+  Object.fromEntries(fields.map((field) => [field, sql.placeholder(prefix + field)])) as Record<
+    Field,
+    Placeholder
+  >;

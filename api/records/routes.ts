@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { recordsApi } from '@/domain/endpoints/records';
-import { indexById } from '@/domain/lists';
+import { sortBy } from '@/domain/lists';
 import { conflict } from '@/domain/refusal';
 import { CUSTODY_KINDS } from '@/domain/schemas/record';
-import { byName } from '@/domain/search';
+import { fold } from '@/domain/search';
 import { route, type StaffCaller } from '../http/route';
 import { found, type ShopContext } from '../shop-context';
 import { grantFor } from './permissions';
@@ -15,41 +15,18 @@ const newEntry = ({ shop, staff }: StaffCaller, petId: string) => ({
   petId,
   shopId: shop.id,
   staffId: staff.id,
+  staffName: staff.name,
   revision: shop.revision,
 });
 
-async function withStaffNames<Entry extends { staffId: string }>(
-  { db, shop }: ShopContext,
-  entries: Entry[],
-) {
-  const staff = indexById(await db.staff.find({ shopId: shop.id }, { only: ['id', 'name'] }));
-  return entries.map((entry) => ({
-    ...entry,
-    staffName: found(staff.get(entry.staffId), 'Staff member').name,
-  }));
-}
-
-async function notesOf(context: ShopContext, petId: string) {
-  const notes = await withStaffNames(
-    context,
-    await context.db.clinicalNotes.find({ petId, shopId: context.shop.id }, NEWEST),
-  );
-  const corrected = new Set(notes.map(({ corrects }) => corrects));
-  return notes.map((note) => ({ ...note, struck: corrected.has(note.id) }));
-}
-
-const custodyOf = async (context: ShopContext, petId: string) =>
-  withStaffNames(context, await context.db.custodyEvents.find({ petId, shopId: context.shop.id }, NEWEST));
+const notesOf = ({ db, shop }: ShopContext, petId: string) => db.notesOf(shop.id, petId);
+const custodyOf = ({ db, shop }: ShopContext, petId: string) =>
+  db.custodyEvents.find({ petId, shopId: shop.id }, NEWEST);
 
 export const recordRoutes = [
-  route(recordsApi.inCare, async ({ db, shop }) => {
-    const grants = shop.custodyEnabled
-      ? await db.permissions.find({ shopId: shop.id, granted: true, lastCustody: 'check_in' })
-      : [];
-    const pets = byName(await db.pets.find({ id: { in: grants.map(({ petId }) => petId) } }));
-    const members = indexById(await db.members.find({ id: { in: pets.map(({ memberId }) => memberId) } }));
-    return { items: pets.map((pet) => ({ pet, member: found(members.get(pet.memberId), 'Member') })) };
-  }),
+  route(recordsApi.inCare, async ({ db, shop }) => ({
+    items: shop.custodyEnabled ? sortBy(await db.petsInCare(shop.id), ({ pet }) => fold(pet.name)) : [],
+  })),
 
   route(recordsApi.notes, async (context, { params }) => {
     await grantFor(context, params.id, 'clinical');

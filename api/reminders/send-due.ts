@@ -1,11 +1,8 @@
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
 import { plusDays, plusMinutes } from '@/domain/calendar';
-import { indexById } from '@/domain/lists';
 import { reminderSentence } from '@/domain/wording';
 import { describeFault } from '../http/errors';
 import type { ServerDeps } from '../server-deps';
-import { found } from '../shop-context';
-import type { Rows } from '../store';
 import { deliver, PUSH_BATCH } from './deliver';
 
 const RUN_EVERY_MS = 60_000;
@@ -24,35 +21,18 @@ export async function sendDueReminders({ store, clock, push }: ServerDeps, log: 
     claimedUntil: passed,
   };
 
-  const send = async ({ id, shopId, petId, kind, itemName }: Rows['reminders'], pushToken: string) => {
-    if (
-      !(await store.reminders.update({ ...due, id }, { claimedUntil: plusMinutes(clock(), CLAIM_MINUTES) }))
-    )
-      return;
-    const shop = found(await store.shops.first({ id: shopId }), 'Shop');
-    const pet = found(await store.pets.first({ id: petId }), 'Pet');
-    const sent = await deliver(push, log, pushToken, {
-      title: shop.name,
-      body: `${reminderSentence(kind, pet.name)}${itemName ? `: ${itemName}` : ''}.`,
-    });
-    await store.reminders.update({ id }, { claimedUntil: null, sentAt: sent ? clock() : null });
-  };
-
   for (let after: string | undefined = '00000000-0000-0000-0000-000000000000'; after;) {
-    const batch: Rows['reminders'][] = await store.reminders.find(
+    const batch = await store.remindersToPush(
       { ...due, id: { gt: after } },
       { orderBy: ['id'], limit: PUSH_BATCH },
     );
-    const members = indexById(
-      await store.members.find(
-        { id: { in: batch.map(({ memberId }) => memberId) } },
-        { only: ['id', 'pushToken'] },
-      ),
-    );
     await Promise.all(
-      batch.map((reminder) => {
-        const pushToken = members.get(reminder.memberId)?.pushToken;
-        return pushToken && send(reminder, pushToken);
+      batch.map(async ({ id, sourceId, kind, itemName, pushToken, shopName, petName }) => {
+        const claimedUntil = plusMinutes(clock(), CLAIM_MINUTES);
+        if (!pushToken || !(await store.reminders.update({ ...due, id }, { claimedUntil }))) return;
+        const body = `${reminderSentence(kind, petName)}${itemName ? `: ${itemName}` : ''}.`;
+        const sent = await deliver(push, log, pushToken, { title: shopName, body });
+        await store.reminders.update({ id, sourceId }, { claimedUntil: null, sentAt: sent ? clock() : null });
       }),
     );
     after = batch[PUSH_BATCH - 1]?.id;

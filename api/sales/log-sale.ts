@@ -79,17 +79,15 @@ function refuseStale({ member }: Buyer, choice: SaleChoice) {
 export async function logSale(context: ShopContext, staffId: string, id: string, input: PurchaseInput) {
   const { db, shop, now } = context;
   const { memberId, bookingId = input.serviceId && input.shownBookingId, bookingStartAt } = input;
-  const known = input.id && (await db.purchases.first({ id }));
+  const { services, products, sales } = await db.saleLookup(shop.id, itemIdOf(input), id);
+  const [known] = sales;
   if (known && !isSameSale(known, input))
     throw conflict('id_reused', 'Another sale already has this id.', 'id');
   if (known) return readSale(context, id);
 
   const at = earlier(input.occurredAt ?? now, now);
   const buyer = { shop, at, member: await viewAnyMember(context, memberId, at) };
-  const listed = { id: itemIdOf(input), shopId: shop.id };
-  const item = input.productId
-    ? found(await db.products.first(listed), 'Product')
-    : found(await db.services.first(listed), 'Service');
+  const item = input.productId ? found(products[0], 'Product') : found(services[0], 'Service');
   const named =
     typeof bookingId === 'string'
       ? found(
@@ -111,6 +109,6 @@ export async function logSale(context: ShopContext, staffId: string, id: string,
     ...change.purchase,
     ...checkFields(whyCheck(after, change.purchase) ?? (moved ? CHECKS.moved : null)),
   };
-  await db.purchases.insert(purchase);
+
   return storeSaleChange(context, { ...change, purchase }, buyer.member, after);
 }

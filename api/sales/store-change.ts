@@ -15,14 +15,20 @@ export async function storeSaleChange(
   const { db } = context;
   const { purchase } = change;
   const booking = change.booking && applyToBooking(change.booking, change);
-  if (booking) await db.bookings.update({ id: booking.id }, { payments: booking.payments });
+
   const code = after.codes.find(({ offerId }) => offerId && offerId === purchase.offerId);
   if (code) await db.codes.update({ id: code.id }, { spentOn: code.spentOn });
-  const member = await saveCard(context, before, after, {
-    reason: purchase.voidedAt ? `${saleTitle(purchase)}, undone` : saleTitle(purchase),
-    staffId: purchase.voidedBy ?? purchase.staffId,
-    at: purchase.voidedAt ?? purchase.createdAt,
-  });
+  const member = await saveCard(
+    context,
+    before,
+    after,
+    {
+      reason: purchase.voidedAt ? `${saleTitle(purchase)}, undone` : saleTitle(purchase),
+      staffId: purchase.voidedBy ?? purchase.staffId,
+      at: purchase.voidedAt ?? purchase.createdAt,
+    },
+    { booking, newSale: change.kind === 'sale' ? purchase : undefined },
+  );
   if (purchase.reminds && purchase.petId)
     await refreshReminder(context, member, purchase.petId, purchase.reminds);
   return { purchase, booking, member };

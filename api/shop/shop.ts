@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
-import { plusDays } from '@/domain/calendar';
+import { decimalsOf } from '@/domain/money';
 import { conflict, invalid } from '@/domain/refusal';
 import {
   keepsRecords,
@@ -9,7 +9,6 @@ import {
   type shopInput,
   type ShopType,
 } from '@/domain/schemas/shop';
-import { repriceCatalogue } from '../catalogue/reprice';
 import { newLinkToken } from '../secrets';
 import type { ShopContext } from '../shop-context';
 import type { Db, Rows } from '../store';
@@ -80,13 +79,11 @@ export async function updateShop(context: ShopContext, fields: Fields): Promise<
   if (currency !== shop.currency) {
     if (await db.purchases.first({ shopId: shop.id }))
       throw conflict('currency_fixed', 'The currency cannot change once there is a sale.', 'currency');
-    await repriceCatalogue(context, currency);
+    // Prices keep their face value when the new currency has another number of decimals: 40.00 becomes 40, not 4,000.
+    await db.scalePrices(shop.id, 10 ** (decimalsOf(currency) - decimalsOf(shop.currency)));
   }
-  if (bathIntervalDays !== shop.bathIntervalDays) {
-    for (const { id, dueAt } of await db.reminders.find({ shopId: shop.id, kind: 'bath', sentAt: null })) {
-      await db.reminders.update({ id }, { dueAt: plusDays(dueAt, bathIntervalDays - shop.bathIntervalDays) });
-    }
-  }
+  if (bathIntervalDays !== shop.bathIntervalDays)
+    await db.shiftBathReminders(shop.id, bathIntervalDays - shop.bathIntervalDays);
   const changes = keepsRecords(type) ? fields : { ...fields, clinicalEnabled: false, custodyEnabled: false };
   await db.shops.update({ id: shop.id }, changes);
   return { ...shop, ...changes };

@@ -23,19 +23,6 @@ async function changeStaff(context: ShopContext, id: string, changes: Partial<Ro
   return { ...before, ...changes };
 }
 
-async function hasHistory({ db, shop }: ShopContext, staffId: string) {
-  const shopId = shop.id;
-  return Boolean(
-    (await db.purchases.first({ shopId, staffId })) ??
-    (await db.bookings.first({ shopId, updatedBy: staffId })) ??
-    (await db.stampEntries.first({ shopId, staffId })) ??
-    (await db.purchases.first({ shopId, voidedBy: staffId })) ??
-    (await db.clinicalNotes.first({ shopId, staffId })) ??
-    (await db.custodyEvents.first({ shopId, staffId })) ??
-    (await db.phoneLinks.first({ shopId, staffId })),
-  );
-}
-
 export const staffRoutes = [
   route(staffApi.list, async ({ db, shop }) => ({
     items: byName(await db.staff.find({ shopId: shop.id, deleted: false })),
@@ -53,7 +40,7 @@ export const staffRoutes = [
   route(staffApi.update, (context, { params, body }) => changeStaff(context, params.id, body)),
 
   route(staffApi.remove, async (context, { params }) => {
-    const keep = await hasHistory(context, params.id);
+    const keep = await context.db.isReferenced(context.shop.id, 'staff', params.id);
     await changeStaff(context, params.id, { active: false, deleted: !keep });
     return { outcome: keep ? 'archived' : 'deleted' } as const;
   }),

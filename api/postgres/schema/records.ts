@@ -44,6 +44,8 @@ const entry = () => ({
   petId: petId().notNull(),
   shopId: shopId(),
   staffId: staffId().notNull(),
+  /** As it was at the time. */
+  staffName: text().notNull(),
   revision: bigint({ mode: 'number' }).notNull(),
 });
 

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   bigint,
   boolean,
   check,
@@ -70,6 +71,10 @@ export const codes = pgTable(
   ],
 );
 
+/** A visit is recent if it starts lately, or was marked lately. */
+export const lastActivity = (booking: Record<'startAt' | 'changedAt', AnyPgColumn>) =>
+  sql`greatest(${booking.startAt}, ${booking.changedAt})`;
+
 export const bookings = pgTable(
   'bookings',
   {
@@ -97,7 +102,8 @@ export const bookings = pgTable(
       .where(sql`${t.status} in ('booked', 'done')`),
     index().on(t.shopId, t.startAt),
     index().on(t.memberId, t.shopId, t.startAt),
-    index().on(t.memberId, t.shopId, t.changedAt),
+    index('bookings_last_activity').on(t.memberId, t.shopId, lastActivity(t)),
+    index('bookings_of_pet').on(t.petId, t.shopId, t.status, sql`least(${t.startAt}, ${t.changedAt})`),
     index().on(t.serviceId),
     index().on(t.updatedBy),
     index()
@@ -142,6 +148,7 @@ export const purchases = pgTable(
   (t) => [
     index().on(t.shopId, t.createdAt),
     index().on(t.shopId, t.needsCheck),
+    index().on(t.petId, t.shopId, t.reminds, t.createdAt),
     index().on(t.memberId, t.shopId, t.createdAt),
     index()
       .on(t.productId)

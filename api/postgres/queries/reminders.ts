@@ -1,0 +1,135 @@
+import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, max, notExists, sql } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { BookingStatus } from '@/domain/schemas/booking';
+import { BATH_KINDS } from '@/domain/schemas/catalogue';
+import type { ReminderKind } from '@/domain/schemas/reminder';
+import type { ReminderQueries } from '../../reminders/queries';
+import { found } from '../../shop-context';
+import { members, memberships, pets } from '../schema/members';
+import { services, shops } from '../schema/shops';
+import { bookings, purchases, reminders } from '../schema/trade';
+import { filtered, type Run } from '../statements';
+import { CONTACT, membershipOf, nested, ONE_ROW, param, petOf, prepared } from './helpers';
+
+export function reminderQueries(db: NodePgDatabase, run: Run): ReminderQueries {
+  const ofPet = (table: { petId: PgColumn; shopId: PgColumn }) =>
+    and(eq(table.petId, param('petId')), eq(table.shopId, param('shopId')));
+  // Written into the statement, so that its one plan can use the partial indexes.
+  const literal = (text: string) => sql`${text}`.inlineParams();
+  const soldFor = (kind: ReminderKind) =>
+    and(ofPet(purchases), eq(purchases.reminds, literal(kind)), isNull(purchases.voidedAt));
+  const stored = (kind: ReminderKind) =>
+    nested({ id: reminders.id, sourceId: reminders.sourceId, sentAt: reminders.sentAt }, (columns) =>
+      db
+        .select(columns)
+        .from(reminders)
+        .where(and(ofPet(reminders), eq(reminders.kind, literal(kind)))),
+    );
+
+  const food = prepared('food_history', () => {
+    const packs = and(soldFor('food'), isNotNull(purchases.packDays));
+    const latest = db
+      .select({ at: max(purchases.createdAt) })
+      .from(purchases)
+      .where(packs);
+    const { id, productId, itemName, packDays, quantity, createdAt } = purchases;
+    return db
+      .select({
+        reminders: stored('food'),
+        sales: nested({ id, productId, itemName, packDays, quantity, createdAt }, (columns) =>
+          db
+            .select(columns)
+            .from(purchases)
+            .where(and(packs, gte(createdAt, sql`${latest} - interval '25 hours'`))),
+        ),
+      })
+      .from(ONE_ROW);
+  });
+
+  const bath = prepared('bath_history', () => {
+    const { id, status, startAt, changedAt, payments } = bookings;
+    const isBath =
+      sql`${db.select({ kind: services.kind }).from(services).where(eq(services.id, bookings.serviceId))} in ${BATH_KINDS}`.inlineParams();
+    const marked = (outcome: BookingStatus) => and(ofPet(bookings), eq(status, literal(outcome)), isBath);
+    const doneAt = sql`least(${startAt}, ${changedAt})`;
+    const lastDone = db
+      .select({ at: max(doneAt) })
+      .from(bookings)
+      .where(marked('done'));
+    return db
+      .select({
+        reminders: stored('bath'),
+        bookings: nested({ id, status, startAt, changedAt, payments }, (columns) =>
+          db
+            .select(columns)
+            .from(bookings)
+            .where(marked('booked'))
+            .unionAll(
+              db
+                .select(columns)
+                .from(bookings)
+                .where(marked('done'))
+                .orderBy(desc(doneAt), desc(id))
+                .limit(1),
+            ),
+        ),
+        walkIns: nested({ id: purchases.id, createdAt: purchases.createdAt }, (columns) =>
+          db
+            .select(columns)
+            .from(purchases)
+            .where(
+              and(
+                soldFor('bath'),
+                gte(purchases.createdAt, sql`coalesce(${lastDone}, '-infinity')`),
+                notExists(
+                  db
+                    .select({ id })
+                    .from(bookings)
+                    .where(and(eq(id, purchases.bookingId), isBath)),
+                ),
+              ),
+            )
+            .orderBy(desc(purchases.createdAt), desc(purchases.id))
+            .limit(1),
+        ),
+      })
+      .from(ONE_ROW);
+  });
+
+  return {
+    foodHistory: async (pet) => found((await food(pet))[0], 'History'),
+    bathHistory: async (pet) => found((await bath(pet))[0], 'History'),
+
+    remindersWithNames: filtered(run, 'named', reminders, () =>
+      db
+        .select({ ...getTableColumns(reminders), member: CONTACT, pet: { id: pets.id, name: pets.name } })
+        .from(reminders)
+        .innerJoin(memberships, membershipOf(reminders))
+        .innerJoin(pets, petOf(reminders))
+        .$dynamic(),
+    ),
+
+    remindersToPush: filtered(run, 'to push', reminders, () =>
+      db
+        .select({
+          ...getTableColumns(reminders),
+          pushToken: members.pushToken,
+          shopName: shops.name,
+          petName: pets.name,
+        })
+        .from(reminders)
+        .innerJoin(members, and(eq(members.id, reminders.memberId), isNotNull(members.pushToken)))
+        .innerJoin(shops, eq(shops.id, reminders.shopId))
+        .innerJoin(pets, petOf(reminders))
+        .$dynamic(),
+    ),
+
+    async shiftBathReminders(shopId, days) {
+      await db
+        .update(reminders)
+        .set({ dueAt: sql`${reminders.dueAt} + make_interval(hours => ${days * 24})` })
+        .where(and(eq(reminders.shopId, shopId), eq(reminders.kind, 'bath'), isNull(reminders.sentAt)));
+    },
+  };
+}

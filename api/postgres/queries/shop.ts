@@ -1,0 +1,33 @@
+import { and, eq, exists, or, sql } from 'drizzle-orm';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { LIMITS } from '@/domain/limits';
+import { REFERENCES, type ShopQueries } from '../../shop/queries';
+import { products, services, shops } from '../schema/shops';
+import { bookings } from '../schema/trade';
+import { columnOf } from '../statements';
+import { tables } from '../tables';
+
+export const shopQueries = (db: NodePgDatabase): ShopQueries => ({
+  async isReferenced(shopId, kind, id) {
+    const uses = REFERENCES[kind].map(([name, field]) => {
+      const table = tables[name];
+      return exists(
+        db
+          .select({ id: table.id })
+          .from(table)
+          .where(and(eq(table.shopId, shopId), eq(columnOf(table, field), id))),
+      );
+    });
+    return (await db.$count(shops, and(eq(shops.id, shopId), or(...uses)))) > 0;
+  },
+
+  async scalePrices(shopId, factor) {
+    for (const table of [services, products, bookings])
+      await db
+        .update(table)
+        .set({
+          priceCents: sql`least(${LIMITS.priceCents}, round(${table.priceCents} * ${factor}::numeric))`,
+        })
+        .where(eq(table.shopId, shopId));
+  },
+});
