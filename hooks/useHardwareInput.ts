@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { scans } from '@/services/key-reader';
 
 /** Hears a keyboard's `typedKeys` or a scanner's `scans`, while nothing that opened later does. */
@@ -7,6 +7,11 @@ export function useHardwareInput(
   listening: boolean,
   onInput: (text: string) => unknown,
 ) {
-  const hear = useEffectEvent(onInput);
-  useLayoutEffect(() => (listening ? source.listen((text) => hear(text)) : undefined), [source, listening]);
+  // Not useEffectEvent, which React 19.2 leaves stale inside a memo component.
+  const latest = useRef(onInput);
+  useLayoutEffect(() => void (latest.current = onInput));
+  useLayoutEffect(
+    () => (listening ? source.listen((text) => latest.current(text)) : undefined),
+    [source, listening],
+  );
 }
