@@ -1,5 +1,6 @@
 import { authApi } from '@/domain/endpoints/auth';
 import { Refusal } from '@/domain/refusal';
+import { nameKey } from '../http/idempotency';
 import { OK, route } from '../http/route';
 
 export const authRoutes = [
@@ -11,6 +12,10 @@ export const authRoutes = [
   }),
 
   route(authApi.openApi, ({ reply }) => reply.server.swagger()),
+
+  route(authApi.findWrite, async ({ deps }, { params: { id } }) => ({
+    saved: Boolean(await deps.store.usedKeys.first({ key: { in: [id, nameKey(id)] } })),
+  })),
 
   route(authApi.signIn, async ({ deps }, { body }) => {
     const token = await deps.signIn.signIn(body.email, body.password);

@@ -3,11 +3,12 @@ import { plusDays } from '@/domain/calendar';
 import { isCodeValid, termsOf } from '@/domain/offers';
 import { conflict, Refusal } from '@/domain/refusal';
 import type { Code } from '@/domain/schemas/offer';
+import type { WriteContext } from '../http/idempotency';
 import { markSeen } from '../members/seen';
 import { activeMembership } from '../members/view';
 import { offerOf } from '../offers/offers';
 import type { ServerDeps } from '../server-deps';
-import type { ShopContext } from '../shop-context';
+import { found, type ShopContext } from '../shop-context';
 
 const REST_DAYS = 7;
 const ALL_CODES = 10_000;
@@ -34,7 +35,7 @@ async function freeDigits(
 }
 
 /** A member has one code for an offer, so asking again gives the same one. With no offer it stands for the member discount. */
-export async function giveCode(
+async function codeFor(
   context: ShopContext,
   randomDigits: ServerDeps['randomDigits'],
   memberId: string,
@@ -67,6 +68,16 @@ export async function giveCode(
   await db.codes.insert(code);
   await markSeen(context, memberId);
   return code;
+}
+
+export async function giveCode(
+  context: WriteContext,
+  randomDigits: ServerDeps['randomDigits'],
+  memberId: string,
+  offerId?: string | null,
+) {
+  const id = await context.once(async () => (await codeFor(context, randomDigits, memberId, offerId)).id);
+  return found(await context.db.codes.first({ id }), 'Code');
 }
 
 export async function validCode({ db, shop, now }: ShopContext, digits: string): Promise<Code> {

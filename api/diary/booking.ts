@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { type Day, dayOf, dayRange, type Instant } from '@/domain/calendar';
+import { isSame } from '@/domain/changes';
 import { offerAt, termsOf } from '@/domain/offers';
 import { conflict } from '@/domain/refusal';
-import type { Booking, BookingInput } from '@/domain/schemas/booking';
+import type { Booking, BookingInput, MoveInput } from '@/domain/schemas/booking';
 import { BATH_KINDS, type ServiceKind } from '@/domain/schemas/catalogue';
 import type { Member } from '@/domain/schemas/member';
 import { openSlot } from '@/domain/slots';
-import { STATUS_WORDS } from '@/domain/wording';
+import { nameWhen, STATUS_WORDS } from '@/domain/wording';
+import type { WriteContext } from '../http/idempotency';
 import { markSeen } from '../members/seen';
-import { type MemberView, viewMember } from '../members/view';
+import { type MemberView, viewAnyMember, viewMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
 import { found, type ShopContext } from '../shop-context';
 import { diaryEntryOf } from './read';
@@ -39,7 +41,7 @@ export function checkPet({ pets }: MemberView, petId: string) {
 async function afterBookingChange(
   context: ShopContext,
   member: MemberView,
-  { petId }: Booking,
+  { petId }: Pick<Booking, 'petId'>,
   kind: ServiceKind,
 ) {
   await markSeen(context, member.id);
@@ -50,8 +52,9 @@ async function afterBookingChange(
 export async function addBooking(
   context: ShopContext,
   staffId: string | null,
+  id: string,
   input: BookingInput,
-): Promise<string> {
+) {
   const { db, shop, now } = context;
   const member = await viewMember(context, input.memberId);
   checkPet(member, input.petId);
@@ -60,7 +63,6 @@ export async function addBooking(
   if (slot.state === 'overlaps' && !staffId)
     throw conflict('slot_taken', 'That time is no longer free. Choose another.', 'startAt');
 
-  const id = randomUUID();
   const booking: Booking = {
     ...input,
     ...(await termsAt(context, member, service.id, input.startAt)),
@@ -79,10 +81,41 @@ export async function addBooking(
   };
   await db.bookings.insert(booking);
   await afterBookingChange(context, member, booking, service.kind);
-  return id;
 }
 
-export async function moveBooking(context: ShopContext, staffId: string, id: string, startAt: Instant) {
+/** Books once for a name. A correction takes the booking's place, as long as nothing has happened to it. */
+export const bookOnce = (
+  context: WriteContext,
+  { id: name, ...input }: BookingInput & { id?: string },
+  book: (id: string) => Promise<void>,
+) =>
+  context.create(context.db.bookings, name, {
+    insert: book,
+    async correct(id) {
+      const { memberId, petId, serviceId, startAt, status, payments, service } = await diaryEntryOf(
+        context,
+        id,
+      );
+      if (status !== 'booked')
+        throw conflict(
+          'booking_changed',
+          `This booking was already saved, and is now marked ${STATUS_WORDS[status]}.`,
+        );
+      if (isSame([petId, serviceId, startAt], [input.petId, input.serviceId, input.startAt])) return;
+      if (payments.length > 0)
+        throw conflict('booking_changed', 'This booking was already saved and paid for. Move it instead.');
+      await context.db.bookings.remove({ id });
+      await afterBookingChange(context, await viewAnyMember(context, memberId), { petId }, service.kind);
+      await book(id);
+    },
+  });
+
+export async function moveBooking(
+  context: ShopContext,
+  staffId: string,
+  id: string,
+  { startAt, follows, changeId = randomUUID() }: MoveInput,
+) {
   const { db, shop, now } = context;
   const entry = await diaryEntryOf(context, id);
   const { status, memberId, petId, service, durationMin, offerId } = entry;
@@ -90,14 +123,16 @@ export async function moveBooking(context: ShopContext, staffId: string, id: str
   checkPet(member, petId);
   if (status !== 'booked')
     throw conflict('wrong_status', `This booking is marked ${STATUS_WORDS[status]}, so it cannot be moved.`);
+  if (follows && entry.changeId !== follows && entry.changeId !== changeId)
+    throw conflict(
+      'booking_changed',
+      `Someone else changed this booking first. It is now ${nameWhen(shop, entry.startAt, dayOf(shop, now))}.`,
+    );
   const others = (await bookingsOn(context, dayOf(shop, startAt))).filter((other) => other.id !== id);
   openSlot(shop, startAt, { id: service.id, durationMin }, others);
 
   const keepsOffer = offerId && (await db.offers.first({ id: offerId }))?.slotTimes.includes(startAt);
   const terms = keepsOffer ? {} : await termsAt(context, member, service.id, startAt);
-  await db.bookings.update(
-    { id },
-    { ...terms, startAt, updatedBy: staffId, changeId: randomUUID(), changedAt: now },
-  );
+  await db.bookings.update({ id }, { ...terms, startAt, updatedBy: staffId, changeId, changedAt: now });
   await afterBookingChange(context, member, entry, service.kind);
 }

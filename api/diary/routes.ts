@@ -4,7 +4,7 @@ import { diaryApi } from '@/domain/endpoints/diary';
 import { route } from '../http/route';
 import { viewAnyMember } from '../members/view';
 import { applyOnce } from '../sales/apply-once';
-import { addBooking, moveBooking } from './booking';
+import { addBooking, bookOnce, moveBooking } from './booking';
 import { setStatus } from './outcomes';
 import { diaryEntryOf, readDiary } from './read';
 
@@ -17,12 +17,17 @@ export const diaryRoutes = [
     ),
   })),
 
+  route(diaryApi.get, (context, { params }) => diaryEntryOf(context, params.id)),
+
   route(diaryApi.create, async (context, { body }) =>
-    diaryEntryOf(context, await context.once(() => addBooking(context, context.staff.id, body))),
+    diaryEntryOf(
+      context,
+      await bookOnce(context, body, (id) => addBooking(context, context.staff.id, id, body)),
+    ),
   ),
 
   route(diaryApi.move, async (context, { params, body }) => {
-    await moveBooking(context, context.staff.id, params.id, body.startAt);
+    await context.once(() => moveBooking(context, context.staff.id, params.id, body));
     return diaryEntryOf(context, params.id);
   }),
 

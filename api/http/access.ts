@@ -1,7 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { Access, Endpoint } from '@/domain/endpoints/endpoint';
-import { conflict, forbidden, invalid, Refusal } from '@/domain/refusal';
-import { changeKey } from '@/domain/schemas/booking';
+import { type Access, type Endpoint, isWrite } from '@/domain/endpoints/endpoint';
+import { forbidden, Refusal } from '@/domain/refusal';
 import { id } from '@/domain/schemas/fields';
 import { mayActAs, type Role } from '@/domain/schemas/staff';
 import { sha256 } from '../secrets';
@@ -9,6 +8,7 @@ import type { ServerDeps } from '../server-deps';
 import { type ShopContext, shopContext } from '../shop-context';
 import type { Db, Rows, Transaction } from '../store';
 import { describeFault } from './errors';
+import { keyOf, writeContextFor } from './idempotency';
 import type { Caller, Route, StaffCaller } from './route';
 
 const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
@@ -19,7 +19,12 @@ export async function memberWithToken(db: Db, token: string | null) {
   return member;
 }
 
-export type Identity = { token: string | null; member?: Rows['members']; accountId?: string };
+export type Identity = {
+  token: string | null;
+  member?: Rows['members'];
+  accountId?: string;
+  bodyHash?: string;
+};
 
 /** Checks the token, before any body is read. */
 export async function identify(
@@ -48,28 +53,6 @@ async function actingStaff({ db, shop }: ShopContext, access: Role | 'queued', r
   return staff;
 }
 
-function keyOf(request: FastifyRequest) {
-  const key = changeKey.optional().safeParse(request.headers['idempotency-key']);
-  if (!key.success) throw invalid('Idempotency-Key', 'An Idempotency-Key has 1 to 100 plain characters.');
-  return key.data;
-}
-
-async function once(
-  { db, shop }: ShopContext,
-  key: string,
-  request: FastifyRequest,
-  write: () => Promise<string>,
-) {
-  const requestHash = sha256(JSON.stringify([request.routeOptions.url, request.params, request.body]));
-  const used = await db.usedKeys.first({ shopId: shop.id, key });
-  if (used && used.requestHash !== requestHash)
-    throw conflict('key_reused', 'This was already saved, with other details.');
-  if (used) return used.recordId;
-  const recordId = await write();
-  await db.usedKeys.insert({ shopId: shop.id, key, requestHash, recordId });
-  return recordId;
-}
-
 const SETUP_PATHS = /^\/(shop|staff|services|products|offers)/;
 
 /** Locks the shop for a write. Tablets read its slow-changing lists again only after a write to one of them. */
@@ -91,7 +74,14 @@ export async function serve(
   const { request, log } = reply;
   const { access } = endpoint;
   const { accountId = '' } = identity;
-  const caller: Caller = { ...identity, deps, now: clock(), reply, log };
+  const caller: Caller = {
+    ...identity,
+    deps,
+    now: clock(),
+    reply,
+    log,
+    writeIn: writeContextFor(request, identity),
+  };
   if (access === 'public' || access === 'member' || access === 'account') return handle(caller, request);
 
   const followUps: (() => Promise<void>)[] = [];
@@ -100,19 +90,18 @@ export async function serve(
     if (!shop) throw new Refusal(404, 'no_shop', 'Set up your shop first.');
     const context = shopContext(db, shop, clock());
     if (access === 'counter') return handle({ ...caller, ...context }, request);
-    const key = endpoint.keyed ? keyOf(request) : undefined;
     const staffCaller: StaffCaller = {
       ...caller,
-      ...context,
-      key,
+      ...caller.writeIn(context),
+      key: keyOf(request),
       staff: await actingStaff(context, access, request),
-      once: (write) => (key ? once(context, key, request, write) : write()),
+
       afterCommit: (work) => followUps.push(work),
     };
     return handle(staffCaller, request);
   };
 
-  if (access === 'counter' || endpoint.method === 'GET' || endpoint.readOnly)
+  if (access === 'counter' || !isWrite(endpoint))
     return inShop(store, await store.shops.first({ accountId }));
   const result = await store.transact(async (db) => inShop(db, await lockFor(endpoint, db, accountId)));
   for (const work of followUps)

@@ -3,9 +3,10 @@ import buildSerializer, { type Schema } from 'fast-json-stringify';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 import * as z from 'zod';
-import type { Endpoint } from '@/domain/endpoints/endpoint';
+import { type Endpoint, isWrite } from '@/domain/endpoints/endpoint';
 import type { ServerDeps } from '../server-deps';
 import { identify, type Identity, serve } from './access';
+import { hashBody } from './idempotency';
 import type { Route } from './route';
 
 const serializers = new WeakMap<z.ZodType, (value: unknown) => string>();
@@ -18,7 +19,7 @@ function serialize(schema: z.ZodType, value: unknown): string {
   return write(value);
 }
 
-const schemaOf = ({ summary, access, keyed, params, query, body, reply }: Endpoint) => ({
+const schemaOf = ({ summary, access, params, query, body, reply }: Endpoint, keyed: boolean) => ({
   summary,
   description: `Access: ${access}.${keyed ? ' Takes an Idempotency-Key.' : ''}`,
   security:
@@ -57,10 +58,14 @@ export async function registerRoutes(app: FastifyInstance, deps: ServerDeps, rou
     app.route({
       method,
       url: `/api${path}`,
-      schema: schemaOf(route.endpoint),
+      schema: schemaOf(route.endpoint, isWrite(route.endpoint)),
       bodyLimit: bodyBytes,
       config: perMinute ? { rateLimit: { max: perMinute, timeWindow: '1 minute' } } : {},
       onRequest: async (request) => void identities.set(request, await identify(deps, access, request)),
+      preValidation: async (request) => {
+        if (request.headers['idempotency-key'])
+          (identities.get(request) as Identity).bodyHash = hashBody(request.body);
+      },
       handler: (request, reply) => serve(deps, route, identities.get(request) as Identity, reply),
     });
   }

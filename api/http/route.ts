@@ -4,6 +4,7 @@ import type { Endpoint, ParsedOf, ReplyOf } from '@/domain/endpoints/endpoint';
 import type { ServerDeps } from '../server-deps';
 import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
+import type { WriteContext } from './idempotency';
 
 export interface Caller {
   deps: ServerDeps;
@@ -11,17 +12,18 @@ export interface Caller {
   token: string | null;
   reply: FastifyReply;
   log: FastifyBaseLogger;
+  /** Adds this request's guard against repeats to a shop that is locked. */
+  writeIn(context: ShopContext): WriteContext;
 }
 
 export interface MemberCaller extends Caller {
   member: Rows['members'];
 }
 
-export interface StaffCaller extends Caller, ShopContext {
+export interface StaffCaller extends Caller, WriteContext {
   staff: Rows['staff'];
   key: string | undefined;
-  /** Runs a write once for its Idempotency-Key, and answers with the id of the record that it made or changed. */
-  once(write: () => Promise<string>): Promise<string>;
+
   /** Starts work once the write is safely stored, without holding up the reply. */
   afterCommit(work: () => Promise<void>): void;
 }

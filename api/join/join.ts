@@ -3,12 +3,12 @@ import { conflict, Refusal } from '@/domain/refusal';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
+import type { Caller } from '../http/route';
 import { withProfile } from '../me/profile-lock';
-import { enrol, namesakes, resumeMembership, startMembership } from '../members/enrol';
+import { correctEnrolment, enrol, namesakes, resumeMembership, startMembership } from '../members/enrol';
 import { syncMemberships } from '../members/profile';
 import { activeMembership } from '../members/view';
 import { newToken, sha256 } from '../secrets';
-import type { ServerDeps } from '../server-deps';
 import { shopFront } from '../shop/shop';
 import { found, type ShopContext, shopContext } from '../shop-context';
 import type { Db, Rows } from '../store';
@@ -36,34 +36,47 @@ async function refuseNamesake(context: ShopContext, contact: ContactInput) {
 }
 
 export const joinAsNew = (
-  { store, clock }: ServerDeps,
+  { deps: { store, clock }, writeIn }: Caller,
   shopId: string,
   contact: ContactInput,
   pets: readonly PetInput[],
   attempt?: string,
 ) =>
   store.transact(async (db) => {
-    const context = shopContext(db, found(await db.lockShop({ id: shopId }), 'Shop'), clock());
-    const token = newToken();
+    const context = writeIn(shopContext(db, found(await db.lockShop({ id: shopId }), 'Shop'), clock()));
     const key = attempt && `join ${sha256(attempt)}`;
-    const used = key && (await db.usedKeys.first({ shopId, key }));
+    const used = key ? await db.usedKeys.first({ key, shopId }) : undefined;
+    // Every try gets the same token, so it does not matter which reply the phone hears.
+    const tokenFrom = (salt: string) => sha256(salt + attempt);
     const same =
       used &&
-      (await db.members.first({ id: used.recordId, createdAt: { gt: plusMinutes(context.now, -60) } }));
-    // Link phone has signed the joining phone out, and its secret must not let it back in.
-    if (same && !(await db.phoneLinks.first({ memberId: same.id, usedAt: { gte: same.createdAt } }))) {
-      await db.members.update({ id: same.id }, { tokenHash: sha256(token) });
-      return welcome(context, same, token);
+      (await db.members.first({
+        tokenHash: sha256(tokenFrom(used.requestHash)),
+        createdAt: { gt: plusMinutes(context.now, -60) },
+      }));
+    if (same) {
+      await context.once(async () => {
+        const dropped = await correctEnrolment(context, same.id, contact, pets);
+        await db.pets.update({ id: { in: dropped.map(({ id }) => id) } }, { gone: true });
+      });
+      return welcome(
+        context,
+        found(await db.members.first({ id: same.id }), 'Member'),
+        tokenFrom(used.requestHash),
+      );
     }
     await refuseNamesake(context, contact);
-    const member = await enrol(context, contact, pets, sha256(token));
-    if (key && !used) await db.usedKeys.insert({ shopId, key, requestHash: '', recordId: member.id });
-    return welcome(context, member, token);
+    const salt = newToken();
+    const member = await enrol(context, contact, pets, sha256(tokenFrom(salt)));
+    await context.once(
+      async () => key && !used && db.usedKeys.insert({ shopId, key, requestHash: salt, recordId: member.id }),
+    );
+    return welcome(context, member, tokenFrom(salt));
   });
 
-export const joinAsKnown = (deps: ServerDeps, shopId: string, member: Rows['members'], token: string) =>
+export const joinAsKnown = (caller: Caller, shopId: string, member: Rows['members'], token: string) =>
   withProfile(
-    deps,
+    caller,
     member.id,
     async ({ db, contexts, memberId }) => {
       const context = found(
@@ -77,7 +90,7 @@ export const joinAsKnown = (deps: ServerDeps, shopId: string, member: Rows['memb
         await startMembership(context, member);
         await db.memberships.update({ memberId }, { shared: true });
       }
-      await syncMemberships(contexts, memberId);
+      await caller.writeIn(context).once(() => syncMemberships(contexts, memberId));
       return welcome(context, member, token);
     },
     shopId,

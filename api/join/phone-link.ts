@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { plusMinutes } from '@/domain/calendar';
 import { conflict, Refusal } from '@/domain/refusal';
+import type { Caller } from '../http/route';
 import { withShop } from '../me/profile-lock';
 import { activeMembership } from '../members/view';
 import { newLinkToken, newToken, sha256 } from '../secrets';
-import type { ServerDeps } from '../server-deps';
 import { found, type ShopContext } from '../shop-context';
 import { welcome } from './join';
 
@@ -48,22 +48,29 @@ export async function offerLink(context: ShopContext, staffId: string, memberId:
   return { ...link, linkToken };
 }
 
-export async function claimLink(deps: ServerDeps, linkToken: string) {
+export async function claimLink(caller: Caller, linkToken: string, attempt = newToken()) {
   const spent = new Refusal(
     404,
     'old_link',
     'This link has been used or is too old. Ask at the counter for a new one.',
   );
-  const usable = { tokenHash: sha256(linkToken), usedAt: null, expiresAt: { gt: deps.clock() } };
-  const link = await deps.store.phoneLinks.first(usable);
+  const link = await caller.deps.store.phoneLinks.first({ tokenHash: sha256(linkToken) });
   if (!link) throw spent;
-  return withShop(deps, link.memberId, link.shopId, async (context) => {
+  const token = sha256(linkToken + attempt);
+
+  return withShop(caller, link.memberId, link.shopId, async (context) => {
     const { db, now } = context;
-    if (!(await db.phoneLinks.update(usable, { usedAt: now }))) throw spent;
-    await checkLinkable(context, link.memberId);
-    const token = newToken();
-    // The earlier phone loses its sign-in and its notifications.
-    await db.members.update({ id: link.memberId }, { tokenHash: sha256(token), pushToken: null });
+    if (!(await db.members.first({ id: link.memberId, tokenHash: sha256(token) }))) {
+      if (
+        !(await db.phoneLinks.update({ id: link.id, usedAt: null, expiresAt: { gt: now } }, { usedAt: now }))
+      )
+        throw spent;
+      await checkLinkable(context, link.memberId);
+      // The earlier phone loses its sign-in and its notifications.
+      await context.once(() =>
+        db.members.update({ id: link.memberId }, { tokenHash: sha256(token), pushToken: null }),
+      );
+    }
     return welcome(context, found(await db.members.first({ id: link.memberId }), 'Member'), token);
   });
 }

@@ -12,6 +12,7 @@ import { ownBooking } from './shop-view';
 
 export async function bookOwn(
   context: ShopContext,
+  id: string,
   { totalCents = Infinity, ...input }: BookingInput & { totalCents?: number },
 ) {
   const { db, shop, now } = context;
@@ -30,13 +31,13 @@ export async function bookOwn(
       'too_many_bookings',
       `You can hold ${MOST_FUTURE_BOOKINGS} bookings at a time. Ask the shop for more.`,
     );
-  const booking = await ownBooking(context, await addBooking(context, null, input));
+  await addBooking(context, null, id, input);
+  const booking = await ownBooking(context, id);
   if (booking.totalCents > totalCents)
     throw conflict(
       'price_changed',
       `The price is now ${formatMoney(booking.totalCents, shop.currency)}, so nothing was booked.`,
     );
-  return booking;
 }
 
 export async function cancelOwn(context: ShopContext, id: string) {
@@ -44,5 +45,4 @@ export async function cancelOwn(context: ShopContext, id: string) {
     throw conflict('too_late', `You can cancel until ${CANCEL_HOURS} hours before. Please call the shop.`);
   }
   await setStatus(context, { id, staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
-  return ownBooking(context, id);
 }

@@ -1,14 +1,15 @@
 import { meApi } from '@/domain/endpoints/me';
 import { byName } from '@/domain/search';
 import { giveCode } from '../codes/codes';
+import { bookOnce } from '../diary/booking';
 import { type MemberCaller, OK, route } from '../http/route';
 import { endMembership } from '../members/leave';
-import { addPet, changePet, syncMemberships } from '../members/profile';
+import { addPet, changeContact, updatePet } from '../members/profile';
 import { setPermission } from '../records/permissions';
 import { found, shopContext } from '../shop-context';
 import { bookOwn, cancelOwn } from './bookings';
 import { withProfile, withShop } from './profile-lock';
-import { cardSummary, freeSlots, memberShopContext, wholeCard } from './shop-view';
+import { cardSummary, freeSlots, memberShopContext, ownBooking, wholeCard } from './shop-view';
 
 async function profileOf({ deps: { store }, member }: MemberCaller) {
   const pets = byName(await store.pets.find({ memberId: member.id }));
@@ -23,27 +24,28 @@ export const meRoutes = [
   route(meApi.profile, profileOf),
 
   route(meApi.update, async (caller, { body }) => {
-    await withProfile(caller.deps, caller.member.id, async ({ db, contexts, memberId }) => {
-      await db.members.update({ id: memberId }, body);
-      await syncMemberships(contexts, memberId);
-    });
+    await withProfile(caller, caller.member.id, (profile) =>
+      profile.once(() => changeContact(profile, body)),
+    );
     return profileOf({ ...caller, member: { ...caller.member, ...body } });
   }),
-
-  route(meApi.setPushToken, ({ deps, member }, { body }) =>
-    deps.store.members.update({ id: member.id }, body).then(() => OK),
+  route(meApi.setPushToken, (caller, { body }) =>
+    withProfile(caller, caller.member.id, ({ db, once, memberId }) =>
+      once(() => db.members.update({ id: memberId }, body)),
+    ).then(() => OK),
   ),
-
-  route(meApi.addPet, ({ deps, member }, { body }) =>
-    withProfile(deps, member.id, (profile) => addPet(profile, body)),
+  route(meApi.addPet, (caller, { body }) =>
+    withProfile(caller, caller.member.id, (profile) => addPet(profile, body)),
   ),
-
-  route(meApi.updatePet, ({ deps, member }, { params, body }) =>
-    withProfile(deps, member.id, (profile) => changePet(profile, params.id, body)),
+  route(meApi.updatePet, (caller, { params, body }) =>
+    withProfile(caller, caller.member.id, (profile) => updatePet(profile, params.id, body)),
   ),
-
-  route(meApi.setPermission, ({ deps, member }, { body }) =>
-    withShop(deps, member.id, body.shopId, (context) => setPermission(context, member.id, body)),
+  route(meApi.setPermission, (caller, { body }) =>
+    withShop(caller, caller.member.id, body.shopId, async (context) => {
+      const { granted, ...which } = body;
+      await context.once(() => setPermission(context, caller.member.id, body));
+      return found(await context.db.permissions.first(which), 'Permission');
+    }),
   ),
 
   route(meApi.shops, async ({ deps: { store }, member, now }) => ({
@@ -57,9 +59,14 @@ export const meRoutes = [
     return wholeCard(context, membership);
   }),
 
-  route(meApi.leave, ({ deps, member }, { params }) =>
-    withShop(deps, member.id, params.shopId, (context) => endMembership(context, member.id)).then(() => OK),
-  ),
+  route(meApi.leave, async (caller, { params: { shopId } }) => {
+    const memberId = caller.member.id;
+    if (!(await caller.deps.store.memberships.first({ memberId, shopId, status: 'left' })))
+      await withShop(caller, memberId, shopId, (context) =>
+        context.once(() => endMembership(context, memberId)),
+      );
+    return OK;
+  }),
 
   route(meApi.slots, async (caller, { params, query }) => ({
     items: await freeSlots(
@@ -70,21 +77,28 @@ export const meRoutes = [
     ),
   })),
 
-  route(meApi.book, ({ deps, member }, { params, body }) =>
-    withShop(deps, member.id, params.shopId, (context) => bookOwn(context, { ...body, memberId: member.id })),
+  route(meApi.book, (caller, { params, body: { id: name, ...body } }) =>
+    withShop(caller, caller.member.id, params.shopId, async (context) => {
+      const input = { ...body, memberId: caller.member.id };
+      return ownBooking(
+        context,
+        await bookOnce(context, { ...input, id: name }, (id) => bookOwn(context, id, input)),
+      );
+    }),
   ),
-
-  route(meApi.cancel, async ({ deps, member }, { params }) => {
-    const { id, shopId } = found(
-      await deps.store.bookings.first({ id: params.id, memberId: member.id }),
+  route(meApi.cancel, async (caller, { params }) => {
+    const { id, shopId, memberId } = found(
+      await caller.deps.store.bookings.first({ id: params.id, memberId: caller.member.id }),
       'Booking',
     );
-    return withShop(deps, member.id, shopId, (context) => cancelOwn(context, id));
+    return withShop(caller, memberId, shopId, async (context) => {
+      await context.once(() => cancelOwn(context, id));
+      return ownBooking(context, id);
+    });
   }),
-
-  route(meApi.claim, ({ deps, member }, { params, body }) =>
-    withShop(deps, member.id, params.shopId, (context) =>
-      giveCode(context, deps.randomDigits, member.id, body.offerId),
+  route(meApi.claim, (caller, { params, body }) =>
+    withShop(caller, caller.member.id, params.shopId, (context) =>
+      giveCode(context, caller.deps.randomDigits, caller.member.id, body.offerId),
     ),
   ),
 ];

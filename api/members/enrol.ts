@@ -1,11 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { sortBy } from '@/domain/lists';
 import { conflict } from '@/domain/refusal';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
 import { digitsOf, fold } from '@/domain/search';
+import type { WriteContext } from '../http/idempotency';
 import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
-import { insertPets, syncMemberships } from './profile';
+import { changeContact, changePet, insertPets, syncMemberships } from './profile';
 
 /** The memberships with this name and number. Two people may share a number. */
 export async function namesakes(
@@ -53,9 +55,10 @@ export async function enrol(
   { name, phone, email = '' }: ContactInput,
   pets: readonly PetInput[],
   tokenHash: string | null,
+  id: string = randomUUID(),
 ) {
   const member: Rows['members'] = {
-    id: randomUUID(),
+    id,
     userId: randomUUID(),
     name,
     phone,
@@ -71,6 +74,27 @@ export async function enrol(
   return member;
 }
 
+/** Applies a new member's form again. A pet that was renamed in it keeps its tag. Answers with the pets that it no longer has. */
+export async function correctEnrolment(
+  context: WriteContext,
+  memberId: string,
+  { name, phone, email = '' }: ContactInput,
+  inputs: readonly PetInput[],
+) {
+  const profile = { ...context, memberId, contexts: [context] };
+  const unmatched = await context.db.pets.find({ memberId, gone: false });
+  const placeOf = (input: PetInput) => unmatched.findIndex((pet) => fold(pet.name) === fold(input.name));
+  const added: PetInput[] = [];
+  for (const input of sortBy(inputs, (each) => Number(placeOf(each) < 0))) {
+    const [pet] = unmatched.splice(Math.max(0, placeOf(input)), 1);
+    if (pet) await changePet(profile, pet.id, input);
+    else added.push(input);
+  }
+  await insertPets(context, memberId, added);
+  await changeContact(profile, { name, phone, email });
+  return unmatched;
+}
+
 export const resumeMembership = ({ db, shop, now }: ShopContext, memberId: string) =>
   db.memberships.update(
     { memberId, shopId: shop.id, status: 'left' },
@@ -80,6 +104,7 @@ export const resumeMembership = ({ db, shop, now }: ShopContext, memberId: strin
 /** A former member who never had a phone cannot rejoin by QR, so adding them again gives them their card back. */
 export async function addAtCounter(
   context: ShopContext,
+  id: string,
   contact: ContactInput,
   pets: readonly PetInput[],
 ): Promise<string> {
@@ -91,7 +116,7 @@ export async function addAtCounter(
     id: { in: left.map(({ memberId }) => memberId) },
     tokenHash: null,
   });
-  if (!former) return (await enrol(context, contact, pets, null)).id;
+  if (!former) return (await enrol(context, contact, pets, null, id)).id;
 
   const known = (await db.pets.find({ memberId: former.id, gone: false })).map(({ name }) => fold(name));
   await insertPets(

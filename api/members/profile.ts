@@ -2,17 +2,19 @@ import { randomUUID } from 'node:crypto';
 import { type Instant, plusMinutes } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
 import { invalid } from '@/domain/refusal';
+import type { ContactInput } from '@/domain/schemas/member';
 import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
 import { REMINDER_KINDS } from '@/domain/schemas/reminder';
 import { memberSearchText } from '@/domain/search';
 import { cancelUpcoming } from '../diary/outcomes';
+import type { WriteContext } from '../http/idempotency';
 import { refreshReminder } from '../reminders/refresh';
 import { newTagCode } from '../secrets';
 import { found, type ShopContext } from '../shop-context';
 import { viewAnyMember } from './view';
 
 /** A member's own details, with a locked desk at each shop that sees them. */
-export interface Profile extends Pick<ShopContext, 'db' | 'now'> {
+export interface Profile extends Pick<WriteContext, 'db' | 'now' | 'once' | 'create'> {
   memberId: string;
   contexts: readonly ShopContext[];
 }
@@ -38,16 +40,16 @@ function checkBirthDate(birthDate: string | null | undefined, now: Instant, fiel
 export async function insertPets(
   { db, now }: Pick<ShopContext, 'db' | 'now'>,
   memberId: string,
-  inputs: readonly PetInput[],
+  inputs: readonly (PetInput & { id?: string })[],
 ) {
   const held = await db.pets.find({ memberId }, { only: ['id'] });
   if (held.length + inputs.length > LIMITS.petsPerMember)
     throw invalid('name', `A member can have at most ${LIMITS.petsPerMember} pets`);
   const pets: Pet[] = [];
-  for (const [index, { name, species, breed, birthDate = null }] of inputs.entries()) {
+  for (const [index, { id = randomUUID(), name, species, breed, birthDate = null }] of inputs.entries()) {
     checkBirthDate(birthDate, now, `pets.${index}.birthDate`);
     const pet = {
-      id: randomUUID(),
+      id,
       memberId,
       name,
       species,
@@ -56,24 +58,38 @@ export async function insertPets(
       tagCode: newTagCode(),
       gone: false,
     };
-    await db.pets.insert(pet);
     pets.push(pet);
   }
-  return pets;
+  await db.insertPets(pets);
 }
 
-export async function addPet(profile: Profile, input: PetInput): Promise<Pet> {
+export async function changeContact({ db, memberId, contexts }: Profile, changes: Partial<ContactInput>) {
+  await db.members.update({ id: memberId }, changes);
+  await syncMemberships(contexts, memberId);
+}
+
+export async function addPet(
+  profile: Profile,
+  { id: name, ...input }: PetInput & { id?: string },
+): Promise<Pet> {
   const { db, memberId, contexts, now } = profile;
   checkBirthDate(input.birthDate, now, 'birthDate');
-  const pets = await db.pets.find({ memberId });
-  // Sending the form again after a lost reply must not make a second pet.
-  const same = pets.find(
-    ({ name, species, gone }) => name === input.name && species === input.species && !gone,
-  );
-  if (same) throw invalid('name', `${same.name} is already on this card`);
-  const [pet] = await insertPets(profile, memberId, [input]);
-  await syncMemberships(contexts, memberId);
-  return found(pet, 'Pet');
+  const id = await profile.create(db.pets, name, {
+    async insert(petId) {
+      // With no id, this is all that tells a repeat from a second pet.
+      if (!name && (await db.pets.first({ memberId, name: input.name, species: input.species, gone: false })))
+        throw invalid('name', `${input.name} is already on this card`);
+      await insertPets(profile, memberId, [{ ...input, id: petId }]);
+      await syncMemberships(contexts, memberId);
+    },
+    correct: (petId) => changePet(profile, petId, input),
+  });
+  return found(await db.pets.first({ id }), 'Pet');
+}
+
+export async function updatePet(profile: Profile, id: string, changes: PetChanges): Promise<Pet> {
+  await profile.once(() => changePet(profile, id, changes));
+  return found(await profile.db.pets.first({ id }), 'Pet');
 }
 
 export async function changePet(

@@ -4,25 +4,26 @@ import { forbidden, Refusal } from '@/domain/refusal';
 import { searchTerms } from '@/domain/search';
 import { readTagCode } from '@/domain/tag-code';
 import { readDiary } from '../diary/read';
+import type { WriteContext } from '../http/idempotency';
 import { readPage } from '../http/page';
 import { OK, route } from '../http/route';
 import { found, type ShopContext } from '../shop-context';
 import { changesSince, MOST_RECENT } from './changes';
-import { addAtCounter } from './enrol';
+import { addAtCounter, correctEnrolment } from './enrol';
 import { endMembership } from './leave';
-import { addPet, changePet, type Profile, syncMemberships } from './profile';
+import { addPet, changeContact, type Profile, updatePet } from './profile';
 import { adjustStamps } from './stamps';
 import { activeMembership, inSnapshot, viewMember, viewMembers } from './view';
 
 /** One shop must not change what another sees, so staff edit a member only while no other shop has them. */
-async function editable(context: ShopContext, memberId: string): Promise<Profile> {
+async function editable(context: WriteContext, memberId: string): Promise<Profile> {
   const { shared } = await activeMembership(context, memberId);
   if (shared)
     throw forbidden(
       'shared_member',
       'This member has joined another shop too, so only they can change their details, from their phone.',
     );
-  return { db: context.db, now: context.now, memberId, contexts: [context] };
+  return { ...context, memberId, contexts: [context] };
 }
 
 async function ownerOfTag(context: ShopContext, text: string) {
@@ -90,18 +91,21 @@ export const memberRoutes = [
   }),
 
   route(membersApi.create, async (context, { body }) => {
-    const id = await context.once(() => addAtCounter(context, body, body.pets));
+    const id = await context.create(context.db.members, body.id, {
+      insert: (memberId) => addAtCounter(context, memberId, body, body.pets),
+      correct: (memberId) => correctEnrolment(context, memberId, body, body.pets),
+    });
     return viewMember(context, id);
   }),
 
   route(membersApi.update, async (context, { params: { id }, body }) => {
-    const { contexts } = await editable(context, id);
-    await context.db.members.update({ id }, body);
-    await syncMemberships(contexts, id);
+    await context.once(async () => changeContact(await editable(context, id), body));
     return viewMember(context, id);
   }),
 
-  route(membersApi.remove, (context, { params }) => endMembership(context, params.id).then(() => OK)),
+  route(membersApi.remove, (context, { params }) =>
+    context.once(() => endMembership(context, params.id)).then(() => OK),
+  ),
 
   route(membersApi.addPet, async (context, { params, body }) =>
     addPet(await editable(context, params.id), body),
@@ -109,10 +113,11 @@ export const memberRoutes = [
 
   route(membersApi.updatePet, async (context, { params, body }) => {
     const { memberId } = found(await context.db.pets.first({ id: params.id }), 'Member');
-    return changePet(await editable(context, memberId), params.id, body);
+    return updatePet(await editable(context, memberId), params.id, body);
   }),
 
-  route(membersApi.adjustStamps, async (context, { params, body }) =>
-    viewMember(context, await context.once(() => adjustStamps(context, context.staff.id, params.id, body))),
-  ),
+  route(membersApi.adjustStamps, async (context, { params, body }) => {
+    await adjustStamps(context, context.staff.id, params.id, body);
+    return viewMember(context, params.id);
+  }),
 ];

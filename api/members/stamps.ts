@@ -3,11 +3,13 @@ import { type Instant, later } from '@/domain/calendar';
 import { invalid } from '@/domain/refusal';
 import { addStamps, stampsOn } from '@/domain/stamps';
 import { plural } from '@/domain/wording';
-import type { ShopContext } from '../shop-context';
+import type { WriteContext } from '../http/idempotency';
+import { found, type ShopContext } from '../shop-context';
 import type { LedgerRows } from './queries';
 import { type MemberView, viewMember } from './view';
 
 interface Cause {
+  id?: string;
   reason: string;
   staffId: string | null;
   at: Instant;
@@ -44,19 +46,30 @@ export async function saveCard(
 }
 
 export async function adjustStamps(
-  context: ShopContext,
+  context: WriteContext,
   staffId: string,
   memberId: string,
-  { stamps, reason }: { stamps: number; reason: string },
+  { id: name, stamps, reason }: { id?: string; stamps: number; reason: string },
 ) {
-  const member = await viewMember(context, memberId);
-  const held = stampsOn(member.stampCard);
-  if (held + stamps < 0) throw invalid('stamps', `${member.name} has only ${plural(held, 'stamp')}`);
-  await saveCard(
-    context,
-    member,
-    { ...member, stampCard: addStamps(member.stampCard, stamps) },
-    { reason, staffId, at: context.now },
-  );
-  return memberId;
+  const { db, now } = context;
+  async function adjust(id: string, replaced = 0) {
+    const current = await viewMember(context, memberId);
+    const member = { ...current, stampCard: addStamps(current.stampCard, -replaced) };
+    const held = stampsOn(member.stampCard);
+    if (held + stamps < 0) throw invalid('stamps', `${member.name} has only ${plural(held, 'stamp')}`);
+    await saveCard(
+      context,
+      member,
+      { ...member, stampCard: addStamps(member.stampCard, stamps) },
+      { id, reason, staffId, at: now },
+    );
+  }
+  await context.create(db.stampEntries, name, {
+    insert: adjust,
+    async correct(id) {
+      const entry = found(await db.stampEntries.first({ id }), 'Adjustment');
+      await db.stampEntries.remove({ id });
+      await adjust(id, entry.stamps);
+    },
+  });
 }

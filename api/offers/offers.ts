@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { dayOf, type Instant, plusDays, timeOf } from '@/domain/calendar';
 import { freeTimesToday, isOfferLive, type ShopToday, termsOf } from '@/domain/offers';
 import { conflict, invalid } from '@/domain/refusal';
@@ -52,11 +51,15 @@ async function checked(context: ShopContext, input: OfferInput, held: readonly I
   return { title, discountPct, serviceId, slotTimes, expiresAt };
 }
 
-export async function publishOffer(context: ShopContext, input: OfferInput): Promise<Rows['offers']> {
+export async function publishOffer(
+  context: ShopContext,
+  id: string,
+  input: OfferInput,
+): Promise<Rows['offers']> {
   const { db, shop, now } = context;
   const offer: Rows['offers'] = {
     ...(await checked(context, input)),
-    id: randomUUID(),
+    id,
     shopId: shop.id,
     status: 'active',
     archived: false,

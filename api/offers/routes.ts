@@ -14,27 +14,33 @@ export const offerRoutes = [
   }),
 
   route(offersApi.create, async (context, { body }) => {
-    const id = await context.once(async () => {
-      const offer = await publishOffer(context, body);
-      context.afterCommit(() => announceOffer(context, context.shop, offer));
-      return offer.id;
+    const id = await context.create(context.db.offers, body.id, {
+      async insert(offerId) {
+        const offer = await publishOffer(context, offerId, body);
+        context.afterCommit(() => announceOffer(context, context.shop, offer));
+      },
+      correct: async (offerId) => editOffer(context, await offerOf(context, offerId), body),
     });
     return offerOf(context, id);
   }),
 
   route(offersApi.update, async (context, { params, body: { status, ...changes } }) => {
     const offer = await offerOf(context, params.id);
-    if (Object.keys(changes).length > 0) await editOffer(context, offer, changes);
-    if (status) await withdrawOffers(context, [offer]);
+    await context.once(async () => {
+      if (Object.keys(changes).length > 0) await editOffer(context, offer, changes);
+      if (status) await withdrawOffers(context, [offer]);
+    });
     return offerOf(context, offer.id);
   }),
 
   route(offersApi.remove, async (context, { params }) => {
     const { offers } = context.db;
-    const { id } = await offerOf(context, params.id);
+    const { id } = params;
     const reference = await context.db.isReferenced(context.shop.id, 'offer', id);
-    await withdrawOffers(context, [{ id }]);
-    await (reference ? offers.update({ id }, { archived: true }) : offers.remove({ id }));
+    await context.once(async () => {
+      await withdrawOffers(context, [await offerOf(context, id)]);
+      await (reference ? offers.update({ id }, { archived: true }) : offers.remove({ id }));
+    });
     return { outcome: reference ? 'archived' : 'deleted' } as const;
   }),
 ];

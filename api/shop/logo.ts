@@ -17,15 +17,11 @@ function mediaTypeOf(base64: string): string {
 }
 
 /** Replaces or removes the logo. Each one gets a new address, so it can be cached for good. */
-export async function setLogo(
-  { db, shop }: ShopContext,
-  base64: string | null,
-): Promise<ShopContext['shop']> {
+export async function setLogo({ db, shop }: ShopContext, base64: string | null) {
   const logo =
     base64 === null ? null : { id: randomUUID(), shopId: shop.id, mediaType: mediaTypeOf(base64), base64 };
   await db.logos.remove({ shopId: shop.id });
   if (logo) await db.logos.insert(logo);
   const logoId = logo?.id ?? null;
   await db.shops.update({ id: shop.id }, { logoId });
-  return { ...shop, logoId };
 }

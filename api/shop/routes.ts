@@ -1,30 +1,26 @@
 import { shopApi } from '@/domain/endpoints/shop';
-import { type Caller, route } from '../http/route';
+import { type Caller, route, type StaffCaller } from '../http/route';
 import { newLinkToken } from '../secrets';
-import { found, shopContext } from '../shop-context';
-import type { Rows } from '../store';
+import { found, shopContext, type ShopContext } from '../shop-context';
 import { setLogo } from './logo';
-import { createShop, shopView, updateShop } from './shop';
+import { setUpShop, shopView, updateShop } from './shop';
 
-const view = ({ deps, now }: Caller, shop: Rows['shops']) =>
-  shopView(shopContext(deps.store, shop, now).shop, deps.publicUrl);
+const stored = async ({ deps }: Caller, { db, shop, now }: ShopContext) =>
+  shopView(shopContext(db, found(await db.shops.first({ id: shop.id }), 'Shop'), now).shop, deps.publicUrl);
+
+const after = (context: StaffCaller, write: () => Promise<unknown>) =>
+  context.once(write).then(() => stored(context, context));
 
 export const shopRoutes = [
-  route(shopApi.create, async (caller, { body }) =>
-    view(caller, await caller.deps.store.transact((db) => createShop(db, caller.accountId, body))),
+  route(shopApi.create, (caller, { body }) =>
+    caller.deps.store.transact(async (db) => stored(caller, await setUpShop(caller, db, body))),
   ),
-
-  route(shopApi.get, (context) => view(context, context.shop)),
-
-  route(shopApi.update, async (context, { body }) => view(context, await updateShop(context, body))),
-
-  route(shopApi.rotateJoinToken, async (context) => {
-    const joinToken = newLinkToken();
-    await context.db.shops.update({ id: context.shop.id }, { joinToken });
-    return view(context, { ...context.shop, joinToken });
-  }),
-
-  route(shopApi.setLogo, async (context, { body }) => view(context, await setLogo(context, body.image))),
+  route(shopApi.get, ({ shop, deps }) => shopView(shop, deps.publicUrl)),
+  route(shopApi.update, (context, { body }) => after(context, () => updateShop(context, body))),
+  route(shopApi.rotateJoinToken, (context) =>
+    after(context, () => context.db.shops.update({ id: context.shop.id }, { joinToken: newLinkToken() })),
+  ),
+  route(shopApi.setLogo, (context, { body }) => after(context, () => setLogo(context, body.image))),
 
   route(shopApi.logo, async ({ deps, reply }, { params }) => {
     const logo = found(await deps.store.logos.first({ id: params.id }), 'Logo');

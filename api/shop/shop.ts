@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
 import type * as z from 'zod';
+import { shopApi } from '@/domain/endpoints/shop';
+import { changeHours } from '@/domain/hours';
 import { decimalsOf } from '@/domain/money';
 import { conflict, invalid } from '@/domain/refusal';
 import {
   keepsRecords,
   type Shop,
-  type shopFields,
+  type ShopChanges,
   type shopInput,
   type ShopType,
 } from '@/domain/schemas/shop';
+import { lockFor } from '../http/access';
+import type { Caller } from '../http/route';
 import { newLinkToken } from '../secrets';
-import type { ShopContext } from '../shop-context';
-import type { Db, Rows } from '../store';
+import { type ShopContext, shopContext } from '../shop-context';
+import type { Db, Rows, Transaction } from '../store';
+import { setLogo } from './logo';
 import { isTimeZone } from './offsets';
-
-type Fields = Partial<z.output<typeof shopFields>>;
 
 /** What anyone may see of a shop. The reply's schema leaves out the rest. */
 export const shopFront = (shop: ShopContext['shop']) => ({
@@ -27,7 +30,7 @@ export const shopView = (shop: ShopContext['shop'], publicUrl: string): Shop => 
   joinUrl: `${publicUrl}/join/${shop.joinToken}`,
 });
 
-function checkFields(fields: Fields, type: ShopType) {
+function checkFields(fields: ShopChanges, type: ShopType) {
   if (fields.timeZone && !isTimeZone(fields.timeZone))
     throw invalid('timeZone', 'Choose a time zone such as Europe/London');
   if (fields.currency && !Intl.supportedValuesOf('currency').includes(fields.currency))
@@ -38,22 +41,21 @@ function checkFields(fields: Fields, type: ShopType) {
   }
 }
 
-export async function createShop(
+type ShopInput = z.output<typeof shopInput>;
+
+async function insertShop(
   db: Db,
   accountId: string,
-  { owner, ...fields }: z.output<typeof shopInput>,
+  { id = randomUUID(), owner, logo, ...fields }: ShopInput,
 ) {
-  checkFields(fields, fields.type);
-  // There is no shop to lock yet, so two tablets in setup take turns on the account's row.
-  await db.accounts.update({ id: accountId }, { id: accountId });
-  if (await db.shops.first({ accountId })) throw conflict('shop_exists', 'This account already has a shop.');
+  if (await db.shops.first({ id })) throw conflict('id_reused', 'Another record already has this id.', 'id');
   const records = keepsRecords(fields.type);
   const shop: Rows['shops'] = {
     clinicalEnabled: records,
     custodyEnabled: records,
     bathIntervalDays: 30,
     ...fields,
-    id: randomUUID(),
+    id,
     accountId,
     logoId: null,
     joinToken: newLinkToken(),
@@ -72,7 +74,31 @@ export async function createShop(
   return shop;
 }
 
-export async function updateShop(context: ShopContext, fields: Fields): Promise<Rows['shops']> {
+/** Sets up the account's shop or, given the id of the one that it has just set up, corrects that. */
+export async function setUpShop(
+  { accountId, now, writeIn }: Caller & { accountId: string },
+  db: Transaction,
+  input: ShopInput,
+) {
+  const { id, owner, logo = null, ...fields } = input;
+  checkFields(fields, fields.type);
+  // There is no shop to lock yet, so two tablets in setup take turns on the account's row.
+  await db.accounts.update({ id: accountId }, { id: accountId });
+  const existing = await lockFor(shopApi.create, db, accountId);
+  if (existing && existing.id !== id) throw conflict('shop_exists', 'This account already has a shop.');
+  const context = writeIn(shopContext(db, existing ?? (await insertShop(db, accountId, input)), now));
+  await context.once(async () => {
+    await setLogo(context, logo);
+    if (!existing) return;
+    await updateShop(context, fields);
+    const [only, ...others] = await db.staff.find({ shopId: existing.id });
+    if (!only || others.length > 0) throw conflict('shop_exists', 'This account already has a shop.');
+    await db.staff.update({ id: only.id }, owner);
+  });
+  return context;
+}
+
+export async function updateShop(context: ShopContext, { hours, ...fields }: ShopChanges) {
   const { db, shop } = context;
   const { type = shop.type, currency = shop.currency, bathIntervalDays = shop.bathIntervalDays } = fields;
   checkFields(fields, type);
@@ -85,6 +111,5 @@ export async function updateShop(context: ShopContext, fields: Fields): Promise<
   if (bathIntervalDays !== shop.bathIntervalDays)
     await db.shiftBathReminders(shop.id, bathIntervalDays - shop.bathIntervalDays);
   const changes = keepsRecords(type) ? fields : { ...fields, clinicalEnabled: false, custodyEnabled: false };
-  await db.shops.update({ id: shop.id }, changes);
-  return { ...shop, ...changes };
+  await db.shops.update({ id: shop.id }, { ...changes, hours: hours && changeHours(shop.hours, hours) });
 }

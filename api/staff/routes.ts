@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { staffApi } from '@/domain/endpoints/staff';
 import { conflict, invalid } from '@/domain/refusal';
 import { byName } from '@/domain/search';
@@ -20,7 +19,6 @@ async function changeStaff(context: ShopContext, id: string, changes: Partial<Ro
   if (!(await db.staff.first({ shopId: shop.id, role: 'owner', active: true }))) {
     throw conflict('last_owner', 'A shop needs an owner. Make someone else an owner first.', 'role');
   }
-  return { ...before, ...changes };
 }
 
 export const staffRoutes = [
@@ -29,19 +27,28 @@ export const staffRoutes = [
   })),
 
   route(staffApi.create, async (context, { body }) => {
-    const id = await context.once(async () => {
-      const staff = { ...body, id: randomUUID(), shopId: context.shop.id, active: true, deleted: false };
-      await context.db.staff.insert(staff);
-      return staff.id;
+    const id = await context.create(context.db.staff, body.id, {
+      insert: (staffId) =>
+        context.db.staff.insert({
+          ...body,
+          id: staffId,
+          shopId: context.shop.id,
+          active: true,
+          deleted: false,
+        }),
+      correct: (staffId) => changeStaff(context, staffId, body),
     });
     return staffOf(context, id);
   }),
 
-  route(staffApi.update, (context, { params, body }) => changeStaff(context, params.id, body)),
+  route(staffApi.update, async (context, { params, body }) => {
+    await context.once(() => changeStaff(context, params.id, body));
+    return staffOf(context, params.id);
+  }),
 
   route(staffApi.remove, async (context, { params }) => {
     const keep = await context.db.isReferenced(context.shop.id, 'staff', params.id);
-    await changeStaff(context, params.id, { active: false, deleted: !keep });
+    await context.once(() => changeStaff(context, params.id, { active: false, deleted: !keep }));
     return { outcome: keep ? 'archived' : 'deleted' } as const;
   }),
 
@@ -51,7 +58,9 @@ export const staffRoutes = [
       throw invalid('password', 'That is not the owner’s password');
     return store.transact(async (db) => {
       await lockFor(staffApi.resetPin, db, context.shop.accountId);
-      return changeStaff({ ...context, db }, params.id, { pinHash: body.pinHash });
+      const locked = context.writeIn({ ...context, db });
+      await locked.once(() => changeStaff(locked, params.id, { pinHash: body.pinHash }));
+      return staffOf(locked, params.id);
     });
   }),
 ];

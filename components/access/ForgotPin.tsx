@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
-import { password } from '@/domain/endpoints/auth';
 import { staffApi } from '@/domain/endpoints/staff';
+import { password } from '@/domain/schemas/fields';
 import { useCheckedForm } from '@/hooks/useCheckedForm';
 import { save, write } from '@/repositories/server';
 import { takeTill } from '@/repositories/session';

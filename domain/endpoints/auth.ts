@@ -1,12 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { email, ok } from '../schemas/fields';
+import { byId, credentials, ok } from '../schemas/fields';
 import type { Endpoints } from './endpoint';
-
-export const password = z
-  .string('Enter the password')
-  .min(1, 'Enter the password')
-  .max(LIMITS.passwordLength, `Use at most ${LIMITS.passwordLength} characters`);
 
 export const authApi = {
   health: {
@@ -29,7 +24,8 @@ export const authApi = {
     access: 'public',
     summary: 'Sign an owner in',
     perMinute: LIMITS.signInsPerMinute,
-    body: z.object({ email, password }),
+    readOnly: true,
+    body: credentials,
     reply: z.object({ token: z.string() }),
   },
   signOut: {
@@ -37,6 +33,15 @@ export const authApi = {
     path: '/auth/sign-out',
     access: 'account',
     summary: 'Revoke this token',
+    readOnly: true,
     reply: ok,
+  },
+  findWrite: {
+    method: 'GET',
+    path: '/writes/:id',
+    access: 'public',
+    summary: 'Whether the write with this Idempotency-Key, or the record with this name, was saved',
+    params: byId,
+    reply: z.object({ saved: z.boolean() }),
   },
 } satisfies Endpoints;

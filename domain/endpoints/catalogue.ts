@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { barcode } from '../barcode';
 import { product, productFields, service, serviceFields } from '../schemas/catalogue';
-import { byId, listOf, removal } from '../schemas/fields';
+import { byId, listOf, named, removal } from '../schemas/fields';
 import type { Endpoints } from './endpoint';
 
 const fixed = { id: true, shopId: true } as const;
@@ -19,8 +19,7 @@ export const servicesApi = {
     path: '/services',
     access: 'staff',
     summary: 'Add a service',
-    keyed: true,
-    body: serviceFields,
+    body: serviceFields.extend(named),
     reply: service,
   },
   update: {
@@ -55,8 +54,7 @@ export const productsApi = {
     path: '/products',
     access: 'staff',
     summary: 'Add a product',
-    keyed: true,
-    body: productFields.partial({ defaultPackDays: true, barcode: true }),
+    body: productFields.partial({ defaultPackDays: true, barcode: true }).extend(named),
     reply: product,
   },
   update: {
@@ -73,7 +71,6 @@ export const productsApi = {
     path: '/products/:id/barcode',
     access: 'queued',
     summary: 'Give a product the barcode that was scanned at the till',
-    keyed: true,
     params: byId,
     body: z.object({ barcode }),
     reply: z.object({ product }),

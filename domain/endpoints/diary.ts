@@ -1,6 +1,6 @@
 import * as z from 'zod';
-import { booking, bookingInput, diaryEntry, outcomeInput } from '../schemas/booking';
-import { byId, day, listOf } from '../schemas/fields';
+import { booking, bookingInput, diaryEntry, moveInput, outcomeInput } from '../schemas/booking';
+import { byId, day, listOf, named } from '../schemas/fields';
 import type { Endpoints } from './endpoint';
 import { writeReply } from './write-reply';
 
@@ -13,13 +13,20 @@ export const diaryApi = {
     query: z.object({ date: day }),
     reply: listOf(diaryEntry),
   },
+  get: {
+    method: 'GET',
+    path: '/bookings/:id',
+    access: 'counter',
+    summary: 'One booking',
+    params: byId,
+    reply: diaryEntry,
+  },
   create: {
     method: 'POST',
     path: '/bookings',
     access: 'staff',
     summary: 'Add a booking',
-    keyed: true,
-    body: bookingInput,
+    body: bookingInput.extend(named),
     reply: diaryEntry,
   },
   move: {
@@ -28,7 +35,7 @@ export const diaryApi = {
     access: 'staff',
     summary: 'Move a booking to another time',
     params: byId,
-    body: bookingInput.pick({ startAt: true }),
+    body: moveInput,
     reply: diaryEntry,
   },
   setStatus: {
@@ -36,7 +43,6 @@ export const diaryApi = {
     path: '/bookings/:id',
     access: 'queued',
     summary: 'Mark a booking done, no-show or cancelled, or undo that with "booked"',
-    keyed: true,
     params: byId,
     body: outcomeInput,
     reply: writeReply.extend({ booking }),

@@ -22,14 +22,14 @@ export interface Endpoint {
   query?: z.ZodType;
   body?: z.ZodType;
   reply: z.ZodType;
-  /** Whether it takes an Idempotency-Key. */
-  keyed?: boolean;
-  /** A POST that changes nothing. */
+  /** A POST that changes none of a shop's records. Every other write takes an Idempotency-Key. */
   readOnly?: boolean;
   /** Calls allowed from one address each minute. */
   perMinute?: number;
   bodyBytes?: number;
 }
+
+export const isWrite = ({ method, readOnly }: Endpoint) => method !== 'GET' && !readOnly;
 
 export type Endpoints = Record<string, Endpoint>;
 

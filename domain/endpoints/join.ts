@@ -8,6 +8,11 @@ import type { Endpoints } from './endpoint';
 
 const invited = z.object({ joinToken: line('Scan the shop’s join code') });
 
+const attempt = z
+  .string()
+  .regex(/^[0-9a-f]{32}$/, 'Use 32 random hex digits')
+  .optional()
+  .describe('A random secret. Sending it again recovers a call whose reply was lost');
 const welcome = z.object({
   token: z.string(),
   member: person,
@@ -35,13 +40,7 @@ export const joinApi = {
     body: invited.extend({
       member: contactInput.optional(),
       pets: petInputs.optional(),
-      attempt: z
-        .string()
-        .regex(/^[0-9a-f]{32}$/, 'Use 32 random hex digits')
-        .optional()
-        .describe(
-          'A random secret. Sending it again within an hour recovers a first join whose reply was lost',
-        ),
+      attempt,
     }),
     reply: welcome,
   },
@@ -59,7 +58,7 @@ export const joinApi = {
     access: 'public',
     summary: 'Use such a link',
     perMinute: LIMITS.joinsPerMinute,
-    body: z.object({ linkToken: line('Scan the code at the counter') }),
+    body: z.object({ linkToken: line('Scan the code at the counter'), attempt }),
     reply: welcome,
   },
 } satisfies Endpoints;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { bookingInput, diaryEntry } from '../schemas/booking';
 import { service } from '../schemas/catalogue';
-import { byId, day, id, instant, line, listOf, ok, priceCents } from '../schemas/fields';
+import { byId, day, id, instant, line, listOf, named, ok, priceCents } from '../schemas/fields';
 import { contact, person, stampCard } from '../schemas/member';
 import { code, offer } from '../schemas/offer';
 import { permission, permissionInput } from '../schemas/permission';
@@ -73,7 +73,7 @@ export const meApi = {
     path: '/me/pets',
     access: 'member',
     summary: 'Add a pet',
-    body: petInput,
+    body: petInput.extend(named),
     reply: pet,
   },
   updatePet: {
@@ -134,6 +134,7 @@ export const meApi = {
     body: bookingInput
       .omit({ memberId: true })
       .extend({
+        ...named,
         totalCents: priceCents.optional().describe('The price on show. If it has risen, the answer is 409'),
       }),
     reply: ownBooking,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { diaryEntry } from '../schemas/booking';
-import { byId, id, instant, line, listOf, ok, pageOf, pageQuery } from '../schemas/fields';
+import { byId, id, instant, line, listOf, named, ok, pageOf, pageQuery } from '../schemas/fields';
 import { contact, contactInput, member, stampAdjustment, stampEntry } from '../schemas/member';
 import { pet, petChanges, petInput, petInputs } from '../schemas/pet';
 import { purchase } from '../schemas/purchase';
@@ -42,8 +42,7 @@ export const membersApi = {
     path: '/members',
     access: 'staff',
     summary: 'Add a member at the counter',
-    keyed: true,
-    body: contactInput.extend({ pets: petInputs }),
+    body: contactInput.extend({ ...named, pets: petInputs }),
     reply: member,
   },
   byTag: {
@@ -90,7 +89,7 @@ export const membersApi = {
     access: 'staff',
     summary: 'Add a pet',
     params: byId,
-    body: petInput,
+    body: petInput.extend(named),
     reply: pet,
   },
   updatePet: {
@@ -107,9 +106,8 @@ export const membersApi = {
     path: '/members/:id/stamps',
     access: 'owner',
     summary: 'Add or remove stamps, with a reason',
-    keyed: true,
     params: byId,
-    body: stampAdjustment,
+    body: stampAdjustment.extend(named),
     reply: member,
   },
 } satisfies Endpoints;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { byId, id, listOf, removal } from '../schemas/fields';
+import { byId, id, listOf, named, removal } from '../schemas/fields';
 import { member } from '../schemas/member';
 import { code, codeDigits, offer, offerInput } from '../schemas/offer';
 import type { Endpoints } from './endpoint';
@@ -17,8 +17,7 @@ export const offersApi = {
     path: '/offers',
     access: 'staff',
     summary: 'Publish an offer for free slots today',
-    keyed: true,
-    body: offerInput,
+    body: offerInput.extend(named),
     reply: offer,
   },
   update: {
@@ -66,7 +65,6 @@ export const codesApi = {
     path: '/codes/redeem',
     access: 'staff',
     summary: 'Redeem a code, once',
-    keyed: true,
     body: typed,
     reply: found,
   },

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { diaryEntry } from '../schemas/booking';
-import { byId, listOf } from '../schemas/fields';
+import { byId, listOf, named } from '../schemas/fields';
 import { pet } from '../schemas/pet';
 import { clinicalNote, custodyEvent, custodyInput, noteInput } from '../schemas/record';
 import type { Endpoints } from './endpoint';
@@ -26,9 +26,8 @@ export const recordsApi = {
     path: '/pets/:id/notes',
     access: 'clinician',
     summary: 'Add a note, or a correction',
-    keyed: true,
     params: byId,
-    body: noteInput,
+    body: noteInput.extend(named),
     reply: clinicalNote,
   },
   custody: {
@@ -46,9 +45,8 @@ export const recordsApi = {
     path: '/pets/:id/custody',
     access: 'staff',
     summary: 'Check a pet in or out',
-    keyed: true,
     params: byId,
-    body: custodyInput,
+    body: custodyInput.extend(named),
     reply: custodyEvent,
   },
 } satisfies Endpoints;

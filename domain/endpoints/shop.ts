@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { byId } from '../schemas/fields';
-import { shop, shopFields, shopInput } from '../schemas/shop';
+import { shop, shopChanges, shopInput } from '../schemas/shop';
 import type { Endpoints } from './endpoint';
 
 export const shopApi = {
@@ -10,6 +10,7 @@ export const shopApi = {
     path: '/shop',
     access: 'account',
     summary: 'Set up the account’s shop',
+    bodyBytes: LIMITS.logoBytes * 1.5,
     body: shopInput,
     reply: shop,
   },
@@ -25,7 +26,7 @@ export const shopApi = {
     path: '/shop',
     access: 'owner',
     summary: 'Change the shop',
-    body: shopFields.partial(),
+    body: shopChanges,
     reply: shop,
   },
   rotateJoinToken: {

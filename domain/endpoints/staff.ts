@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { byId, listOf, removal } from '../schemas/fields';
+import { byId, listOf, named, password, removal } from '../schemas/fields';
 import { pinHash, staff, staffInput } from '../schemas/staff';
-import { password } from './auth';
 import type { Endpoints } from './endpoint';
 
 export const staffApi = {
@@ -18,8 +17,7 @@ export const staffApi = {
     path: '/staff',
     access: 'owner',
     summary: 'Add a staff member',
-    keyed: true,
-    body: staffInput,
+    body: staffInput.extend(named),
     reply: staff,
   },
   update: {
@@ -46,7 +44,10 @@ export const staffApi = {
     summary: 'Replace a forgotten PIN, given the owner’s password',
     perMinute: LIMITS.signInsPerMinute,
     params: byId,
-    body: z.object({ password, pinHash }),
+    body: z.object({
+      password,
+      pinHash: pinHash.optional().describe('Without it, the password is only checked'),
+    }),
     reply: staff,
   },
 } satisfies Endpoints;

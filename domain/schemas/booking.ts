@@ -16,6 +16,15 @@ export const changeKey = z.string().regex(/^[!-~]{1,100}$/, 'Use 1 to 100 plain 
 export const bookingInput = z.object({ memberId: id, petId: id, serviceId: id, startAt: instant });
 export type BookingInput = z.infer<typeof bookingInput>;
 
+export const moveInput = z.object({
+  startAt: instant,
+  follows: changeKey
+    .optional()
+    .describe('The changeId that the caller saw. If there has been another, the answer is 409'),
+  changeId: id.optional().describe('Names this move, so that a correction of it may follow it'),
+});
+export type MoveInput = z.infer<typeof moveInput>;
+
 export const outcomeInput = z.object({
   status,
   occurredAt: instant.optional(),

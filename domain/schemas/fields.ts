@@ -73,6 +73,19 @@ export const typedNumber = (read: (text: string) => Reading) =>
     return z.NEVER;
   });
 
+export const password = z
+  .string('Enter the password')
+  .min(1, 'Enter the password')
+  .max(LIMITS.passwordLength, `Use at most ${LIMITS.passwordLength} characters`);
+export const credentials = z.object({ email, password });
+
+/** For the body of a call that makes a record. */
+export const named = {
+  id: id
+    .optional()
+    .describe('Names the new record. Sending it again corrects that record, and never makes a second'),
+};
+
 export const byId = z.object({ id });
 
 export const listOf = <Item extends z.ZodType>(item: Item) => z.object({ items: z.array(item) });

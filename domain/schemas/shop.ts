@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { day, id, instant, line, wholeNumber } from './fields';
+import { day, id, instant, line, named, wholeNumber } from './fields';
 import { staffInput } from './staff';
 
 export const SHOP_TYPES = ['pet_shop', 'groomer', 'clinic', 'hotel', 'daycare'] as const;
@@ -56,7 +56,24 @@ export const shopFields = z.object({
 
 export const shopInput = shopFields
   .partial({ clinicalEnabled: true, custodyEnabled: true, bathIntervalDays: true })
-  .extend({ owner: staffInput.pick({ name: true, pinHash: true }) });
+  .extend({
+    ...named,
+    owner: staffInput.pick({ name: true, pinHash: true }),
+    logo: z.string('Give the picture in base64').nullish(),
+  });
+
+export const shopChanges = shopFields
+  .extend({
+    hours: hours
+      .extend({
+        weekly: hours.shape.weekly.partial(),
+        close: hours.shape.closedDates.describe('Dates to add to the closed ones'),
+        reopen: hours.shape.closedDates.describe('Dates to take from them'),
+      })
+      .partial(),
+  })
+  .partial();
+export type ShopChanges = z.infer<typeof shopChanges>;
 
 export const shop = shopFields.extend({
   id,

@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { expect } from 'vitest';
 import { routes } from '@/api/routes';
 import { sha256 } from '@/api/secrets';
+import { authApi } from '@/domain/endpoints/auth';
+import { isWrite } from '@/domain/endpoints/endpoint';
 import { joinApi } from '@/domain/endpoints/join';
 import { refusal, test } from '../support/api-test';
 import { credentialsFor, furnish, inject, nameOf, RULES } from '../support/route-rules';
@@ -97,6 +100,28 @@ for (const { endpoint } of routes) {
     ]) {
       expect([...replies, ...world.logs].join()).not.toContain(secret);
     }
+  });
+}
+
+for (const { endpoint } of routes.filter((each) => isWrite(each.endpoint))) {
+  const [access, sample = () => ({}), status = 200] = RULES[nameOf(endpoint)];
+  if (status !== 200) continue;
+  test(`${nameOf(endpoint)} can be asked after, and sent again, by its key`, async ({ world }) => {
+    world.deps.signIn.isPassword = async () => true;
+    const own = await furnish(world, 'Own');
+    const [key, input] = [randomUUID(), sample(own)];
+    const send = async () =>
+      (await inject(world, endpoint, input, { ...credentialsFor(access, own), key })).statusCode;
+    const saved = async () => (await world.stranger(authApi.findWrite, { params: { id: key } })).saved;
+    // A phone link is made afresh each time, since only its hash is kept.
+    const records = async () =>
+      JSON.stringify(await everythingOf(world, own), (field, value) =>
+        /revision/i.test(field) || value?.[0]?.usedAt !== undefined ? undefined : value,
+      );
+    expect([await saved(), await send(), await saved()]).toEqual([false, 200, true]);
+    const afterFirst = await records();
+    world.pass(1);
+    expect([await send(), await records()]).toEqual([200, afterFirst]);
   });
 }
 

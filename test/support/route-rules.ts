@@ -50,6 +50,7 @@ const sending = (body) => () => ({ body });
 const atShop = ({ id }) => ({ params: { shopId: id.shop } });
 const today = ({ shop }) => ({ query: { date: shop.today() } });
 const slot = ({ id, shop }) => ({ petId: id.pet, serviceId: id.service, startAt: shop.at('12:00') });
+const attempt = 'a'.repeat(32);
 const rex = { name: 'Rex', species: 'dog', breed: 'Pug', birthDate: '2020-01-01' };
 const sam = { name: 'Sam', phone: '07700 900999', email: 'sam@example.com' };
 
@@ -62,6 +63,7 @@ export const RULES = {
   'GET /openapi.json': ['public'],
   'POST /auth/sign-in': ['public', sending({ email: 'nobody@example.com', password: 'wrong' }), 401],
   'POST /auth/sign-out': ['account'],
+  'GET /writes/:id': ['public', on('booking')],
   'GET /regions': ['account'],
   'POST /shop': ['account', ({ fields }) => ({ body: fields }), 409],
   'GET /shop': ['counter'],
@@ -100,11 +102,12 @@ export const RULES = {
   'GET /join/:joinToken': ['public', ({ shop: { joinToken } }) => ({ params: { joinToken } })],
   'POST /members/join': [
     'public',
-    ({ shop: { joinToken } }) => ({ body: { joinToken, member: sam, pets: [rex] } }),
+    ({ shop: { joinToken } }) => ({ body: { joinToken, member: sam, pets: [rex], attempt } }),
   ],
   'POST /members/:id/link': ['owner', on('member')],
-  'POST /members/link': ['public', ({ linkToken }) => ({ body: { linkToken } })],
+  'POST /members/link': ['public', ({ linkToken }) => ({ body: { linkToken, attempt } })],
   'GET /bookings': ['counter', today],
+  'GET /bookings/:id': ['counter', on('booking')],
   'POST /bookings': ['staff', (own) => ({ body: { memberId: own.id.member, ...slot(own) } })],
   'POST /bookings/:id/move': ['staff', (own) => on('booking', { startAt: own.shop.at('12:00') })(own)],
   'PATCH /bookings/:id': [

@@ -133,5 +133,5 @@ export const products = pgTable(
 export const usedKeys = pgTable(
   'used_keys',
   { shopId: shopId(), key: text().notNull(), requestHash: text().notNull(), recordId: uuid().notNull() },
-  (t) => [unique('used_keys_once').on(t.shopId, t.key)],
+  (t) => [unique('used_keys_once').on(t.key, t.shopId)],
 );
