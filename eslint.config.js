@@ -3,12 +3,15 @@ const expo = require('eslint-config-expo/flat');
 const prettier = require('eslint-config-prettier/flat');
 const globals = require('globals');
 
-const APP = ['app', 'components', 'hooks', 'contexts', 'repositories', 'services'];
+const APP = ['app', 'components', 'hooks', 'repositories', 'contexts', 'services'];
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
 
-// Imports run one way: app → components → hooks, contexts → repositories → services → domain, and api → domain.
+// Imports run one way: app → components → hooks → repositories → contexts → services → domain, and api → domain.
 const zones = [
   ...APP.map((layer, depth) => [layer, [...APP.slice(0, depth), 'api', ...TOOLING]]),
+  // Screens reach the server only through hooks.
+  ...['app', 'components'].map((layer) => [layer, ['repositories']]),
+  ...['app', 'components', 'hooks'].map((layer) => [layer, ['domain/endpoints']]),
   ['domain', [...APP, 'api', 'theme', ...TOOLING]],
   ['theme', [...APP, 'api', ...TOOLING]],
   ['api', [...APP, 'theme', ...TOOLING]],
@@ -31,6 +34,17 @@ module.exports = defineConfig([
           alphabetize: { order: 'asc', caseInsensitive: true },
           groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
         },
+      ],
+    },
+  },
+  {
+    files: ['{app,components}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        '@tanstack/react-query',
+        { name: '@/services/connection', importNames: ['http'] },
+        { name: 'react-hook-form', importNames: ['useForm'], message: 'Use useAppForm.' },
       ],
     },
   },

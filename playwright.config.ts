@@ -8,8 +8,7 @@ export default defineConfig({
   workers: '75%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
-  // A test that needs its second try is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
+
   reporter: 'list',
   use: {
     viewport: { width: 1180, height: 820 },

@@ -2,8 +2,8 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { standing } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { useSession } from '@/repositories/session';
 import { spareStorage } from '@/services/cache-storage';
+import { useSession } from './session';
 
 /** One customer's turn at the till. It lasts until Finish or another member, through a restart too. */
 interface OpenBill {

@@ -7,7 +7,7 @@ export interface Question<Answer = unknown> {
   /** Shown very large, to be read out. */
   figure?: string;
   answers?: { label: string; value: Answer; look?: 'main' | 'soft' | 'plain' | 'danger' | 'done' }[];
-  /** Asks for the PIN of someone with this role, and answers true. */
+  /** Asks for the PIN of someone with this role, and answers with that person. */
   pinOf?: Role;
   dismiss?: string;
 }

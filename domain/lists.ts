@@ -28,3 +28,6 @@ export function groupBy<T>(list: readonly T[], key: (item: T) => string): Map<st
 
 export const indexById = <T extends { id: string }>(list: readonly T[]) =>
   new Map(list.map((each) => [each.id, each]));
+
+export const withoutId = <T extends { id: string }>(list: readonly T[], id?: string) =>
+  list.filter((each) => each.id !== id);

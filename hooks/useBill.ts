@@ -6,7 +6,7 @@ import { useCounter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
 import { applyToSales, subjectOf } from '@/domain/ledger';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { salesQuery } from '@/repositories/shop';
+import { salesQuery } from '@/repositories/sales';
 import { useIsHeldUp, usePendingChanges } from './useQueue';
 
 const known = (days: { data?: Purchase[] }[]) => days.flatMap(({ data }) => data ?? []);

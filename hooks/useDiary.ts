@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import type { Day } from '@/domain/calendar';
@@ -9,7 +9,7 @@ import type { Booking, BookingStatus, DiaryEntry } from '@/domain/schemas/bookin
 import type { Member, StampCard } from '@/domain/schemas/member';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { addStamps, CARD_SIZE, freeOnes } from '@/domain/stamps';
-import { diaryQuery } from '@/repositories/shop';
+import { bookingQuery, diaryQuery } from '@/repositories/diary';
 import { feelSaved } from '@/services/haptics';
 import { newWriteMeta, useIsHeldUp, usePendingChanges } from './useQueue';
 
@@ -24,6 +24,24 @@ export function useDiary(day: Day) {
   return {
     data: entries,
     pendingIds: new Set(useIsHeldUp() ? changes.map(bookingIdOf) : []),
+    error,
+    refetch,
+  };
+}
+
+/** One booking: from its day or, if it has moved off that, from the server. */
+export function useBooking(id: string, day: Day) {
+  const diary = useDiary(day);
+  const held = diary.data?.find((entry) => entry.id === id);
+  const { data, error, refetch } = useQuery({ ...bookingQuery(id), enabled: !held });
+  const changes = usePendingChanges((change) => bookingIdOf(change) === id);
+  // While it is being fetched, its screen stays up.
+  const [last, setLast] = useState(held);
+  if (held && held !== last) setLast(held);
+  const elsewhere = data ?? (error ? undefined : last);
+  return {
+    data: held ?? (elsewhere && changes.reduce<DiaryEntry>(applyToBooking, elsewhere)),
+    pending: diary.pendingIds.has(id),
     error,
     refetch,
   };

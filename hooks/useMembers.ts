@@ -1,18 +1,16 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
-import { membersApi } from '@/domain/endpoints/members';
 import { applyToLedger, memberIdOf } from '@/domain/ledger';
 import { LIMITS } from '@/domain/limits';
 import type { Member } from '@/domain/schemas/member';
 import { matches, memberSearchText, searchTerms } from '@/domain/search';
-import { cache } from '@/repositories/cache';
-import { cacheMember, rosterQuery } from '@/repositories/roster';
-import { read } from '@/repositories/server';
+import { historyQuery, type MemberHistory, memberQuery, searchQuery } from '@/repositories/members';
+import { cachedMembers, rosterQuery } from '@/repositories/roster';
 import { pendingChanges, type Queue } from '@/services/queue';
+import { usePages } from './usePages';
 import { usePendingChanges } from './useQueue';
-import { usePages } from './useRead';
 
-/** Watches the roster that useKeepFresh polls, without polling it again. */
+/** Watches the roster that `keepInSync` polls, without polling it again. */
 export const useRoster = <Picked>(select: (members: Member[]) => Picked) =>
   useQuery({ ...rosterQuery, enabled: false, select: ({ members }) => select(members) });
 
@@ -24,7 +22,7 @@ export function useWithPending<Held extends Member | undefined>(member: Held): H
 
 /** The same at this very moment, for a tap that has waited on a question. */
 export function latestMember(queue: Queue, id: string) {
-  const held = cache.getQueryData(rosterQuery.queryKey)?.members.find((member) => member.id === id);
+  const held = cachedMembers().find((member) => member.id === id);
   return (
     held &&
     pendingChanges(queue.state.getState().items)
@@ -37,10 +35,8 @@ export function latestMember(queue: Queue, id: string) {
 export function useMember(id: string) {
   const { data: held } = useRoster((members) => members.find((member) => member.id === id));
   const { error, refetch } = useQuery({
-    queryKey: ['member', id],
+    ...memberQuery(id),
     enabled: !held,
-    gcTime: 0,
-    queryFn: async () => Boolean(cacheMember(await read(membersApi.get, { params: { id } }))),
   });
   return { data: useWithPending(held), error, refetch };
 }
@@ -66,11 +62,7 @@ export function useMemberSearch(typed: string) {
   }, [query]);
 
   const beyondRoster = query !== '' && (members?.length ?? 0) >= LIMITS.cachedMembers / 2;
-  const server = usePages(
-    ['search', q],
-    (cursor) => read(membersApi.search, { query: { q, cursor } }),
-    beyondRoster && q === query,
-  );
+  const server = usePages(searchQuery(q), beyondRoster && q === query);
   const held = useMemo(() => {
     const terms = searchTerms(query);
     return terms.length > 0 ? members?.filter((member) => matches(searchTextOf(member), terms)) : members;
@@ -88,3 +80,6 @@ export function useMemberSearch(typed: string) {
     more: server.more,
   };
 }
+
+export const useHistory = (memberId: string) => useQuery(historyQuery(memberId));
+export type History = MemberHistory;

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCounter } from '@/contexts/counter';
 import { isOfferLive, type ShopToday } from '@/domain/offers';
-import { offersQuery } from '@/repositories/shop';
+import { codeQuery, offersQuery } from '@/repositories/offers';
 import { useClock, useMinute } from './useClock';
 import { useDiary } from './useDiary';
 
@@ -27,3 +27,7 @@ export function useShopToday(): ShopToday | undefined {
   const [bookings, now] = [useDiary(today).data, useMinute()];
   return bookings && { shop, services, bookings, now };
 }
+
+export const useCodeLookup = (digits: string) =>
+  useQuery({ ...codeQuery(digits), enabled: digits.length === 4 });
+export type FoundCode = NonNullable<ReturnType<typeof useCodeLookup>['data']>;

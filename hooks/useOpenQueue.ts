@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
+import { useSession } from '@/contexts/session';
 import { openQueue } from '@/repositories/queue';
-import { useSession } from '@/repositories/session';
 import { onNetworkBack, useConnection } from '@/services/connection';
 import { onOtherWindowWrite } from '@/services/host';
 import { type Queue, queuePrefix } from '@/services/queue';

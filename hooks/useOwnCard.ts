@@ -1,21 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
-import { meApi } from '@/domain/endpoints/me';
-import { callAsMember, type HeldCard } from '@/repositories/wallet';
+import type { HeldCard } from '@/contexts/wallet';
+import type { Day } from '@/domain/calendar';
+import { cardQuery, cardWrites, claimCard, invitationQuery, joinShop, slotsQuery } from '@/repositories/card';
 
-export const MEMBER_POLL_MS = 4000;
-
-/** All that a member's phone shows for one card. */
-export const useOwnCard = ({ token, shopId }: HeldCard) =>
-  useQuery({
-    queryKey: ['me', token, shopId],
-    refetchInterval: MEMBER_POLL_MS,
-    async queryFn() {
-      const [card, profile] = await Promise.all([
-        callAsMember(token, meApi.card, { params: { shopId } }),
-        callAsMember(token, meApi.profile),
-      ]);
-      return { ...card, ...profile, token };
-    },
-  });
-
+export const useOwnCard = (held: HeldCard) => useQuery(cardQuery(held));
 export type OwnCard = NonNullable<ReturnType<typeof useOwnCard>['data']>;
+
+export const useCardWrites = (card: OwnCard) => cardWrites(card);
+export const useFreeSlots = (card: OwnCard, serviceId: string, date: Day) =>
+  useQuery(slotsQuery(card, serviceId, date));
+export const useInvitation = (joinToken: string) => useQuery(invitationQuery(joinToken));
+
+const JOIN_WRITES = { joinShop, claimCard };
+export const useJoinWrites = () => JOIN_WRITES;

@@ -1,13 +1,13 @@
-import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCounter } from '@/contexts/counter';
+import { useSession } from '@/contexts/session';
 import { minutesBetween } from '@/domain/calendar';
 import type { Change } from '@/domain/ledger';
 import type { WriteMeta } from '@/domain/queued-writes';
 import { forbidden } from '@/domain/refusal';
-import { useSession } from '@/repositories/session';
 import { now, useConnection } from '@/services/connection';
+import { newId } from '@/services/ids';
 import { pendingChanges } from '@/services/queue';
 import { useClock } from './useClock';
 
@@ -32,16 +32,15 @@ export function useIsHeldUp(): boolean {
 }
 
 export function useQueueItems() {
-  const { items, failures } = useStore(useCounter().queue.state);
+  const { items, ...rest } = useStore(useCounter().queue.state);
   return {
     pending: items.filter(({ refusal }) => refusal === null),
     notSaved: items.filter(({ refusal }) => refusal !== null),
-    failures,
+    ...rest,
   };
 }
 
-export function newWriteMeta(): WriteMeta {
-  const { atTill } = useSession.getState();
-  if (!atTill) throw forbidden('no_staff', 'Enter a staff PIN first.');
-  return { key: randomUUID(), staffId: atTill.staffId, at: now() };
+export function newWriteMeta(staffId = useSession.getState().atTill?.staffId): WriteMeta {
+  if (!staffId) throw forbidden('no_staff', 'Enter a staff PIN first.');
+  return { key: newId(), staffId, at: now() };
 }

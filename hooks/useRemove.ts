@@ -1,17 +1,44 @@
 import { confirm } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
-import type { servicesApi } from '@/domain/endpoints/catalogue';
-import { save } from '@/repositories/server';
+import type { Item } from '@/domain/schemas/catalogue';
+import type { Member } from '@/domain/schemas/member';
+import type { Offer } from '@/domain/schemas/offer';
+import type { Staff } from '@/domain/schemas/staff';
+import { catalogueWrites } from '@/repositories/catalogue';
+import { memberWrites } from '@/repositories/members';
+import { offerWrites } from '@/repositories/offers';
+import { type Send, sendAs } from '@/repositories/server';
+import { staffWrites } from '@/repositories/staff';
 import { useRole } from './useRole';
 
-/** The owner's Delete, for a service, product, offer or staff member. It says whether that was deleted or archived. */
-export function useRemove(endpoint: typeof servicesApi.remove) {
-  const { obtain } = useRole();
-  return async (id: string, name: string) => {
+/** The owner's ways to delete. Each asks for the owner's PIN if it must, then asks again, and answers whether it went ahead. */
+export function useRemove() {
+  const { approve } = useRole();
+
+  async function remove(name: string, write: (send: Send) => Promise<'deleted' | 'archived'>) {
     const body = 'If any booking, sale or record refers to it, it is archived instead and the history stays.';
-    if (!(await obtain('owner')) || !(await confirm(`Delete ${name}?`, body, 'Delete'))) return false;
-    const { outcome } = await save(endpoint, { params: { id } });
-    showToast(outcome === 'deleted' ? `${name} was deleted.` : `${name} was archived, to keep the history.`);
+    const owner = await approve('owner');
+    if (!owner || !(await confirm(`Delete ${name}?`, body, 'Delete'))) return false;
+    showToast(
+      (await write(sendAs(owner.id))) === 'deleted'
+        ? `${name} was deleted.`
+        : `${name} was archived, to keep the history.`,
+    );
     return true;
+  }
+
+  return {
+    item: (item: Item) => remove(item.name, (send) => catalogueWrites(send).remove(item)),
+    offer: ({ id, title }: Offer) => remove(title, (send) => offerWrites(send).remove(id)),
+    person: ({ id, name }: Staff) => remove(name, (send) => staffWrites(send).remove(id)),
+    async member({ id, name }: Member) {
+      const body =
+        'Their future bookings, codes and reminders end. If they rejoin, their stamps and tags come back.';
+      const owner = await approve('owner');
+      if (!owner || !(await confirm(`Remove ${name}?`, body, 'Remove member'))) return false;
+      await memberWrites(sendAs(owner.id)).remove(id);
+      showToast(`${name} is no longer a member.`);
+      return true;
+    },
   };
 }

@@ -8,7 +8,7 @@ import { sortBy } from '@/domain/lists';
 import { acceptWrite, voidWrite } from '@/domain/queued-writes';
 import { roleToVoid, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { checksQuery, salesQuery } from '@/repositories/shop';
+import { checksQuery, salesQuery } from '@/repositories/sales';
 import { now } from '@/services/connection';
 import { newWriteMeta, useIsHeldUp, usePendingChanges } from './useQueue';
 import { useRole } from './useRole';
@@ -52,10 +52,13 @@ export function useAcceptSale() {
 /** Undoes sales, after the owner's PIN if any is over 10 minutes old. Answers whether it did. */
 export function useUndoSales() {
   const { queue, money } = useCounter();
-  const { obtain } = useRole();
+  const { approve } = useRole();
   return async (sales: readonly Purchase[]) => {
-    if (sales.some((sale) => roleToVoid(sale, now()) === 'owner') && !(await obtain('owner'))) return false;
-    await queue.add(sales.map((sale) => voidWrite(newWriteMeta(), sale)));
+    const approver = await approve(
+      sales.some((sale) => roleToVoid(sale, now()) === 'owner') ? 'owner' : 'staff',
+    );
+    if (!approver) return false;
+    await queue.add(sales.map((sale) => voidWrite(newWriteMeta(approver.id), sale)));
     showToast(`Sale of ${money(takings(sales))} undone.`);
     return true;
   };

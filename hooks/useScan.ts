@@ -3,25 +3,13 @@ import { useRef, useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { explain } from '@/contexts/toast';
 import { barcode, productWithBarcode } from '@/domain/barcode';
-import { membersApi } from '@/domain/endpoints/members';
 import { invalid } from '@/domain/refusal';
 import type { Product } from '@/domain/schemas/catalogue';
 import { readTagCode } from '@/domain/tag-code';
-import { cache } from '@/repositories/cache';
-import { cacheMember, rosterQuery } from '@/repositories/roster';
-import { read } from '@/repositories/server';
+import { ownerOfTag } from '@/repositories/members';
 import { Unreachable } from '@/services/http';
 import { scans } from '@/services/key-reader';
 import { useHardwareInput } from './useHardwareInput';
-
-async function ownerOfTag(code: string) {
-  const pets = cache.getQueryData(rosterQuery.queryKey)?.members.flatMap((member) => member.pets);
-  const pet = pets?.find(({ tagCode }) => tagCode === code);
-  if (pet) return { memberId: pet.memberId, petId: pet.id };
-  const { member, petId } = await read(membersApi.byTag, { params: { code } });
-  cacheMember(member);
-  return { memberId: member.id, petId };
-}
 
 interface Handlers {
   onTag(found: { memberId: string; petId: string }): unknown;

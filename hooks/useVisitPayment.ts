@@ -6,7 +6,7 @@ import { couldPayFor } from '@/domain/sales';
 import type { Booking, DiaryEntry } from '@/domain/schemas/booking';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { saleTitle } from '@/domain/wording';
-import { findSales } from '@/repositories/shop';
+import { findSales } from '@/repositories/sales';
 import { pendingChanges } from '@/services/queue';
 import { useSales, useUndoSales } from './useSales';
 

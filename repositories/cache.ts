@@ -1,5 +1,11 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { type Query, QueryClient } from '@tanstack/react-query';
+import {
+  type DataTag,
+  infiniteQueryOptions,
+  type Query,
+  QueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
 import { type Day, dayOf, shiftDay } from '@/domain/calendar';
 import type { Shop } from '@/domain/schemas/shop';
@@ -50,14 +56,14 @@ const persistence = {
 
 let nextSave: Promise<void> | null = null;
 
-/** Writes the cache a moment from now, once for all that changes meanwhile. */
+/** Writes the cache a moment from now, once for all that changes meanwhile. If that fails, the server has it all. */
 export function saveCacheSoon(): Promise<void> {
   nextSave ??= new Promise((resolve) => setTimeout(resolve, SAVE_AFTER_MS)).then(() => {
     nextSave = null;
     return persistQueryClientSave({
       ...persistence,
       dehydrateOptions: { shouldDehydrateQuery: isPersisted },
-    });
+    }).catch(() => undefined);
   });
   return nextSave;
 }
@@ -79,3 +85,26 @@ export async function clearCache() {
   cache.clear();
   await cacheStorage.removeItem();
 }
+
+/** Puts a reply into a list that the tablet holds. */
+export function editCached<Item>(
+  { queryKey }: { queryKey: DataTag<QueryKey, Item[], Error> },
+  change: (items: Item[]) => Item[],
+) {
+  // A read that set off before the write landed must not bring the old list back.
+  void cache.cancelQueries({ queryKey });
+  const held = cache.getQueryData(queryKey);
+  if (held) cache.setQueryData<Item[]>(queryKey, change(held));
+  else void cache.invalidateQueries({ queryKey });
+}
+
+export const pagedQuery = <Page extends { next?: string }>(
+  queryKey: unknown[],
+  readPage: (cursor?: string) => Promise<Page>,
+) =>
+  infiniteQueryOptions({
+    queryKey,
+    initialPageParam: undefined as string | undefined,
+    queryFn: ({ pageParam }) => readPage(pageParam),
+    getNextPageParam: ({ next }) => next,
+  });

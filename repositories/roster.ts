@@ -1,7 +1,7 @@
 import { queryOptions } from '@tanstack/react-query';
 import { minutesBetween } from '@/domain/calendar';
 import { membersApi } from '@/domain/endpoints/members';
-import { indexById, sortBy } from '@/domain/lists';
+import { indexById, sortBy, withoutId } from '@/domain/lists';
 import { notFound } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
@@ -21,6 +21,7 @@ const KEY = ['roster'];
 const RENEW_MINUTES = 6 * 60;
 
 let renewedAt = '';
+export const renewRosterAtNextPoll = () => void (renewedAt = '');
 
 /** Replies can overtake each other, so each member's later revision wins. */
 function merge(held: Member[], heard: readonly Member[], left: readonly string[] = []): Member[] {
@@ -66,8 +67,20 @@ export const rosterQuery = queryOptions({
   },
 });
 
-export const cacheMember = (member: Member) =>
+export function cacheMember(member: Member) {
   cache.setQueryData<Roster>(KEY, (held = { members: [] }) => ({
     ...held,
     members: merge(held.members, [member]),
   }));
+  return member;
+}
+
+export const cachedMembers = () => cache.getQueryData<Roster>(KEY)?.members ?? [];
+
+export function editMember(id: string, change: (member: Member) => Partial<Member>) {
+  const held = cachedMembers().find((member) => member.id === id);
+  if (held) cacheMember({ ...held, ...change(held) });
+}
+
+export const dropMember = (id: string) =>
+  cache.setQueryData<Roster>(KEY, (held) => held && { ...held, members: withoutId(held.members, id) });

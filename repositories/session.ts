@@ -1,28 +1,10 @@
-import { create } from 'zustand';
-import type { Instant } from '@/domain/calendar';
-import { now } from '@/services/connection';
+import { useSession } from '@/contexts/session';
+import { onOtherWindowWrite } from '@/services/host';
 import { usePreferences } from '@/services/preferences';
-import { writeSecret, readSecret } from '@/services/secrets';
+import { readSecret, writeSecret } from '@/services/secrets';
 import { clearCache, restoreCache } from './cache';
 
-export const TOKEN_KEY = 'wagtill.token';
-
-interface Session {
-  token: string | null;
-  /** Who is at the till, and when they gave their PIN. Never stored, so every start asks again. */
-  atTill: { staffId: string; since: Instant } | null;
-  /** From the end of Shop Setup until the first services are chosen. */
-  firstRun: boolean;
-  /** Whether the server, and not the owner, ended the last session. */
-  expired: boolean;
-}
-
-export const useSession = create<Session>(() => ({
-  token: null,
-  atTill: null,
-  firstRun: false,
-  expired: false,
-}));
+const TOKEN_KEY = 'wagtill.token';
 
 export async function restoreSession() {
   const token = await readSecret(TOKEN_KEY);
@@ -34,11 +16,10 @@ export async function restoreSession() {
 export async function changeSession(token: string | null, expired = false) {
   await writeSecret(TOKEN_KEY, token);
   const cleared = clearCache();
-  useSession.setState({ token, expired, atTill: null, firstRun: false });
+  useSession.setState({ token, expired, atTill: null, setup: null });
   usePreferences.setState({ counterMode: false });
   await cleared;
 }
 
-export const takeTill = (staffId: string) => useSession.setState({ atTill: { staffId, since: now() } });
-
-export const lockTill = () => useSession.setState({ atTill: null });
+export const followOtherWindows = () =>
+  onOtherWindowWrite((key) => key === TOKEN_KEY && readSecret(TOKEN_KEY).then(changeSession));

@@ -5,3 +5,15 @@ export const isSecureHost = () => true;
 export const onOtherWindowWrite = (_listener: (key: string) => void) => () => undefined as void;
 
 export const keepAppOffline = (): (() => void) | undefined => undefined;
+
+export const isUnplugged = () => false;
+
+export const askBeforeUnload = (): (() => void) | undefined => undefined;
+
+const drafts = new Map<string, string>();
+/** An installed app has no reload for a draft to outlive. */
+export const draftStorage = {
+  getItem: (key: string) => drafts.get(key) ?? null,
+  setItem: (key: string, text: string) => void drafts.set(key, text),
+  removeItem: (key: string) => void drafts.delete(key),
+};

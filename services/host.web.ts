@@ -23,3 +23,14 @@ export function keepAppOffline() {
   const timer = setInterval(check, CHECK_FOR_RELEASE_MS);
   return () => clearInterval(timer);
 }
+
+export const isUnplugged = () => !navigator.onLine;
+
+export function askBeforeUnload() {
+  const ask = (event: Event) => event.preventDefault();
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}
+
+/** Outlives a reload, and ends with the tab. */
+export const draftStorage = sessionStorage;

@@ -1,7 +1,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { LOCKOUT_SECONDS, PIN_TRIES, pinHashOf, saltOf } from '@/domain/pin';
 import { invalid } from '@/domain/refusal';
-import type { Staff } from '@/domain/schemas/staff';
+import { mayActAs, type Role, type Staff } from '@/domain/schemas/staff';
 import { usePreferences } from './preferences';
 
 const sha256 = (text: string) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text);
@@ -23,11 +23,26 @@ export function secondsLocked(): number {
   return passed < 0 ? 0 : Math.max(0, Math.ceil(LOCKOUT_SECONDS - passed));
 }
 
-/** Every PIN keypad goes through here, so they share one count of wrong tries. */
-export async function tryPin(pin: string, staff: readonly Staff[]): Promise<Staff | undefined> {
-  if (secondsLocked()) return undefined;
+const FORGET_WRONG_TRIES_MS = 5 * 60_000;
+
+/**
+ * Every PIN keypad goes through here, so they share one count of wrong tries. Only time forgets those: if a right PIN
+ * did, anyone with a PIN of their own could guess for ever.
+ */
+export async function tryPin(
+  pin: string,
+  staff: readonly Staff[],
+  role: Role,
+): Promise<Staff | 'wrong' | 'wrong role'> {
+  if (secondsLocked()) return 'wrong';
   const holder = await holderOf(pin, staff);
-  const wrongPins = holder ? 0 : usePreferences.getState().wrongPins + 1;
-  usePreferences.setState(wrongPins < PIN_TRIES ? { wrongPins } : { wrongPins: 0, lockedAt: Date.now() });
-  return holder;
+  if (holder && mayActAs(holder.role, role)) return holder;
+  const { wrongPins: before, wrongPinAt } = usePreferences.getState();
+  const wrongPins = (Date.now() - wrongPinAt < FORGET_WRONG_TRIES_MS ? before : 0) + 1;
+  usePreferences.setState(
+    wrongPins < PIN_TRIES ? { wrongPins, wrongPinAt: Date.now() } : { wrongPins: 0, lockedAt: Date.now() },
+  );
+  return holder ? 'wrong role' : 'wrong';
 }
+
+export const unlockKeypads = () => usePreferences.setState({ wrongPins: 0, lockedAt: 0 });

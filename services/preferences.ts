@@ -12,6 +12,7 @@ interface Preferences {
   cameraFacing: 'front' | 'back';
   counterMode: boolean;
   wrongPins: number;
+  wrongPinAt: number;
   /** When the keypads were locked, by the tablet's own clock. */
   lockedAt: number;
   clockOffset: number;
@@ -29,6 +30,7 @@ export const usePreferences = create(
       cameraFacing: 'back',
       counterMode: false,
       wrongPins: 0,
+      wrongPinAt: 0,
       lockedAt: 0,
       clockOffset: 0,
       heardAt: 0,

@@ -15,6 +15,8 @@ export interface QueueEntry extends QueuedWrite {
   order: number;
   /** Why it stands in "Not saved". Null while it waits to be sent. */
   refusal: string | null;
+  /** Set when sending it again could never work. */
+  final?: boolean;
 }
 
 export interface QueueStorage {
@@ -39,16 +41,19 @@ function fromFormat1({ change, call, ...item }: QueueEntry): QueueEntry {
   return { ...item, change, call: change.kind === 'sale' ? saleCall(change) : call, version: FORMAT_VERSION };
 }
 
-/** An entry that is damaged, or from a later release, stays in storage untouched and must not hold up the rest. */
+/** Nothing for an entry that is damaged or from a later release. That stays in storage, and holds up no other. */
 function readStored(text: string | null): QueueEntry[] {
   try {
-    const item = JSON.parse(text ?? '');
-    if (item.version === 1) return [fromFormat1(item)];
-    return item.version === FORMAT_VERSION ? [item] : [];
+    const stored = JSON.parse(text ?? '');
+    const item: QueueEntry = stored.version === 1 ? fromFormat1(stored) : stored;
+    return item.version === FORMAT_VERSION && item.key && item.call.url && recordIdOf(item) ? [item] : [];
   } catch {
     return [];
   }
 }
+
+/** The refusals whose cause staff can remove, such as by freeing the slot. */
+const MENDABLE = ['slot_taken', 'member_left', 'pet_gone', 'barcode_taken', 'already_paid'];
 
 const recordIdOf = ({ change }: QueuedWrite) =>
   change.kind === 'barcode' ? change.productId : subjectOf(change);
@@ -64,7 +69,7 @@ export const queuePrefix = (shopId: string) => `wagtill.queue.${shopId}.`;
  * overwrite each other's. Sending one twice is harmless, so whenever there is doubt it is kept.
  */
 export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPersisted }: QueueDeps<Reply>) {
-  const state = createStore(() => ({ items: [] as QueueEntry[], failures: 0 }));
+  const state = createStore(() => ({ items: [] as QueueEntry[], unreadable: [] as string[], failures: 0 }));
   const keyOf = ({ key }: QueuedWrite) => queuePrefix(shopId) + key;
   const sent = new Set<string>();
   let lastOrder = 0;
@@ -88,7 +93,7 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
       reply = await send(item);
     } catch (error) {
       if (!isFinal(error) || stopped) throw error;
-      return keep([{ ...item, refusal: error.message }]);
+      return keep([{ ...item, refusal: error.message, final: !MENDABLE.includes(error.code) }]);
     }
     if (stopped) return;
     cacheReply(reply);
@@ -128,7 +133,15 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
     /** Reads what is stored: at the start, and when another window has written. */
     async load() {
       const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(queuePrefix(shopId)));
-      const stored = (await storage.multiGet(keys)).flatMap(([, text]) => readStored(text));
+      const entries = (await storage.multiGet(keys)).map(([key, text]) => ({
+        key,
+        text,
+        items: readStored(text),
+      }));
+      const stored = entries.flatMap(({ items }) => items);
+      state.setState({
+        unreadable: entries.filter(({ text, items }) => text !== null && !items.length).map(({ key }) => key),
+      });
       lastOrder = Math.max(lastOrder, ...stored.map(({ order }) => order));
       // A tap that another window has sent stays here until this one has heard the server's answer too.
       const waiting = others(stored).filter(({ refusal }) => refusal === null);
@@ -172,6 +185,9 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
     },
 
     dismiss: (item: QueueEntry) => storage.multiRemove([keyOf(item)]).then(() => show(others([item]))),
+
+    dismissUnreadable: () =>
+      storage.multiRemove(state.getState().unreadable).then(() => state.setState({ unreadable: [] })),
 
     stop() {
       stopped = true;

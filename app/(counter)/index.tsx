@@ -6,14 +6,14 @@ import { BrandScreen } from '@/components/layout/BrandScreen';
 import { SyncButton } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { useCounter } from '@/contexts/counter';
+import { lockTill, useSession } from '@/contexts/session';
 import { firstName } from '@/domain/wording';
 import { useRole } from '@/hooks/useRole';
-import { lockTill, useSession } from '@/repositories/session';
 
 export default function Home() {
   const { shop } = useCounter();
   const name = firstName(useRole().me?.name ?? '');
-  if (useSession(({ firstRun }) => firstRun)) return <Redirect href="/catalogue" />;
+  if (useSession(({ setup }) => setup === 'services')) return <Redirect href="/catalogue" />;
   return (
     <BrandScreen
       shop={shop}

@@ -6,26 +6,24 @@ import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
 import { Keypad } from '@/components/ui/Keypad';
 import { EmptyNotice, Loaded } from '@/components/ui/States';
-import { codesApi } from '@/domain/endpoints/offers';
 import { isRefusal } from '@/domain/refusal';
-import { useCodeLookup } from '@/hooks/useCodeLookup';
 import { useLeave } from '@/hooks/useLeave';
-import { cacheMember } from '@/repositories/roster';
-import { write } from '@/repositories/server';
+import { useCodeLookup } from '@/hooks/useOffers';
+import { useOfferWrites } from '@/hooks/useWrites';
 import { useOfflineNotice } from '@/services/connection';
 
 export default function RedeemCode() {
   const { buyer } = useLocalSearchParams<{ buyer?: string }>();
   const [code, setCode] = useState('');
   const [spent, setSpent] = useState<string>();
+  const writes = useOfferWrites();
   const leave = useLeave();
   const lookup = useCodeLookup(code);
   const offline = useOfflineNotice();
 
   async function redeem() {
     try {
-      const { member } = await write(codesApi.redeem, { body: { code } });
-      cacheMember(member);
+      const member = await writes.redeem(code);
       leave(member.id === buyer ? undefined : () => router.replace(`/purchase/${member.id}`));
     } catch (error) {
       if (!isRefusal(error, 'code_not_valid')) throw error;

@@ -1,5 +1,5 @@
 import { Screen } from '@/components/layout/Screen';
-import { QueuedRow } from '@/components/sync/QueuedRow';
+import { QueuedRow, UnreadableEntries } from '@/components/sync/QueuedRow';
 import { Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
@@ -11,7 +11,7 @@ import { STUCK_AFTER } from '@/services/queue';
 
 export default function Sync() {
   const { queue } = useCounter();
-  const { pending, notSaved, failures } = useQueueItems();
+  const { pending, notSaved, unreadable, failures } = useQueueItems();
   const online = useConnection((connection) => connection.online);
   const stuck = online && failures >= STUCK_AFTER ? pending[0] : undefined;
   return (
@@ -29,16 +29,19 @@ export default function Sync() {
           !online && 'No internet. Carry on: sales and stamps are kept on this tablet and sent by themselves.'
         }
       />
+      <UnreadableEntries count={unreadable.length} />
       <List
         data={[...notSaved, ...pending]}
         renderItem={({ item }) => <QueuedRow item={item} stuck={item === stuck} />}
         ListEmptyComponent={
-          <EmptyNotice
-            icon="cloud-done-outline"
-            tone="green"
-            title="Nothing is waiting"
-            body="Every sale and stamp from this tablet has reached the server."
-          />
+          unreadable.length > 0 ? null : (
+            <EmptyNotice
+              icon="cloud-done-outline"
+              tone="green"
+              title="Nothing is waiting"
+              body="Every sale and stamp from this tablet has reached the server."
+            />
+          )
         }
       />
     </Screen>

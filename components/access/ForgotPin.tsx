@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
-import { staffApi } from '@/domain/endpoints/staff';
+import { takeTill } from '@/contexts/session';
+import { withoutId } from '@/domain/lists';
 import { password } from '@/domain/schemas/fields';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { save, write } from '@/repositories/server';
-import { takeTill } from '@/repositories/session';
-import { hashNewPin } from '@/services/pins';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useStaffWrites } from '@/hooks/useWrites';
+import { hashNewPin, unlockKeypads } from '@/services/pins';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -20,26 +20,20 @@ const schema = z.object({ id: z.string().min(1, 'Choose whose PIN it is'), passw
 
 export function ForgotPin({ onBack }: { onBack(): void }) {
   const staff = useCounter().staff.filter(({ active }) => active);
-  const form = useCheckedForm(schema, { id: '', password: '', pin: '' });
+  const { resetPin } = useStaffWrites();
+  const form = useAppForm({ name: 'forgotPin', schema, initial: { id: '', password: '', pin: '' } });
 
-  const submit = form.submit(async ({ id, pin, ...proof }) => {
-    // The password is tried first, with the PIN as it is. Otherwise "That PIN is taken" would let anyone guess PINs here.
-    await write(staffApi.resetPin, {
-      params: { id },
-      body: { ...proof, pinHash: staff.find((each) => each.id === id)?.pinHash ?? '' },
-    });
-    await save(staffApi.resetPin, {
-      params: { id },
-      body: {
-        ...proof,
-        pinHash: await hashNewPin(
-          pin,
-          staff.filter((each) => each.id !== id),
-        ),
-      },
-    });
-    takeTill(id);
-  });
+  const submit = form.submit(
+    async ({ values: { id, pin, ...proof } }) => {
+      // The password is checked first, or "That PIN is taken" would let anyone guess PINs here.
+      await resetPin(id, proof);
+      return resetPin(id, { ...proof, pinHash: await hashNewPin(pin, withoutId(staff, id)) });
+    },
+    (person) => {
+      unlockKeypads();
+      takeTill(person);
+    },
+  );
 
   return (
     <Screen

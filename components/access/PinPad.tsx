@@ -1,24 +1,22 @@
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { showToast } from '@/contexts/toast';
 import { PIN_LENGTH } from '@/domain/pin';
-import { mayActAs, type Role } from '@/domain/schemas/staff';
+import type { Role, Staff } from '@/domain/schemas/staff';
 import { useClock } from '@/hooks/useClock';
-import { takeTill, useSession } from '@/repositories/session';
 import { secondsLocked, tryPin } from '@/services/pins';
 import { Column } from '../ui/Flow';
 import { Keypad } from '../ui/Keypad';
 import { Text } from '../ui/Text';
 
-/** Puts whoever gives their PIN at the till, if they have the role. */
+/** Says who gave their PIN, if they have the role. */
 export function PinPad({
   role = 'staff',
   onPass,
   onType,
 }: {
   role?: Role;
-  onPass?(): void;
+  onPass(person: Staff): void;
   onType?(): void;
 }) {
   const { staff } = useCounter();
@@ -32,14 +30,10 @@ export function PinPad({
     setMistake(undefined);
     setPin(digits.length < PIN_LENGTH ? digits : '');
     if (digits.length < PIN_LENGTH) return;
-    const holder = await tryPin(digits, staff);
-    if (!holder) return setMistake('Wrong PIN. Try again.');
-    if (!mayActAs(holder.role, role)) return setMistake('That PIN can’t open this.');
-    const before = useSession.getState().atTill?.staffId;
-    if (before && before !== holder.id)
-      showToast(`${holder.name} is at the till now. Tap Lock on Home to hand it back.`);
-    takeTill(holder.id);
-    onPass?.();
+    const holder = await tryPin(digits, staff, role);
+    if (typeof holder === 'string')
+      setMistake(holder === 'wrong' ? 'Wrong PIN. Try again.' : 'That PIN can’t open this.');
+    else onPass(holder);
   }
 
   const problem = wait ? `Locked. Try again in ${wait} s.` : mistake;

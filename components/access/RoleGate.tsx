@@ -1,20 +1,51 @@
 import { type PropsWithChildren, useState } from 'react';
+import { View } from 'react-native';
+import { noteActivity } from '@/contexts/activity';
+import { useCounter } from '@/contexts/counter';
+import { ApproverContext } from '@/contexts/session';
 import { mayActAs, type Role } from '@/domain/schemas/staff';
-import { PIN_TITLES, useRole } from '@/hooks/useRole';
+import { useIdleTimeout } from '@/hooks/useIdleTimeout';
+import { PIN_FRESH_MINUTES, PIN_TITLES, useRole } from '@/hooks/useRole';
 import { Screen } from '../layout/Screen';
 import { Card } from '../ui/Card';
 import { PinPad } from './PinPad';
 
-/** Asks for a PIN on the way in, unless someone with the role gave theirs in the last five minutes. */
-export function RoleGate({ role, children }: PropsWithChildren<{ role: Role }>) {
-  const { me, holds } = useRole();
-  const [passed, setPassed] = useState(() => holds(role));
-  if (passed && me && mayActAs(me.role, role)) return children;
+/**
+ * Asks for a PIN on the way in, unless someone with the role gave theirs a moment ago, and again after five idle
+ * minutes. What is behind it is only hidden then, so nothing typed is lost.
+ */
+export function RoleGate({ role, onBack, children }: PropsWithChildren<{ role: Role; onBack?(): void }>) {
+  const { staff } = useCounter();
+  const { holder } = useRole();
+  const [approverId, setApproverId] = useState(() => holder(role)?.id);
+  const [idle, setIdle] = useState(false);
+  const approver = staff.find(
+    (person) => person.id === approverId && person.active && mayActAs(person.role, role),
+  );
+  if (approverId && !approver) setApproverId(undefined);
+  const open = approver !== undefined && !idle;
+  useIdleTimeout(PIN_FRESH_MINUTES, open, () => setIdle(true));
+
   return (
-    <Screen title={PIN_TITLES[role]}>
-      <Card grow style={{ width: 560, maxWidth: '100%', maxHeight: 760, alignSelf: 'center' }}>
-        <PinPad role={role} onPass={() => setPassed(true)} />
-      </Card>
-    </Screen>
+    <>
+      {approver && (
+        <View style={{ flex: 1, display: open ? 'flex' : 'none' }} onTouchStart={noteActivity}>
+          <ApproverContext value={approver}>{children}</ApproverContext>
+        </View>
+      )}
+      {!open && (
+        <Screen title={PIN_TITLES[role]} onBack={onBack}>
+          <Card grow style={{ width: 560, maxWidth: '100%', maxHeight: 760, alignSelf: 'center' }}>
+            <PinPad
+              role={role}
+              onPass={({ id }) => {
+                setApproverId(id);
+                setIdle(false);
+              }}
+            />
+          </Card>
+        </Screen>
+      )}
+    </>
   );
 }

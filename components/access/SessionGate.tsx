@@ -1,20 +1,12 @@
-import { Fragment, type PropsWithChildren, useEffect } from 'react';
-import { useReady } from '@/hooks/useReady';
-import { changeSession, restoreSession, TOKEN_KEY, useSession } from '@/repositories/session';
-import { isSecureHost, keepAppOffline, onOtherWindowWrite } from '@/services/host';
-import { readSecret } from '@/services/secrets';
+import { Fragment, type PropsWithChildren } from 'react';
+import { useToken } from '@/hooks/useSignIn';
+import { isSecureHost } from '@/services/host';
 import { BrandScreen } from '../layout/BrandScreen';
 import { EmptyNotice } from '../ui/States';
 import { SignIn } from './SignIn';
 
 export function SessionGate({ children }: PropsWithChildren) {
-  const ready = useReady(restoreSession);
-  const token = useSession((session) => session.token);
-  useEffect(
-    () => onOtherWindowWrite((key) => key === TOKEN_KEY && readSecret(TOKEN_KEY).then(changeSession)),
-    [],
-  );
-  useEffect(() => (token ? keepAppOffline() : undefined), [token]);
+  const token = useToken();
 
   if (!isSecureHost()) {
     return (
@@ -28,6 +20,6 @@ export function SessionGate({ children }: PropsWithChildren) {
       </BrandScreen>
     );
   }
-  if (!ready) return null;
+  if (token === undefined) return null;
   return token ? <Fragment key={token}>{children}</Fragment> : <SignIn />;
 }

@@ -1,7 +1,7 @@
-import { authApi } from '@/domain/endpoints/auth';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { signIn } from '@/repositories/server';
-import { useSession } from '@/repositories/session';
+import { useSession } from '@/contexts/session';
+import { credentials } from '@/domain/schemas/fields';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useSessionActions } from '@/hooks/useSignIn';
 import { SignInLayout } from '../layout/SignInLayout';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -12,8 +12,9 @@ import { PasswordField } from './PasswordField';
 
 export function SignIn() {
   const expired = useSession((session) => session.expired);
-  const form = useCheckedForm(authApi.signIn.body, { email: '', password: '' });
-  const submit = form.submit(signIn);
+  const { signIn } = useSessionActions();
+  const form = useAppForm({ name: 'signIn', schema: credentials, initial: { email: '', password: '' } });
+  const submit = form.submit(({ values }) => signIn(values));
   return (
     <SignInLayout name="Wagtill" motto="The diary, sales, stamps and tags for your counter.">
       <Column gap={24}>

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
+import { takeTill } from '@/contexts/session';
 import { formatDay } from '@/domain/wording';
 import { PIN_TITLES } from '@/hooks/useRole';
 import { SignInLayout } from '../layout/SignInLayout';
@@ -17,7 +18,7 @@ export function StaffPin() {
       <Text kind="title" role="heading" aria-level={1} center>
         {PIN_TITLES.staff}
       </Text>
-      <PinPad />
+      <PinPad onPass={takeTill} />
       <Button look="quiet" label="Forgot PIN" onPress={() => setForgot(true)} />
     </SignInLayout>
   );

@@ -1,9 +1,9 @@
-import { router, usePathname } from 'expo-router';
-import { type PropsWithChildren, useEffect } from 'react';
+import { router } from 'expo-router';
+import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
 import { useCounter } from '@/contexts/counter';
+import { lockTill, useSession } from '@/contexts/session';
 import { showToast } from '@/contexts/toast';
 import { useRole } from '@/hooks/useRole';
-import { forgetUnanswered } from '@/repositories/server';
 import { usePreferences } from '@/services/preferences';
 import { CounterMode } from '../counter-mode/CounterMode';
 import { QuestionHost } from '../layout/QuestionHost';
@@ -18,7 +18,7 @@ function useRefusalToasts() {
           ({ key, refusal }) => refusal && !before.items.some((item) => item.key === key && item.refusal),
         );
         if (refused)
-          showToast(`Not saved: ${refused.refusal}`, {
+          showToast(`Not saved: ${refused.label}. ${refused.refusal}`, {
             kind: 'problem',
             action: { label: 'Show', run: () => router.navigate('/sync') },
           });
@@ -31,8 +31,12 @@ export function TillGate({ children }: PropsWithChildren) {
   const counterMode = usePreferences((preferences) => preferences.counterMode);
   const { me } = useRole();
   useRefusalToasts();
-  const path = usePathname();
-  useEffect(() => forgetUnanswered, [path]);
+  // Bringing someone back gives them a new PIN, so the old one opens no tablet that they had left unlocked.
+  const { staff } = useCounter();
+  useLayoutEffect(() => {
+    if (!staff.some(({ active, pinHash }) => active && pinHash === useSession.getState().atTill?.pinHash))
+      lockTill();
+  }, [staff]);
   if (counterMode) return <CounterMode />;
   if (!me) return <StaffPin />;
   return (

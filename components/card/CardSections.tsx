@@ -2,13 +2,11 @@ import { router } from 'expo-router';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { dayOf, timeOf } from '@/domain/calendar';
-import { meApi } from '@/domain/endpoints/me';
 import { formatMoney } from '@/domain/money';
 import type { Code } from '@/domain/schemas/offer';
 import { dotted, nameDay, nameMoment, nameTime, reminderSentence } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
-import type { OwnCard } from '@/hooks/useOwnCard';
-import { callAsMember } from '@/repositories/wallet';
+import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 import { radii } from '@/theme/tokens';
 import { ReminderIcon } from '../members/ReminderIcon';
 import { Badge } from '../ui/Badge';
@@ -39,7 +37,9 @@ function Digits({ code }: { code: Code }) {
   );
 }
 
-export function CardOffers({ card: { shop, offers, codes, services, token } }: Props) {
+export function CardOffers({ card }: Props) {
+  const { shop, offers, codes, services } = card;
+  const { getCode } = useCardWrites(card);
   const today = dayOf(shop, useMinute());
   const plain = codes.find(({ offerId }) => !offerId);
   if (offers.length === 0 && !plain) return null;
@@ -70,16 +70,7 @@ export function CardOffers({ card: { shop, offers, codes, services, token } }: P
                   }
                 />
               )}
-              {!code && !used && (
-                <Button
-                  look="soft"
-                  label="Get code"
-                  grow={1}
-                  onPress={() =>
-                    callAsMember(token, meApi.claim, { params: { shopId: shop.id }, body: { offerId: id } })
-                  }
-                />
-              )}
+              {!code && !used && <Button look="soft" label="Get code" grow={1} onPress={() => getCode(id)} />}
             </Row>
           </Card>
         );
@@ -94,7 +85,9 @@ export function CardOffers({ card: { shop, offers, codes, services, token } }: P
   );
 }
 
-export function CardBookings({ card: { shop, bookings, token } }: Props) {
+export function CardBookings({ card }: Props) {
+  const { shop, bookings } = card;
+  const writes = useCardWrites(card);
   const now = useMinute();
   return (
     <Section title="Next bookings">
@@ -104,7 +97,7 @@ export function CardBookings({ card: { shop, bookings, token } }: Props) {
         const what = `${service.name} for ${pet.name}`;
         const cancel = async () =>
           (await confirm('Cancel this booking?', `${what}. ${when}.`, 'Cancel booking', 'Keep it')) &&
-          callAsMember(token, meApi.cancel, { params: { id } });
+          writes.cancel(id);
         return (
           <ListRow
             key={id}

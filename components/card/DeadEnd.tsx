@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type HeldCard, showCard, useWallet } from '@/repositories/wallet';
+import { type HeldCard, showCard, useWallet } from '@/contexts/wallet';
 import { BrandScreen } from '../layout/BrandScreen';
 import { Button } from '../ui/Button';
 import { EmptyNotice } from '../ui/States';

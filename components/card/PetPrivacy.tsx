@@ -1,11 +1,9 @@
 import { dayOf } from '@/domain/calendar';
-import { meApi } from '@/domain/endpoints/me';
 import { type Scope, SCOPES, scopesOf } from '@/domain/schemas/permission';
 import type { Pet } from '@/domain/schemas/pet';
 import { describePet } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
-import type { OwnCard } from '@/hooks/useOwnCard';
-import { callAsMember } from '@/repositories/wallet';
+import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 import { Button } from '../ui/Button';
 import { Avatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
@@ -16,16 +14,9 @@ const WORDS = {
   custody: { label: 'Allow custody records', hint: 'Check-ins and check-outs' },
 };
 
-export function PetPrivacy({
-  card: { shop, permissions, token },
-  pet,
-  onEdit,
-}: {
-  card: OwnCard;
-  pet: Pet;
-  onEdit(): void;
-}) {
-  const which = { petId: pet.id, shopId: shop.id };
+export function PetPrivacy({ card, pet, onEdit }: { card: OwnCard; pet: Pet; onEdit(): void }) {
+  const { shop, permissions } = card;
+  const { setPermission } = useCardWrites(card);
   const isGranted = (scope: Scope) =>
     permissions.some(
       (each) => each.granted && each.scope === scope && each.petId === pet.id && each.shopId === shop.id,
@@ -36,7 +27,7 @@ export function PetPrivacy({
       key={scope}
       {...WORDS[scope]}
       value={isGranted(scope)}
-      onChange={(granted) => callAsMember(token, meApi.setPermission, { body: { ...which, scope, granted } })}
+      onChange={(granted) => setPermission(pet.id, scope, granted)}
     />
   ));
   const today = dayOf(shop, useMinute());

@@ -1,18 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import * as z from 'zod';
 import { showToast } from '@/contexts/toast';
 import { BOOK_AHEAD_DAYS } from '@/domain/bookings';
-import { type Day, dayOf, type Instant, shiftDay, timeOf } from '@/domain/calendar';
-import { meApi } from '@/domain/endpoints/me';
+import { type Day, dayOf, shiftDay, timeOf } from '@/domain/calendar';
 import { formatMoney } from '@/domain/money';
 import type { Service } from '@/domain/schemas/catalogue';
 import type { Pet } from '@/domain/schemas/pet';
 import { nextOpenDay, openingOn } from '@/domain/slots';
 import { nameDay, nameMoment } from '@/domain/wording';
+import { useAppForm } from '@/hooks/useAppForm';
 import { useMinute } from '@/hooks/useClock';
 import { goBack, useLeave } from '@/hooks/useLeave';
-import { MEMBER_POLL_MS, type OwnCard } from '@/hooks/useOwnCard';
-import { callAsMember } from '@/repositories/wallet';
+import { type OwnCard, useCardWrites, useFreeSlots } from '@/hooks/useOwnCard';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
@@ -21,7 +21,7 @@ import { MonthGrid } from '../ui/MonthGrid';
 import { EmptyNotice, Loaded } from '../ui/States';
 
 export function PickTime({
-  card: { shop, token },
+  card,
   pet,
   service,
   onBack,
@@ -31,19 +31,22 @@ export function PickTime({
   service: Service;
   onBack(): void;
 }) {
+  const { shop } = card;
+  const writes = useCardWrites(card);
   const leave = useLeave();
   const now = useMinute();
   const today = dayOf(shop, now);
   const lastDay = shiftDay(today, BOOK_AHEAD_DAYS);
   const [day, setDay] = useState(() => nextOpenDay(shop, today, service.durationMin, now));
   const [calendar, setCalendar] = useState(false);
-  const [picked, setPicked] = useState<Instant>();
-  const params = { shopId: shop.id };
-  const slots = useQuery({
-    queryKey: ['slots', token, service.id, day],
-    refetchInterval: MEMBER_POLL_MS,
-    queryFn: () => callAsMember(token, meApi.slots, { params, query: { serviceId: service.id, date: day } }),
+  const form = useAppForm({
+    name: 'ownBooking',
+    subject: shop.id,
+    schema: z.object({ time: z.string() }),
+    initial: { time: '' },
   });
+  const { value: picked, onChange: setPicked } = useController({ control: form.control, name: 'time' }).field;
+  const slots = useFreeSlots(card, service.id, day);
   const slot = slots.data?.items.find(({ startAt }) => startAt === picked);
 
   function show(wanted: Day) {
@@ -51,19 +54,26 @@ export function PickTime({
     setCalendar(false);
   }
 
-  async function book({ startAt, totalCents }: { startAt: Instant; totalCents: number }) {
-    await callAsMember(token, meApi.book, {
-      params,
-      body: { petId: pet.id, serviceId: service.id, startAt, totalCents },
-    });
-    showToast(`Booked: ${nameMoment(shop, startAt, today)}.`);
-    leave(() => goBack('/card'));
-  }
+  const book = form.submit(
+    ({ id }) =>
+      writes.book({
+        id,
+        petId: pet.id,
+        serviceId: service.id,
+        startAt: picked,
+        totalCents: slot?.totalCents,
+      }),
+    () => {
+      showToast(`Booked: ${nameMoment(shop, picked, today)}.`);
+      leave(() => goBack('/card'));
+    },
+  );
 
   return (
     <Screen
       title={`${service.name} for ${pet.name}`}
       onBack={onBack}
+      problem={form.screen.problem}
       footer={
         <Button
           label={
@@ -74,7 +84,7 @@ export function PickTime({
           disabled={!slot}
           grow={1}
           commits
-          onPress={() => slot && book(slot)}
+          onPress={book}
         />
       }
     >

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { type HeldCard, useWallet } from '@/contexts/wallet';
 import { isRefusal } from '@/domain/refusal';
 import { type OwnCard, useOwnCard } from '@/hooks/useOwnCard';
-import { type HeldCard, useWallet } from '@/repositories/wallet';
 import { BrandScreen } from '../layout/BrandScreen';
 import { Missing } from '../ui/States';
 import { DeadEnd } from './DeadEnd';

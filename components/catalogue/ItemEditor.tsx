@@ -1,15 +1,14 @@
 import type { PropsWithChildren } from 'react';
 import { showToast } from '@/contexts/toast';
-import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import type { Item } from '@/domain/schemas/catalogue';
 import { useLeave } from '@/hooks/useLeave';
 import { useRemove } from '@/hooks/useRemove';
 import { useRole } from '@/hooks/useRole';
-import { save } from '@/repositories/server';
+import { useCatalogueWrites } from '@/hooks/useWrites';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { Button } from '../ui/Button';
 
-interface Props extends Pick<ScreenProps, 'unsaved' | 'problem'> {
+interface Props extends Pick<ScreenProps, 'unsaved' | 'onDiscard' | 'problem'> {
   itemType: 'service' | 'product';
   item?: Item;
   onSave(): unknown;
@@ -17,13 +16,14 @@ interface Props extends Pick<ScreenProps, 'unsaved' | 'problem'> {
 
 /** The frame around a service's or product's form: Save, Archive and, for the owner, Delete. */
 export function ItemEditor({ itemType, item, onSave, ...screen }: PropsWithChildren<Props>) {
-  const api = itemType === 'service' ? servicesApi : productsApi;
+  const { update } = useCatalogueWrites();
   const leave = useLeave();
-  const remove = useRemove(api.remove);
+  const remove = useRemove();
   const { me } = useRole();
 
-  async function toggleArchived({ id, name, archived }: Item) {
-    await save(api.update, { params: { id }, body: { archived: !archived } });
+  async function toggleArchived(listed: Item) {
+    const { name, archived } = listed;
+    await update(listed, { archived: !archived });
     showToast(archived ? `${name} is back on sale.` : `${name} was archived.`);
     leave();
   }
@@ -42,7 +42,7 @@ export function ItemEditor({ itemType, item, onSave, ...screen }: PropsWithChild
           look="warning"
           icon="trash-outline"
           label="Delete"
-          onPress={async () => (await remove(item.id, item.name)) && leave()}
+          onPress={async () => (await remove.item(item)) && leave()}
         />
       )}
     </>

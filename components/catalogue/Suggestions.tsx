@@ -1,14 +1,14 @@
 import { useCounter } from '@/contexts/counter';
-import { servicesApi } from '@/domain/endpoints/catalogue';
 import { fold } from '@/domain/search';
 import { suggestedServices } from '@/domain/suggestions';
-import { save } from '@/repositories/server';
+import { useCatalogueWrites } from '@/hooks/useWrites';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flow';
 import { Text } from '../ui/Text';
 
 export function Suggestions() {
   const { shop, services, money } = useCounter();
+  const { addService } = useCatalogueWrites();
   const missing = suggestedServices(shop.type, shop.currency).filter(
     ({ name }) => !services.some((service) => fold(service.name) === fold(name)),
   );
@@ -26,7 +26,7 @@ export function Suggestions() {
             icon="add"
             label={`${body.name}, ${money(body.priceCents)}`}
             commits
-            onPress={() => save(servicesApi.create, { body })}
+            onPress={() => addService(body)}
           />
         ))}
       </Row>

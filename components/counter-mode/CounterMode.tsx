@@ -6,8 +6,10 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { TENTH_IS_FREE } from '@/domain/wording';
+import { useIdleTimeout } from '@/hooks/useIdleTimeout';
 import { useStayAwake } from '@/hooks/useStayAwake';
 import { brand, SCHEMES } from '@/theme/tokens';
+import { ForgotPin } from '../access/ForgotPin';
 import { Banner } from '../ui/Banner';
 import { armDoubleTapGuard } from '../ui/double-tap-guard';
 import { Column, Row } from '../ui/Flow';
@@ -68,17 +70,18 @@ function Invitation() {
 export function CounterMode() {
   const { shop } = useCounter();
   const { wide, narrow } = useLook();
-  const [leaving, setLeaving] = useState(false);
+  const [leaving, setLeaving] = useState<'by PIN' | 'by password'>();
   const [hinting, setHinting] = useState(true);
   const { refused } = useStayAwake();
-  const stay = useCallback(() => setLeaving(false), []);
+  const stay = useCallback(() => setLeaving(undefined), []);
+  useIdleTimeout(1, leaving === 'by password', stay);
   const longPress = useMemo(
     () =>
       Gesture.LongPress()
         .minDuration(LONG_PRESS_MS)
         .maxDistance(60)
         .runOnJS(true)
-        .onStart(() => setLeaving(true))
+        .onStart(() => setLeaving('by PIN'))
         // Some browsers turn the lifting finger into a tap on the keypad under it.
         .onEnd(({ absoluteX, absoluteY }) => armDoubleTapGuard(absoluteX, absoluteY)),
     [],
@@ -94,6 +97,7 @@ export function CounterMode() {
     };
   }, []);
 
+  if (leaving === 'by password') return <ForgotPin onBack={stay} />;
   return (
     <GestureHandlerRootView>
       <StatusBar hidden />
@@ -103,7 +107,7 @@ export function CounterMode() {
           collapsable={false}
           style={{ flex: 1 }}
           accessibilityActions={[{ name: 'longpress', label: 'Leave Counter Mode' }]}
-          onAccessibilityAction={() => setLeaving(true)}
+          onAccessibilityAction={() => setLeaving('by PIN')}
         >
           <Banner
             paw={{ size: 420, bottom: -230, left: '33%' }}
@@ -135,7 +139,7 @@ export function CounterMode() {
           </Banner>
         </View>
       </GestureDetector>
-      {leaving && <ExitKeypad onClose={stay} />}
+      {leaving && <ExitKeypad onClose={stay} onForgot={() => setLeaving('by password')} />}
     </GestureHandlerRootView>
   );
 }

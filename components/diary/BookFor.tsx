@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
-import { diaryApi } from '@/domain/endpoints/diary';
 import { petsAtHome } from '@/domain/sales';
 import type { Member } from '@/domain/schemas/member';
 import { firstName } from '@/domain/wording';
 import { askWhichPet } from '@/hooks/till-questions';
-import { save } from '@/repositories/server';
+import { useDiaryWrites } from '@/hooks/useWrites';
 import { ItemRow } from '../catalogue/ItemRow';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -18,14 +17,15 @@ export type BookingStart = { day?: string; petId?: string; serviceId?: string };
 /** The "what" and "when" of a new booking. */
 export function BookFor({ member, start, onBack }: { member: Member; start: BookingStart; onBack(): void }) {
   const services = useCounter().services.filter(({ archived }) => !archived);
+  const writes = useDiaryWrites();
   const pets = petsAtHome(member);
   const [chosen, setChosen] = useState(start);
   const service = services.find(({ id }) => id === chosen.serviceId);
   const pet = pets.find(({ id }) => id === chosen.petId);
 
   if (service && pet) {
-    const book = (startAt: string) =>
-      save(diaryApi.create, { body: { memberId: member.id, petId: pet.id, serviceId: service.id, startAt } });
+    const book = (startAt: string, id: string) =>
+      writes.book({ id, memberId: member.id, petId: pet.id, serviceId: service.id, startAt });
     return (
       <WhenScreen
         title={`When? ${service.name} for ${pet.name}`}

@@ -1,15 +1,19 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { showToast } from '@/contexts/toast';
+import { explain, showToast } from '@/contexts/toast';
 import { isPaid } from '@/domain/bookings';
 import { type Day, dayOf, type Instant, plusMinutes, timeOf } from '@/domain/calendar';
+import { withoutId } from '@/domain/lists';
 import { offerAt } from '@/domain/offers';
 import { attachWrite } from '@/domain/queued-writes';
 import type { Booking } from '@/domain/schemas/booking';
 import { nextOpenDay, openingOn, slotsOn } from '@/domain/slots';
 import { nameMoment } from '@/domain/wording';
+import { useAppForm } from '@/hooks/useAppForm';
 import { useMinute } from '@/hooks/useClock';
 import { useDiary } from '@/hooks/useDiary';
 import { useLeave } from '@/hooks/useLeave';
@@ -17,7 +21,6 @@ import { useMember } from '@/hooks/useMembers';
 import { useOffers } from '@/hooks/useOffers';
 import { newWriteMeta } from '@/hooks/useQueue';
 import { useAskAboutWalkIn } from '@/hooks/useVisitPayment';
-import { useOfflineNotice } from '@/services/connection';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
@@ -35,7 +38,7 @@ interface Props {
   /** The booking being moved, whose own slot is not in its way. */
   moving?: Booking;
   onBack?(): void;
-  onSave(startAt: Instant): Promise<Booking>;
+  onSave(startAt: Instant, id: string): Promise<Booking>;
 }
 
 /** The day and time of a new or moved booking. Once saved, the diary opens on that day. */
@@ -49,7 +52,13 @@ export function WhenScreen({ title, verb, from, memberId, petId, service, moving
   const [day, setDay] = useState(() =>
     nextOpenDay(shop, from && from > today ? from : today, service.durationMin, earliest),
   );
-  const [picked, setPicked] = useState<Instant>();
+  const form = useAppForm({
+    name: moving ? 'moveBooking' : 'newBooking',
+    subject: moving?.id ?? memberId,
+    schema: z.object({ time: z.string() }),
+    initial: { time: '' },
+  });
+  const { value: picked, onChange: setPicked } = useController({ control: form.control, name: 'time' }).field;
   const diary = useDiary(day);
   const { live } = useOffers();
   const member = useMember(memberId).data;
@@ -63,7 +72,7 @@ export function WhenScreen({ title, verb, from, memberId, petId, service, moving
       time,
     );
 
-  const others = diary.data?.filter(({ id }) => id !== moving?.id) ?? [];
+  const others = withoutId(diary.data ?? [], moving?.id ?? form.id);
   const slots = slotsOn(shop, day, service, others).filter(
     ({ state, startAt }) => state !== 'taken' && startAt >= earliest,
   );
@@ -73,20 +82,29 @@ export function WhenScreen({ title, verb, from, memberId, petId, service, moving
     const walkIn =
       moving && isPaid(moving) ? null : await askAboutWalkIn({ petId, serviceId: service.id, startAt: time });
     if (walkIn === undefined) return;
-    // A cancellation that freed this slot may still be in the queue.
-    await queue.run();
-    const booking = await onSave(time);
-    if (walkIn) await queue.add([attachWrite(newWriteMeta(), walkIn, booking)]);
-    const saved = dayOf(shop, booking.startAt);
-    showToast(`Booked: ${nameMoment(shop, time, today)}.`);
-    leave(() => router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } }));
+    await form.submit(
+      async ({ id }) => {
+        // A cancellation that freed this slot may still be in the queue.
+        await queue.run();
+        return onSave(time, id);
+      },
+      (booking) => {
+        if (walkIn)
+          queue
+            .add([attachWrite(newWriteMeta(), walkIn, booking)])
+            .catch((error) => showToast(explain(error), { kind: 'problem' }));
+        const saved = dayOf(shop, booking.startAt);
+        showToast(`Booked: ${nameMoment(shop, booking.startAt, today)}.`);
+        leave(() => router.dismissTo({ pathname: '/today', params: { day: saved === today ? '' : saved } }));
+      },
+    )();
   }
 
   return (
     <Screen
       title={title}
       onBack={onBack}
-      problem={useOfflineNotice()}
+      problem={form.screen.problem}
       footer={
         <Button
           label={

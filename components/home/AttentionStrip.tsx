@@ -15,7 +15,8 @@ const open = (href: string) => () => router.push(href);
 export function AttentionStrip() {
   const { today, money } = useCounter();
   const checks = useChecks().data?.length ?? 0;
-  const notSaved = useQueueItems().notSaved.length;
+  const queued = useQueueItems();
+  const notSaved = queued.notSaved.length + queued.unreadable.length;
   const uncharged =
     useDiary(today).data?.filter((entry) => entry.status === 'done' && !isPaid(entry)).length ?? 0;
   const bill = standing(useBill().sales);

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import { useCounter } from '@/contexts/counter';
+import { lockTill } from '@/contexts/session';
 import { scopesOf } from '@/domain/schemas/permission';
 import { useDiary } from '@/hooks/useDiary';
 import { useOffers } from '@/hooks/useOffers';
 import { useRole } from '@/hooks/useRole';
-import { lockTill } from '@/repositories/session';
 import { usePreferences } from '@/services/preferences';
 import { type TileProps, Tiles, tileTo } from '../ui/Tile';
 

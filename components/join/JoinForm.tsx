@@ -1,10 +1,12 @@
+import { router } from 'expo-router';
 import { useFieldArray } from 'react-hook-form';
+import { showToast } from '@/contexts/toast';
 import { LIMITS } from '@/domain/limits';
 import { contactWithPets, draftOf } from '@/domain/pet-draft';
-import type { ContactInput } from '@/domain/schemas/member';
-import type { PetInput } from '@/domain/schemas/pet';
 import type { ShopFront } from '@/domain/schemas/shop';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useJoinWrites } from '@/hooks/useOwnCard';
+import { attemptOf } from '@/services/ids';
 import { brand } from '@/theme/tokens';
 import { BrandScreen } from '../layout/BrandScreen';
 import { ContactFields, PetFields } from '../members/PersonFields';
@@ -28,16 +30,23 @@ export const JoinPitch = ({ shop }: { shop: ShopFront }) => (
   </>
 );
 
-export function JoinForm({
-  shop,
-  onJoin,
-}: {
-  shop: ShopFront;
-  onJoin(details: { member: ContactInput; pets: PetInput[] }): Promise<void>;
-}) {
-  const form = useCheckedForm(contactWithPets, { name: '', phone: '', email: '', pets: [draftOf()] });
+export function JoinForm({ shop, joinToken }: { shop: ShopFront; joinToken: string }) {
+  const { joinShop } = useJoinWrites();
+  const form = useAppForm({
+    name: 'join',
+    subject: shop.id,
+    schema: contactWithPets,
+    initial: { name: '', phone: '', email: '', pets: [draftOf()] },
+  });
   const pets = useFieldArray({ control: form.control, name: 'pets' });
-  const submit = form.submit(({ pets: own, ...member }) => onJoin({ member, pets: own }));
+  const submit = form.submit(
+    ({ id, values: { pets: own, ...member } }) =>
+      joinShop(null, { joinToken, member, pets: own, attempt: attemptOf(id) }),
+    () => {
+      showToast('Welcome! Ask at the counter for your free tag.');
+      router.replace('/card');
+    },
+  );
   return (
     <BrandScreen
       shop={shop}

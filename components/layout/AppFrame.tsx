@@ -2,7 +2,6 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { Figtree_500Medium } from '@expo-google-fonts/figtree/500Medium';
 import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
-import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -11,9 +10,9 @@ import { type PropsWithChildren, useEffect } from 'react';
 import { ThemeProvider } from 'react-native-paper';
 import { useBillStore } from '@/contexts/bill';
 import { LookProvider, useLook } from '@/contexts/look';
+import { useWallet } from '@/contexts/wallet';
+import { CacheProvider } from '@/hooks/CacheProvider';
 import { useReady } from '@/hooks/useReady';
-import { cache } from '@/repositories/cache';
-import { useWallet } from '@/repositories/wallet';
 import { onOtherWindowWrite } from '@/services/host';
 import { usePreferences } from '@/services/preferences';
 import { PAPER_THEMES } from '@/theme/paper';
@@ -54,10 +53,10 @@ export function AppFrame({ children }: PropsWithChildren) {
   );
   if (!rehydrated || !(fontsIn || fontsFailed)) return null;
   return (
-    <QueryClientProvider client={cache}>
+    <CacheProvider>
       <LookProvider scale="counter">
         <Themed>{children}</Themed>
       </LookProvider>
-    </QueryClientProvider>
+    </CacheProvider>
   );
 }

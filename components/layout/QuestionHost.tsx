@@ -28,7 +28,7 @@ export function QuestionHost() {
           {body}
         </Text>
       )}
-      {pinOf && <PinPad role={pinOf} onPass={() => answer(true)} />}
+      {pinOf && <PinPad role={pinOf} onPass={answer} />}
       {answers.map(({ value, ...button }, index) => (
         <Button
           key={`${title} ${index}`}

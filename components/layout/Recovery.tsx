@@ -1,16 +1,15 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
-import { authApi } from '@/domain/endpoints/auth';
-import { clearCache } from '@/repositories/cache';
-import { read } from '@/repositories/server';
+import { useSessionActions } from '@/hooks/useSignIn';
 import { Button } from '../ui/Button';
 import { EmptyNotice } from '../ui/States';
 
 /** Stands in for a screen that failed to draw. The queue is under its own keys and is never touched. */
 export function Recovery({ retry }: ErrorBoundaryProps) {
-  // The cache may be the cause, but it is dropped only when the server is there to refill it.
-  const reopen = () => read(authApi.health).then(clearCache).then(retry, retry);
+  const { clearCacheIfOnline } = useSessionActions();
+  // The cache may be the cause.
+  const reopen = () => clearCacheIfOnline().then(retry, retry);
   return (
     <View role="main" style={{ flex: 1, backgroundColor: useLook().colors.page }}>
       <EmptyNotice

@@ -7,6 +7,7 @@ import { confirm } from '@/contexts/question';
 import { useEntrance } from '@/hooks/useEntrance';
 import { useKeyboardCrowding } from '@/hooks/useKeyboardCrowding';
 import { goBack } from '@/hooks/useLeave';
+import { useNoReply } from '@/hooks/useNoReply';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flow';
@@ -26,6 +27,7 @@ export interface ScreenProps {
   problem?: string | false;
   /** Makes Back ask before typed text is lost. */
   unsaved?: boolean;
+  onDiscard?(): void;
   /** For a screen whose own List does the scrolling. */
   fixed?: boolean;
 }
@@ -38,21 +40,29 @@ export function Screen({
   footer,
   problem,
   unsaved,
+  onDiscard,
   fixed,
   children,
 }: PropsWithChildren<ScreenProps>) {
   const { colors, gutter, narrow } = useLook();
   const focused = useIsFocused();
+  const noReply = useNoReply();
   const insets = useSafeAreaInsets();
   const { crowded, onLayout } = useKeyboardCrowding();
   const opacity = useEntrance(140).interpolate({ inputRange: [0, 1], outputRange: [0.4, 1] });
 
   async function back() {
+    const warning = noReply
+      ? 'It is not known yet whether this was saved.'
+      : 'What you entered here will be lost.';
     if (
-      !unsaved ||
-      (await confirm('Leave without saving?', 'What you entered here will be lost.', 'Leave', 'Keep editing'))
+      unsaved &&
+      !(await confirm(noReply ? 'Leave now?' : 'Leave without saving?', warning, 'Leave', 'Keep editing'))
     )
-      onBack();
+      return;
+    // While the outcome is unknown the draft keeps the record's name, in case it is typed in again.
+    if (!noReply) onDiscard?.();
+    onBack();
   }
 
   useHardwareBack(lead ? undefined : back);
@@ -112,9 +122,9 @@ export function Screen({
         </Animated.View>
         <ToastHost />
         {focused && <HardwareKeys />}
-        {footer && (
+        {(footer || noReply) && (
           <Column gap={12} style={[sides, { paddingTop: 12, paddingBottom: gutter }]}>
-            <Notice text={problem} />
+            <Notice text={noReply ?? problem} tone={noReply ? 'gold' : 'red'} />
             <Row wrap={narrow} gap={narrow ? 8 : 16} style={{ alignItems: 'stretch' }}>
               {footer}
             </Row>

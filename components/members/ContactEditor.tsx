@@ -1,19 +1,24 @@
 import { contact, type ContactInput } from '@/domain/schemas/member';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ContactFields } from './PersonFields';
 
 interface Props {
-  member: Required<ContactInput>;
+  member: Required<ContactInput> & { id: string };
   own?: boolean;
-  onSave(body: ContactInput): Promise<unknown>;
+  onSave(changes: Partial<ContactInput>): Promise<unknown>;
   onClose(): void;
 }
 
-export function ContactEditor({ member: { name, phone, email }, own, onSave, onClose }: Props) {
-  const form = useCheckedForm(contact, { name, phone, email });
+export function ContactEditor({ member: { id, name, phone, email }, own, onSave, onClose }: Props) {
+  const form = useAppForm({
+    name: own ? 'ownContact' : 'contact',
+    subject: id,
+    schema: contact,
+    initial: { name, phone, email },
+  });
   return (
     <Screen
       title="Edit details"
@@ -24,7 +29,10 @@ export function ContactEditor({ member: { name, phone, email }, own, onSave, onC
           label="Save"
           grow={1}
           commits
-          onPress={form.submit((body) => onSave(body).then(() => onClose()))}
+          onPress={form.submit(
+            ({ changes }) => onSave(changes),
+            () => onClose(),
+          )}
         />
       }
     >

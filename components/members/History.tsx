@@ -1,9 +1,8 @@
 import { useCounter } from '@/contexts/counter';
-import type { ReplyOf } from '@/domain/endpoints/endpoint';
-import type { membersApi } from '@/domain/endpoints/members';
 import { applyToBooking, bookingIdOf } from '@/domain/ledger';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { dotted, nameMoment, plural } from '@/domain/wording';
+import type { History } from '@/hooks/useMembers';
 import { usePendingChanges } from '@/hooks/useQueue';
 import { useWithPendingSales } from '@/hooks/useSales';
 import { openBooking } from '../diary/DiaryRow';
@@ -15,7 +14,7 @@ import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { EmptyNotice } from '../ui/States';
 
-type Props = ReplyOf<typeof membersApi.history> & { memberId: string };
+type Props = History & { memberId: string };
 
 export function StampHistory({ stamps }: Props) {
   const { shop, staff, today } = useCounter();

@@ -1,25 +1,26 @@
 import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { ask, confirm } from '@/contexts/question';
-import { showToast } from '@/contexts/toast';
-import { membersApi } from '@/domain/endpoints/members';
-import { codesApi } from '@/domain/endpoints/offers';
+import { ask } from '@/contexts/question';
 import type { Member } from '@/domain/schemas/member';
 import { firstName, nameTime } from '@/domain/wording';
 import { useLeave } from '@/hooks/useLeave';
 import { useOffers } from '@/hooks/useOffers';
+import { useRemove } from '@/hooks/useRemove';
 import { useRole } from '@/hooks/useRole';
-import { saveAndLeave, write } from '@/repositories/server';
+import { useOfferWrites } from '@/hooks/useWrites';
 import { Button } from '../ui/Button';
 import { Grid } from '../ui/Flow';
 
 const PLAIN = { look: 'plain', style: { paddingHorizontal: 8 } } as const;
 
-export function MemberActions({ member: { id, name } }: { member: Member }) {
+export function MemberActions({ member }: { member: Member }) {
+  const { id, name } = member;
+  const writes = useOfferWrites();
+  const remove = useRemove();
   const { shop, today } = useCounter();
   const { narrow } = useLook();
-  const { me, obtain } = useRole();
+  const { me } = useRole();
   const { live } = useOffers();
   const leave = useLeave();
   const owner = me?.role === 'owner';
@@ -39,21 +40,13 @@ export function MemberActions({ member: { id, name } }: { member: Member }) {
             answers: [...offers, { label: 'Member discount', value: null, look: 'plain' }],
           });
     if (offerId === undefined) return;
-    const { code, expiresAt } = await write(codesApi.give, { body: { memberId: id, offerId } });
+    const { code, expiresAt } = await writes.giveCode(id, offerId);
     await ask({
       title: `${firstName(name)}’s code`,
       figure: code,
       body: `Good once, until ${nameTime(shop, expiresAt, today)}.`,
       dismiss: 'Done',
     });
-  }
-
-  async function remove() {
-    const body = 'Their future bookings, codes and reminders end. If they rejoin, their stamps come back.';
-    if (!(await obtain('owner')) || !(await confirm(`Remove ${name}?`, body, 'Remove member'))) return;
-    await saveAndLeave(membersApi.remove, { params: { id } });
-    showToast(`${name} is no longer a member.`);
-    leave();
   }
 
   return (
@@ -70,7 +63,14 @@ export function MemberActions({ member: { id, name } }: { member: Member }) {
         />
       )}
       {owner && <Button {...PLAIN} icon="phone-portrait-outline" label="Link phone" onPress={open('link')} />}
-      {owner && <Button look="warning" icon="person-remove-outline" label="Remove" onPress={remove} />}
+      {owner && (
+        <Button
+          look="warning"
+          icon="person-remove-outline"
+          label="Remove"
+          onPress={async () => (await remove.member(member)) && leave()}
+        />
+      )}
     </Grid>
   );
 }

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { draftOf, petDraft } from '@/domain/pet-draft';
-import type { Pet } from '@/domain/schemas/pet';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
+import { useAppForm } from '@/hooks/useAppForm';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -12,17 +12,27 @@ import { PetFields } from './PersonFields';
 
 const schema = petDraft.extend({ gone: z.boolean() });
 
-export function PetEditor({
-  pet,
-  onSave,
-  onClose,
-}: {
+interface Props {
+  memberId: string;
   pet?: Pet;
-  onSave(body: z.output<typeof schema>): Promise<unknown>;
+  /** On the member's own phone. */
+  own?: boolean;
+  onAdd(pet: PetInput & { id: string }): Promise<unknown>;
+  onChange(id: string, changes: PetChanges): Promise<unknown>;
   onClose(): void;
-}) {
-  const form = useCheckedForm(schema, { ...draftOf(pet), gone: pet?.gone ?? false });
-  const submit = form.submit((body) => onSave(body).then(() => onClose()));
+}
+
+export function PetEditor({ memberId, pet, own, onAdd, onChange, onClose }: Props) {
+  const form = useAppForm({
+    name: pet ? (own ? 'ownPet' : 'pet') : own ? 'ownNewPet' : 'newPet',
+    subject: pet?.id ?? memberId,
+    schema,
+    initial: { ...draftOf(pet), gone: pet?.gone ?? false },
+  });
+  const submit = form.submit(
+    ({ id, values, changes }) => (pet ? onChange(pet.id, changes) : onAdd({ id, ...values })),
+    () => onClose(),
+  );
   return (
     <Screen
       title={pet ? `Edit ${pet.name}` : 'Add a pet'}

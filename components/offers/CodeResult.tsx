@@ -1,10 +1,9 @@
 import { useCounter } from '@/contexts/counter';
 import { timeOf } from '@/domain/calendar';
-import type { ReplyOf } from '@/domain/endpoints/endpoint';
-import type { codesApi } from '@/domain/endpoints/offers';
 import { lineTotal } from '@/domain/money';
 import { discountOf, visitWithOffer } from '@/domain/offers';
 import { nameTime, petNames } from '@/domain/wording';
+import type { FoundCode } from '@/hooks/useOffers';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Fill, Row } from '../ui/Flow';
@@ -15,7 +14,7 @@ export function CodeResult({
   found: { code, offer, member },
   onConfirm,
 }: {
-  found: ReplyOf<typeof codesApi.check>;
+  found: FoundCode;
   onConfirm(): unknown;
 }) {
   const { shop, services, today, money } = useCounter();

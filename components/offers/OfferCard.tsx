@@ -1,14 +1,13 @@
 import { useCounter } from '@/contexts/counter';
 import { confirm } from '@/contexts/question';
 import { timeOf } from '@/domain/calendar';
-import { offersApi } from '@/domain/endpoints/offers';
 import { remainingSlots } from '@/domain/offers';
 import type { Offer } from '@/domain/schemas/offer';
 import { nameTime } from '@/domain/wording';
 import { useShopToday } from '@/hooks/useOffers';
 import { useRemove } from '@/hooks/useRemove';
 import { useRole } from '@/hooks/useRole';
-import { save } from '@/repositories/server';
+import { useOfferWrites } from '@/hooks/useWrites';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flow';
@@ -20,12 +19,13 @@ export function LiveOffer({ offer }: { offer: Offer }) {
   const diary = useShopToday();
   const slots = diary && remainingSlots(diary, offer);
   const service = services.find(({ id }) => id === offer.serviceId)?.name ?? 'any service';
+  const writes = useOfferWrites();
   const withdraw = async () =>
     (await confirm(
       `Withdraw ${offer.title}?`,
       'Its codes stop working. Bookings already made keep their discount.',
       'Withdraw',
-    )) && save(offersApi.update, { params: { id: offer.id }, body: { status: 'withdrawn' } });
+    )) && writes.withdraw(offer.id);
   return (
     <ListRow
       title={offer.title}
@@ -46,7 +46,7 @@ export function LiveOffer({ offer }: { offer: Offer }) {
 }
 
 export function EndedOffer({ offer }: { offer: Offer }) {
-  const remove = useRemove(offersApi.remove);
+  const remove = useRemove();
   return (
     <ListRow
       title={offer.title}
@@ -54,7 +54,7 @@ export function EndedOffer({ offer }: { offer: Offer }) {
       lead={<IconSquare name="flash-off-outline" tone="grey" />}
     >
       {useRole().me?.role === 'owner' && (
-        <Button look="plain" label="Delete" onPress={() => remove(offer.id, offer.title)} />
+        <Button look="plain" label="Delete" onPress={() => remove.offer(offer)} />
       )}
     </ListRow>
   );

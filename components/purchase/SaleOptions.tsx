@@ -8,7 +8,7 @@ import type { SaleChoice } from '@/domain/pricing';
 import { petsAtHome } from '@/domain/sales';
 import type { Member } from '@/domain/schemas/member';
 import { plural } from '@/domain/wording';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { PackDays } from '../catalogue/PackDays';
 import { PriceField, typedPrice } from '../catalogue/PriceField';
 import { Button } from '../ui/Button';
@@ -23,8 +23,12 @@ export type Options = Pick<SaleChoice, 'quantity' | 'packDays' | 'unitPriceCents
 type Setter = { value?: number; onSet(value?: number): void };
 
 function OtherPrice({ value, onSet }: Setter) {
-  const form = useCheckedForm(z.object(typedPrice(useCounter().shop.currency)), { priceCents: '' });
-  const submit = form.submit(async ({ priceCents }) => onSet(priceCents));
+  const form = useAppForm({
+    name: 'otherPrice',
+    schema: z.object(typedPrice(useCounter().shop.currency)),
+    initial: { priceCents: '' },
+  });
+  const submit = form.submit(async ({ values }) => onSet(values.priceCents));
   return (
     <Dialog title="Other price" onClose={() => onSet(value)}>
       <PriceField form={form} autoFocus onSubmitEditing={submit} />

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
-import { recordsApi } from '@/domain/endpoints/records';
 import type { ClinicalNote } from '@/domain/schemas/record';
 import { nameMoment } from '@/domain/wording';
-import { useRecord } from '@/hooks/useRecord';
-import { useRole } from '@/hooks/useRole';
-import { read } from '@/repositories/server';
+import { useNotes } from '@/hooks/useRecord';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
@@ -16,11 +13,11 @@ import { PetProfile, type Profile } from './PetProfile';
 
 export function Clinical(profile: Profile) {
   const { shop, today } = useCounter();
-  const { obtain } = useRole();
+
   const { pet } = profile;
-  const notes = useRecord(`notes ${pet.id}`, () => read(recordsApi.notes, { params: { id: pet.id } }));
+  const notes = useNotes(pet.id);
   const [writing, setWriting] = useState<{ corrects?: ClinicalNote }>();
-  const start = async (corrects?: ClinicalNote) => (await obtain('clinician')) && setWriting({ corrects });
+  const start = (corrects?: ClinicalNote) => setWriting({ corrects });
 
   if (writing)
     return (

@@ -1,14 +1,12 @@
 import { useState } from 'react';
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
-import { recordsApi } from '@/domain/endpoints/records';
 import type { Pet } from '@/domain/schemas/pet';
 import { custodyInput, type CustodyKind } from '@/domain/schemas/record';
 import { nameMoment } from '@/domain/wording';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { useRecord } from '@/hooks/useRecord';
-import { read, save } from '@/repositories/server';
-import { Notice } from '../ui/Badge';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useCustody } from '@/hooks/useRecord';
+import { useRecordWrites } from '@/hooks/useWrites';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
@@ -26,13 +24,19 @@ const KINDS = {
 const schema = z.object({ note: custodyInput.shape.note });
 
 function Handover({ pet, kind, onClose }: { pet: Pet; kind: CustodyKind; onClose(): void }) {
-  const form = useCheckedForm(schema, { note: '' });
-  const submit = form.submit(({ note }) =>
-    save(recordsApi.addCustody, { params: { id: pet.id }, body: { kind, note } }).then(onClose),
-  );
+  const { addCustody } = useRecordWrites();
+  const form = useAppForm({ name: 'custody', subject: `${pet.id} ${kind}`, schema, initial: { note: '' } });
+  const submit = form.submit(({ id, values }) => addCustody(pet.id, { id, kind, ...values }), onClose);
   const { label, icon, look } = KINDS[kind];
   return (
-    <Dialog title={`${label} ${pet.name}`} onClose={onClose}>
+    <Dialog
+      title={`${label} ${pet.name}`}
+      problem={form.screen.problem}
+      onClose={() => {
+        form.discard();
+        onClose();
+      }}
+    >
       <Field
         form={form}
         name="note"
@@ -40,7 +44,7 @@ function Handover({ pet, kind, onClose }: { pet: Pet; kind: CustodyKind; onClose
         autoComplete="off"
         placeholder={kind === 'check_in' ? 'What came with them' : 'Who collected them'}
       />
-      <Notice text={form.screen.problem} />
+
       <Button look={look} icon={icon} label={label} size="large" commits onPress={submit} />
     </Dialog>
   );
@@ -49,7 +53,7 @@ function Handover({ pet, kind, onClose }: { pet: Pet; kind: CustodyKind; onClose
 export function Custody(profile: Profile) {
   const { shop, today } = useCounter();
   const { pet } = profile;
-  const custody = useRecord(`custody ${pet.id}`, () => read(recordsApi.custody, { params: { id: pet.id } }));
+  const custody = useCustody(pet.id);
   const [recording, setRecording] = useState<CustodyKind>();
   const footer = custody.data?.allowed.map((kind, index) => (
     <Button

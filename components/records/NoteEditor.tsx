@@ -1,11 +1,10 @@
 import * as z from 'zod';
-import { recordsApi } from '@/domain/endpoints/records';
 import { typedNumber } from '@/domain/schemas/fields';
 import type { Pet } from '@/domain/schemas/pet';
 import { type ClinicalNote, noteInput, weightKg } from '@/domain/schemas/record';
 import { readNumber } from '@/domain/typed-number';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { save } from '@/repositories/server';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useRecordWrites } from '@/hooks/useWrites';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -35,14 +34,16 @@ interface Props {
 
 /** The draft lives in memory only, and stays through a failed save. */
 export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
-  const form = useCheckedForm(schema, {
-    text: corrects?.text ?? '',
-    weightKg: String(corrects?.weightKg ?? ''),
+  const { addNote } = useRecordWrites();
+  const form = useAppForm({
+    name: 'note',
+    subject: corrects?.id ?? pet.id,
+    schema,
+    initial: { text: corrects?.text ?? '', weightKg: String(corrects?.weightKg ?? '') },
   });
-  const submit = form.submit((note) =>
-    save(recordsApi.addNote, { params: { id: pet.id }, body: { ...note, corrects: corrects?.id } }).then(
-      onClose,
-    ),
+  const submit = form.submit(
+    ({ id, values }) => addNote(pet.id, { id, ...values, corrects: corrects?.id }),
+    onClose,
   );
   return (
     <Screen

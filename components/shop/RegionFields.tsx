@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { toTime } from '@/domain/calendar';
-import type { ReplyOf } from '@/domain/endpoints/endpoint';
-import { shopApi } from '@/domain/endpoints/shop';
 import { currencySign } from '@/domain/money';
 import { searchByName } from '@/domain/search';
-import { useRead } from '@/hooks/useRead';
+import { type Regions, useRegions } from '@/hooks/useShop';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -18,8 +16,6 @@ import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
 import { SearchBox } from '../ui/TextBox';
 import type { ShopForm } from './ShopFields';
-
-type Regions = ReplyOf<typeof shopApi.regions>;
 
 const zoneName = (zone: string) => zone.replace(/_/g, ' ').split('/').reverse().join(', ');
 
@@ -50,7 +46,7 @@ function Finder({ setting, onPick }: { setting: Setting; onPick(value: string): 
   return (
     <>
       <SearchBox label={setting.prompt} value={query} onChangeText={setQuery} />
-      <Loaded from={useRead(shopApi.regions)}>
+      <Loaded from={useRegions()}>
         {(regions) => {
           const all = setting.all(regions);
           const shown = query.trim()

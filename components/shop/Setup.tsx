@@ -1,13 +1,12 @@
 import { useState } from 'react';
+import { useController } from 'react-hook-form';
 import * as z from 'zod';
-import { showToast } from '@/contexts/toast';
-import { shopApi } from '@/domain/endpoints/shop';
+import { takeTill, useSession } from '@/contexts/session';
+import { isRefusal, Refusal } from '@/domain/refusal';
 import { staffInput } from '@/domain/schemas/staff';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
-import { cache } from '@/repositories/cache';
-import { signOut, write } from '@/repositories/server';
-import { takeTill, useSession } from '@/repositories/session';
-import { shopQuery, staffQuery } from '@/repositories/shop';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useSessionActions } from '@/hooks/useSignIn';
+import { useShopWrites } from '@/hooks/useWrites';
 import { hashNewPin } from '@/services/pins';
 import { newPin, NewPinField } from '../access/NewPinField';
 import { Screen } from '../layout/Screen';
@@ -18,35 +17,51 @@ import { Field } from '../ui/Field';
 import { Split } from '../ui/Flow';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
-import { firstDraft, saveLogo, type ShopDraft, shopDraft, withoutStrayRecords } from './draft';
+import { firstDraft, logoImage, shopDraft, withoutStrayRecords } from './draft';
 import { HoursFields } from './HoursFields';
 import { RegionFields } from './RegionFields';
-import { DiscountFields, IdentityFields, RecordFields } from './ShopFields';
+import { DiscountFields, IdentityFields, RecordFields, type ShopForm } from './ShopFields';
 
 const TITLES = ['Set up your shop', 'Opening hours', 'Time and money', 'Member discount', 'You, the owner'];
 
-const ownerDraft = z.object({ name: staffInput.shape.name, pin: newPin });
-
-async function openShop({ logoUrl, ...fields }: ShopDraft, { name, pin }: z.infer<typeof ownerDraft>) {
-  await write(shopApi.create, { body: { ...fields, owner: { name, pinHash: await hashNewPin(pin, []) } } });
-  useSession.setState({ firstRun: true });
-  const [owner] = await cache.fetchQuery(staffQuery);
-  if (owner) takeTill(owner.id);
-  if (logoUrl)
-    await saveLogo(logoUrl).catch(() =>
-      showToast('The logo wasn’t saved. Add it again in Settings.', { kind: 'problem' }),
-    );
-  await cache.invalidateQueries(shopQuery);
-}
+const schema = shopDraft.extend({ step: z.number(), ownerName: staffInput.shape.name, pin: newPin });
 
 export function Setup() {
-  const [step, setStep] = useState(0);
-  const form = useCheckedForm(shopDraft, useState(firstDraft)[0]);
-  const owner = useCheckedForm(ownerDraft, { name: '', pin: '' });
+  const { setUp } = useShopWrites();
+  const { signOut } = useSessionActions();
+  const whole = useAppForm({
+    name: 'shopSetup',
+    schema,
+    initial: { ...useState(firstDraft)[0], step: 0, ownerName: '', pin: '' },
+  });
+  // Its steps are the same fields that Settings shows, which know nothing of the owner.
+  const form = whole as unknown as ShopForm['form'];
+  const { value: step, onChange: setStep } = useController({ control: whole.control, name: 'step' }).field;
   const last = step === TITLES.length - 1;
+
+  const createShop = whole.submit(
+    async ({ id, values: { ownerName, pin, ...draft } }) => {
+      const { logoUrl, ...fields } = withoutStrayRecords(draft);
+      useSession.setState({ setup: 'saving' });
+      return setUp({
+        ...fields,
+        id,
+        logo: logoImage(logoUrl),
+        owner: { name: ownerName, pinHash: await hashNewPin(pin, []) },
+      }).catch((error) => {
+        if (isRefusal(error, 'shop_exists')) useSession.setState({ setup: null });
+        // Its field may be on an earlier step, so the message goes by the button.
+        throw error instanceof Refusal ? new Refusal(error.status, error.code, error.message) : error;
+      });
+    },
+    ([owner]) => {
+      if (owner) takeTill(owner);
+      useSession.setState({ setup: 'services' });
+    },
+  );
   const next = last
-    ? owner.submit((person) => openShop(withoutStrayRecords(form.getValues()), person))
-    : form.submit(async () => setStep(step + 1));
+    ? createShop
+    : async () => (await whole.trigger(shopDraft.keyof().options)) && setStep(step + 1);
 
   return (
     <Screen
@@ -60,8 +75,8 @@ export function Setup() {
           {step === 0 && <Button look="quiet" label="Sign out" onPress={signOut} />}
         </>
       }
-      problem={last && owner.screen.problem}
-      footer={<Button label={last ? 'Create shop' : 'Next'} grow={1} onPress={next} />}
+      problem={last && whole.screen.problem}
+      footer={<Button label={last ? 'Create shop' : 'Next'} grow={1} commits onPress={next} />}
     >
       {step === 0 && <IdentityFields form={form} />}
       {step === 0 && <RecordFields form={form} />}
@@ -71,13 +86,13 @@ export function Setup() {
       {last && (
         <Split>
           <Card grow style={{ justifyContent: 'center' }}>
-            <Field form={owner} name="name" label="Your name" autoCapitalize="words" />
+            <Field form={whole} name="ownerName" label="Your name" autoCapitalize="words" />
             <Text quiet>
               Your PIN unlocks the counter and opens Settings. You can give each of your staff their own
               later.
             </Text>
           </Card>
-          <NewPinField form={owner} label="Choose your PIN" />
+          <NewPinField form={whole} label="Choose your PIN" />
         </Split>
       )}
     </Screen>

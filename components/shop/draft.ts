@@ -1,9 +1,7 @@
 import countryToCurrency, { type Countries } from 'country-to-currency';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as z from 'zod';
-import { shopApi } from '@/domain/endpoints/shop';
 import { keepsRecords, shopFields } from '@/domain/schemas/shop';
-import { write } from '@/repositories/server';
 
 /** The shop as Setup and Settings edit it. `logoUrl` is a data address while a new logo waits to be saved. */
 export const shopDraft = shopFields.extend({ logoUrl: z.string().nullable() });
@@ -45,5 +43,4 @@ const currencyOfRegion = (region: string | null) => countryToCurrency[region as 
 export const withoutStrayRecords = (draft: ShopDraft): ShopDraft =>
   keepsRecords(draft.type) ? draft : { ...draft, clinicalEnabled: false, custodyEnabled: false };
 
-export const saveLogo = (logoUrl: string | null) =>
-  write(shopApi.setLogo, { body: { image: logoUrl?.slice(NEW_LOGO.length) ?? null } });
+export const logoImage = (logoUrl: string | null) => logoUrl?.slice(NEW_LOGO.length) ?? null;

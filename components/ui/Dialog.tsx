@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { ProblemContext } from '@/contexts/toast';
 import { useHardwareInput } from '@/hooks/useHardwareInput';
+import { useNoReply } from '@/hooks/useNoReply';
 import { scans } from '@/services/key-reader';
 import { radii } from '@/theme/tokens';
 import { Notice } from './Badge';
@@ -15,10 +16,12 @@ import { Text } from './Text';
 export function Dialog({
   title,
   dismiss = 'Go back',
+  problem: given,
   onClose,
   children,
-}: PropsWithChildren<{ title: string; dismiss?: string; onClose(): void }>) {
+}: PropsWithChildren<{ problem?: string; title: string; dismiss?: string; onClose(): void }>) {
   const { colors } = useLook();
+  const noReply = useNoReply();
   const [problem, setProblem] = useState<string>();
   useHardwareInput(scans, true, () => setProblem('Finish this first, then scan again.'));
   return (
@@ -39,7 +42,7 @@ export function Dialog({
               {title}
             </Text>
             <ProblemContext value={setProblem}>{children}</ProblemContext>
-            <Notice text={problem} />
+            <Notice text={noReply ?? given ?? problem} tone={noReply ? 'gold' : 'red'} />
             <Button look="quiet" label={dismiss} commits onPress={onClose} />
           </Card>
           <HardwareKeys />

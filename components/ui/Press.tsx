@@ -1,9 +1,11 @@
 import { type ReactNode, useContext, useRef, useState } from 'react';
 import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { noteActivity } from '@/contexts/activity';
 import { useQuestion } from '@/contexts/question';
 import { explain, ProblemContext } from '@/contexts/toast';
 import { feelTap } from '@/services/haptics';
+import { onReplyLost } from '@/services/send-write';
 import { armDoubleTapGuard, isDoubleTap } from './double-tap-guard';
 
 export interface PressProps extends AccessibilityProps {
@@ -36,8 +38,17 @@ export function Press({
     if (commits) armDoubleTapGuard(pageX, pageY);
     else armDoubleTapGuard();
     feelTap();
+    noteActivity();
     // Only a wait long enough to notice gets a spinner, and waiting for an answer in a dialog is not one.
     const spinner = setTimeout(() => setBusy(!useQuestion.getState().open), 200);
+    function release() {
+      stopWaiting();
+      clearTimeout(spinner);
+      if (working.current) setBusy(false);
+      working.current = false;
+    }
+    // After a lost reply it is safe to press again, and the wait may be long.
+    const stopWaiting = onReplyLost(release);
     try {
       const outcome = onPress();
       working.current = outcome instanceof Promise;
@@ -45,9 +56,7 @@ export function Press({
     } catch (error) {
       report(explain(error));
     } finally {
-      clearTimeout(spinner);
-      if (working.current) setBusy(false);
-      working.current = false;
+      release();
     }
   }
 

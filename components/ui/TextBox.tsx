@@ -1,5 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { noteActivity } from '@/contexts/activity';
 import { useLook } from '@/contexts/look';
 import { useScanInField } from '@/hooks/useScanInField';
 import { radii } from '@/theme/tokens';
@@ -42,6 +43,7 @@ export function TextBox({ label, icon, wrong, end, multiline, keepsScans, ...res
         multiline={multiline}
         maxFontSizeMultiplier={MOST_FONT_SCALE}
         placeholderTextColor={colors.quiet}
+        onChange={noteActivity}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={[

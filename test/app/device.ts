@@ -18,9 +18,10 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-crypto', () => {
-  const { createHash, randomUUID } = jest.requireActual('node:crypto');
+  const { createHash, randomBytes, randomUUID } = jest.requireActual('node:crypto');
   return {
     randomUUID,
+    getRandomBytes: randomBytes,
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     digestStringAsync: async (algorithm, text) => createHash(algorithm).update(text).digest('hex'),
   };

@@ -136,6 +136,18 @@ export async function openCounter(page, { token }, path = '/', pin = PINS.owner)
   await expect(control(page, 'Forgot PIN')).toBeHidden();
 }
 
+/** A phone that already holds this member's card. */
+export async function openCard(phone, shop, { membership, token, name }) {
+  const cards = [{ id: membership.id, token, shopId: shop.id, shopName: shop.name, memberName: name }];
+  await keep(phone, 'wagtill.cards', JSON.stringify({ state: { cards }, version: 0 }));
+  await phone.goto('/card');
+}
+
+/** Each step is a control to tap, or a function of the page. */
+export async function perform(page, steps) {
+  for (const step of steps) await (typeof step === 'function' ? step(page) : tap(page, step));
+}
+
 export async function joinOn(phone, shop, name = 'Zoë Martin', [pet, ...others] = ['Nala']) {
   await phone.goto(shop.joinUrl);
   await fill(phone, { 'Your name': name, Phone: '07700 900123', 'Pet’s name': pet });

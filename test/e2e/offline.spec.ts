@@ -2,6 +2,7 @@ import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setOwnerPassword } from '@/api/auth/accounts';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
+import { offersApi } from '@/domain/endpoints/offers';
 import { PINS } from '../support/world';
 import {
   cached,
@@ -136,8 +137,10 @@ test('offline, codes and offers say "Needs internet" and are never queued', asyn
   await fill(page, { Title: 'Muddy Tuesday' });
   await tap(page, 'Choose times', '14:00', 'Publish');
   await see(page, 'Needs internet');
-  expect(await stored(page)).not.toContain('Muddy');
+  expect(await stored(page)).not.toContain('wagtill.queue');
   await context.setOffline(false);
+  await expect(text(page, 'Needs internet')).toBeHidden();
+  expect((await shop.tablet(offersApi.list)).items).toEqual([]);
   await tap(page, 'Publish');
   await see(page, 'Muddy Tuesday is live.');
 });

@@ -3,7 +3,7 @@ import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
 import { shopApi } from '@/domain/endpoints/shop';
 import { shopFields } from '../support/world';
-import { openCounter, see, tap } from './fixtures';
+import { openCounter, perform, see, tap } from './fixtures';
 
 const SIZES = [
   [1180, 820],
@@ -76,7 +76,7 @@ export async function play({ stage, proof, steps, onPhone }, page, world, look) 
   await page.setViewportSize(sizes[0]);
   await page.emulateMedia({ reducedMotion: 'reduce' });
   await STAGES[stage](page, world, await world.newAccount());
-  for (const step of steps) await (typeof step === 'function' ? step(page) : tap(page, step));
+  await perform(page, steps);
   await see(page, proof);
   await page.mouse.move(0, 0);
   await page.locator('[data-paper-ripple]').last().waitFor({ state: 'detached' });

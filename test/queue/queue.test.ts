@@ -132,9 +132,10 @@ test('a sent tap stays in storage until the server’s answer is stored too', as
   expect(storage.held.size).toBe(0);
 });
 
-test('a damaged entry is left where it is, and does not stop the others', async () => {
+test('a damaged entry is reported and left where it is, and does not stop the others', async () => {
   const storage = mapStorage([['wagtill.queue.shop.broken', '{"version":1,"ke']]);
-  const { add, line } = await open({ storage });
+  const { add, line, queue } = await open({ storage });
+  expect(queue.state.getState().unreadable).toEqual(['wagtill.queue.shop.broken']);
   await add('a');
   expect([line.asked, [...storage.held.keys()]]).toEqual([['a'], ['wagtill.queue.shop.broken']]);
 });

@@ -1,25 +1,38 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useRef } from 'react';
 import { WhenScreen } from '@/components/diary/WhenScreen';
 import { WithBooking } from '@/components/diary/WithBooking';
-import { diaryApi } from '@/domain/endpoints/diary';
-import { saveAndLeave } from '@/repositories/server';
+import { useCounter } from '@/contexts/counter';
+import { dayOf, type Instant } from '@/domain/calendar';
+import { isRefusal } from '@/domain/refusal';
+import type { DiaryEntry } from '@/domain/schemas/booking';
+import { useDiaryWrites } from '@/hooks/useWrites';
+
+function Moving({ entry }: { entry: DiaryEntry }) {
+  const { shop } = useCounter();
+  const writes = useDiaryWrites();
+  // The booking as staff have seen it: at first, or once they have been told of another tablet's change.
+  const seen = useRef(entry.changeId);
+
+  const move = (startAt: Instant, changeId: string) =>
+    writes.move(entry.id, { startAt, changeId, follows: seen.current }).catch(async (error) => {
+      if (isRefusal(error, 'booking_changed')) seen.current = (await writes.reload(entry.id)).changeId;
+      throw error;
+    });
+
+  return (
+    <WhenScreen
+      title={`Move ${entry.pet.name}’s booking`}
+      verb="Move to"
+      from={dayOf(shop, entry.startAt)}
+      memberId={entry.memberId}
+      petId={entry.petId}
+      service={{ id: entry.serviceId, durationMin: entry.durationMin }}
+      moving={entry}
+      onSave={move}
+    />
+  );
+}
 
 export default function MoveBooking() {
-  const { day } = useLocalSearchParams<{ day?: string }>();
-  return (
-    <WithBooking>
-      {(entry) => (
-        <WhenScreen
-          title={`Move ${entry.pet.name}’s booking`}
-          verb="Move to"
-          from={day}
-          memberId={entry.memberId}
-          petId={entry.petId}
-          service={{ id: entry.serviceId, durationMin: entry.durationMin }}
-          moving={entry}
-          onSave={(startAt) => saveAndLeave(diaryApi.move, { params: { id: entry.id }, body: { startAt } })}
-        />
-      )}
-    </WithBooking>
-  );
+  return <WithBooking>{(entry) => <Moving entry={entry} />}</WithBooking>;
 }

@@ -10,10 +10,10 @@ import { Logo } from '@/components/ui/Logo';
 import { EmptyNotice } from '@/components/ui/States';
 import { SearchBox } from '@/components/ui/TextBox';
 import { useCounter } from '@/contexts/counter';
+import { useSession } from '@/contexts/session';
 import { sortBy } from '@/domain/lists';
 import type { Item } from '@/domain/schemas/catalogue';
 import { searchByName } from '@/domain/search';
-import { useSession } from '@/repositories/session';
 
 const ITEM_TYPES = { service: 'Services', product: 'Products' };
 const ABOUT = {
@@ -22,13 +22,13 @@ const ABOUT = {
 };
 
 function finishSetup() {
-  useSession.setState({ firstRun: false });
+  useSession.setState({ setup: null });
   router.replace('/');
 }
 
 export default function Catalogue() {
   const { shop, services, products } = useCounter();
-  const firstRun = useSession((session) => session.firstRun);
+  const firstRun = useSession((session) => session.setup === 'services');
   const [itemType, setItemType] = useState<keyof typeof ITEM_TYPES>('service');
   const [query, setQuery] = useState('');
   const items: Item[] = itemType === 'service' ? services : products;

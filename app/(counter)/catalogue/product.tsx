@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useWatch } from 'react-hook-form';
 import { ItemEditor } from '@/components/catalogue/ItemEditor';
 import { PackDays } from '@/components/catalogue/PackDays';
@@ -9,37 +8,41 @@ import { Split } from '@/components/ui/Flow';
 import { Tick } from '@/components/ui/Tick';
 import { useCounter } from '@/contexts/counter';
 import { barcode } from '@/domain/barcode';
-import { productsApi } from '@/domain/endpoints/catalogue';
 import { moneyText } from '@/domain/money';
 import { packDays, productFields } from '@/domain/schemas/catalogue';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useEdited } from '@/hooks/useEdited';
 import { useLeave } from '@/hooks/useLeave';
-import { save } from '@/repositories/server';
+import { useCatalogueWrites } from '@/hooks/useWrites';
 
 export default function ProductForm() {
   const { shop, products } = useCounter();
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const item = products.find((product) => product.id === id);
+  const item = useEdited(products);
+  const writes = useCatalogueWrites();
   const leave = useLeave();
-  const form = useCheckedForm(
-    productFields.extend({ ...typedPrice(shop.currency), defaultPackDays: packDays, barcode }),
-    {
+  const form = useAppForm({
+    name: item ? 'product' : 'newProduct',
+    subject: item?.id,
+    schema: productFields.extend({ ...typedPrice(shop.currency), defaultPackDays: packDays, barcode }),
+    initial: {
       name: item?.name ?? '',
       priceCents: item ? moneyText(item.priceCents, shop.currency) : '',
       isFood: item?.isFood ?? false,
       barcode: item?.barcode ?? '',
       defaultPackDays: item?.defaultPackDays ?? 30,
     },
-  );
+  });
   const isFood = useWatch({ control: form.control, name: 'isFood' });
 
-  const submit = form.submit(async (fields) => {
-    const body = isFood ? fields : { ...fields, defaultPackDays: null };
-    await (item
-      ? save(productsApi.update, { params: { id: item.id }, body })
-      : save(productsApi.create, { body }));
-    leave();
-  });
+  const submit = form.submit(
+    ({ id, values, changes }) => {
+      const pack = { defaultPackDays: isFood ? values.defaultPackDays : null };
+      return item
+        ? writes.update(item, { ...changes, ...('isFood' in changes && pack) })
+        : writes.addProduct({ id, ...values, ...pack });
+    },
+    () => leave(),
+  );
 
   return (
     <ItemEditor itemType="product" item={item} onSave={submit} {...form.screen}>

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { ItemEditor } from '@/components/catalogue/ItemEditor';
 import { PriceField, typedPrice } from '@/components/catalogue/PriceField';
 import { Card } from '@/components/ui/Card';
@@ -8,13 +7,13 @@ import { Split } from '@/components/ui/Flow';
 import { Stepper } from '@/components/ui/Stepper';
 import { Tick } from '@/components/ui/Tick';
 import { useCounter } from '@/contexts/counter';
-import { servicesApi } from '@/domain/endpoints/catalogue';
 import { moneyText } from '@/domain/money';
 import { BATH_KINDS, serviceFields, type ServiceKind } from '@/domain/schemas/catalogue';
 import { KIND_WORDS, nameDuration, TENTH_IS_FREE } from '@/domain/wording';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useEdited } from '@/hooks/useEdited';
 import { useLeave } from '@/hooks/useLeave';
-import { save } from '@/repositories/server';
+import { useCatalogueWrites } from '@/hooks/useWrites';
 
 const KINDS = optionsOf(KIND_WORDS);
 const BLANK = { name: '', kind: 'bath', durationMin: 45, priceCents: '', earnsStamp: true } as const;
@@ -24,20 +23,19 @@ export default function ServiceForm() {
     shop: { currency },
     services,
   } = useCounter();
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const item = services.find((service) => service.id === id);
+  const item = useEdited(services);
+  const writes = useCatalogueWrites();
   const leave = useLeave();
-  const form = useCheckedForm(
-    serviceFields.extend(typedPrice(currency)),
-    item ? { ...item, priceCents: moneyText(item.priceCents, currency) } : BLANK,
-  );
-
-  const submit = form.submit(async (body) => {
-    await (item
-      ? save(servicesApi.update, { params: { id: item.id }, body })
-      : save(servicesApi.create, { body }));
-    leave();
+  const form = useAppForm({
+    name: item ? 'service' : 'newService',
+    subject: item?.id,
+    schema: serviceFields.extend(typedPrice(currency)),
+    initial: item ? { ...item, priceCents: moneyText(item.priceCents, currency) } : BLANK,
   });
+  const submit = form.submit(
+    ({ id, values, changes }) => (item ? writes.update(item, changes) : writes.addService({ id, ...values })),
+    () => leave(),
+  );
 
   function setKind(kind: ServiceKind) {
     form.setValue('kind', kind, { shouldDirty: true });

@@ -5,30 +5,34 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
 import { showToast } from '@/contexts/toast';
-import { membersApi } from '@/domain/endpoints/members';
 import { contactWithPets, draftOf } from '@/domain/pet-draft';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { useLeave } from '@/hooks/useLeave';
-import { cacheMember } from '@/repositories/roster';
-import { write } from '@/repositories/server';
+import { useMemberWrites } from '@/hooks/useWrites';
 
 export default function AddMember() {
   const { then, day } = useLocalSearchParams<{ then?: 'purchase' | 'booking'; day?: string }>();
   const leave = useLeave();
-  const form = useCheckedForm(contactWithPets, { name: '', phone: '', email: '', pets: [draftOf()] });
-
-  const submit = form.submit(async (body) => {
-    const member = await write(membersApi.create, { body });
-    cacheMember(member);
-    showToast(`${member.name} is a member.`);
-    leave(() =>
-      router.replace(
-        then === 'booking'
-          ? { pathname: '/booking/new', params: { memberId: member.id, day } }
-          : `/${then ? 'purchase' : 'members'}/${member.id}`,
-      ),
-    );
+  const { add } = useMemberWrites();
+  const form = useAppForm({
+    name: 'newMember',
+    schema: contactWithPets,
+    initial: { name: '', phone: '', email: '', pets: [draftOf()] },
   });
+
+  const submit = form.submit(
+    ({ id, values }) => add({ id, ...values }),
+    (member) => {
+      showToast(`${member.name} is a member.`);
+      leave(() =>
+        router.replace(
+          then === 'booking'
+            ? { pathname: '/booking/new', params: { memberId: member.id, day } }
+            : `/${then ? 'purchase' : 'members'}/${member.id}`,
+        ),
+      );
+    },
+  );
 
   return (
     <Screen

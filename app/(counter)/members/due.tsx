@@ -7,14 +7,12 @@ import { ListRow } from '@/components/ui/ListRow';
 import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
-import { remindersApi } from '@/domain/endpoints/reminders';
 import { dotted, nameDay, reminderSentence } from '@/domain/wording';
-import { usePages } from '@/hooks/useRead';
-import { read } from '@/repositories/server';
+import { useDueReminders } from '@/hooks/useReminders';
 
 export default function DueThisWeek() {
   const { shop, today } = useCounter();
-  const due = usePages(['due'], (cursor) => read(remindersApi.due, { query: { cursor } }));
+  const due = useDueReminders();
   return (
     <Screen title="Due this week" fixed>
       <Loaded from={due}>

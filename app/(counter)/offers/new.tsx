@@ -7,25 +7,29 @@ import { Missing } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { instantAt, toMinutes } from '@/domain/calendar';
-import { offersApi } from '@/domain/endpoints/offers';
 import { freeTimesToday } from '@/domain/offers';
 import { openingOn } from '@/domain/slots';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { useDiary } from '@/hooks/useDiary';
 import { useLeave } from '@/hooks/useLeave';
 import { useShopToday } from '@/hooks/useOffers';
-import { save } from '@/repositories/server';
+import { useOfferWrites } from '@/hooks/useWrites';
 
 export default function NewOffer() {
   const { shop, services, today } = useCounter();
   const [timing, setTiming] = useState(false);
   const leave = useLeave();
-  const form = useCheckedForm(offerDraft, {
-    title: '',
-    serviceId: services.find(({ archived }) => !archived)?.id ?? null,
-    discountPct: Math.max(20, shop.memberDiscountPct + 10),
-    slotTimes: [],
-    endsAt: toMinutes(openingOn(shop.hours, today).at(-1)?.close ?? '24:00'),
+  const writes = useOfferWrites();
+  const form = useAppForm({
+    name: 'newOffer',
+    schema: offerDraft,
+    initial: {
+      title: '',
+      serviceId: services.find(({ archived }) => !archived)?.id ?? null,
+      discountPct: Math.max(20, shop.memberDiscountPct + 10),
+      slotTimes: [],
+      endsAt: toMinutes(openingOn(shop.hours, today).at(-1)?.close ?? '24:00'),
+    },
   });
   const [serviceId, ticked] = useWatch({ control: form.control, name: ['serviceId', 'slotTimes'] });
   const diary = useShopToday();
@@ -33,13 +37,14 @@ export default function NewOffer() {
   const slotTimes = free?.filter((time) => ticked.includes(time)) ?? [];
   const source = useDiary(today);
 
-  const publish = form.submit(async ({ endsAt, ...terms }) => {
-    await save(offersApi.create, {
-      body: { ...terms, slotTimes, expiresAt: instantAt(shop, today, endsAt) },
-    });
-    showToast(`${terms.title} is live.`);
-    leave();
-  });
+  const publish = form.submit(
+    ({ id, values: { endsAt, ...terms } }) =>
+      writes.publish({ id, ...terms, slotTimes, expiresAt: instantAt(shop, today, endsAt) }),
+    () => {
+      showToast(`${form.getValues('title').trim()} is live.`);
+      leave();
+    },
+  );
 
   if (!timing) {
     return (
@@ -49,6 +54,7 @@ export default function NewOffer() {
         footer={
           <Button
             label="Choose times"
+            commits
             grow={1}
             onPress={async () => setTiming(await form.trigger(['title', 'serviceId', 'discountPct']))}
           />

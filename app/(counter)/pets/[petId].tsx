@@ -15,18 +15,17 @@ const TABS = {
 
 export default function PetScreen() {
   const { shop } = useCounter();
-  const { holds, obtain } = useRole();
+  const { holder } = useRole();
   const [scope, setScope] = useState<Scope>(() =>
-    !shop.custodyEnabled || (shop.clinicalEnabled && holds('clinician')) ? 'clinical' : 'custody',
+    !shop.custodyEnabled || (shop.clinicalEnabled && holder('clinician')) ? 'clinical' : 'custody',
   );
-  const open = async (wanted: Scope) =>
-    (wanted === 'custody' || (await obtain('clinician'))) && setScope(wanted);
+
   const tabs = (
     <Chips
       fill
       options={scopesOf(shop).map((value) => ({ value, ...TABS[value] }))}
       value={scope}
-      onChange={open}
+      onChange={setScope}
     />
   );
   return (
@@ -35,7 +34,7 @@ export default function PetScreen() {
         scope === 'custody' ? (
           <Custody pet={pet} member={member} tabs={tabs} />
         ) : (
-          <RoleGate role="clinician">
+          <RoleGate role="clinician" onBack={shop.custodyEnabled ? () => setScope('custody') : undefined}>
             <Clinical pet={pet} member={member} tabs={tabs} />
           </RoleGate>
         )

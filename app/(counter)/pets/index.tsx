@@ -9,19 +9,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/States';
 import { SearchBox } from '@/components/ui/TextBox';
 import { useCounter } from '@/contexts/counter';
-import { recordsApi } from '@/domain/endpoints/records';
 import { sortBy } from '@/domain/lists';
 import { matches, memberSearchText, searchTerms } from '@/domain/search';
 import { describePet } from '@/domain/wording';
 import { useMemberSearch } from '@/hooks/useMembers';
-import { useRecord } from '@/hooks/useRecord';
-import { read } from '@/repositories/server';
+import { usePetsInCare } from '@/hooks/useRecord';
 
 export default function Pets() {
   const { shop, today } = useCounter();
   const [query, setQuery] = useState('');
   const search = useMemberSearch(query);
-  const inCare = useRecord('in care', () => read(recordsApi.inCare)).data?.items;
+  const inCare = usePetsInCare().data?.items;
 
   const rows = useMemo(() => {
     const terms = searchTerms(query);

@@ -4,20 +4,22 @@ import { Tiles, tileTo } from '@/components/ui/Tile';
 import { useCounter } from '@/contexts/counter';
 import { confirm } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
-import { shopApi } from '@/domain/endpoints/shop';
 import { plural } from '@/domain/wording';
-import { save, signOut } from '@/repositories/server';
-
-async function rotateJoinQr() {
-  const warning =
-    'Every poster and print of the old QR stops working. Members and pet tags are not affected.';
-  if (!(await confirm('Make a new join QR?', warning, 'Make a new QR'))) return;
-  await save(shopApi.rotateJoinToken);
-  showToast('The new join QR is ready. Print a poster from New Member.');
-}
+import { useSessionActions } from '@/hooks/useSignIn';
+import { useShopWrites } from '@/hooks/useWrites';
 
 export default function Settings() {
+  const { rotateJoinToken } = useShopWrites();
+  const { signOut } = useSessionActions();
   const { shop, staff, queue } = useCounter();
+
+  async function rotateJoinQr() {
+    const warning =
+      'Every poster and print of the old QR stops working. Members and pet tags are not affected.';
+    if (!(await confirm('Make a new join QR?', warning, 'Make a new QR'))) return;
+    await rotateJoinToken();
+    showToast('The new join QR is ready. Print a poster from New Member.');
+  }
 
   async function leave() {
     const unsent = queue.state.getState().items.length;

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import * as z from 'zod';
 import { newPin, NewPinField } from '@/components/access/NewPinField';
 import { Screen } from '@/components/layout/Screen';
@@ -8,44 +8,51 @@ import { Choice, Field } from '@/components/ui/Field';
 import { Column, Split } from '@/components/ui/Flow';
 import { Tick } from '@/components/ui/Tick';
 import { useCounter } from '@/contexts/counter';
-import { staffApi } from '@/domain/endpoints/staff';
+import { withoutId } from '@/domain/lists';
 import { keepsRecords } from '@/domain/schemas/shop';
 import { ROLES, staffInput } from '@/domain/schemas/staff';
 import { ROLE_WORDS } from '@/domain/wording';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useEdited } from '@/hooks/useEdited';
 import { useLeave } from '@/hooks/useLeave';
 import { useRemove } from '@/hooks/useRemove';
-import { save } from '@/repositories/server';
+import { useStaffWrites } from '@/hooks/useWrites';
 import { hashNewPin } from '@/services/pins';
 
 const keptOrNewPin = z.string().regex(/^(\d{4})?$/, 'Choose four digits, or none to keep the PIN');
 
 export default function StaffForm() {
   const { shop, staff } = useCounter();
-  const { id } = useLocalSearchParams<{ id?: string }>();
-  const person = staff.find((each) => each.id === id);
-  const remove = useRemove(staffApi.remove);
+  const person = useEdited(staff);
+  const [bringingBack] = useState(person?.active === false);
+  const writes = useStaffWrites();
+  const remove = useRemove();
   const schema = staffInput.omit({ pinHash: true }).extend({ pin: person?.active ? keptOrNewPin : newPin });
   const leave = useLeave();
-  const form = useCheckedForm(schema, { name: person?.name ?? '', role: person?.role ?? 'staff', pin: '' });
+  const form = useAppForm({
+    name: person ? 'staff' : 'newStaff',
+    subject: person?.id,
+    schema,
+    initial: { name: person?.name ?? '', role: person?.role ?? 'staff', pin: '' },
+  });
   const roles = ROLES.filter(
     (role) => role !== 'clinician' || keepsRecords(shop.type) || role === person?.role,
   );
 
-  const submit = form.submit(async ({ pin, ...fields }) => {
-    const hashed = () =>
-      hashNewPin(
-        pin,
-        staff.filter((each) => each !== person),
-      );
-    if (person)
-      await save(staffApi.update, {
-        params: { id: person.id },
-        body: { ...fields, active: true, pinHash: pin ? await hashed() : undefined },
-      });
-    else await save(staffApi.create, { body: { ...fields, pinHash: await hashed() } });
-    leave();
-  });
+  const submit = form.submit(
+    async ({ id, values: { pin, ...fields }, changes: { name, role } }) => {
+      const hashed = () => hashNewPin(pin, withoutId(staff, person?.id ?? id));
+      if (person)
+        await writes.update(person.id, {
+          name,
+          role,
+          active: bringingBack || undefined,
+          pinHash: pin ? await hashed() : undefined,
+        });
+      else await writes.add({ id, ...fields, pinHash: await hashed() });
+    },
+    () => leave(),
+  );
 
   return (
     <Screen
@@ -57,13 +64,11 @@ export default function StaffForm() {
             look="warning"
             icon="trash-outline"
             label="Delete"
-            onPress={async () => (await remove(person.id, person.name)) && leave()}
+            onPress={async () => (await remove.person(person)) && leave()}
           />
         )
       }
-      footer={
-        <Button label={person?.active === false ? 'Bring back' : 'Save'} grow={1} commits onPress={submit} />
-      }
+      footer={<Button label={bringingBack ? 'Bring back' : 'Save'} grow={1} commits onPress={submit} />}
     >
       <Split>
         <Card grow>

@@ -9,15 +9,14 @@ import { Section } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { confirm } from '@/contexts/question';
-import { meApi } from '@/domain/endpoints/me';
 import { scopesOf } from '@/domain/schemas/permission';
 import type { Pet } from '@/domain/schemas/pet';
 import { goBack } from '@/hooks/useLeave';
-import type { OwnCard } from '@/hooks/useOwnCard';
-import { callAsMember } from '@/repositories/wallet';
+import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 
 function Details({ card }: { card: OwnCard }) {
-  const { shop, member, pets, token } = card;
+  const { shop, member, pets } = card;
+  const writes = useCardWrites(card);
   const [editing, setEditing] = useState<'contact' | { pet?: Pet }>();
   const close = () => setEditing(undefined);
   const leave = async () =>
@@ -25,31 +24,21 @@ function Details({ card }: { card: OwnCard }) {
       `Leave ${shop.name}?`,
       'Your bookings, codes, reminders and permissions there end. Your stamps are kept in case you come back.',
       'Leave the shop',
-    )) && callAsMember(token, meApi.leave, { params: { shopId: shop.id } });
+    )) && writes.leave();
 
   if (editing === 'contact')
-    return (
-      <ContactEditor
-        own
-        member={member}
-        onSave={(body) => callAsMember(token, meApi.update, { body })}
-        onClose={close}
-      />
-    );
-  if (editing) {
-    const { pet } = editing;
+    return <ContactEditor own member={member} onSave={writes.update} onClose={close} />;
+  if (editing)
     return (
       <PetEditor
-        pet={pet}
-        onSave={(body) =>
-          pet
-            ? callAsMember(token, meApi.updatePet, { params: { id: pet.id }, body })
-            : callAsMember(token, meApi.addPet, { body })
-        }
+        own
+        memberId={member.id}
+        pet={editing.pet}
+        onAdd={writes.addPet}
+        onChange={writes.updatePet}
         onClose={close}
       />
     );
-  }
   return (
     <Screen
       title="Pets and privacy"

@@ -1,31 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
-import { DeadEnd } from '@/components/card/DeadEnd';
+import * as z from 'zod';
 import { BrandScreen } from '@/components/layout/BrandScreen';
 import { Button } from '@/components/ui/Button';
 import { EmptyNotice } from '@/components/ui/States';
-import { joinApi } from '@/domain/endpoints/join';
-import { callAsMember, keepCard } from '@/repositories/wallet';
-import { isFinal } from '@/services/http';
+import { useAppForm } from '@/hooks/useAppForm';
+import { useJoinWrites } from '@/hooks/useOwnCard';
+import { attemptOf } from '@/services/ids';
 
 export default function ClaimLink() {
   const { linkToken } = useLocalSearchParams<{ linkToken: string }>();
-  const [refusal, setRefusal] = useState<string>();
-
+  const { claimCard } = useJoinWrites();
+  const form = useAppForm({ name: 'linkPhone', subject: linkToken, schema: z.object({}), initial: {} });
   // It takes a tap, because a camera's preview of the page must not spend the link.
-  async function claim() {
-    try {
-      keepCard(await callAsMember(null, joinApi.claimLink, { body: { linkToken } }));
-      router.replace('/card');
-    } catch (error) {
-      if (!isFinal(error)) throw error;
-      setRefusal(error.message);
-    }
-  }
+  const claim = form.submit(
+    ({ id }) => claimCard({ linkToken, attempt: attemptOf(id) }),
+    () => router.replace('/card'),
+  );
 
-  if (refusal) return <DeadEnd title="This link didn’t work" body={refusal} />;
   return (
-    <BrandScreen footer={<Button label="Open my card" grow={1} onPress={claim} />}>
+    <BrandScreen
+      problem={form.screen.problem}
+      footer={<Button label="Open my card" grow={1} onPress={claim} />}
+    >
       <EmptyNotice
         icon="phone-portrait-outline"
         title="Your card, on this phone"

@@ -1,19 +1,15 @@
 import { ContactEditor } from '@/components/members/ContactEditor';
 import { WithMember } from '@/components/members/WithMember';
-import { membersApi } from '@/domain/endpoints/members';
 import { useLeave } from '@/hooks/useLeave';
-import { save } from '@/repositories/server';
+import { useMemberWrites } from '@/hooks/useWrites';
 
 export default function EditMember() {
+  const { update } = useMemberWrites();
   const leave = useLeave();
   return (
     <WithMember>
       {(member) => (
-        <ContactEditor
-          member={member}
-          onSave={(body) => save(membersApi.update, { params: { id: member.id }, body })}
-          onClose={leave}
-        />
+        <ContactEditor member={member} onSave={(body) => update(member.id, body)} onClose={leave} />
       )}
     </WithMember>
   );

@@ -4,17 +4,15 @@ import { Screen } from '@/components/layout/Screen';
 import { BookingHistory, PurchaseHistory, StampHistory } from '@/components/members/History';
 import { Chips, optionsOf } from '@/components/ui/Chips';
 import { Loaded } from '@/components/ui/States';
-import { membersApi } from '@/domain/endpoints/members';
 import { firstName } from '@/domain/wording';
-import { useMember } from '@/hooks/useMembers';
-import { useRead } from '@/hooks/useRead';
+import { useHistory, useMember } from '@/hooks/useMembers';
 
 const VIEWS = { stamps: StampHistory, bookings: BookingHistory, purchases: PurchaseHistory };
 
 export default function MemberHistory() {
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
   const member = useMember(memberId).data;
-  const history = useRead(membersApi.history, { params: { id: memberId } });
+  const history = useHistory(memberId);
   const [view, setView] = useState<keyof typeof VIEWS>('stamps');
   const View = VIEWS[view];
   return (

@@ -9,25 +9,29 @@ import { Chips } from '@/components/ui/Chips';
 import { Choice, Field } from '@/components/ui/Field';
 import { Split } from '@/components/ui/Flow';
 import { Stepper } from '@/components/ui/Stepper';
-import { membersApi } from '@/domain/endpoints/members';
 import { type Member, stampAdjustment } from '@/domain/schemas/member';
 import { addStamps, stampsOn } from '@/domain/stamps';
 import { firstName } from '@/domain/wording';
-import { useCheckedForm } from '@/hooks/useCheckedForm';
+import { useAppForm } from '@/hooks/useAppForm';
 import { useLeave } from '@/hooks/useLeave';
-import { cacheMember } from '@/repositories/roster';
-import { write } from '@/repositories/server';
+import { useMemberWrites } from '@/hooks/useWrites';
 
 const REASONS = ['Paper card', 'Mistake', 'Goodwill'].map((value) => ({ value, label: value }));
 
 function Adjustment({ member: { id, name, stampCard } }: { member: Member }) {
   const leave = useLeave();
-  const form = useCheckedForm(stampAdjustment, { stamps: 0, reason: '' });
-  const stamps = useWatch({ control: form.control, name: 'stamps' });
-  const submit = form.submit(async (body) => {
-    cacheMember(await write(membersApi.adjustStamps, { params: { id }, body }));
-    leave();
+  const { adjustStamps } = useMemberWrites();
+  const form = useAppForm({
+    name: 'stamps',
+    subject: id,
+    schema: stampAdjustment,
+    initial: { stamps: 0, reason: '' },
   });
+  const stamps = useWatch({ control: form.control, name: 'stamps' });
+  const submit = form.submit(
+    (entry) => adjustStamps(id, { id: entry.id, ...entry.values }),
+    () => leave(),
+  );
   return (
     <Screen
       title={`Adjust ${firstName(name)}’s stamps`}
