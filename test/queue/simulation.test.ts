@@ -1,11 +1,13 @@
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { createAccounts } from '@/api/auth/accounts';
 import { createMemoryStore } from '@/dev/memory-store';
 import { seeded } from '@/dev/random';
 import { toTime } from '@/domain/calendar';
 import { servicesApi } from '@/domain/endpoints/catalogue';
 import { shopApi } from '@/domain/endpoints/shop';
+import { takings } from '@/domain/sales';
 import { createWorld, MORNING } from '../support/world';
+import { installApp } from './device';
 import { expectedBooks } from './model';
 import { simulatedTablet } from './simulated-tablet';
 
@@ -13,9 +15,7 @@ const FIRST_SEED = Number(process.env.FIRST_SEED ?? 0);
 const SEEDS = Number(process.env.SEEDS ?? 150);
 const STEPS = 50;
 
-// The simulation decides when a queue runs, so that a seed always plays out the same way.
-beforeEach(() => vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] }));
-afterEach(() => vi.useRealTimers());
+const apps = [await installApp(), await installApp()];
 
 async function actualBooks(store, shop, member, taps) {
   const theirs = { memberId: member.id };
@@ -110,7 +110,10 @@ async function simulate(world, store, seed, tally) {
     newKey: () =>
       `${String(random.below(1e8)).padStart(8, '0')}-0000-4000-8000-${String(keys++).padStart(12, '0')}`,
   };
-  const tablets = [await simulatedTablet(stage, shop.ana.id), await simulatedTablet(stage, shop.ben.id)];
+  const tablets = [
+    await simulatedTablet(stage, apps[0], shop.ana.id),
+    await simulatedTablet(stage, apps[1], shop.ben.id),
+  ];
   for (let step = 0; step < STEPS; step++) {
     world.pass(random.below(4));
     if (random.chance(0.15)) await meddle(stage, members);
@@ -118,6 +121,18 @@ async function simulate(world, store, seed, tally) {
   }
   const left = [await tablets[0].heal(), await tablets[1].heal()];
 
+  const screens = [await tablets[0].finish(), await tablets[1].finish()];
+  for (const { diary, sales, memberOf, items } of screens) {
+    expect(
+      [diary, takings(sales), members.map(({ id }) => memberOf(id).stampCard), items.bath],
+      `seed ${seed}: the screens agree with the server`,
+    ).toEqual([
+      await shop.diary(),
+      takings(await shop.sales()),
+      await Promise.all(members.map(shop.card)),
+      (await shop.tablet(servicesApi.list)).items[0],
+    ]);
+  }
   const applied = [...stage.taken.keys()];
   for (const [index, { confirmed }] of tablets.entries()) {
     const notSaved = left[index].filter(({ refusal }) => refusal).map(({ key }) => key);

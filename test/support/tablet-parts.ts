@@ -5,6 +5,8 @@ export function mapStorage(entries = []) {
     beforeWrite: () => undefined,
     getAllKeys: async () => [...storage.held.keys()].sort(),
     multiGet: async (keys) => keys.map((key) => [key, storage.held.get(key) ?? null]),
+    getItem: async (key) => storage.held.get(key) ?? null,
+    setItem: async (key, value) => void storage.held.set(key, value),
     async multiSet(pairs) {
       for (const [key, value] of pairs) {
         storage.beforeWrite('set');
