@@ -1,4 +1,5 @@
 import compress from '@fastify/compress';
+import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
@@ -53,11 +54,13 @@ export async function buildServer(deps: ServerDeps, { webRoot, appOrigins, ...op
   if (appOrigins) {
     await app.register(cors, {
       origin: appOrigins,
+      credentials: true,
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       exposedHeaders: [SERVER_TIME_HEADER],
       maxAge: 600,
     });
   }
+  await app.register(cookie);
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   await app.register(rateLimit, {
     global: false,

@@ -1,5 +1,5 @@
 import type { DiaryQueries } from './diary/queries';
-import type { MemberQueries } from './members/queries';
+import type { MemberQueries, SearchQueries } from './members/queries';
 import type { tables } from './postgres/tables';
 import type { RecordQueries } from './records/queries';
 import type { ReminderQueries } from './reminders/queries';
@@ -15,7 +15,6 @@ export interface Tests<Value> {
   lt?: Value;
   /** Null, or at most this. */
   notAfter?: Value;
-  containsAll?: readonly string[];
 }
 
 /** Each field equals its value or passes its tests. */
@@ -47,7 +46,15 @@ export type Tables = { [Name in keyof Rows]: Table<Rows[Name]> };
  * one table and gains no operators. Whatever joins, counts, sums or writes many rows is a feature's named query.
  */
 export interface Db
-  extends Tables, DiaryQueries, MemberQueries, RecordQueries, ReminderQueries, SaleQueries, ShopQueries {}
+  extends
+    Tables,
+    DiaryQueries,
+    MemberQueries,
+    RecordQueries,
+    ReminderQueries,
+    SaleQueries,
+    SearchQueries,
+    ShopQueries {}
 
 export interface Transaction extends Db {
   /** Waits for the shop's other writers and raises its revision. */
@@ -70,13 +77,11 @@ export function conditionsOf(where: object): Condition[] {
     if (value === undefined) throw new Error(`The filter on ${field} has no value`);
     if (value === null) return [{ field, test: 'isNull', value }];
     if (typeof value !== 'object') return [{ field, test: 'is', value }];
-    return (Object.entries(value) as [keyof Tests<unknown>, unknown][]).flatMap(([test, operand]) =>
-      (test === 'containsAll' ? (operand as unknown[]) : [operand]).map((each) => ({
-        field,
-        test,
-        value: each,
-      })),
-    );
+    return (Object.entries(value) as [keyof Tests<unknown>, unknown][]).map(([test, operand]) => ({
+      field,
+      test,
+      value: operand,
+    }));
   });
 }
 

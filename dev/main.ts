@@ -3,7 +3,7 @@ import { randomCode } from '@/api/secrets';
 import { buildServer } from '@/api/server';
 import { type ServerDeps, systemClock } from '@/api/server-deps';
 import { stopWith } from '@/api/settings';
-import { copyScannerEngine } from '@/scripts/scanner-engine';
+import { writePublicFiles } from '@/scripts/public-files';
 import { DEMO_CODE, seedDemo } from './demo/seed';
 import { startExpo } from './expo';
 import { FIXED_TOKEN, fixedOwner, TEST_LOGIN } from './fixed-owner';
@@ -51,7 +51,7 @@ async function main() {
     appOrigins: [counter, `http://127.0.0.1:${APP_PORT}`, deps.publicUrl],
   });
   await app.listen({ host: HOST, port: Number(PORT) });
-  await copyScannerEngine();
+  await writePublicFiles();
   await startExpo({ host: HOST, port: Number(APP_PORT), apiUrl });
 
   const about = [

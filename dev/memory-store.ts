@@ -27,7 +27,6 @@ const TESTS: Record<Condition['test'], (held: string | null, value: never) => bo
   gte: (held, value: string) => held !== null && held >= value,
   lt: (held, value: string) => held !== null && held < value,
   notAfter: (held, value: string) => held === null || held <= value,
-  containsAll: (held, value) => held !== null && held.includes(value),
 };
 
 function passing(where: object) {

@@ -22,6 +22,7 @@ export const FORMS = {
   newOffer: { saves: 'new' },
   note: { saves: 'new', secret: true },
   custody: { saves: 'new', secret: true },
+  consent: { saves: 'changes', secret: true },
   join: { saves: 'new' },
   linkPhone: { saves: 'new' },
   ownContact: { saves: 'changes' },

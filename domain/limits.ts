@@ -10,6 +10,8 @@ export const LIMITS = {
   quantity: 99,
   packDays: 365,
   petsPerMember: 20,
+  cardsPerPhone: 20,
+  waitingPhones: 20,
   usualItems: 24,
   pageSize: 100,
   cachedMembers: 2000,

@@ -1,6 +1,8 @@
 import * as z from 'zod';
-import { day } from './schemas/fields';
-import { contact } from './schemas/member';
+import { LIMITS } from './limits';
+import { day, optionalLine } from './schemas/fields';
+import { contact, shopContact } from './schemas/member';
+import { SCOPES } from './schemas/permission';
 import { type Pet, petInput } from './schemas/pet';
 
 /** A birth date is typed in three boxes, so that 01/02 is never ambiguous. The form holds them as "year-month-day". */
@@ -28,5 +30,17 @@ export const draftOf = (pet?: Pet): z.input<typeof petDraft> => ({
   birthDate: pet?.birthDate ?? '',
 });
 
-/** A new member's form, at the counter and on the join page. */
-export const contactWithPets = contact.extend({ pets: z.array(petDraft) });
+const optionalPet = petDraft
+  .extend({ name: optionalLine(LIMITS.nameLength) })
+  .refine(({ name, breed, birthDate }) => name || !(breed || birthDate), {
+    path: ['name'],
+    error: 'Enter the pet’s name',
+  });
+
+/** A new member's form at the counter, where a name is enough. */
+export const counterEnrolment = shopContact.extend({
+  pets: z.array(optionalPet).transform((pets) => pets.filter(({ name }) => name)),
+});
+
+/** The join page's form. */
+export const joinDraft = contact.extend({ pets: z.array(petDraft), permissions: z.array(z.enum(SCOPES)) });

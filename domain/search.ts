@@ -13,35 +13,28 @@ const PLAIN: Record<string, string> = {
   œ: 'oe',
   þ: 'th',
   ς: 'σ',
+  // Arabic letters that people type for one another.
+  '\u0671': '\u0627',
+  '\u0649': '\u064a',
+  '\u06cc': '\u064a',
+  '\u0629': '\u0647',
+  '\u06a9': '\u0643',
 };
 
-/** Text without its case, accents or apostrophes. */
+const KATAKANA_TO_HIRAGANA = -0x60;
+
+/** Text without its case, accents, Arabic marks or apostrophes, and with one kind of kana. */
 export const fold = (text: string) =>
   text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f'’]/g, '')
-    .replace(/[øłđðħıßæœþς]/g, (letter) => PLAIN[letter] ?? letter);
+    .replace(/[\u0300-\u036f\u0640\u064b-\u065f\u0670'’]/g, '')
+    .replace(/[øłđðħıßæœþςٱىیةک]/g, (letter) => PLAIN[letter] ?? letter)
+    .replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_TO_HIRAGANA));
 
-export const digitsOf = (phone: string) => phone.replace(/\D/g, '');
-
-/** The pieces that a match must all contain. A phone number loses its punctuation. */
-export const searchTerms = (query: string): string[] =>
-  fold(query)
-    .replace(
-      /(^|\s)([+(]*\d[\d\s()./-]*)(?=\s|$)/g,
-      (_, space: string, number: string) => space + digitsOf(number),
-    )
-    .split(/[\s,-]+/)
-    .filter(Boolean);
+export const sameName = (a: { name: string }, b: { name: string }) => fold(a.name) === fold(b.name);
 
 export const matches = (text: string, terms: readonly string[]) => terms.every((term) => text.includes(term));
-
-/** What a member is found by, on the server and on the tablet. */
-export const memberSearchText = (
-  member: { name: string; phone: string },
-  pets: readonly { name: string; tagCode: string }[],
-) => fold([member.name, digitsOf(member.phone), ...pets.flatMap((pet) => [pet.name, pet.tagCode])].join(' '));
 
 /** The items whose name has every word of the query. */
 export function searchByName<T extends { name: string }>(items: readonly T[], query: string): T[] {

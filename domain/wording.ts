@@ -5,6 +5,7 @@ import { type Day, dayOf, type Instant, shiftDay, timeOf, type Zoned } from './c
 import type { BookingStatus } from './schemas/booking';
 import type { ServiceKind } from './schemas/catalogue';
 import type { StampCard } from './schemas/member';
+import type { Scope } from './schemas/permission';
 import type { Pet, Species } from './schemas/pet';
 import type { Purchase } from './schemas/purchase';
 import type { ReminderKind } from './schemas/reminder';
@@ -119,3 +120,14 @@ export const petNames = (pets: readonly Pet[]) =>
 
 /** "Beagle · Marta Silva", without the parts that are missing. */
 export const dotted = (...parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+export const SCOPE_WORDS: Record<Scope, { label: string; hint: string }> = {
+  clinical: { label: 'Allow clinical records', hint: 'Health notes and weight' },
+  custody: { label: 'Allow custody records', hint: 'Check-ins and check-outs' },
+};
+
+export const recordsPromise = (shopName: string) =>
+  `${shopName} can read and add to these records only while you allow it. Withdrawing hides them from the shop. It does not delete them.`;
+
+export const midStayWarning = (petName: string, shopName: string) =>
+  `${petName} is checked in at ${shopName} now. Staff will no longer see which pet that is, or be able to record the check-out.`;

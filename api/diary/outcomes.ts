@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { checkMove, isLive, isPaid, LIVE_STATUSES } from '@/domain/bookings';
-import { earlier } from '@/domain/calendar';
+import { CANCEL_HOURS, checkMove, isLive, isPaid, LIVE_STATUSES } from '@/domain/bookings';
+import { earlier, plusMinutes } from '@/domain/calendar';
 import { applyToBooking, applyToLedger, type OutcomeChange } from '@/domain/ledger';
 import { upsert } from '@/domain/lists';
 import { mayTakeOffer, termsOf } from '@/domain/offers';
@@ -59,9 +59,15 @@ export async function setStatus(
 }
 
 /** For a member who leaves or a pet that is gone. Cancelling moves no stamp; the caller sees to the reminders. */
-export async function cancelUpcoming(context: ShopContext, whose: { memberId: string; petId?: string }) {
+export async function cancelUpcoming(
+  context: ShopContext,
+  whose: { memberId: string; petId?: string },
+  by: 'member' | 'staff',
+) {
   const { db, shop, now } = context;
-  const upcoming = { ...whose, shopId: shop.id, status: 'booked', startAt: { gte: now } } as const;
+  // Neither is a way round the limit on a member's cancelling.
+  const from = by === 'member' ? plusMinutes(now, CANCEL_HOURS * 60) : now;
+  const upcoming = { ...whose, shopId: shop.id, status: 'booked', startAt: { gte: from } } as const;
   const cancelled = { status: 'cancelled', changeId: randomUUID(), changedAt: now, updatedBy: null } as const;
   await flagPayments(
     context,

@@ -2,7 +2,7 @@ import type { DiaryEntry } from '@/domain/schemas/booking';
 import { found, type ShopContext } from '../shop-context';
 import type { Range, Rows, Where } from '../store';
 
-/** The shop's bookings, each with its service as it was booked. A former member's pet is as it was when they left. */
+/** The shop's bookings, each with its service as it was booked.  */
 export async function readDiary(
   { db, shop }: ShopContext,
   where: Where<Rows['bookings']>,
@@ -10,7 +10,6 @@ export async function readDiary(
 ): Promise<DiaryEntry[]> {
   const entries = await db.diary({ ...where, shopId: shop.id }, range);
   for (const entry of entries) {
-    entry.pet = entry.member.petsOnLeaving.find(({ id }) => id === entry.petId) ?? entry.pet;
     entry.service = { ...entry.service, name: entry.serviceName, priceCents: entry.priceCents };
   }
   return entries;

@@ -3,6 +3,7 @@ import { type Access, type Endpoint, isWrite } from '@/domain/endpoints/endpoint
 import { forbidden, Refusal } from '@/domain/refusal';
 import { id } from '@/domain/schemas/fields';
 import { mayActAs, type Role } from '@/domain/schemas/staff';
+import type { CardRecord } from '../members/queries';
 import { sha256 } from '../secrets';
 import type { ServerDeps } from '../server-deps';
 import { type ShopContext, shopContext } from '../shop-context';
@@ -11,17 +12,21 @@ import { describeFault } from './errors';
 import { keyOf, writeContextFor } from './idempotency';
 import type { Caller, Route, StaffCaller } from './route';
 
+export const cardMoved = (status: number) =>
+  new Refusal(status, 'card_moved', 'This card has moved to another phone.');
 const signedOut = () => new Refusal(401, 'signed_out', 'Please sign in again.');
 
-export async function memberWithToken(db: Db, token: string | null) {
-  const member = token && (await db.members.first({ tokenHash: sha256(token) }));
-  if (!member) throw signedOut();
-  return member;
+/** The cards that a member's token opens. */
+export async function cardsWithToken(db: Db, token: string | null) {
+  const cards = token ? await db.cardsOf(sha256(token)) : [];
+  if (cards.length === 0) throw signedOut();
+  if (cards.every(({ card }) => card.moved)) throw cardMoved(401);
+  return cards;
 }
 
 export type Identity = {
   token: string | null;
-  member?: Rows['members'];
+  cards?: CardRecord[];
   accountId?: string;
   bodyHash?: string;
 };
@@ -34,7 +39,7 @@ export async function identify(
 ): Promise<Identity> {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? null;
   if (access === 'public') return { token };
-  if (access === 'member') return { token, member: await memberWithToken(store, token) };
+  if (access === 'member') return { token, cards: await cardsWithToken(store, token) };
   const accountId = token && (await signIn.accountOf(token));
   if (!accountId) throw signedOut();
   return { token, accountId };

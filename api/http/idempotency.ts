@@ -48,10 +48,15 @@ export function keyOf(request: FastifyRequest) {
 }
 
 export const writeContextFor =
-  (request: FastifyRequest, { bodyHash, member }: Identity) =>
+  (request: FastifyRequest, { bodyHash, cards }: Identity) =>
   (context: ShopContext): WriteContext => {
     const { db, shop } = context;
-    const target = JSON.stringify([request.method, request.routeOptions.url, request.params, member?.id]);
+    const target = JSON.stringify([
+      request.method,
+      request.routeOptions.url,
+      request.params,
+      cards?.[0]?.card.tokenHash,
+    ]);
 
     async function remembered(
       key: string | undefined,

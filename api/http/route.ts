@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import type { Instant } from '@/domain/calendar';
 import type { Endpoint, ParsedOf, ReplyOf } from '@/domain/endpoints/endpoint';
+import type { CardRecord } from '../members/queries';
 import type { ServerDeps } from '../server-deps';
 import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
@@ -17,7 +18,8 @@ export interface Caller {
 }
 
 export interface MemberCaller extends Caller {
-  member: Rows['members'];
+  /** With any that have moved to another phone. */
+  cards: CardRecord[];
 }
 
 export interface StaffCaller extends Caller, WriteContext {

@@ -1,43 +1,44 @@
 import { randomUUID } from 'node:crypto';
 import { plusMinutes } from '@/domain/calendar';
-import { conflict, Refusal } from '@/domain/refusal';
+import { forbidden, Refusal } from '@/domain/refusal';
+import type { Staff } from '@/domain/schemas/staff';
 import type { Caller } from '../http/route';
-import { withShop } from '../me/profile-lock';
+import { inLockedShop } from '../me/cards';
+import { petsOf } from '../members/contact';
 import { activeMembership } from '../members/view';
 import { newLinkToken, newToken, sha256 } from '../secrets';
 import { found, type ShopContext } from '../shop-context';
-import { welcome } from './join';
+import { insertCard, welcome } from './join';
 
-const LINK_MINUTES = 10;
+export const LINK_MINUTES = 10;
 
-/** A shop could scan the link itself, so it must not open anything that was closed to that shop. */
-async function checkLinkable(context: ShopContext, memberId: string) {
-  const { db, shop } = context;
-  if ((await activeMembership(context, memberId)).shared)
-    throw conflict(
-      'link_refused',
-      'This member has joined another shop too, so a phone cannot be linked from here.',
+/** Whoever holds the card can grant again, and that could be staff on a phone of their own. */
+export async function checkMayLink(context: ShopContext, { role }: Pick<Staff, 'role'>, memberId: string) {
+  if (role === 'owner') return;
+  const petId = { in: (await petsOf(context, memberId)).map(({ id }) => id) };
+  if (await context.db.permissions.first({ petId, shopId: context.shop.id, granted: false }))
+    throw forbidden(
+      'needs_owner',
+      'A permission was withdrawn on this card, so linking a phone takes the owner’s PIN.',
     );
-  const pets = await db.pets.find({ memberId }, { only: ['id'] });
-  if (
-    await db.permissions.first({ petId: { in: pets.map(({ id }) => id) }, shopId: shop.id, granted: false })
-  ) {
-    throw conflict(
-      'link_refused',
-      'This member has withdrawn a permission, so a phone cannot be linked from here.',
-    );
-  }
 }
 
-export async function offerLink(context: ShopContext, staffId: string, memberId: string) {
+/** Puts this shop's card on a phone. Any earlier phone loses it, with its notifications, and keeps its other cards. */
+export async function moveCard(context: ShopContext, memberId: string, tokenHash: string) {
+  await context.db.cards.update({ memberId, shopId: context.shop.id }, { moved: true, pushToken: null });
+  await insertCard(context, memberId, tokenHash);
+}
+
+export async function offerLink(context: ShopContext, staff: Staff, memberId: string) {
   const { db, shop, now } = context;
-  await checkLinkable(context, memberId);
+  await activeMembership(context, memberId);
+  await checkMayLink(context, staff, memberId);
   const linkToken = newLinkToken();
   const link = {
     id: randomUUID(),
     shopId: shop.id,
     memberId,
-    staffId,
+    staffId: staff.id,
     tokenHash: sha256(linkToken),
     createdAt: now,
     expiresAt: plusMinutes(now, LINK_MINUTES),
@@ -54,23 +55,23 @@ export async function claimLink(caller: Caller, linkToken: string, attempt = new
     'old_link',
     'This link has been used or is too old. Ask at the counter for a new one.',
   );
-  const link = await caller.deps.store.phoneLinks.first({ tokenHash: sha256(linkToken) });
-  if (!link) throw spent;
+  const offered = await caller.deps.store.phoneLinks.first({ tokenHash: sha256(linkToken) });
+  if (!offered) throw spent;
   const token = sha256(linkToken + attempt);
 
-  return withShop(caller, link.memberId, link.shopId, async (context) => {
+  return inLockedShop(caller, offered.shopId, async (context) => {
     const { db, now } = context;
-    if (!(await db.members.first({ id: link.memberId, tokenHash: sha256(token) }))) {
-      if (
-        !(await db.phoneLinks.update({ id: link.id, usedAt: null, expiresAt: { gt: now } }, { usedAt: now }))
-      )
-        throw spent;
-      await checkLinkable(context, link.memberId);
-      // The earlier phone loses its sign-in and its notifications.
-      await context.once(() =>
-        db.members.update({ id: link.memberId }, { tokenHash: sha256(token), pushToken: null }),
+    if (!(await db.cards.first({ tokenHash: sha256(token), shopId: offered.shopId, moved: false }))) {
+      const link = await db.phoneLinks.first({ id: offered.id, usedAt: null, expiresAt: { gt: now } });
+      if (!link) throw spent;
+      await checkMayLink(
+        context,
+        found(await db.staff.first({ id: link.staffId }), 'Staff member'),
+        link.memberId,
       );
+      await db.phoneLinks.update({ id: link.id }, { usedAt: now });
+      await context.once(() => moveCard(context, link.memberId, sha256(token)));
     }
-    return welcome(context, found(await db.members.first({ id: link.memberId }), 'Member'), token);
+    return welcome(caller, context, token);
   });
 }

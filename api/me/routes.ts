@@ -1,85 +1,68 @@
 import { meApi } from '@/domain/endpoints/me';
-import { byName } from '@/domain/search';
+import { notFound } from '@/domain/refusal';
 import { giveCode } from '../codes/codes';
 import { bookOnce } from '../diary/booking';
-import { type MemberCaller, OK, route } from '../http/route';
+import { OK, route } from '../http/route';
+import { setCardCookie } from '../join/cookies';
 import { endMembership } from '../members/leave';
-import { addPet, changeContact, updatePet } from '../members/profile';
+import { petOfShop } from '../members/pets';
+import type { CardRecord } from '../members/queries';
 import { setPermission } from '../records/permissions';
 import { found, shopContext } from '../shop-context';
 import { bookOwn, cancelOwn } from './bookings';
-import { withProfile, withShop } from './profile-lock';
-import { cardSummary, freeSlots, memberShopContext, ownBooking, wholeCard } from './shop-view';
-
-async function profileOf({ deps: { store }, member }: MemberCaller) {
-  const pets = byName(await store.pets.find({ memberId: member.id }));
-  return {
-    member,
-    pets,
-    permissions: await store.permissions.find({ petId: { in: pets.map(({ id }) => id) } }),
-  };
-}
+import { inLockedShop, memberShopContext, openCards, withCard } from './cards';
+import { addOwnPet, profileOf, removeOwnPet, updateOwnContact, updateOwnPet } from './profile';
+import { cardSummary, freeSlots, ownBooking, wholeCard } from './shop-view';
 
 export const meRoutes = [
-  route(meApi.profile, profileOf),
-
-  route(meApi.update, async (caller, { body }) => {
-    await withProfile(caller, caller.member.id, (profile) =>
-      profile.once(() => changeContact(profile, body)),
-    );
-    return profileOf({ ...caller, member: { ...caller.member, ...body } });
+  route(meApi.profile, ({ deps, cards }) => profileOf(deps.store, cards)),
+  route(meApi.update, (caller, { body }) => updateOwnContact(caller, body)),
+  route(meApi.setPushToken, (caller, { body }) => {
+    const [{ card }] = caller.cards as [CardRecord];
+    return inLockedShop(caller, card.shopId, ({ db, once }) =>
+      once(() => db.cards.update({ tokenHash: card.tokenHash, moved: false }, body)),
+    ).then(() => OK);
   }),
-  route(meApi.setPushToken, (caller, { body }) =>
-    withProfile(caller, caller.member.id, ({ db, once, memberId }) =>
-      once(() => db.members.update({ id: memberId }, body)),
-    ).then(() => OK),
-  ),
-  route(meApi.addPet, (caller, { body }) =>
-    withProfile(caller, caller.member.id, (profile) => addPet(profile, body)),
-  ),
-  route(meApi.updatePet, (caller, { params, body }) =>
-    withProfile(caller, caller.member.id, (profile) => updatePet(profile, params.id, body)),
-  ),
-  route(meApi.setPermission, (caller, { body }) =>
-    withShop(caller, caller.member.id, body.shopId, async (context) => {
-      const { granted, ...which } = body;
-      await context.once(() => setPermission(context, caller.member.id, body));
+  route(meApi.addPet, (caller, { body }) => addOwnPet(caller, body)),
+  route(meApi.updatePet, (caller, { params, body }) => updateOwnPet(caller, params.id, body)),
+  route(meApi.removePet, (caller, { params }) => removeOwnPet(caller, params.id).then(() => OK)),
+  route(meApi.setPermission, (caller, { body: { granted, ...which } }) =>
+    withCard(caller, which.shopId, async (context, memberId) => {
+      if ((await petOfShop(context, which.petId)).memberId !== memberId) throw notFound('Pet');
+      await context.once(() => setPermission(context, { ...which, granted, method: 'phone' }));
       return found(await context.db.permissions.first(which), 'Permission');
     }),
   ),
 
-  route(meApi.shops, async ({ deps: { store }, member, now }) => ({
-    items: (await store.shopsOf(member.id)).map(({ shop, membership }) =>
-      cardSummary(shopContext(store, shop, now), membership),
+  route(meApi.shops, ({ deps, cards, now }) => ({
+    items: openCards(cards).map(({ shop, membership }) =>
+      cardSummary(shopContext(deps.store, shop, now), membership),
     ),
   })),
-
-  route(meApi.card, async (caller, { params }) => {
-    const { context, membership } = await memberShopContext(caller, params.shopId);
-    return wholeCard(context, membership);
+  route(meApi.card, (caller, { params }) => {
+    const { context, ...held } = memberShopContext(caller, params.shopId);
+    setCardCookie(caller, String(caller.token));
+    return wholeCard(context, held);
   }),
-
   route(meApi.leave, async (caller, { params: { shopId } }) => {
-    const memberId = caller.member.id;
-    if (!(await caller.deps.store.memberships.first({ memberId, shopId, status: 'left' })))
-      await withShop(caller, memberId, shopId, (context) =>
-        context.once(() => endMembership(context, memberId)),
+    if (
+      !caller.cards.some(
+        ({ card, membership }) => card.shopId === shopId && !card.moved && membership.status === 'left',
+      )
+    )
+      await withCard(caller, shopId, (context, memberId) =>
+        context.once(() => endMembership(context, memberId, 'member')),
       );
     return OK;
   }),
 
-  route(meApi.slots, async (caller, { params, query }) => ({
-    items: await freeSlots(
-      (await memberShopContext(caller, params.shopId)).context,
-      caller.member.id,
-      query.serviceId,
-      query.date,
-    ),
-  })),
-
+  route(meApi.slots, async (caller, { params, query }) => {
+    const { context, card } = memberShopContext(caller, params.shopId);
+    return { items: await freeSlots(context, card.memberId, query.serviceId, query.date) };
+  }),
   route(meApi.book, (caller, { params, body: { id: name, ...body } }) =>
-    withShop(caller, caller.member.id, params.shopId, async (context) => {
-      const input = { ...body, memberId: caller.member.id };
+    withCard(caller, params.shopId, async (context, memberId) => {
+      const input = { ...body, memberId };
       return ownBooking(
         context,
         await bookOnce(context, { ...input, id: name }, (id) => bookOwn(context, id, input)),
@@ -87,18 +70,16 @@ export const meRoutes = [
     }),
   ),
   route(meApi.cancel, async (caller, { params }) => {
-    const { id, shopId, memberId } = found(
-      await caller.deps.store.bookings.first({ id: params.id, memberId: caller.member.id }),
-      'Booking',
-    );
-    return withShop(caller, memberId, shopId, async (context) => {
+    const { id, shopId } = found(await caller.deps.store.bookings.first({ id: params.id }), 'Booking');
+    return withCard(caller, shopId, async (context, memberId) => {
+      found(await context.db.bookings.first({ id, memberId }), 'Booking');
       await context.once(() => cancelOwn(context, id));
       return ownBooking(context, id);
     });
   }),
   route(meApi.claim, (caller, { params, body }) =>
-    withShop(caller, caller.member.id, params.shopId, (context) =>
-      giveCode(context, caller.deps.randomDigits, caller.member.id, body.offerId),
+    withCard(caller, params.shopId, (context, memberId) =>
+      giveCode(context, caller.deps.randomDigits, memberId, body.offerId),
     ),
   ),
 ];

@@ -1,5 +1,6 @@
 import { BOOK_AHEAD_DAYS, cancelUntil, isPaid, paidCents } from '@/domain/bookings';
 import { type Day, dayOf, plusDays } from '@/domain/calendar';
+import { LIMITS } from '@/domain/limits';
 import { indexById } from '@/domain/lists';
 import { isCodeValid, offerAt, remainingSlots, termsOf } from '@/domain/offers';
 import { type Price, priceOf } from '@/domain/pricing';
@@ -9,19 +10,14 @@ import { slotsOn } from '@/domain/slots';
 import { cardOf } from '@/domain/stamps';
 import { bookableService, bookingsOn } from '../diary/booking';
 import { readDiary } from '../diary/read';
-import type { MemberCaller } from '../http/route';
-import { activeMembership, viewMember } from '../members/view';
+import type { CardRecord } from '../members/queries';
+import { viewMember } from '../members/view';
 import { liveOffers, offerView, shopToday } from '../offers/offers';
 import { pendingReminders } from '../reminders/refresh';
 import { shopFront } from '../shop/shop';
-import { found, type ShopContext, shopContext } from '../shop-context';
+import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
-
-/** A desk for reading, at a shop where the caller is an active member. */
-export async function memberShopContext({ deps: { store }, member, now }: MemberCaller, shopId: string) {
-  const context = shopContext(store, found(await store.shops.first({ id: shopId }), 'Member'), now);
-  return { context, membership: await activeMembership(context, member.id) };
-}
+import { profileAt } from './profile';
 
 export const cardSummary = (context: ShopContext, { stamps, freeUsed }: Rows['memberships']) => ({
   shop: shopFront(context.shop),
@@ -50,8 +46,10 @@ export async function ownBookings({ db, shop }: ShopContext, entries: readonly D
 export const ownBooking = async (context: ShopContext, id: string) =>
   found((await ownBookings(context, await readDiary(context, { id })))[0], 'Booking');
 
-export async function wholeCard(context: ShopContext, membership: Rows['memberships']) {
+export async function wholeCard(context: ShopContext, held: CardRecord) {
   const { db, now } = context;
+  const { membership } = held;
+  const profile = await profileAt(db, held);
   const { memberId, shopId } = membership;
   const today = await shopToday(context);
   const codes = await db.codes.find({ memberId, shopId, expiresAt: { gt: now } });
@@ -68,6 +66,14 @@ export async function wholeCard(context: ShopContext, membership: Rows['membersh
   const used = [...sales, ...codes.filter((code) => !isCodeValid(code, now))].map(({ offerId }) => offerId);
   return {
     ...cardSummary(context, membership),
+    ...profile,
+    permissionLog: await db.permissionLog.find(
+      { petId: { in: profile.pets.map(({ id }) => id) }, shopId },
+      { orderBy: ['revision', 'id'], descending: true, limit: LIMITS.pageSize },
+    ),
+    petsInCare: profile.pets
+      .filter(({ lastCustody, stayDismissed }) => lastCustody === 'check_in' && !stayDismissed)
+      .map(({ id }) => id),
     services: byName(today.services),
     bookings: await ownBookings(context, bookings),
     reminders: await pendingReminders(context, { memberId }),

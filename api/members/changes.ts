@@ -22,7 +22,13 @@ async function wholeRoster(context: ShopContext) {
   const missing = new Set(due.map(({ memberId }) => memberId));
   for (const { memberId } of recent) missing.delete(memberId);
   const others = await db.memberships.find({ ...active, memberId: { in: [...missing] } });
-  return { whole: true, items: await viewMembers(context, [...recent, ...others]), left: [] };
+  const erased = await db.memberships.find({ shopId: shop.id, erased: true }, { only: ['memberId'] });
+  return {
+    whole: true,
+    items: await viewMembers(context, [...recent, ...others]),
+    left: [],
+    erased: erased.map(({ memberId }) => memberId),
+  };
 }
 
 export async function changesSince(context: ShopContext, since: number | undefined) {
@@ -40,6 +46,7 @@ export async function changesSince(context: ShopContext, since: number | undefin
       context,
       changed.filter(({ status }) => status === 'active'),
     ),
+    erased: changed.filter(({ erased }) => erased).map(({ memberId }) => memberId),
     left: changed.filter(({ status }) => status === 'left').map(({ memberId }) => memberId),
   };
 }

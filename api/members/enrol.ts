@@ -1,131 +1,119 @@
 import { randomUUID } from 'node:crypto';
+import type { Instant } from '@/domain/calendar';
 import { sortBy } from '@/domain/lists';
+import { memberSearchText, searchColumns, searchTerms } from '@/domain/member-search';
+import { phoneKeyOf } from '@/domain/phones';
 import { conflict } from '@/domain/refusal';
+import { petsAtHome } from '@/domain/sales';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { PetInput } from '@/domain/schemas/pet';
-import { digitsOf, fold } from '@/domain/search';
-import type { WriteContext } from '../http/idempotency';
+import { sameName } from '@/domain/search';
 import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
-import { changeContact, changePet, insertPets, syncMemberships } from './profile';
+import { petsOf, saveMember } from './contact';
+import { changePet, insertMissingPets, insertPets, type NewPet } from './pets';
 
-/** The memberships with this name and number. Two people may share a number. */
-export async function namesakes(
-  { db, shop }: ShopContext,
-  { name, phone }: ContactInput,
-  status: 'active' | 'left',
-) {
-  const digits = digitsOf(phone);
-  const members = await db.memberships.find({
-    shopId: shop.id,
-    status,
-    searchText: { containsAll: [digits] },
-  });
-  return members.filter((member) => fold(member.name) === fold(name) && digitsOf(member.phone) === digits);
+type Person = Pick<ContactInput, 'name'> & Partial<ContactInput>;
+
+/**
+ * The member or former member whom these details describe: the same name and number or, where either has no number, the
+ * same name and a pet's. Two people may share a number.
+ */
+export async function knownAs(context: ShopContext, { name, phone = '' }: Person, pets: readonly PetInput[]) {
+  const { db, shop } = context;
+  const phoneKey = phoneKeyOf(phone, shop.country);
+  const candidates = await db.membershipsNamed(shop.id, memberSearchText({ name, phone: '' }, []).trimEnd());
+  const sharesPet = ({ searchText }: Rows['memberships']) =>
+    pets.some((pet) =>
+      searchText.slice(searchText.indexOf('|')).includes(` ${searchTerms(pet.name, null).join(' ')} `),
+    );
+  return sortBy(candidates, ({ status }) => status).find((known) =>
+    phoneKey && known.phoneKey ? phoneKey === known.phoneKey : sharesPet(known),
+  );
 }
 
-export async function startMembership(
-  { db, shop, now }: ShopContext,
-  { id: memberId, name, phone, email }: Rows['members'],
-) {
-  await db.memberships.insert({
-    id: randomUUID(),
-    shopId: shop.id,
-    memberId,
-    joinedAt: now,
-    status: 'active',
-    lastSeenAt: now,
-    revision: shop.revision,
-    shared: false,
-    name,
-    phone,
-    email,
-    searchText: '',
-    stamps: 0,
-    freeUsed: 0,
-    foodPets: {},
-    lastBought: {},
-    petsOnLeaving: [],
-  });
-}
-
-/** Makes a new member of this shop. One added at the counter has no token until a phone is linked. */
-export async function enrol(
-  context: ShopContext,
-  { name, phone, email = '' }: ContactInput,
+export const membershipRow = (
+  { shop, now }: { shop: Pick<Rows['shops'], 'id' | 'revision' | 'country'>; now: Instant },
+  memberId: string,
+  { name, phone = '', email = '' }: Person,
   pets: readonly PetInput[],
-  tokenHash: string | null,
-  id: string = randomUUID(),
-) {
-  const member: Rows['members'] = {
-    id,
-    userId: randomUUID(),
-    name,
-    phone,
-    email,
-    pushToken: null,
-    tokenHash,
-    createdAt: context.now,
-  };
-  await context.db.members.insert(member);
-  await insertPets(context, member.id, pets);
-  await startMembership(context, member);
-  await syncMemberships([context], member.id);
-  return member;
+): Rows['memberships'] => ({
+  id: randomUUID(),
+  shopId: shop.id,
+  memberId,
+  joinedAt: now,
+  status: 'active',
+  lastSeenAt: now,
+  revision: shop.revision,
+  name,
+  phone,
+  email,
+  ...searchColumns({ name, phone }, pets, shop.country),
+  mergedInto: null,
+  erased: false,
+  stamps: 0,
+  freeUsed: 0,
+  foodPets: {},
+  lastBought: {},
+});
+
+/** Makes someone a member of this shop, under an id that they may already have in another. */
+export async function enrol(context: ShopContext, id: string, person: Person, pets: readonly NewPet[]) {
+  const { db, now } = context;
+  if (!(await db.members.first({ id })))
+    await db.members.insert({ id, userId: randomUUID(), createdAt: now });
+  await db.memberships.insert(membershipRow(context, id, person, pets));
+  await insertPets(context, id, pets);
 }
 
 /** Applies a new member's form again. A pet that was renamed in it keeps its tag. Answers with the pets that it no longer has. */
 export async function correctEnrolment(
-  context: WriteContext,
+  context: ShopContext,
   memberId: string,
-  { name, phone, email = '' }: ContactInput,
+  person: Person,
   inputs: readonly PetInput[],
 ) {
-  const profile = { ...context, memberId, contexts: [context] };
-  const unmatched = await context.db.pets.find({ memberId, gone: false });
-  const placeOf = (input: PetInput) => unmatched.findIndex((pet) => fold(pet.name) === fold(input.name));
+  const unmatched = petsAtHome({ pets: await petsOf(context, memberId) });
+  const placeOf = (input: PetInput) => unmatched.findIndex((pet) => sameName(pet, input));
   const added: PetInput[] = [];
   for (const input of sortBy(inputs, (each) => Number(placeOf(each) < 0))) {
     const [pet] = unmatched.splice(Math.max(0, placeOf(input)), 1);
-    if (pet) await changePet(profile, pet.id, input);
+    // A returning member's own pet is not the one that the form made.
+    if (pet && (sameName(pet, input) || !(await context.db.isReferenced(context.shop.id, 'pet', pet.id))))
+      await changePet(context, pet.id, input);
     else added.push(input);
   }
   await insertPets(context, memberId, added);
-  await changeContact(profile, { name, phone, email });
+  await saveMember(context, memberId, person);
   return unmatched;
 }
 
 export const resumeMembership = ({ db, shop, now }: ShopContext, memberId: string) =>
   db.memberships.update(
     { memberId, shopId: shop.id, status: 'left' },
-    { status: 'active', joinedAt: now, lastSeenAt: now, petsOnLeaving: [] },
+    { status: 'active', joinedAt: now, lastSeenAt: now, revision: shop.revision },
   );
 
-/** A former member who never had a phone cannot rejoin by QR, so adding them again gives them their card back. */
+/** Adding a former member again gives them their card back. */
 export async function addAtCounter(
   context: ShopContext,
   id: string,
-  contact: ContactInput,
+  person: Person,
   pets: readonly PetInput[],
-): Promise<string> {
-  const { db } = context;
-  if ((await namesakes(context, contact, 'active')).length > 0)
-    throw conflict('already_member', `${contact.name} is already a member, with this number.`, 'name');
-  const left = await namesakes(context, contact, 'left');
-  const former = await db.members.first({
-    id: { in: left.map(({ memberId }) => memberId) },
-    tokenHash: null,
+) {
+  const known = await knownAs(context, person, pets);
+  if (!known) return enrol(context, id, person, pets);
+  if (known.status === 'active')
+    throw conflict(
+      'already_member',
+      `${known.name} is already a member, with this ${person.phone && known.phone ? 'number' : 'pet'}.`,
+      'name',
+    );
+  await resumeMembership(context, known.memberId);
+  await insertMissingPets(context, known.memberId, pets);
+  await saveMember(context, known.memberId, {
+    phone: person.phone || undefined,
+    email: person.email || undefined,
   });
-  if (!former) return (await enrol(context, contact, pets, null, id)).id;
-
-  const known = (await db.pets.find({ memberId: former.id, gone: false })).map(({ name }) => fold(name));
-  await insertPets(
-    context,
-    former.id,
-    pets.filter(({ name }) => !known.includes(fold(name))),
-  );
-  await db.members.update({ id: former.id }, { email: contact.email || undefined });
-  await resumeMembership(context, former.id);
-  await syncMemberships([context], former.id);
-  return former.id;
+  return known.memberId;
 }

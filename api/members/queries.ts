@@ -4,8 +4,10 @@ import type { Member } from '@/domain/schemas/member';
 import type { Purchase } from '@/domain/schemas/purchase';
 import type { Rows } from '../store';
 
-export type MemberRecord = Omit<Rows['memberships'], 'searchText'> &
-  Pick<Member, 'pets' | 'visits' | 'sales' | 'codes'>;
+export type MemberRecord = Omit<Rows['memberships'], 'searchText'> & { pets: Rows['pets'][] } & Pick<
+    Member,
+    'visits' | 'sales' | 'codes'
+  >;
 
 /** The rows that a sale or a status change writes. */
 export interface LedgerRows {
@@ -23,6 +25,28 @@ export interface MemberQueries {
   memberRecords(shopId: string, memberIds: readonly string[], since: Instant): Promise<MemberRecord[]>;
   saveLedgerRows(rows: LedgerRows): Promise<void>;
   insertPets(pets: Rows['pets'][]): Promise<void>;
-  /** A member's active memberships, each with its shop, oldest first. */
-  shopsOf(memberId: string): Promise<{ shop: Rows['shops']; membership: Rows['memberships'] }[]>;
+  /** The cards that a token holds or held, each with its membership and shop, oldest first. */
+  cardsOf(tokenHash: string): Promise<CardRecord[]>;
+}
+
+export interface CardRecord {
+  card: Rows['cards'];
+  member: Rows['members'];
+  membership: Rows['memberships'];
+  shop: Rows['shops'];
+}
+
+type SearchColumns = Pick<Rows['memberships'], 'id' | 'searchText' | 'phoneKey'>;
+
+export interface SearchQueries {
+  /** Members with every term: first those with most of the ranking pieces, and then the most recent. */
+  searchMembers(
+    among: Pick<Rows['memberships'], 'shopId' | 'status'>,
+    terms: readonly string[],
+    pieces: readonly string[],
+    page: { limit: number; offset: number },
+  ): Promise<{ memberId: string }[]>;
+  /** Members and former members whose search text starts like this. */
+  membershipsNamed(shopId: string, start: string): Promise<Rows['memberships'][]>;
+  saveSearchColumns(rows: readonly SearchColumns[]): Promise<void>;
 }

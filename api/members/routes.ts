@@ -1,33 +1,25 @@
 import { membersApi } from '@/domain/endpoints/members';
 import { LIMITS } from '@/domain/limits';
-import { forbidden, Refusal } from '@/domain/refusal';
-import { searchTerms } from '@/domain/search';
+import { withoutId } from '@/domain/lists';
+import { rankingPieces, searchTerms } from '@/domain/member-search';
+import { Refusal } from '@/domain/refusal';
 import { readTagCode } from '@/domain/tag-code';
 import { readDiary } from '../diary/read';
-import type { WriteContext } from '../http/idempotency';
 import { readPage } from '../http/page';
 import { OK, route } from '../http/route';
-import { found, type ShopContext } from '../shop-context';
+import type { ShopContext } from '../shop-context';
 import { changesSince, MOST_RECENT } from './changes';
+import { saveMember } from './contact';
 import { addAtCounter, correctEnrolment } from './enrol';
+import { eraseMember } from './erase';
 import { endMembership } from './leave';
-import { addPet, changeContact, type Profile, updatePet } from './profile';
+import { mergeMembers } from './merge';
+import { addPet, changePet, petOfShop, petWithTag, removePet } from './pets';
 import { adjustStamps } from './stamps';
 import { activeMembership, inSnapshot, viewMember, viewMembers } from './view';
 
-/** One shop must not change what another sees, so staff edit a member only while no other shop has them. */
-async function editable(context: WriteContext, memberId: string): Promise<Profile> {
-  const { shared } = await activeMembership(context, memberId);
-  if (shared)
-    throw forbidden(
-      'shared_member',
-      'This member has joined another shop too, so only they can change their details, from their phone.',
-    );
-  return { ...context, memberId, contexts: [context] };
-}
-
 async function ownerOfTag(context: ShopContext, text: string) {
-  const pet = await context.db.pets.first({ tagCode: readTagCode(text) ?? '' });
+  const pet = await petWithTag(context, text);
   const membership =
     pet && (await context.db.memberships.first({ memberId: pet.memberId, shopId: context.shop.id }));
   if (!pet || !membership)
@@ -44,14 +36,20 @@ async function ownerOfTag(context: ShopContext, text: string) {
 export const memberRoutes = [
   route(membersApi.search, (caller, { query }) =>
     inSnapshot(caller, async (context) => {
-      const searchText = { containsAll: searchTerms(query.q) };
-      const { rows, next } = await readPage(query, (range) =>
-        context.db.memberships.find(
-          { shopId: context.shop.id, status: 'active', searchText },
-          { ...MOST_RECENT, ...range },
+      const { db, shop } = context;
+      const terms = searchTerms(query.q, shop.country);
+      const tagged = readTagCode(query.q) && (await petWithTag(context, query.q));
+      const { rows, next } = tagged
+        ? { rows: [tagged], next: undefined }
+        : await readPage(query, (page) =>
+            db.searchMembers({ shopId: shop.id, status: query.status }, terms, rankingPieces(terms), page),
+          );
+      return {
+        items: (await viewMembers(context, rows)).filter(
+          ({ active }) => active === (query.status === 'active'),
         ),
-      );
-      return { items: await viewMembers(context, rows), next };
+        next,
+      };
     }),
   ),
 
@@ -64,6 +62,7 @@ export const memberRoutes = [
       whole: false,
       items: [],
       left: [],
+      erased: [],
     };
     return since === revision
       ? nothing
@@ -99,22 +98,42 @@ export const memberRoutes = [
   }),
 
   route(membersApi.update, async (context, { params: { id }, body }) => {
-    await context.once(async () => changeContact(await editable(context, id), body));
+    await context.once(() => saveMember(context, id, body));
     return viewMember(context, id);
   }),
 
   route(membersApi.remove, (context, { params }) =>
-    context.once(() => endMembership(context, params.id)).then(() => OK),
+    context.once(() => endMembership(context, params.id, 'staff')).then(() => OK),
+  ),
+
+  route(membersApi.duplicates, (caller, { params }) =>
+    inSnapshot(caller, async (context) => {
+      const { shopId, phoneKey } = await activeMembership(context, params.id);
+      // Former members too: one who was removed and joined afresh has their history on the old card.
+      const others = phoneKey
+        ? await context.db.memberships.find({ shopId, phoneKey }, { ...MOST_RECENT, limit: 10 })
+        : [];
+      return { items: withoutId(await viewMembers(context, others), params.id) };
+    }),
+  ),
+  route(membersApi.merge, async (context, { params, body }) => {
+    await context.once(() => mergeMembers(context, params.id, body.memberId, body.pets));
+    return viewMember(context, params.id);
+  }),
+  route(membersApi.erase, (context, { params }) =>
+    context.once(() => eraseMember(context, params.id)).then(() => OK),
   ),
 
   route(membersApi.addPet, async (context, { params, body }) =>
-    addPet(await editable(context, params.id), body),
+    addPet(context, (await activeMembership(context, params.id)).memberId, body),
   ),
-
   route(membersApi.updatePet, async (context, { params, body }) => {
-    const { memberId } = found(await context.db.pets.first({ id: params.id }), 'Member');
-    return updatePet(await editable(context, memberId), params.id, body);
+    await context.once(() => changePet(context, params.id, body));
+    return petOfShop(context, params.id);
   }),
+  route(membersApi.removePet, (context, { params }) =>
+    context.once(() => removePet(context, params.id)).then(() => OK),
+  ),
 
   route(membersApi.adjustStamps, async (context, { params, body }) => {
     await adjustStamps(context, context.staff.id, params.id, body);

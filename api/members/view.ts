@@ -6,9 +6,15 @@ import { byName } from '@/domain/search';
 import { cardOf } from '@/domain/stamps';
 import type { Caller } from '../http/route';
 import { found, type ShopContext } from '../shop-context';
+import type { Rows } from '../store';
 
 export interface MemberView extends Member {
   active: boolean;
+  mergedInto: string | null;
+  erased: boolean;
+  pets: Rows['pets'][];
+  /** With those that were merged or deleted, which a tablet's unsent sale may still name. */
+  allPets: Rows['pets'][];
 }
 
 /** Members as one shop sees them, in the order given. The ledgers reach a week back from `from`, or from now. */
@@ -26,9 +32,10 @@ export async function viewMembers(
     .map((record) => ({
       ...record,
       id: record.memberId,
-      editable: !record.shared,
+      editable: true,
       active: record.status === 'active',
-      pets: record.status === 'active' ? byName(record.pets) : record.petsOnLeaving,
+      pets: byName(record.pets.filter(({ mergedInto }) => !mergedInto)),
+      allPets: record.pets,
       stampCard: cardOf(record.stamps, record.freeUsed),
       since,
     }));

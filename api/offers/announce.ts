@@ -20,8 +20,8 @@ export async function announceOffer(
     await store.memberships.find({ shopId: shop.id, status: 'active' }, { only: ['memberId'] })
   ).map(({ memberId }) => memberId);
   while (ids.length > 0) {
-    const members = await store.members.find(
-      { id: { in: ids.splice(0, PUSH_BATCH) } },
+    const members = await store.cards.find(
+      { shopId: shop.id, memberId: { in: ids.splice(0, PUSH_BATCH) } },
       { only: ['pushToken'] },
     );
     await Promise.all(members.map(({ pushToken }) => pushToken && deliver(push, log, pushToken, message)));

@@ -8,6 +8,7 @@ import { memberQueries } from './queries/members';
 import { recordQueries } from './queries/records';
 import { reminderQueries } from './queries/reminders';
 import { saleQueries } from './queries/sales';
+import { searchQueries } from './queries/search';
 import { shopQueries } from './queries/shop';
 import { shops } from './schema/shops';
 import {
@@ -80,9 +81,10 @@ export function dbOn(client: Pool | PoolClient): Transaction {
     ...(plain as unknown as Tables),
     ...diaryQueries(db, run),
     ...memberQueries(db),
-    ...recordQueries(db),
+    ...recordQueries(db, run),
     ...reminderQueries(db, run),
     ...saleQueries(db),
+    ...searchQueries(db),
     ...shopQueries(db),
     async lockShop(where) {
       const [shop] = await run({

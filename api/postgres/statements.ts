@@ -10,12 +10,13 @@ const TESTS: Record<Condition['test'], (column: PgColumn, value: Placeholder) =>
   gte: (column, value) => sql`${column} >= ${value}`,
   lt: (column, value) => sql`${column} < ${value}`,
   notAfter: (column, value) => sql`(${column} is null or ${column} <= ${value})`,
-  containsAll: (column, value) => sql`${column} like ${value}`,
 };
 
+/** A LIKE pattern in which the text stays text. */
+export const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+
 function forPostgres(condition: Condition): Condition {
-  const { field, test, value } = condition;
-  if (test === 'containsAll') return { field, test, value: `%${String(value).replace(/[\\%_]/g, '\\$&')}%` };
+  const { field, value } = condition;
   // PostgreSQL plans "= any" afresh on every call, and reuses its plan for "=".
   return Array.isArray(value) && value.length === 1 ? { field, test: 'is', value: value[0] } : condition;
 }
@@ -69,8 +70,7 @@ export function createRunner(): Run {
           TESTS[test](columnOf(table, field), sql.placeholder(`where${at}`)),
         ),
       );
-      // The best plan for a search depends on its words, so it stays unnamed and is planned each time.
-      statement = build(filter).prepare(conditions.some(({ test }) => test === 'containsAll') ? '' : name);
+      statement = build(filter).prepare(name);
       statements.set(key, statement);
     }
     const bound: Record<string, unknown> = { ...values };

@@ -2,6 +2,7 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg, { type PoolClient } from 'pg';
 import type { Store, Transaction } from '../store';
+import { backfill } from './backfill';
 import { dbOn } from './db';
 
 const MIGRATIONS_FOLDER = 'api/postgres/migrations';
@@ -12,7 +13,9 @@ async function applyMigrations(connectionString: string) {
   try {
     // Instances that start together take turns. The lock ends with the connection.
     await client.query("select pg_advisory_lock(hashtext('wagtill migrations'))");
-    await migrate(drizzle({ client }), { migrationsFolder: MIGRATIONS_FOLDER });
+    const db = drizzle({ client, casing: 'snake_case' });
+    await migrate(db, { migrationsFolder: MIGRATIONS_FOLDER });
+    await backfill(db);
   } finally {
     await client.end();
   }

@@ -1,5 +1,6 @@
-import { members, memberships, pets, phoneLinks, stampEntries } from './schema/members';
-import { clinicalNotes, custodyEvents, permissions } from './schema/records';
+import { cardRequests, cards, phoneLinks } from './schema/cards';
+import { members, memberships, pets, stampEntries } from './schema/members';
+import { clinicalNotes, custodyEvents, permissionLog, permissions } from './schema/records';
 import { accounts, logos, products, services, sessions, shops, staff, usedKeys } from './schema/shops';
 import { bookings, codes, offers, purchases, reminders } from './schema/trade';
 
@@ -16,6 +17,8 @@ export const tables = {
   pets,
   memberships,
   stampEntries,
+  cards,
+  cardRequests,
   phoneLinks,
   offers,
   codes,
@@ -23,6 +26,7 @@ export const tables = {
   purchases,
   reminders,
   permissions,
+  permissionLog,
   clinicalNotes,
   custodyEvents,
 };

@@ -2,11 +2,15 @@ import { withinUndo } from '@/domain/bookings';
 import { recordsApi } from '@/domain/endpoints/records';
 import { sortBy } from '@/domain/lists';
 import { conflict } from '@/domain/refusal';
+import { SCOPES } from '@/domain/schemas/permission';
 import { CUSTODY_KINDS } from '@/domain/schemas/record';
 import { fold } from '@/domain/search';
-import { route, type StaffCaller } from '../http/route';
+import { readPage } from '../http/page';
+import { OK, route, type StaffCaller } from '../http/route';
+import { petOfShop } from '../members/pets';
+import { activeMembership } from '../members/view';
 import { found, type ShopContext } from '../shop-context';
-import { grantFor } from './permissions';
+import { permissionsOf, permittedPet, setPermission } from './permissions';
 
 const NEWEST = { orderBy: ['revision'], descending: true } as const;
 
@@ -19,29 +23,76 @@ const newEntry = ({ shop, staff }: StaffCaller, id: string, petId: string) => ({
   revision: shop.revision,
 });
 
-const notesOf = ({ db, shop }: ShopContext, petId: string) => db.notesOf(shop.id, petId);
+const CHARTED_WEIGHTS = 24;
+
 const custodyOf = ({ db, shop }: ShopContext, petId: string) =>
   db.custodyEvents.find({ petId, shopId: shop.id }, NEWEST);
 
 export const recordRoutes = [
-  route(recordsApi.inCare, async ({ db, shop }) => ({
-    items: shop.custodyEnabled ? sortBy(await db.petsInCare(shop.id), ({ pet }) => fold(pet.name)) : [],
-  })),
+  route(recordsApi.inCare, async ({ db, shop }) => {
+    const stays = shop.custodyEnabled ? await db.petsInCare(shop.id) : [];
+    return {
+      items: sortBy(
+        stays.filter(({ granted }) => granted),
+        ({ pet }) => fold(pet.name),
+      ),
+      withdrawn: stays.filter(({ granted, pet }) => !granted && !pet.stayDismissed).length,
+    };
+  }),
+  route(recordsApi.dismissWithdrawn, ({ db, shop, once }) =>
+    once(async () => {
+      const hidden = (await db.petsInCare(shop.id)).filter(({ granted }) => !granted);
+      await db.pets.update(
+        { id: { in: hidden.map(({ pet }) => pet.id) }, shopId: shop.id },
+        { stayDismissed: true },
+      );
+    }).then(() => OK),
+  ),
 
-  route(recordsApi.notes, async (context, { params }) => {
-    await grantFor(context, params.id, 'clinical');
-    return { items: await notesOf(context, params.id) };
+  route(recordsApi.permissions, async (context, { params }) => ({
+    items: await permissionsOf(context, params.id),
+  })),
+  route(recordsApi.recordConsent, async (context, { params: { id: petId }, body }) => {
+    await activeMembership(context, (await petOfShop(context, petId)).memberId);
+    await context.once(async () => {
+      for (const scope of SCOPES)
+        if (body[scope] !== undefined)
+          await setPermission(context, {
+            petId,
+            scope,
+            granted: body[scope],
+            method: 'counter',
+            signedBy: body.signedBy,
+          });
+    });
+    return { items: await permissionsOf(context, petId) };
+  }),
+
+  route(recordsApi.notes, async (context, { params, query: { limit, cursor } }) => {
+    const { id: petId, shopId } = await permittedPet(context, params.id, 'clinical');
+    const notes = (range: object, where?: object) =>
+      context.db.notesWithCorrections({ petId, shopId, ...where }, { ...NEWEST, ...range });
+    const { rows, next } = limit
+      ? await readPage({ limit, cursor }, notes)
+      : { rows: await notes({}), next: undefined };
+    const weighed = await notes({ limit: CHARTED_WEIGHTS }, { weightKg: { gt: 0 } });
+    return {
+      items: rows,
+      next,
+      weights: weighed
+        .flatMap(({ createdAt, weightKg, struck }) =>
+          weightKg && !struck ? [{ at: createdAt, kg: weightKg }] : [],
+        )
+        .reverse(),
+    };
   }),
 
   route(
     recordsApi.addNote,
     async (context, { params, body: { id: name, text, weightKg = null, corrects = null } }) => {
-      const { petId } = await grantFor(context, params.id, 'clinical');
+      const { id: petId, shopId } = await permittedPet(context, params.id, 'clinical');
       const noteOf = async (id: string) =>
-        found(
-          (await notesOf(context, petId)).find((note) => note.id === id),
-          'Note',
-        );
+        found((await context.db.notesWithCorrections({ id, petId, shopId }))[0], 'Note');
       const { db, now, staff } = context;
       const id = await context.create(db.clinicalNotes, name, {
         async insert(noteId) {
@@ -72,7 +123,7 @@ export const recordRoutes = [
   ),
 
   route(recordsApi.custody, async (context, { params }) => {
-    const { petId, lastCustody } = await grantFor(context, params.id, 'custody');
+    const { id: petId, lastCustody } = await permittedPet(context, params.id, 'custody');
     return {
       items: await custodyOf(context, petId),
       allowed: CUSTODY_KINDS.filter((kind) => kind !== lastCustody),
@@ -80,24 +131,24 @@ export const recordRoutes = [
   }),
 
   route(recordsApi.addCustody, async (context, { params, body: { id: name, kind, note } }) => {
-    const grant = await grantFor(context, params.id, 'custody');
+    const pet = await permittedPet(context, params.id, 'custody');
     const id = await context.create(context.db.custodyEvents, name, {
       correct: (eventId) => context.db.custodyEvents.update({ id: eventId }, { note: note || null }),
       async insert(eventId) {
-        if (grant.lastCustody === kind)
+        if (pet.lastCustody === kind)
           throw conflict('out_of_turn', `This pet is already checked ${kind === 'check_in' ? 'in' : 'out'}.`);
         const event = {
-          ...newEntry(context, eventId, grant.petId),
+          ...newEntry(context, eventId, pet.id),
           kind,
           at: context.now,
           note: note || null,
         };
         await context.db.custodyEvents.insert(event);
-        await context.db.permissions.update({ id: grant.id }, { lastCustody: kind });
+        await context.db.pets.update({ id: pet.id, shopId: pet.shopId }, { lastCustody: kind });
       },
     });
     return found(
-      (await custodyOf(context, grant.petId)).find((event) => event.id === id),
+      (await custodyOf(context, pet.id)).find((event) => event.id === id),
       'Event',
     );
   }),

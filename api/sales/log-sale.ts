@@ -20,20 +20,21 @@ import { storeSaleChange } from './store-change';
 
 type Buyer = Omit<Till, 'services'> & { member: MemberView };
 
-const isSameSale = (sale: Purchase, input: PurchaseInput) =>
-  sale.memberId === input.memberId &&
+const isSameSale = (sale: Purchase, input: PurchaseInput, buyer: Buyer) =>
+  sale.memberId === buyer.member.id &&
   itemIdOf(sale) === itemIdOf(input) &&
   sale.quantity === input.quantity &&
   sale.chargedCents === (input.chargedCents ?? sale.chargedCents);
 
 /** The pet and the visit that the call names. What it leaves out is filled in only where that is certain. */
 function choiceOf(buyer: Buyer, input: PurchaseInput, item: Item, named?: Booking | null): SaleChoice {
-  const { petId } = input;
-  if (petId)
+  const given =
+    input.petId &&
     found(
-      buyer.member.pets.find(({ id }) => id === petId),
+      buyer.member.allPets.find(({ id }) => id === input.petId),
       'Pet',
     );
+  const petId = given ? (given.mergedInto ?? given.id) : input.petId;
   if (petId && named && named.petId !== petId) throw invalid('petId', 'That visit is for another pet.');
   const booking = named === undefined ? matchingVisit(buyer, { item, petId }) : named;
   return { ...input, item, booking, petId: petId ?? certainPet(buyer.member, { item, petId, booking }) };
@@ -78,21 +79,24 @@ function refuseStale({ member }: Buyer, choice: SaleChoice) {
 
 export async function logSale(context: ShopContext, staffId: string, id: string, input: PurchaseInput) {
   const { db, shop, now } = context;
-  const { memberId, bookingId = input.serviceId && input.shownBookingId, bookingStartAt } = input;
+  const { bookingId = input.serviceId && input.shownBookingId, bookingStartAt } = input;
   const { services, products, sales } = await db.saleLookup(shop.id, itemIdOf(input), id);
-  const [known] = sales;
-  if (known && !isSameSale(known, input))
-    throw conflict('id_reused', 'Another sale already has this id.', 'id');
-  if (known) return readSale(context, id);
-
   const at = earlier(input.occurredAt ?? now, now);
-  const buyer = { shop, at, member: await viewAnyMember(context, memberId, at) };
+  const namedMember = await viewAnyMember(context, input.memberId, at);
+  const member = namedMember.mergedInto
+    ? await viewAnyMember(context, namedMember.mergedInto, at)
+    : namedMember;
+  const buyer = { shop, at, member };
+  if (sales[0] && !isSameSale(sales[0], input, buyer))
+    throw conflict('id_reused', 'Another sale already has this id.', 'id');
+  if (sales[0]) return readSale(context, id);
+
   const item = input.productId ? found(products[0], 'Product') : found(services[0], 'Service');
   const named =
     typeof bookingId === 'string'
       ? found(
           buyer.member.visits.find((visit) => visit.id === bookingId) ??
-            (await db.bookings.first({ id: bookingId, shopId: shop.id, memberId })),
+            (await db.bookings.first({ id: bookingId, shopId: shop.id, memberId: member.id })),
           'Booking',
         )
       : bookingId;

@@ -5,6 +5,12 @@ export const REFERENCES = {
     ['purchases', 'serviceId'],
     ['offers', 'serviceId'],
   ],
+  pet: [
+    ['bookings', 'petId'],
+    ['purchases', 'petId'],
+    ['clinicalNotes', 'petId'],
+    ['custodyEvents', 'petId'],
+  ],
   product: [['purchases', 'productId']],
   offer: [
     ['bookings', 'offerId'],

@@ -1,8 +1,10 @@
 import { shopApi } from '@/domain/endpoints/shop';
+import { webManifest } from '@/domain/web-manifest';
 import { type Caller, route, type StaffCaller } from '../http/route';
 import { newLinkToken } from '../secrets';
 import { found, shopContext, type ShopContext } from '../shop-context';
 import { setLogo } from './logo';
+import { regions } from './regions';
 import { setUpShop, shopView, updateShop } from './shop';
 
 const stored = async ({ deps }: Caller, { db, shop, now }: ShopContext) =>
@@ -28,22 +30,11 @@ export const shopRoutes = [
     return Buffer.from(logo.base64, 'base64');
   }),
 
-  route(shopApi.regions, () => {
-    const names = new Intl.DisplayNames('en', { type: 'currency' });
-    return {
-      // Node lists a few zones only by their former spellings.
-      timeZones: [
-        ...new Set([
-          ...Intl.supportedValuesOf('timeZone'),
-          'Asia/Kolkata',
-          'Asia/Ho_Chi_Minh',
-          'Asia/Kathmandu',
-          'Asia/Yangon',
-          'Europe/Kyiv',
-          'UTC',
-        ]),
-      ],
-      currencies: Intl.supportedValuesOf('currency').map((code) => ({ code, name: names.of(code) ?? code })),
-    };
+  route(shopApi.manifest, async ({ deps, reply }, { params }) => {
+    const { id, name } = found(await deps.store.shops.first({ id: params.id }), 'Shop');
+    reply.type('application/manifest+json');
+    return webManifest(name, `/card?shop=${id}`);
   }),
+
+  route(shopApi.regions, ({ now }) => regions(now)),
 ];

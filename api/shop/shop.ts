@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import { shopApi } from '@/domain/endpoints/shop';
 import { changeHours } from '@/domain/hours';
 import { decimalsOf } from '@/domain/money';
+import { phoneKeyOf } from '@/domain/phones';
 import { conflict, invalid } from '@/domain/refusal';
 import {
   keepsRecords,
@@ -18,6 +19,7 @@ import { type ShopContext, shopContext } from '../shop-context';
 import type { Db, Rows, Transaction } from '../store';
 import { setLogo } from './logo';
 import { isTimeZone } from './offsets';
+import { countryOfZone, isCountry } from './regions';
 
 /** What anyone may see of a shop. The reply's schema leaves out the rest. */
 export const shopFront = (shop: ShopContext['shop']) => ({
@@ -33,6 +35,8 @@ export const shopView = (shop: ShopContext['shop'], publicUrl: string): Shop => 
 function checkFields(fields: ShopChanges, type: ShopType) {
   if (fields.timeZone && !isTimeZone(fields.timeZone))
     throw invalid('timeZone', 'Choose a time zone such as Europe/London');
+  if (fields.country && !isCountry(fields.country))
+    throw invalid('country', `${fields.country} is not a country code`);
   if (fields.currency && !Intl.supportedValuesOf('currency').includes(fields.currency))
     throw invalid('currency', `${fields.currency} is not a currency code`);
   for (const feature of ['clinicalEnabled', 'custodyEnabled'] as const) {
@@ -55,6 +59,7 @@ async function insertShop(
     custodyEnabled: records,
     bathIntervalDays: 30,
     ...fields,
+    country: fields.country ?? countryOfZone(fields.timeZone),
     id,
     accountId,
     logoId: null,
@@ -110,6 +115,12 @@ export async function updateShop(context: ShopContext, { hours, ...fields }: Sho
   }
   if (bathIntervalDays !== shop.bathIntervalDays)
     await db.shiftBathReminders(shop.id, bathIntervalDays - shop.bathIntervalDays);
+  if (fields.country && fields.country !== shop.country) {
+    const rows = await db.memberships.find({ shopId: shop.id }, { only: ['id', 'phone', 'searchText'] });
+    await db.saveSearchColumns(
+      rows.map((row) => ({ ...row, phoneKey: phoneKeyOf(row.phone, fields.country ?? null) })),
+    );
+  }
   const changes = keepsRecords(type) ? fields : { ...fields, clinicalEnabled: false, custodyEnabled: false };
   await db.shops.update({ id: shop.id }, { ...changes, hours: hours && changeHours(shop.hours, hours) });
 }

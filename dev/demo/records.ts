@@ -8,6 +8,7 @@ import { SCOPES } from '@/domain/schemas/permission';
 import { type Client, clientOf } from '../client';
 
 const NOTES = [
+  { daysAgo: 110, weightKg: 10.4 },
   {
     daysAgo: 60,
     weightKg: 11.2,

@@ -17,8 +17,8 @@ export interface Arrays {
   ): Promise<number>;
 }
 
-export const petOf = ({ rows }: Arrays, { petId }: { petId: string; shopId: string }) =>
-  found(rows('pets', { id: petId })[0], 'Pet');
+export const petOf = ({ rows }: Arrays, { petId, shopId }: { petId: string; shopId: string }) =>
+  found(rows('pets', { id: petId, shopId })[0], 'Pet');
 
 export const memberOf = ({ rows }: Arrays, { memberId, shopId }: { memberId: string; shopId: string }) => ({
   ...found(rows('memberships', { memberId, shopId })[0], 'Member'),

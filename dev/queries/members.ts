@@ -1,15 +1,20 @@
-import type { MemberQueries } from '@/api/members/queries';
+import { MOST_RECENT } from '@/api/members/changes';
+import type { MemberQueries, SearchQueries } from '@/api/members/queries';
+import { found } from '@/api/shop-context';
 import { later } from '@/domain/calendar';
+import { sortBy } from '@/domain/lists';
+import { rankOf } from '@/domain/member-search';
 import { booking as bookingSchema } from '@/domain/schemas/booking';
+import { matches } from '@/domain/search';
 import type { Arrays } from './arrays';
 
-export const memberTwins = ({ rows, add, change }: Arrays): MemberQueries => ({
+export const memberTwins = ({ rows, add, change }: Arrays): MemberQueries & SearchQueries => ({
   memberRecords: async (shopId, memberIds, since) =>
     rows('memberships', { shopId, memberId: { in: memberIds } }).map((membership) => {
       const theirs = { shopId, memberId: membership.memberId };
       return {
         ...membership,
-        pets: rows('pets', { memberId: membership.memberId }),
+        pets: rows('pets', theirs),
         visits: rows('bookings', theirs).filter(
           ({ startAt, changedAt }) => later(startAt, changedAt) >= since,
         ),
@@ -27,8 +32,30 @@ export const memberTwins = ({ rows, add, change }: Arrays): MemberQueries => ({
 
   insertPets: (pets) => add('pets', pets),
 
-  shopsOf: async (memberId) =>
-    rows('memberships', { memberId, status: 'active' }, { orderBy: ['joinedAt'] }).flatMap((membership) =>
-      rows('shops', { id: membership.shopId }).map((shop) => ({ shop, membership })),
+  cardsOf: async (tokenHash) =>
+    sortBy(
+      rows('cards', { tokenHash }).map((card) => ({
+        card,
+        member: found(rows('members', { id: card.memberId })[0], 'Member'),
+        membership: found(rows('memberships', { memberId: card.memberId, shopId: card.shopId })[0], 'Member'),
+        shop: found(rows('shops', { id: card.shopId })[0], 'Shop'),
+      })),
+      ({ membership, card }) => membership.joinedAt + card.id,
     ),
+
+  searchMembers: async (among, terms, pieces, { limit, offset }) =>
+    sortBy(
+      rows('memberships', { ...among, erased: false, mergedInto: null }, MOST_RECENT).filter(
+        ({ searchText }) => matches(searchText, terms),
+      ),
+      ({ searchText }) => rankOf(searchText, pieces),
+      'desc',
+    ).slice(offset, offset + limit),
+
+  membershipsNamed: async (shopId, start) =>
+    rows('memberships', { shopId }).filter(({ searchText }) => searchText.startsWith(start)),
+
+  async saveSearchColumns(given) {
+    for (const { id, ...columns } of given) await change('memberships', { id }, () => columns);
+  },
 });

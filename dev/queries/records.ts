@@ -1,15 +1,18 @@
 import type { RecordQueries } from '@/api/records/queries';
-import { type Arrays, memberOf, petOf } from './arrays';
+import { type Arrays, memberOf } from './arrays';
 
 export const recordTwins = (db: Arrays): RecordQueries => ({
   petsInCare: async (shopId) =>
     db
-      .rows('permissions', { shopId, lastCustody: 'check_in' })
-      .map((grant) => petOf(db, grant))
-      .map((pet) => ({ pet, member: memberOf(db, { ...pet, shopId }) })),
+      .rows('pets', { shopId, lastCustody: 'check_in' })
+      .flatMap((pet) =>
+        db
+          .rows('permissions', { shopId, petId: pet.id, scope: 'custody' })
+          .map(({ granted }) => ({ pet, member: memberOf(db, pet), granted })),
+      ),
 
-  notesOf: async (shopId, petId) =>
+  notesWithCorrections: async (where, range) =>
     db
-      .rows('clinicalNotes', { shopId, petId }, { orderBy: ['revision'], descending: true })
-      .map((note, _, notes) => ({ ...note, struck: notes.some(({ corrects }) => corrects === note.id) })),
+      .rows('clinicalNotes', where, range)
+      .map((note) => ({ ...note, struck: db.rows('clinicalNotes', { corrects: note.id }).length > 0 })),
 });

@@ -32,7 +32,9 @@ export const reminderTwins = (db: Arrays): ReminderQueries => ({
       .rows('reminders', where, range)
       .map((row) => ({
         ...row,
-        pushToken: db.rows('members', { id: row.memberId })[0]?.pushToken ?? null,
+        pushToken:
+          db.rows('cards', { memberId: row.memberId, shopId: row.shopId, moved: false })[0]?.pushToken ??
+          null,
         shopName: found(db.rows('shops', { id: row.shopId })[0], 'Shop').name,
         petName: petOf(db, row).name,
       }))

@@ -1,7 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { byId, id, instant, line } from '../schemas/fields';
-import { contactInput, membership, person } from '../schemas/member';
+import { heldCard, REQUEST_STATES } from '../schemas/card';
+import { byId, id, instant, line, listOf, ok } from '../schemas/fields';
+import { contactInput, member, membership, person } from '../schemas/member';
+import { permissionInput, SCOPES } from '../schemas/permission';
 import { pet, petInputs } from '../schemas/pet';
 import { shopFront } from '../schemas/shop';
 import type { Endpoints } from './endpoint';
@@ -22,6 +24,18 @@ const welcome = z.object({
 });
 export type Welcome = z.infer<typeof welcome>;
 
+const joinInput = invited.extend({
+  member: contactInput.optional(),
+  pets: petInputs.optional(),
+  permissions: z
+    .array(permissionInput.shape.scope)
+    .max(SCOPES.length)
+    .optional()
+    .describe('Granted for each pet'),
+  attempt,
+});
+export type JoinInput = z.infer<typeof joinInput>;
+
 export const joinApi = {
   invitation: {
     method: 'GET',
@@ -37,18 +51,70 @@ export const joinApi = {
     access: 'public',
     summary: 'Join a shop, with a member’s token or, the first time, with contact details and pets',
     perMinute: LIMITS.joinsPerMinute,
-    body: invited.extend({
-      member: contactInput.optional(),
-      pets: petInputs.optional(),
-      attempt,
-    }),
+    body: joinInput,
     reply: welcome,
+  },
+  askForCard: {
+    method: 'POST',
+    path: '/card-requests',
+    access: 'public',
+    summary: 'After a join gets "already_member", ask the counter to open that card on this phone',
+    perMinute: LIMITS.joinsPerMinute,
+    body: joinInput,
+    reply: z.object({
+      id,
+      digits: z.string(),
+      token: z.string().describe('Opens nothing until staff confirm the digits'),
+    }),
+  },
+  cardRequest: {
+    method: 'GET',
+    path: '/card-requests/:id',
+    access: 'public',
+    summary: 'What the counter has answered',
+    params: byId,
+    reply: z.object({ state: z.enum([...REQUEST_STATES, 'expired']) }),
+  },
+  cardRequests: {
+    method: 'GET',
+    path: '/card-requests',
+    access: 'counter',
+    summary: 'The phones that are waiting, oldest first',
+    reply: listOf(z.object({ id, digits: z.string(), expiresAt: instant, member })),
+  },
+  answerRequest: {
+    method: 'PATCH',
+    path: '/card-requests/:id',
+    access: 'staff',
+    summary: 'Confirm a phone’s digits, or refuse it. A withdrawn permission takes the owner',
+    params: byId,
+    body: z.object({ state: z.enum(['confirmed', 'refused']) }),
+    reply: ok,
+  },
+  restoreCards: {
+    method: 'POST',
+    path: '/cards/restore',
+    access: 'public',
+    summary: 'The cards that this browser’s cookies hold',
+    readOnly: true,
+    body: z.object({}),
+    reply: listOf(heldCard),
+  },
+  forgetCard: {
+    method: 'POST',
+    path: '/cards/forget',
+    access: 'public',
+    summary: 'Take a card that was left or moved off the bearer’s phone',
+    readOnly: true,
+    body: z.object({ shopId: id }),
+    reply: ok,
   },
   offerLink: {
     method: 'POST',
     path: '/members/:id/link',
-    access: 'owner',
-    summary: 'Make a single-use link that signs a phone in as this member',
+    access: 'staff',
+    summary:
+      'Make a single-use link that opens this shop’s card on a phone. A withdrawn permission takes the owner',
     params: byId,
     reply: z.object({ id, url: z.string(), expiresAt: instant }),
   },

@@ -35,6 +35,9 @@ const ownBooking = diaryEntry
 const cardSummary = z.object({ shop: shopFront, stampCard });
 
 const wholeCard = cardSummary.extend({
+  ...profile.shape,
+  permissionLog: z.array(permission).describe('The latest 100 grants and withdrawals, newest first'),
+  petsInCare: z.array(id),
   services: z.array(service),
   bookings: z.array(ownBooking).describe('The upcoming ones'),
   reminders: z.array(reminder),
@@ -85,6 +88,14 @@ export const meApi = {
     body: petChanges,
     reply: pet,
   },
+  removePet: {
+    method: 'DELETE',
+    path: '/me/pets/:id',
+    access: 'member',
+    summary: 'Delete a pet that has no booking, sale or record',
+    params: byId,
+    reply: ok,
+  },
   setPermission: {
     method: 'PUT',
     path: '/me/permissions',
@@ -131,12 +142,10 @@ export const meApi = {
     access: 'member',
     summary: 'Book a free time',
     params: atShop,
-    body: bookingInput
-      .omit({ memberId: true })
-      .extend({
-        ...named,
-        totalCents: priceCents.optional().describe('The price on show. If it has risen, the answer is 409'),
-      }),
+    body: bookingInput.omit({ memberId: true }).extend({
+      ...named,
+      totalCents: priceCents.optional().describe('The price on show. If it has risen, the answer is 409'),
+    }),
     reply: ownBooking,
   },
   cancel: {

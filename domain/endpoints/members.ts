@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import { diaryEntry } from '../schemas/booking';
 import { byId, id, instant, line, listOf, named, ok, pageOf, pageQuery } from '../schemas/fields';
-import { contact, contactInput, member, stampAdjustment, stampEntry } from '../schemas/member';
+import { member, membership, shopContact, stampAdjustment, stampEntry } from '../schemas/member';
 import { pet, petChanges, petInput, petInputs } from '../schemas/pet';
 import { purchase } from '../schemas/purchase';
 import type { Endpoints } from './endpoint';
@@ -11,8 +12,8 @@ export const membersApi = {
     method: 'GET',
     path: '/members',
     access: 'counter',
-    summary: 'Members by name, pet, phone or tag code, most recent first',
-    query: pageQuery,
+    summary: 'Members by name, pet, phone or whole tag code, best match first and then most recent',
+    query: pageQuery.extend({ status: membership.shape.status.default('active') }),
     reply: pageOf(member),
   },
   changes: {
@@ -27,6 +28,7 @@ export const membersApi = {
       setupRevision: z.int().describe('Goes up when the shop, its staff, its catalogue or its offers change'),
       whole: z.boolean().describe('Whether the items replace all that the caller holds'),
       left: z.array(id),
+      erased: z.array(id).describe('Members of whom a tablet must keep nothing'),
     }),
   },
   get: {
@@ -42,7 +44,7 @@ export const membersApi = {
     path: '/members',
     access: 'staff',
     summary: 'Add a member at the counter',
-    body: contactInput.extend({ ...named, pets: petInputs }),
+    body: shopContact.partial({ phone: true, email: true }).extend({ ...named, pets: petInputs.default([]) }),
     reply: member,
   },
   byTag: {
@@ -70,9 +72,9 @@ export const membersApi = {
     method: 'PATCH',
     path: '/members/:id',
     access: 'staff',
-    summary: 'Edit a member who has joined no other shop',
+    summary: 'Correct this shop’s record of a member',
     params: byId,
-    body: contact.partial(),
+    body: shopContact.partial(),
     reply: member,
   },
   remove: {
@@ -80,6 +82,46 @@ export const membersApi = {
     path: '/members/:id',
     access: 'owner',
     summary: 'End a membership',
+    params: byId,
+    reply: ok,
+  },
+  duplicates: {
+    method: 'GET',
+    path: '/members/:id/duplicates',
+    access: 'counter',
+    summary: 'Other members with the same phone number',
+    params: byId,
+    reply: listOf(member),
+  },
+  merge: {
+    method: 'POST',
+    path: '/members/:id/merge',
+    access: 'owner',
+    summary: 'Merge another member into this one',
+    params: byId,
+    body: z.object({
+      memberId: id,
+      pets: z
+        .array(z.object({ keep: id, merge: id }))
+        .max(LIMITS.petsPerMember)
+        .optional()
+        .describe('The pets that are the same animal. Left out: those with the same name and species'),
+    }),
+    reply: member,
+  },
+  erase: {
+    method: 'POST',
+    path: '/members/:id/erase',
+    access: 'owner',
+    summary: 'Erase a member or a former one from this shop. Their sales stay, with no name',
+    params: byId,
+    reply: ok,
+  },
+  removePet: {
+    method: 'DELETE',
+    path: '/pets/:id',
+    access: 'staff',
+    summary: 'Delete a pet that has no booking, sale or record',
     params: byId,
     reply: ok,
   },

@@ -53,12 +53,27 @@ export const shopApi = {
     params: byId,
     reply: z.unknown(),
   },
+  manifest: {
+    method: 'GET',
+    path: '/shops/:id/manifest',
+    access: 'public',
+    summary: 'What puts a member’s card on a home screen, under the shop’s name',
+    params: byId,
+    reply: z.unknown(),
+  },
   regions: {
     method: 'GET',
     path: '/regions',
     access: 'account',
-    summary: 'The time zones and currencies that a shop can have',
+    summary: 'The countries, time zones and currencies that a shop can have',
     reply: z.object({
+      countries: z.array(
+        z.object({
+          code: z.string(),
+          name: z.string(),
+          zones: z.array(z.object({ timeZone: z.string(), name: z.string() })),
+        }),
+      ),
       timeZones: z.array(z.string()),
       currencies: z.array(z.object({ code: z.string(), name: z.string() })),
     }),

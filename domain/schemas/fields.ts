@@ -43,8 +43,7 @@ export const optionalLine = (max: number, missing = 'Enter some text') =>
 export const line = (missing: string, max: number = LIMITS.nameLength) =>
   optionalLine(max, missing).min(1, missing);
 
-export const paragraph = (missing: string, max: number = LIMITS.noteLength) =>
-  keepable(max, missing).min(1, missing);
+export const optionalParagraph = (max: number = LIMITS.noteLength) => keepable(max, 'Enter some text');
 
 const EMAIL = /^[^\s@]+@[^\s@.]+(\.[^\s@.]+)+$/;
 
@@ -54,7 +53,7 @@ export const optionalEmail = optionalLine(LIMITS.emailLength, 'Enter an email ad
 
 export const email = optionalEmail.min(1, 'Enter an email address');
 
-export const phone = line('Enter a phone number', LIMITS.phoneLength)
+export const optionalPhone = optionalLine(LIMITS.phoneLength, 'Enter a phone number')
   // A number copied from a phone's contacts brings direction marks and its own kind of hyphen.
   .overwrite((text) =>
     text
@@ -62,7 +61,8 @@ export const phone = line('Enter a phone number', LIMITS.phoneLength)
       .replace(/[\u200e\u200f\u202a-\u202e]/g, '')
       .replace(/[\u2010-\u2015]/g, '-'),
   )
-  .regex(/^[+( ]*(\d[ ()./-]*){5,17}$/, 'Enter a phone number, in digits');
+  .regex(/^([+( ]*(\d[ ()./-]*){5,17})?$/, 'Enter a phone number, in digits');
+export const phone = optionalPhone.min(1, 'Enter a phone number');
 
 /** A text field that holds a number, read by `readMoney` or `readNumber`. */
 export const typedNumber = (read: (text: string) => Reading) =>

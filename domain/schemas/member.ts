@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { booking } from './booking';
-import { id, instant, line, optionalEmail, phone, wholeNumber } from './fields';
+import { id, instant, line, optionalEmail, optionalPhone, phone, wholeNumber } from './fields';
 import { code } from './offer';
 import { pet } from './pet';
 import { purchase } from './purchase';
@@ -10,6 +10,9 @@ export const contact = z.object({ name: line('Enter a name'), phone, email: opti
 
 export const contactInput = contact.partial({ email: true });
 export type ContactInput = z.infer<typeof contactInput>;
+
+/** As a shop keeps it. Only the name is needed. */
+export const shopContact = contact.extend({ phone: optionalPhone });
 
 export const stampCard = z.object({ count: z.int(), freeEarned: z.int(), freeUsed: z.int() });
 export type StampCard = z.infer<typeof stampCard>;
@@ -29,7 +32,7 @@ export const stampEntry = z.object({
 });
 
 /** A member as they see themselves. */
-export const person = contact.extend({ id, userId: z.string(), createdAt: instant });
+export const person = shopContact.extend({ id, userId: z.string(), createdAt: instant });
 
 export const membership = z.object({
   id,
@@ -53,12 +56,12 @@ const ledger = z.object({
 });
 export type Ledger = z.infer<typeof ledger>;
 
-export const member = contact.extend({
+export const member = shopContact.extend({
   id,
   joinedAt: instant,
   lastSeenAt: instant,
   revision: z.int().describe('The shop’s revision when this member last changed'),
-  editable: z.boolean().describe('False once the member has joined another shop'),
+  editable: z.boolean().describe('Always true: each shop edits its own record of a member'),
   pets: z.array(pet),
   ...ledger.shape,
 });

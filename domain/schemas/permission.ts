@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, instant } from './fields';
+import { id, instant, line } from './fields';
 
 export const SCOPES = ['clinical', 'custody'] as const;
 export type Scope = (typeof SCOPES)[number];
@@ -15,5 +15,25 @@ export const permissionInput = z.object({
   granted: z.boolean(),
 });
 
-export const permission = permissionInput.extend({ id, changedAt: instant });
+/** On the owner's phone, by the owner on the shop's tablet, or because the shop ended the membership. */
+export const CONSENT_METHODS = ['phone', 'counter', 'removal'] as const;
+export type ConsentMethod = (typeof CONSENT_METHODS)[number];
+
+export const permission = permissionInput.extend({
+  id,
+  changedAt: instant,
+  method: z.enum(CONSENT_METHODS),
+  signedBy: z.string().nullable().describe('The name that was typed at the counter'),
+});
+
+export const counterConsent = z.object({
+  clinical: z.boolean().optional(),
+  custody: z.boolean().optional(),
+  signedBy: line('Type your name'),
+});
+export type CounterConsent = z.infer<typeof counterConsent>;
+
+/** Only the owner's own phone can lift this. */
+export const isWithdrawnOnPhone = (held?: Pick<Permission, 'granted' | 'method'>) =>
+  held?.granted === false && held.method === 'phone';
 export type Permission = z.infer<typeof permission>;

@@ -23,6 +23,7 @@ export const pet = petInput.extend({
   breed: z.string().nullable(),
   birthDate: day.nullable(),
   tagCode: z.string(),
+  otherTagCodes: z.array(z.string()).describe('The tags of pets that were merged into this one'),
   gone: z.boolean().describe('No longer with its owner'),
 });
 export type Pet = z.infer<typeof pet>;

@@ -1,20 +1,28 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { id, instant, optionalLine, paragraph } from './fields';
+import { id, instant, named, optionalLine, optionalParagraph } from './fields';
 
 export const CUSTODY_KINDS = ['check_in', 'check_out'] as const;
 export type CustodyKind = (typeof CUSTODY_KINDS)[number];
 
 const entry = z.object({ id, petId: id, shopId: id, staffId: id, staffName: z.string() });
 
-const WEIGHT_RANGE = 'Enter a weight from 0.01 to 1000 kg';
-export const weightKg = z.number(WEIGHT_RANGE).min(0.01, WEIGHT_RANGE).max(1000, WEIGHT_RANGE);
+const WEIGHT_RANGE = 'Enter a weight from 0.001 to 1000 kg';
+export const weightKg = z.number(WEIGHT_RANGE).min(0.001, WEIGHT_RANGE).max(1000, WEIGHT_RANGE);
 
-export const noteInput = z.object({
-  text: paragraph('Write the note'),
-  weightKg: weightKg.nullish(),
-  corrects: id.nullish().describe('The note that this one strikes through'),
-});
+export const NOTE_OR_WEIGHT: [
+  (note: { text: string; weightKg?: number | null }) => unknown,
+  { path: string[]; error: string },
+] = [(note) => note.text || note.weightKg, { path: ['text'], error: 'Write the note, or enter a weight' }];
+
+export const noteInput = z
+  .object({
+    ...named,
+    text: optionalParagraph().default(''),
+    weightKg: weightKg.nullish(),
+    corrects: id.nullish().describe('The note that this one strikes through'),
+  })
+  .refine(...NOTE_OR_WEIGHT);
 
 export const clinicalNote = entry.extend({
   createdAt: instant,

@@ -43,6 +43,12 @@ export const shopFields = z.object({
   hours,
   slotMinutes: wholeNumber(5, 240),
   memberDiscountPct: wholeNumber(0, 50),
+  country: z
+    .string('Choose a country')
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{2}$/, 'Use a two-letter code such as GB')
+    .nullable(),
   timeZone: line('Choose a time zone'),
   currency: z
     .string('Choose a currency')
@@ -55,7 +61,7 @@ export const shopFields = z.object({
 });
 
 export const shopInput = shopFields
-  .partial({ clinicalEnabled: true, custodyEnabled: true, bathIntervalDays: true })
+  .partial({ country: true, clinicalEnabled: true, custodyEnabled: true, bathIntervalDays: true })
   .extend({
     ...named,
     owner: staffInput.pick({ name: true, pinHash: true }),

@@ -6,10 +6,15 @@ import { sha256 } from '@/api/secrets';
 import { authApi } from '@/domain/endpoints/auth';
 import { isWrite } from '@/domain/endpoints/endpoint';
 import { joinApi } from '@/domain/endpoints/join';
+import { membersApi } from '@/domain/endpoints/members';
 import { refusal, test } from '../support/api-test';
 import { credentialsFor, furnish, inject, nameOf, RULES } from '../support/route-rules';
 
 const SHOP_TABLES = [
+  'pets',
+  'cards',
+  'cardRequests',
+  'permissionLog',
   'logos',
   'staff',
   'services',
@@ -31,7 +36,7 @@ const everythingOf = ({ store }, { id }) =>
   Promise.all([
     store.shops.find({ id: id.shop }),
     store.members.find({ id: id.member }),
-    store.pets.find({ memberId: id.member }),
+
     ...SHOP_TABLES.map((table) => store[table].find({ shopId: id.shop }, { orderBy: ['id'] })),
   ]);
 
@@ -122,6 +127,37 @@ for (const { endpoint } of routes.filter((each) => isWrite(each.endpoint))) {
     const afterFirst = await records();
     world.pass(1);
     expect([await send(), await records()]).toEqual([200, afterFirst]);
+  });
+}
+
+for (const { endpoint } of routes.filter((each) => each.endpoint.access === 'member')) {
+  test(`${nameOf(endpoint)} from a linked phone shows and changes nothing at the member’s other shop`, async ({
+    world,
+  }) => {
+    const [, sample = () => ({})] = RULES[nameOf(endpoint)];
+    const [linking, other] = [await world.openShop(), await furnish(world, 'Other')];
+    await other.member.me(joinApi.join, { body: { joinToken: linking.joinToken } });
+    await other.shop.staff(membersApi.update, {
+      params: other.member,
+      body: { email: 'private@example.com' },
+    });
+    await other.shop.staff(membersApi.addPet, {
+      params: other.member,
+      body: { name: 'Private pet', species: 'cat' },
+    });
+    const { token, me } = await linking.link(other.member);
+    const untouched = await everythingOf(world, other);
+
+    expect((await refusal(me(joinApi.join, { body: { joinToken: other.shop.joinToken } }))).code).toBe(
+      'already_member',
+    );
+    const input = sample(other);
+    const { statusCode, body } = await inject(world, endpoint, input, { token });
+    expect(statusCode).toBe(
+      [other.id.shop, other.id.booking].some((id) => JSON.stringify(input).includes(id)) ? 404 : 200,
+    );
+    expect(body).not.toMatch(new RegExp(`${other.id.shop}|${other.id.booking}|private`, 'i'));
+    expect(await everythingOf(world, other)).toEqual(untouched);
   });
 }
 

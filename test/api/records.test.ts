@@ -1,7 +1,9 @@
 import { expect } from 'vitest';
 import { joinApi } from '@/domain/endpoints/join';
+import { meApi } from '@/domain/endpoints/me';
 import { recordsApi } from '@/domain/endpoints/records';
 import { shopApi } from '@/domain/endpoints/shop';
+import { staffApi } from '@/domain/endpoints/staff';
 import { refusal, test } from '../support/api-test';
 
 const LOCKED = { status: 403, message: 'Permission not granted' };
@@ -54,7 +56,7 @@ test('each clinic sees only its own notes on a shared pet', async ({ world, clin
   expect((await hotel.owner(recordsApi.notes, { params })).items).toEqual([]);
 });
 
-test('check-in and check-out alternate, except after a fresh grant, and no list gives a locked pet away', async ({
+test('check-in and check-out alternate through a withdrawal, and no list gives a locked pet away', async ({
   clinic,
 }) => {
   const { zoe, params } = await patient(clinic, 'custody');
@@ -67,13 +69,16 @@ test('check-in and check-out alternate, except after a fresh grant, and no list 
   await clinic.permit(zoe, 'custody', false);
   expect(await inCare()).toEqual([]);
   expect(await refusal(record('check_out'))).toMatchObject(LOCKED);
+  expect((await clinic.staff(recordsApi.inCare)).withdrawn).toBe(1);
+  await clinic.staff(recordsApi.dismissWithdrawn);
+  expect((await clinic.staff(recordsApi.inCare)).withdrawn).toBe(0);
   await clinic.permit(zoe, 'custody');
-  await record('check_in');
+  expect(await inCare()).toEqual(['Nala']);
   await record('check_out');
   expect(await inCare()).toEqual([]);
   expect(await clinic.staff(recordsApi.custody, { params })).toMatchObject({
     allowed: ['check_in'],
-    items: [{ kind: 'check_out', note: 'Red lead' }, {}, {}],
+    items: [{ kind: 'check_out', note: 'Red lead' }, { kind: 'check_in' }],
   });
 });
 
@@ -88,4 +93,38 @@ test('records close when they are turned off, and a groomer cannot turn them on'
     (await refusal(shop.owner(shopApi.update, { body: { custodyEnabled: true } }))).fields,
   ).toHaveProperty('custodyEnabled');
   expect((await clinic.owner(shopApi.update, { body: { type: 'pet_shop' } })).custodyEnabled).toBe(false);
+});
+
+test('the counter can record an owner’s answer but not override their phone, and the member sees the log', async ({
+  clinic,
+}) => {
+  const { zoe, params } = await patient(clinic);
+  const tick = (clinical) =>
+    clinic.staff(recordsApi.recordConsent, { params, body: { clinical, signedBy: 'Zoë M' } });
+  for (const answer of [true, false, true]) await tick(answer);
+  await clinic.permit(zoe, 'clinical', false);
+  await tick(false);
+  expect((await refusal(tick(true))).code).toBe('withdrawn_on_phone');
+  const { permissionLog } = await zoe.me(meApi.card, { params: { shopId: clinic.id } });
+  expect(permissionLog.map(({ granted, method, signedBy }) => `${granted} ${method} ${signedBy}`)).toEqual([
+    'false phone null',
+    'true counter Zoë M',
+    'false counter Zoë M',
+    'true counter Zoë M',
+  ]);
+});
+
+test('notes page, keep their author’s name, and can be a weight alone, to the gram', async ({ clinic }) => {
+  const { params } = await patient(clinic, 'clinical');
+  expect((await refusal(clinic.owner(recordsApi.addNote, { params, body: {} }))).fields).toHaveProperty(
+    'text',
+  );
+  for (const weightKg of [0.035, 0.036, 0.041])
+    await clinic.owner(recordsApi.addNote, { params, body: { weightKg } });
+  await clinic.owner(staffApi.update, { params: clinic.ana, body: { name: 'Somebody Else' } });
+  const first = await clinic.owner(recordsApi.notes, { params, query: { limit: 2 } });
+  expect(first.weights.map(({ kg }) => kg)).toEqual([0.035, 0.036, 0.041]);
+  expect(
+    (await clinic.owner(recordsApi.notes, { params, query: { limit: 2, cursor: first.next } })).items,
+  ).toMatchObject([{ weightKg: 0.035, text: '', staffName: 'Ana' }]);
 });

@@ -8,9 +8,12 @@ import { clientOf } from '@/dev/client';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { query, scratchDatabase } from '@/dev/scratch-database';
 import { authApi } from '@/domain/endpoints/auth';
+import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
+import { recordsApi } from '@/domain/endpoints/records';
 import { salesApi } from '@/domain/endpoints/sales';
 import { shopApi } from '@/domain/endpoints/shop';
+import { staffApi } from '@/domain/endpoints/staff';
 import { applyToLedger } from '@/domain/ledger';
 import { createHttp } from '@/services/http';
 import { createQueue } from '@/services/queue';
@@ -27,15 +30,21 @@ async function restored(fill) {
   return createWorld(store);
 }
 
-// These two files are what release 1.0 stored. Never make them again: every later release must open them as they are.
+// These files are what release 1.0 stored. Never make them again: every later release must open them as they are.
 test('a database and a tablet’s queue of format 1 open whole', async () => {
   const dump = readFileSync('test/fixtures/format-1/database.sql', 'utf8');
   const storage = mapStorage(
     Object.entries(JSON.parse(readFileSync('test/fixtures/format-1/queue.json', 'utf8'))),
   );
   const world = await restored((url) => query(url, dump));
-  const rows = await Promise.all(Object.keys(tables).map((name) => world.store[name].find({})));
-  expect(rows.flat()).toHaveLength(dump.match(/^INSERT INTO public/gm).length);
+  const keys = new Set(
+    (await Promise.all(Object.keys(tables).map((name) => world.store[name].find({}))))
+      .flat()
+      .map((row) => row.id ?? row.shopId),
+  );
+  expect(
+    [...dump.matchAll(/^INSERT INTO public.*? VALUES \('(.*?)'/gm)].filter(([, id]) => !keys.has(id)),
+  ).toEqual([]);
 
   const { token } = await world.stranger(authApi.signIn, { body: TEST_LOGIN });
   const tablet = clientOf(world.app, { token });
@@ -78,6 +87,35 @@ test('a database and a tablet’s queue of format 1 open whole', async () => {
       check: null,
     }),
   );
+});
+
+test('a format 1 member of two shops, who has left a third, keeps their card, tag and records', async () => {
+  const read = (name) => readFileSync(`test/fixtures/format-1/${name}`, 'utf8');
+  const { app, store } = await restored((url) => query(url, read('database.sql') + read('three-shops.sql')));
+  const me = clientOf(app, JSON.parse(read('cards.json')).state.cards[0]);
+  expect((await me(meApi.shops)).items.map(({ shop }) => `${shop.name} ${shop.country}`)).toEqual([
+    'first GB',
+    'second GB',
+  ]);
+  const [, pochi] = (await me(meApi.profile)).pets;
+
+  for (const token of ['first', 'second']) {
+    const owner = clientOf(app, {
+      token,
+      staffId: (await clientOf(app, { token })(staffApi.list)).items[0].id,
+    });
+    for (const q of ['ぽち', '07700 900123', pochi.tagCode])
+      expect((await owner(membersApi.search, { query: { q } })).items, q).toMatchObject([
+        { pets: [{ name: 'Truffle' }, { breed: 'Shiba' }] },
+      ]);
+    expect((await owner(recordsApi.notes, { params: pochi })).items).toMatchObject([
+      { text: `Seen at ${token}`, staffName: 'Ana' },
+    ]);
+    expect((await owner(recordsApi.inCare)).items).toHaveLength(Number(token === 'second'));
+  }
+  expect(await store.pets.find({ shopId: (await store.shops.first({ name: 'left' })).id })).toMatchObject([
+    { ...pochi, breed: null },
+  ]);
 });
 
 test.skipIf(!hasPrograms)(

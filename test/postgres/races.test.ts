@@ -116,9 +116,7 @@ test('members joining each other’s shops get one membership each, and never de
       }),
     ),
   ).toEqual({ 200: 20 });
-  expect(
-    await world.store.memberships.find({ memberId: { in: [zoe.id, sam.id] }, shared: true }),
-  ).toHaveLength(6);
+  expect(await world.store.memberships.find({ memberId: { in: [zoe.id, sam.id] } })).toHaveLength(6);
 });
 
 test('one due reminder', async ({ race, world, shop, zoe }) => {

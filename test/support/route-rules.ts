@@ -12,7 +12,8 @@ const image = PNG.sync.write(new PNG({ width: 1, height: 1 })).toString('base64'
 /** A clinic with one of everything. */
 export async function furnish(world, name) {
   const shop = await world.openShop({ type: 'clinic', name });
-  const member = await shop.join(`${name} member`);
+  const member = await shop.join(`${name} member`, ['Nala', 'Spare']);
+  const twin = await shop.addMember(`${name} twin`);
   const pushToken = `${name}-push-token`;
   await member.me(meApi.setPushToken, { body: { pushToken } });
   for (const scope of ['clinical', 'custody']) await shop.permit(member, scope);
@@ -22,6 +23,10 @@ export async function furnish(world, name) {
     shop,
     member,
     pet,
+    sparePet: member.pets[1],
+    twin,
+    twinPet: twin.pets[0],
+    request: await shop.askForCard(twin),
     offer,
     staff: shop.ben,
     service: shop.bath,
@@ -64,6 +69,7 @@ export const RULES = {
   'POST /auth/sign-in': ['public', sending({ email: 'nobody@example.com', password: 'wrong' }), 401],
   'POST /auth/sign-out': ['account'],
   'GET /writes/:id': ['public', on('booking')],
+  'GET /shops/:id/manifest': ['public', on('shop')],
   'GET /regions': ['account'],
   'POST /shop': ['account', ({ fields }) => ({ body: fields }), 409],
   'GET /shop': ['counter'],
@@ -104,7 +110,30 @@ export const RULES = {
     'public',
     ({ shop: { joinToken } }) => ({ body: { joinToken, member: sam, pets: [rex], attempt } }),
   ],
-  'POST /members/:id/link': ['owner', on('member')],
+  'POST /members/:id/link': ['staff', on('member')],
+  'POST /card-requests': [
+    'public',
+    ({ shop: { joinToken }, member: { name, phone } }) => ({
+      body: { joinToken, member: { name, phone }, pets: [rex], permissions: ['clinical'], attempt },
+    }),
+  ],
+  'GET /card-requests': ['counter'],
+  'GET /card-requests/:id': ['public', on('request')],
+  'PATCH /card-requests/:id': ['staff', on('request', { state: 'confirmed' })],
+  'POST /cards/restore': ['public', sending({})],
+  'POST /cards/forget': ['public', ({ id }) => ({ body: { shopId: id.shop } })],
+  'GET /members/:id/duplicates': ['counter', on('member')],
+  'POST /members/:id/merge': [
+    'owner',
+    (own) =>
+      on('member', { memberId: own.id.twin, pets: [{ keep: own.id.pet, merge: own.id.twinPet }] })(own),
+  ],
+  'POST /members/:id/erase': ['owner', on('member')],
+  'DELETE /pets/:id': ['staff', on('sparePet')],
+  'DELETE /me/pets/:id': ['member', on('sparePet')],
+  'POST /pets/in-care/dismiss': ['staff'],
+  'GET /pets/:id/permissions': ['counter', on('pet')],
+  'PUT /pets/:id/permissions': ['staff', on('pet', { clinical: false, custody: true, signedBy: 'Sam' })],
   'POST /members/link': ['public', ({ linkToken }) => ({ body: { linkToken, attempt } })],
   'GET /bookings': ['counter', today],
   'GET /bookings/:id': ['counter', on('booking')],

@@ -149,6 +149,16 @@ async function openShop({ app, clock, stranger }, { email, token }, fields) {
         me: clientOf(app, { token: welcome.token }),
       };
     },
+    askForCard: ({ name, phone }, extra) =>
+      stranger(joinApi.askForCard, {
+        body: { joinToken: shop.joinToken, member: { name, phone }, ...extra },
+      }),
+    /** The member on a new phone, by Link phone. */
+    async link(member, call = owner) {
+      const linkToken = (await call(joinApi.offerLink, { params: member })).url.split('/').pop();
+      const linked = await stranger(joinApi.claimLink, { body: { linkToken } });
+      return { ...member, token: linked.token, me: clientOf(app, linked) };
+    },
     permit: (member, scope, granted = true) =>
       member.me(meApi.setPermission, { body: { petId: member.pets[0].id, shopId: shop.id, scope, granted } }),
     book: (member, time, { service = bath, pet = 0, days = 0 } = {}) =>

@@ -19,7 +19,7 @@ export const diaryQueries = (db: NodePgDatabase, run: Run): DiaryQueries => ({
           breed: pets.breed,
           birthDate: pets.birthDate,
         },
-        member: { ...CONTACT, petsOnLeaving: memberships.petsOnLeaving },
+        member: CONTACT,
         service: {
           id: services.id,
           name: services.name,

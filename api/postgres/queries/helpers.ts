@@ -37,7 +37,8 @@ export function nested<Columns extends Record<string, PgColumn>>(
 export const membershipOf = (row: { memberId: PgColumn; shopId: PgColumn }) =>
   and(eq(memberships.memberId, row.memberId), eq(memberships.shopId, row.shopId));
 
-export const petOf = (row: { petId: PgColumn; shopId: PgColumn }) => eq(pets.id, row.petId);
+export const petOf = (row: { petId: PgColumn; shopId: PgColumn }) =>
+  and(eq(pets.id, row.petId), eq(pets.shopId, row.shopId));
 
 export const CONTACT = { id: memberships.memberId, name: memberships.name, phone: memberships.phone };
 

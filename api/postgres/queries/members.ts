@@ -2,7 +2,8 @@ import { and, eq, getTableColumns, gte, type SQL, sql, type WithSubquery } from 
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { LedgerRows, MemberQueries } from '../../members/queries';
-import { memberships, pets, stampEntries } from '../schema/members';
+import { cards } from '../schema/cards';
+import { members, memberships, pets, stampEntries } from '../schema/members';
 import { shops } from '../schema/shops';
 import { bookings, codes, lastActivity, purchases } from '../schema/trade';
 import { placeholders } from '../statements';
@@ -29,7 +30,7 @@ export function memberQueries(db: NodePgDatabase): MemberQueries {
       .select({
         ...membership,
         pets: nested(getTableColumns(pets), (columns) =>
-          db.select(columns).from(pets).where(eq(pets.memberId, memberships.memberId)),
+          db.select(columns).from(pets).where(membershipOf(pets)),
         ),
         visits: nested(getTableColumns(bookings), (columns) =>
           db
@@ -63,6 +64,17 @@ export function memberQueries(db: NodePgDatabase): MemberQueries {
   const oneRecord = prepared('member_record', () => records(eq(memberships.memberId, param('memberId'))));
   const manyRecords = prepared('member_records', () =>
     records(sql`${memberships.memberId} = any(${param('memberIds')})`),
+  );
+
+  const cardsOfToken = prepared('cards_of', () =>
+    db
+      .select({ card: cards, member: members, membership: memberships, shop: shops })
+      .from(cards)
+      .innerJoin(members, eq(members.id, cards.memberId))
+      .innerJoin(memberships, membershipOf(cards))
+      .innerJoin(shops, eq(shops.id, cards.shopId))
+      .where(eq(cards.tokenHash, param('tokenHash')))
+      .orderBy(memberships.joinedAt, cards.id),
   );
 
   const insert = (table: PgTable, part: string) =>
@@ -114,12 +126,6 @@ export function memberQueries(db: NodePgDatabase): MemberQueries {
       if (rows.length > 0) await db.insert(pets).values(rows);
     },
 
-    shopsOf: (memberId) =>
-      db
-        .select({ shop: shops, membership: memberships })
-        .from(memberships)
-        .innerJoin(shops, eq(shops.id, memberships.shopId))
-        .where(and(eq(memberships.memberId, memberId), eq(memberships.status, 'active')))
-        .orderBy(memberships.joinedAt),
+    cardsOf: (tokenHash) => cardsOfToken({ tokenHash }),
   };
 }

@@ -6,7 +6,8 @@ import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import type { ReminderKind } from '@/domain/schemas/reminder';
 import type { ReminderQueries } from '../../reminders/queries';
 import { found } from '../../shop-context';
-import { members, memberships, pets } from '../schema/members';
+import { cards } from '../schema/cards';
+import { memberships, pets } from '../schema/members';
 import { services, shops } from '../schema/shops';
 import { bookings, purchases, reminders } from '../schema/trade';
 import { filtered, type Run } from '../statements';
@@ -114,12 +115,19 @@ export function reminderQueries(db: NodePgDatabase, run: Run): ReminderQueries {
       db
         .select({
           ...getTableColumns(reminders),
-          pushToken: members.pushToken,
+          pushToken: cards.pushToken,
           shopName: shops.name,
           petName: pets.name,
         })
         .from(reminders)
-        .innerJoin(members, and(eq(members.id, reminders.memberId), isNotNull(members.pushToken)))
+        .innerJoin(
+          cards,
+          and(
+            eq(cards.memberId, reminders.memberId),
+            eq(cards.shopId, reminders.shopId),
+            isNotNull(cards.pushToken),
+          ),
+        )
         .innerJoin(shops, eq(shops.id, reminders.shopId))
         .innerJoin(pets, petOf(reminders))
         .$dynamic(),

@@ -1,34 +1,35 @@
 import { sql } from 'drizzle-orm';
 import {
+  type AnyPgColumn,
   bigint,
   boolean,
   check,
   date,
+  foreignKey,
   index,
   integer,
   jsonb,
   pgEnum,
   pgTable,
+  primaryKey,
   text,
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Instant } from '@/domain/calendar';
-import { type Pet, SPECIES } from '@/domain/schemas/pet';
+import { SPECIES } from '@/domain/schemas/pet';
+import { CUSTODY_KINDS } from '@/domain/schemas/record';
 import { instant, primaryId } from '../columns';
 import { shopId, staffId } from './shops';
 
 export const species = pgEnum('species', SPECIES);
+export const custodyKind = pgEnum('custody_kind', CUSTODY_KINDS);
 export const membershipStatus = pgEnum('membership_status', ['active', 'left']);
 
+/** A member's id, which is the same in every shop. All that is known about them is each shop's own. */
 export const members = pgTable('members', {
   id: primaryId(),
   userId: text().notNull().unique('members_user'),
-  name: text().notNull(),
-  phone: text().notNull(),
-  email: text().notNull(),
-  pushToken: text(),
-  tokenHash: text().unique('members_token'),
   createdAt: instant().notNull(),
 });
 
@@ -37,22 +38,35 @@ export const memberId = () =>
     .notNull()
     .references(() => members.id);
 
+/** Each shop has its own copy of a pet, under the same id and tag. */
 export const pets = pgTable(
   'pets',
   {
-    id: primaryId(),
+    id: uuid().notNull(),
+    shopId: shopId(),
     memberId: memberId(),
     name: text().notNull(),
     species: species().notNull(),
     breed: text(),
     birthDate: date(),
-    tagCode: text().notNull().unique('pets_tag_code'),
+    tagCode: text().notNull(),
+    otherTagCodes: jsonb().$type<string[]>().notNull(),
     gone: boolean().notNull(),
+    /** A merged pet stays hidden, for its tag and for a tablet's unsent sale. So does a deleted one, which names itself. */
+    mergedInto: uuid(),
+    lastCustody: custodyKind(),
+    /** Whether staff have dismissed the notice that its record was withdrawn mid-stay. */
+    stayDismissed: boolean().notNull(),
   },
-  (t) => [index().on(t.memberId)],
+  (t) => [
+    primaryKey({ name: 'pets_key', columns: [t.id, t.shopId] }),
+    unique('pets_tag_code').on(t.tagCode, t.shopId),
+    index().on(t.memberId),
+    index().on(t.shopId, t.lastCustody),
+  ],
 );
-
-export const petId = () => uuid().references(() => pets.id);
+export const petKey = (name: string, t: Record<'petId' | 'shopId', AnyPgColumn>) =>
+  foreignKey({ name: `${name}_pet`, columns: [t.petId, t.shopId], foreignColumns: [pets.id, pets.shopId] });
 
 export const memberships = pgTable(
   'memberships',
@@ -64,15 +78,14 @@ export const memberships = pgTable(
     status: membershipStatus().notNull(),
     lastSeenAt: instant().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),
-    /** Whether the member has ever joined another shop. */
-    shared: boolean().notNull(),
-    /** The member as this shop last knew them. These three stop following the member when the membership ends. */
     name: text().notNull(),
     phone: text().notNull(),
     email: text().notNull(),
-    /** Likewise their pets. Empty while the membership is active. */
-    petsOnLeaving: jsonb().$type<Pet[]>().notNull(),
+    mergedInto: uuid(),
+    erased: boolean().notNull(),
+    /** These two are `searchColumns`. A migration empties the text to have both worked out again. */
     searchText: text().notNull(),
+    phoneKey: text().notNull(),
     /** These two are the sums of the member's stamp entries. */
     stamps: integer().notNull(),
     freeUsed: integer().notNull(),
@@ -83,6 +96,11 @@ export const memberships = pgTable(
     unique('memberships_once').on(t.memberId, t.shopId),
     index().on(t.shopId, t.lastSeenAt, t.id),
     index().on(t.shopId, t.revision),
+    index().on(t.shopId, t.phoneKey),
+    index().on(t.shopId, t.erased),
+    index('memberships_unindexed')
+      .on(t.id)
+      .where(sql`${t.searchText} = ''`),
     index('memberships_search')
       .using('gin', t.searchText.op('gin_trgm_ops'))
       .with({ gin_pending_list_limit: 64 }),
@@ -104,19 +122,4 @@ export const stampEntries = pgTable(
     revision: bigint({ mode: 'number' }).notNull(),
   },
   (t) => [index().on(t.memberId, t.shopId, t.revision), index().on(t.staffId)],
-);
-
-export const phoneLinks = pgTable(
-  'phone_links',
-  {
-    id: primaryId(),
-    shopId: shopId(),
-    memberId: memberId(),
-    staffId: staffId().notNull(),
-    tokenHash: text().notNull().unique('phone_links_token'),
-    createdAt: instant().notNull(),
-    expiresAt: instant().notNull(),
-    usedAt: instant(),
-  },
-  (t) => [index().on(t.memberId)],
 );

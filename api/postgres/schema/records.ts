@@ -1,9 +1,7 @@
-import { sql } from 'drizzle-orm';
 import {
   type AnyPgColumn,
   bigint,
   boolean,
-  check,
   index,
   pgEnum,
   pgTable,
@@ -11,37 +9,40 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { SCOPES } from '@/domain/schemas/permission';
-import { CUSTODY_KINDS } from '@/domain/schemas/record';
+import { CONSENT_METHODS, SCOPES } from '@/domain/schemas/permission';
 import { decimal, instant, primaryId } from '../columns';
-import { petId } from './members';
+import { custodyKind, petKey } from './members';
 import { shopId, staffId } from './shops';
 
 export const permissionScope = pgEnum('permission_scope', SCOPES);
-export const custodyKind = pgEnum('custody_kind', CUSTODY_KINDS);
+export const consentMethod = pgEnum('consent_method', CONSENT_METHODS);
 
-export const permissions = pgTable(
-  'permissions',
-  {
-    id: primaryId(),
-    petId: petId().notNull(),
-    shopId: shopId(),
-    scope: permissionScope().notNull(),
-    granted: boolean().notNull(),
-    changedAt: instant().notNull(),
-    /** The latest custody event under this grant. It is cleared whenever the permission changes. */
-    lastCustody: custodyKind(),
-  },
-  (t) => [
-    unique('permissions_once').on(t.petId, t.shopId, t.scope),
-    index().on(t.shopId, t.lastCustody),
-    check('permissions_custody', sql`${t.granted} or ${t.lastCustody} is null`),
-  ],
+const answer = () => ({
+  id: primaryId(),
+  petId: uuid().notNull(),
+  shopId: shopId(),
+  scope: permissionScope().notNull(),
+  granted: boolean().notNull(),
+  changedAt: instant().notNull(),
+  method: consentMethod().notNull(),
+  signedBy: text(),
+});
+
+export const permissions = pgTable('permissions', answer(), (t) => [
+  petKey('permissions', t),
+  unique('permissions_once').on(t.petId, t.shopId, t.scope),
+]);
+
+/** Every answer that a permission has had. */
+export const permissionLog = pgTable(
+  'permission_log',
+  { ...answer(), revision: bigint({ mode: 'number' }).notNull() },
+  (t) => [petKey('permission_log', t), index().on(t.petId, t.shopId)],
 );
 
 const entry = () => ({
   id: primaryId(),
-  petId: petId().notNull(),
+  petId: uuid().notNull(),
   shopId: shopId(),
   staffId: staffId().notNull(),
   /** As it was at the time. */
@@ -60,11 +61,11 @@ export const clinicalNotes = pgTable(
       .unique('clinical_notes_corrected_once')
       .references((): AnyPgColumn => clinicalNotes.id),
   },
-  (t) => [index().on(t.petId, t.shopId, t.revision)],
+  (t) => [petKey('clinical_notes', t), index().on(t.petId, t.shopId, t.revision)],
 );
 
 export const custodyEvents = pgTable(
   'custody_events',
   { ...entry(), kind: custodyKind().notNull(), at: instant().notNull(), note: text() },
-  (t) => [index().on(t.petId, t.shopId, t.revision)],
+  (t) => [petKey('custody_events', t), index().on(t.petId, t.shopId, t.revision)],
 );

@@ -58,6 +58,8 @@ export const shops = pgTable(
     clinicalEnabled: boolean().notNull(),
     custodyEnabled: boolean().notNull(),
     bathIntervalDays: integer().notNull(),
+    /** Null only for a shop whose time zone belongs to no country, and which has not chosen one. */
+    country: text(),
     timeZone: text().notNull(),
     currency: text().notNull(),
     revision: bigint({ mode: 'number' }).notNull(),

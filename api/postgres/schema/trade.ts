@@ -19,7 +19,7 @@ import { type Booking, BOOKING_STATUSES } from '@/domain/schemas/booking';
 import { PRICE_REASONS } from '@/domain/schemas/purchase';
 import { REMINDER_KINDS } from '@/domain/schemas/reminder';
 import { instant, primaryId, within } from '../columns';
-import { memberId, petId } from './members';
+import { memberId, petKey } from './members';
 import { products, services, shopId, staffId } from './shops';
 
 export const offerStatus = pgEnum('offer_status', ['active', 'withdrawn']);
@@ -81,7 +81,7 @@ export const bookings = pgTable(
     id: primaryId(),
     shopId: shopId(),
     memberId: memberId(),
-    petId: petId().notNull(),
+    petId: uuid().notNull(),
     serviceId: serviceId().notNull(),
     startAt: instant().notNull(),
     durationMin: integer().notNull(),
@@ -97,6 +97,7 @@ export const bookings = pgTable(
     payments: jsonb().$type<Booking['payments']>().notNull(),
   },
   (t) => [
+    petKey('bookings', t),
     uniqueIndex('bookings_one_per_slot')
       .on(t.serviceId, t.startAt)
       .where(sql`${t.status} in ('booked', 'done')`),
@@ -120,7 +121,7 @@ export const purchases = pgTable(
     shopId: shopId(),
     memberId: memberId(),
     memberName: text().notNull(),
-    petId: petId(),
+    petId: uuid(),
     petName: text(),
     serviceId: serviceId(),
     productId: uuid().references(() => products.id),
@@ -146,6 +147,7 @@ export const purchases = pgTable(
     voidedBy: staffId(),
   },
   (t) => [
+    petKey('purchases', t),
     index().on(t.shopId, t.createdAt),
     index().on(t.shopId, t.needsCheck),
     index().on(t.petId, t.shopId, t.reminds, t.createdAt),
@@ -176,7 +178,7 @@ export const reminders = pgTable(
     id: primaryId(),
     shopId: shopId(),
     memberId: memberId(),
-    petId: petId().notNull(),
+    petId: uuid().notNull(),
     kind: reminderKind().notNull(),
     sourceId: uuid().notNull(),
     itemName: text(),
@@ -187,6 +189,7 @@ export const reminders = pgTable(
     sentAt: instant(),
   },
   (t) => [
+    petKey('reminders', t),
     unique('reminders_one_per_source').on(t.petId, t.shopId, t.kind, t.sourceId),
     uniqueIndex('reminders_one_pending')
       .on(t.memberId, t.shopId, t.petId, t.kind)
