@@ -51,9 +51,9 @@ export function dropDraft(key: string, id: string) {
   if (dropped?.id === id) drafts.setState(others, true);
 }
 
-useSession.subscribe(
-  ({ token }, before) => before.token && token !== before.token && drafts.setState({}, true),
-);
+export const dropAllDrafts = () => drafts.setState({}, true);
+
+useSession.subscribe(({ token }, before) => before.token && token !== before.token && dropAllDrafts());
 
 let stopAsking: (() => void) | undefined;
 drafts.subscribe((held) => {

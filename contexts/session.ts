@@ -1,6 +1,8 @@
 import { createContext } from 'react';
 import { create } from 'zustand';
 import type { Instant } from '@/domain/calendar';
+import type { Permission } from '@/domain/schemas/permission';
+import type { Pet } from '@/domain/schemas/pet';
 import type { Staff } from '@/domain/schemas/staff';
 import { now } from '@/services/connection';
 import { usePreferences } from '@/services/preferences';
@@ -11,6 +13,8 @@ interface Session {
   atTill: { staffId: string; pinHash: string; since: Instant } | null;
   /** Shop Setup's last steps: its save is under way, and then the first services are chosen. */
   setup: 'saving' | 'services' | null;
+  /** Set while a pet's owner has the tablet, to answer for that pet. Nothing else opens until a PIN takes it back. */
+  handedOver?: { pet: Pet; permissions: Permission[] };
   /** Whether the server, and not the owner, ended the last session. */
   expired: boolean;
 }
@@ -18,10 +22,12 @@ interface Session {
 export const useSession = create<Session>(() => ({ token: null, atTill: null, setup: null, expired: false }));
 
 export function takeTill({ id: staffId, pinHash }: Staff) {
-  useSession.setState({ atTill: { staffId, pinHash, since: now() } });
+  useSession.setState({ atTill: { staffId, pinHash, since: now() }, handedOver: undefined });
   if (usePreferences.getState().counterMode) usePreferences.setState({ counterMode: false });
 }
 
+export const handOver = (pet: Pet, permissions: Permission[]) =>
+  useSession.setState({ handedOver: { pet, permissions } });
 export const lockTill = () => useSession.setState({ atTill: null });
 
 /** Inside a screen that somebody's PIN opened, that person. What is done there is done in their name. */

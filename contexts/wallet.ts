@@ -1,20 +1,18 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { withoutId } from '@/domain/lists';
+import type { HeldCard } from '@/domain/schemas/card';
 import { readSecret, writeSecret } from '@/services/secrets';
 
-/** One membership, on the member's own phone. It has nothing to do with the counter's session. */
-export interface HeldCard {
-  id: string;
-  token: string;
-  shopId: string;
-  shopName: string;
-  memberName: string;
+interface Wallet {
+  cards: HeldCard[];
+  /** This phone's request for a card that the shop already has. */
+  waiting?: { id: string; digits: string; token: string; joinToken: string };
 }
 
-/** The first card is the one on show. */
+/** A member's phone. It has nothing to do with the counter's session. The first card is the one on show. */
 export const useWallet = create(
-  persist<{ cards: HeldCard[] }>(() => ({ cards: [] }), {
+  persist<Wallet>(() => ({ cards: [] }), {
     name: 'wagtill.cards',
     storage: createJSONStorage(() => ({
       getItem: readSecret,

@@ -1,10 +1,20 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useState } from 'react';
+import { useCounter } from '@/contexts/counter';
 import { applyToLedger, memberIdOf } from '@/domain/ledger';
 import { LIMITS } from '@/domain/limits';
+import { sortBy } from '@/domain/lists';
+import { memberSearchText, rankingPieces, rankOf, searchTerms } from '@/domain/member-search';
 import type { Member } from '@/domain/schemas/member';
-import { matches, memberSearchText, searchTerms } from '@/domain/search';
-import { historyQuery, type MemberHistory, memberQuery, searchQuery } from '@/repositories/members';
+import { matches } from '@/domain/search';
+import { hasTag, readTagCode } from '@/domain/tag-code';
+import {
+  duplicatesQuery,
+  historyQuery,
+  type MemberHistory,
+  memberQuery,
+  searchQuery,
+} from '@/repositories/members';
 import { cachedMembers, rosterQuery } from '@/repositories/roster';
 import { pendingChanges, type Queue } from '@/services/queue';
 import { usePages } from './usePages';
@@ -54,6 +64,7 @@ const everyone = (members: Member[]) => members;
 /** Answers at once from the roster. Where the shop has more members than that holds, the server's finds follow. */
 export function useMemberSearch(typed: string) {
   const { data: members, error, refetch } = useRoster(everyone);
+  const { country } = useCounter().shop;
   const [q, setQ] = useState('');
   const query = typed.trim().slice(0, LIMITS.nameLength);
   useEffect(() => {
@@ -64,9 +75,14 @@ export function useMemberSearch(typed: string) {
   const beyondRoster = query !== '' && (members?.length ?? 0) >= LIMITS.cachedMembers / 2;
   const server = usePages(searchQuery(q), beyondRoster && q === query);
   const held = useMemo(() => {
-    const terms = searchTerms(query);
-    return terms.length > 0 ? members?.filter((member) => matches(searchTextOf(member), terms)) : members;
-  }, [members, query]);
+    const terms = searchTerms(query, country);
+    if (!members || terms.length === 0) return members;
+    const [pieces, tagCode] = [rankingPieces(terms), readTagCode(query)];
+    const found = members.filter(
+      (each) => matches(searchTextOf(each), terms) || each.pets.some((pet) => hasTag(pet, tagCode)),
+    );
+    return sortBy(found, (each) => rankOf(searchTextOf(each), pieces), 'desc');
+  }, [members, query, country]);
 
   const further =
     beyondRoster && q === query
@@ -74,7 +90,15 @@ export function useMemberSearch(typed: string) {
       : [];
   const stillLooking = beyondRoster && held?.length === 0 && (q !== query || !server.data);
   return {
-    data: stillLooking ? undefined : further.length > 0 ? held?.concat(further) : held,
+    data: stillLooking
+      ? undefined
+      : further.length > 0
+        ? sortBy(
+            [...(held ?? []), ...further],
+            (each) => rankOf(searchTextOf(each), rankingPieces(searchTerms(q, country))),
+            'desc',
+          )
+        : held,
     error: members ? server.error : error,
     refetch: members ? server.refetch : refetch,
     more: server.more,
@@ -83,3 +107,7 @@ export function useMemberSearch(typed: string) {
 
 export const useHistory = (memberId: string) => useQuery(historyQuery(memberId));
 export type History = MemberHistory;
+
+export const useDuplicates = (memberId: string) => useQuery(duplicatesQuery(memberId)).data ?? [];
+export const useFormerMembers = (typed: string) =>
+  usePages(searchQuery(typed.trim().slice(0, LIMITS.nameLength), 'left'));

@@ -1,7 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import type { HeldCard } from '@/contexts/wallet';
+import { useWallet } from '@/contexts/wallet';
 import type { Day } from '@/domain/calendar';
-import { cardQuery, cardWrites, claimCard, invitationQuery, joinShop, slotsQuery } from '@/repositories/card';
+import type { HeldCard } from '@/domain/schemas/card';
+import { cardQuery, cardWrites, forgetCard, restoreQuery, slotsQuery } from '@/repositories/card';
+import { answerQuery, claimCard, invitationQuery, joinShop } from '@/repositories/joining';
 
 export const useOwnCard = (held: HeldCard) => useQuery(cardQuery(held));
 export type OwnCard = NonNullable<ReturnType<typeof useOwnCard>['data']>;
@@ -11,5 +13,15 @@ export const useFreeSlots = (card: OwnCard, serviceId: string, date: Day) =>
   useQuery(slotsQuery(card, serviceId, date));
 export const useInvitation = (joinToken: string) => useQuery(invitationQuery(joinToken));
 
-const JOIN_WRITES = { joinShop, claimCard };
+const JOIN_WRITES = { joinShop, claimCard, forgetCard };
 export const useJoinWrites = () => JOIN_WRITES;
+
+export const useCounterAnswer = (request: Parameters<typeof answerQuery>[0]) =>
+  useQuery(answerQuery(request));
+
+/** This phone's cards. Undefined while it has none and its cookies have yet to be asked. */
+export function useCards() {
+  const { isFetched } = useQuery(restoreQuery);
+  const cards = useWallet((wallet) => wallet.cards);
+  return isFetched || cards.length > 0 ? cards : undefined;
+}

@@ -1,26 +1,71 @@
-import { useQuery } from '@tanstack/react-query';
-import { minutesBetween } from '@/domain/calendar';
-import { custodyQuery, inCareQuery, notesQuery, type RecordQuery } from '@/repositories/records';
-import { Unreachable } from '@/services/http';
-import { useClock } from './useClock';
+import { replaceEqualDeep, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useEffect, useReducer, useState } from 'react';
+import { indexById } from '@/domain/lists';
+import type { Permission } from '@/domain/schemas/permission';
+import { custodyQuery, inCareQuery, notesQuery, readPermissions } from '@/repositories/records';
+import { useOfflineNotice } from '@/services/connection';
+import { isFinal, Unreachable } from '@/services/http';
 import { useSend } from './useWrites';
 
-const TRUST_MINUTES = 4.5 / 60;
+const ASK_EVERY_MS = 1500;
+const TRUST_MS = 4500;
+/** A line that hangs must leave connections for the till. */
+const MOST_UNANSWERED = 4;
 
 /**
- * A clinical or custody record. It lives in memory only, and is shown only while the server has vouched for it in the
- * last few seconds, so it locks on a revocation, offline, and on a connection that hangs.
+ * What a pet's owner allows, for as long as the server keeps saying so. So a record locks on a withdrawal, offline and
+ * on a line that hangs. It asks on a steady beat without waiting, so on a slow line the answers still come steadily.
  */
-function useRecord<Content>(query: RecordQuery<Content>) {
-  const { data, refetch } = useQuery(query);
-  const stale = useClock((at) => data !== undefined && minutesBetween(data.askedAt, at) > TRUST_MINUTES);
-  return {
-    data: stale ? undefined : data?.record,
-    error: data?.error ?? (stale ? new Unreachable() : null),
-    refetch,
-  };
+export function usePermissions(petId: string) {
+  const [answer, setAnswer] = useState<{ data?: Permission[]; error: Error | null }>({ error: null });
+  const [tries, refetch] = useReducer((count: number) => count + 1, 0);
+
+  useEffect(() => {
+    let [asked, heard, unanswered] = [0, 0, 0];
+    let trust: ReturnType<typeof setTimeout> | undefined;
+    const lock = (error: Error = new Unreachable()) => setAnswer({ error });
+    async function check() {
+      if (unanswered === MOST_UNANSWERED) return;
+      const turn = ++asked;
+      unanswered++;
+      const data = await readPermissions(petId).catch(
+        (error) => void ((heard === 0 || isFinal(error)) && lock(error)),
+      );
+      unanswered--;
+      if (!data || turn < heard) return;
+      heard = turn;
+      setAnswer((before) => replaceEqualDeep(before, { data, error: null }));
+      clearTimeout(trust);
+      trust = setTimeout(lock, TRUST_MS);
+    }
+    void check();
+    const timer = setInterval(check, ASK_EVERY_MS);
+    return () => {
+      heard = Infinity;
+      clearInterval(timer);
+      clearTimeout(trust);
+    };
+  }, [petId, tries]);
+  return { data: answer.data, error: answer.error, refetch };
 }
 
-export const usePetsInCare = () => useRecord(inCareQuery);
-export const useNotes = (petId: string) => useRecord(notesQuery(useSend(), petId));
-export const useCustody = (petId: string) => useRecord(custodyQuery(petId));
+/** Nothing offline, when a withdrawal could not be heard of. */
+export function usePetsInCare() {
+  const { data } = useQuery(inCareQuery);
+  return useOfflineNotice() ? undefined : data;
+}
+
+export const useCustody = (petId: string) => useQuery(custodyQuery(petId));
+
+export function useNotes(petId: string) {
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery(notesQuery(useSend(), petId));
+  return {
+    data: data && {
+      items: [...indexById(data.pages.flatMap(({ items }) => items)).values()],
+      weights: data.pages[0]?.weights ?? [],
+    },
+    error,
+    refetch,
+    more: hasNextPage ? fetchNextPage : undefined,
+  };
+}

@@ -1,4 +1,4 @@
-import { confirm } from '@/contexts/question';
+import { ask, confirm } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
 import type { Item } from '@/domain/schemas/catalogue';
 import type { Member } from '@/domain/schemas/member';
@@ -27,17 +27,36 @@ export function useRemove() {
     return true;
   }
 
+  async function erase({ id, name }: Member, approver?: Staff) {
+    const body =
+      'Their name, number, email, pets, tags, stamps and all clinical and custody records go, here and on every tablet. Their sales stay in the takings, with no name. This cannot be undone.';
+    const owner = approver ?? (await approve('owner'));
+    if (!owner || !(await confirm(`Erase ${name}?`, body, 'Erase for good'))) return false;
+    await memberWrites(sendAs(owner.id)).erase(id);
+    showToast('The member was erased.');
+    return true;
+  }
+
   return {
     item: (item: Item) => remove(item.name, (send) => catalogueWrites(send).remove(item)),
     offer: ({ id, title }: Offer) => remove(title, (send) => offerWrites(send).remove(id)),
     person: ({ id, name }: Staff) => remove(name, (send) => staffWrites(send).remove(id)),
-    async member({ id, name }: Member) {
-      const body =
-        'Their future bookings, codes and reminders end. If they rejoin, their stamps and tags come back.';
+    erase,
+    async member(person: Member) {
       const owner = await approve('owner');
-      if (!owner || !(await confirm(`Remove ${name}?`, body, 'Remove member'))) return false;
-      await memberWrites(sendAs(owner.id)).remove(id);
-      showToast(`${name} is no longer a member.`);
+      const choice =
+        owner &&
+        (await ask({
+          title: `Remove ${person.name}?`,
+          body: 'Their future bookings, codes and reminders end. If they rejoin, their stamps and tags come back.',
+          answers: [
+            { label: 'Remove member', value: 'remove', look: 'danger' },
+            { label: 'Erase them for good…', value: 'erase', look: 'plain' },
+          ],
+        }));
+      if (!owner || choice !== 'remove') return choice === 'erase' && erase(person, owner);
+      await memberWrites(sendAs(owner.id)).remove(person.id);
+      showToast(`${person.name} is no longer a member.`);
       return true;
     },
   };

@@ -31,6 +31,7 @@ export function useRole() {
     me,
     holder,
     /** Who approves one action, after their PIN if it must be asked for. The till stays with whoever has it. */
-    approve: async (role: Role) => holder(role) ?? ask<Staff>({ title: PIN_TITLES[role], pinOf: role }),
+    approve: async (role: Role, body?: string) =>
+      holder(role) ?? ask<Staff>({ title: PIN_TITLES[role], body, pinOf: role }),
   };
 }

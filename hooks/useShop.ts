@@ -10,6 +10,7 @@ import { regionsQuery, shopQuery } from '@/repositories/shop';
 import { staffQuery } from '@/repositories/staff';
 import { keepInSync } from '@/repositories/sync';
 import { useClock } from './useClock';
+import { useForgetErased } from './useForgetErased';
 import { useOpenQueue } from './useOpenQueue';
 
 /** Null until the shop is set up. */
@@ -23,6 +24,7 @@ export function useOpenCounter(shop: Shop) {
   const sources = [useQuery(staffQuery), useQuery(servicesQuery), useQuery(productsQuery)] as const;
   const [{ data: staff }, { data: services }, { data: products }] = sources;
   const queue = useOpenQueue(shop.id);
+  useForgetErased(queue);
 
   useEffect(() => keepInSync(today), [today]);
   useEffect(() => {

@@ -1,9 +1,11 @@
 import { queryOptions } from '@tanstack/react-query';
-import { dropCards, type HeldCard, showCard } from '@/contexts/wallet';
+import { dropCards, useWallet } from '@/contexts/wallet';
 import type { Day } from '@/domain/calendar';
-import { joinApi, type Welcome } from '@/domain/endpoints/join';
+import { joinApi } from '@/domain/endpoints/join';
 import { meApi } from '@/domain/endpoints/me';
+import { indexById, sortBy } from '@/domain/lists';
 import { isRefusal } from '@/domain/refusal';
+import type { HeldCard } from '@/domain/schemas/card';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { Scope } from '@/domain/schemas/permission';
 import type { PetChanges, PetInput } from '@/domain/schemas/pet';
@@ -14,7 +16,7 @@ import { type BodyOf, senderOver } from './server';
 const MEMBER_POLL_MS = 4000;
 
 /** With no token, calls from the public. A token that the server has signed out takes its cards with it. */
-const sendAsMember = (token: string | null) =>
+export const sendAsMember = (token: string | null) =>
   senderOver((call, key) =>
     http(call, { token, key }).catch((error) => {
       if (isRefusal(error, 'signed_out')) dropCards((card) => card.token === token);
@@ -22,25 +24,12 @@ const sendAsMember = (token: string | null) =>
     }),
   );
 
-export const invitationQuery = (joinToken: string) =>
-  queryOptions({
-    queryKey: ['invitation', joinToken],
-    queryFn: () => sendAsMember(null)(joinApi.invitation, { params: { joinToken } }),
-  });
-
 /** All that a member's phone shows for one card. */
 export const cardQuery = ({ token, shopId }: HeldCard) =>
   queryOptions({
     queryKey: ['me', token, shopId],
     refetchInterval: MEMBER_POLL_MS,
-    async queryFn() {
-      const send = sendAsMember(token);
-      const [card, profile] = await Promise.all([
-        send(meApi.card, { params: { shopId } }),
-        send(meApi.profile),
-      ]);
-      return { ...card, ...profile, token };
-    },
+    queryFn: async () => ({ ...(await sendAsMember(token)(meApi.card, { params: { shopId } })), token }),
   });
 
 interface CardHandle {
@@ -56,19 +45,27 @@ export const slotsQuery = ({ token, shop }: CardHandle, serviceId: string, date:
       sendAsMember(token)(meApi.slots, { params: { shopId: shop.id }, query: { serviceId, date } }),
   });
 
-const keepCard = (welcome: Welcome) =>
-  showCard({
-    id: welcome.membership.id,
-    token: welcome.token,
-    shopId: welcome.shop.id,
-    shopName: welcome.shop.name,
-    memberName: welcome.member.name,
-  });
+/** Adds the cards that the browser's cookies hold and its script storage has lost. */
+export const restoreQuery = queryOptions({
+  queryKey: ['restored cards'],
+  staleTime: 'static',
+  async queryFn() {
+    const { items } = await sendAsMember(null)(joinApi.restoreCards, { body: {} });
+    const { cards } = useWallet.getState();
+    const lost = items.filter(({ id }) => !cards.some((held) => held.id === id));
+    // Where a card was linked to this phone again, the copy that moved has no name.
+    if (lost.length > 0)
+      useWallet.setState({
+        cards: [...cards, ...indexById(sortBy(lost, ({ memberName }) => Number(memberName !== ''))).values()],
+      });
+    return true;
+  },
+});
 
-export const joinShop = (token: string | null, body: BodyOf<typeof joinApi.join>) =>
-  sendAsMember(token)(joinApi.join, { body }).then(keepCard);
-export const claimCard = (body: BodyOf<typeof joinApi.claimLink>) =>
-  sendAsMember(null)(joinApi.claimLink, { body }).then(keepCard);
+export async function forgetCard({ id, token, shopId }: HeldCard) {
+  await sendAsMember(token)(joinApi.forgetCard, { body: { shopId } });
+  dropCards((held) => held.id === id);
+}
 
 export function cardWrites({ token, shop: { id: shopId } }: CardHandle) {
   const send = sendAsMember(token);
@@ -78,6 +75,7 @@ export function cardWrites({ token, shop: { id: shopId } }: CardHandle) {
     update: (body: Partial<ContactInput>) => send(meApi.update, { body }).then(reload),
     addPet: (body: PetInput & { id: string }) => send(meApi.addPet, { body }).then(reload),
     updatePet: (id: string, body: PetChanges) => send(meApi.updatePet, { params: { id }, body }).then(reload),
+    removePet: (id: string) => send(meApi.removePet, { params: { id } }).then(reload),
     setPermission: (petId: string, scope: Scope, granted: boolean) =>
       send(meApi.setPermission, { body: { petId, shopId, scope, granted } }).then(reload),
     book: (body: BodyOf<typeof meApi.book>) => send(meApi.book, { params, body }).then(reload),

@@ -1,14 +1,14 @@
 import { queryOptions } from '@tanstack/react-query';
 import type { ReplyOf } from '@/domain/endpoints/endpoint';
-import { joinApi } from '@/domain/endpoints/join';
 import { membersApi } from '@/domain/endpoints/members';
-import { upsert } from '@/domain/lists';
+import { upsert, withoutId } from '@/domain/lists';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
-import { pagedQuery } from './cache';
+import { hasTag } from '@/domain/tag-code';
+import { cache, pagedQuery, saveCacheSoon } from './cache';
 import { cachedMembers, cacheMember, dropMember, editMember } from './roster';
-import { type BodyOf, read, type Send } from './server';
+import { type BodyOf, itemsOf, read, type Send } from './server';
 
 export type MemberHistory = ReplyOf<typeof membersApi.history>;
 
@@ -20,8 +20,23 @@ export const memberQuery = (id: string) =>
     queryFn: () => read(membersApi.get, { params: { id } }).then(cacheMember),
   });
 
-export const searchQuery = (q: string) =>
-  pagedQuery(['search', q], (cursor) => read(membersApi.search, { query: { q, cursor } }));
+export const searchQuery = (q: string, status?: 'left') =>
+  pagedQuery(['search', q, status], (cursor) => read(membersApi.search, { query: { q, status, cursor } }));
+
+export const duplicatesQuery = (id: string) =>
+  queryOptions({
+    queryKey: ['duplicates', id],
+    queryFn: () => read(membersApi.duplicates, { params: { id } }).then(itemsOf),
+  });
+
+/** Drops every cached list that names one of these members. Those on screen are read again. */
+export function forgetMembers(ids: readonly string[]) {
+  void cache.resetQueries({
+    predicate: ({ queryKey, state }) =>
+      queryKey[0] !== 'roster' && ids.some((id) => JSON.stringify(state.data ?? '').includes(id)),
+  });
+  void saveCacheSoon();
+}
 
 export const historyQuery = (id: string) =>
   queryOptions({ queryKey: ['history', id], queryFn: () => read(membersApi.history, { params: { id } }) });
@@ -29,7 +44,7 @@ export const historyQuery = (id: string) =>
 export async function ownerOfTag(tagCode: string) {
   const held = cachedMembers()
     .flatMap(({ pets }) => pets)
-    .find((each) => each.tagCode === tagCode);
+    .find((each) => hasTag(each, tagCode));
   if (held) return { memberId: held.memberId, petId: held.id };
   const found = await read(membersApi.byTag, { params: { code: tagCode } });
   return { memberId: cacheMember(found.member).id, petId: found.petId };
@@ -49,5 +64,13 @@ export const memberWrites = (send: Send) => ({
     send(membersApi.updatePet, { params: { id }, body }).then(cachePet),
   adjustStamps: (id: string, body: BodyOf<typeof membersApi.adjustStamps>) =>
     send(membersApi.adjustStamps, { params: { id }, body }).then(cacheMember),
-  offerLink: (id: string) => send(joinApi.offerLink, { params: { id } }),
+  async removePet({ id, memberId }: Pet) {
+    await send(membersApi.removePet, { params: { id } });
+    editMember(memberId, ({ pets }) => ({ pets: withoutId(pets, id) }));
+  },
+  async merge(id: string, body: BodyOf<typeof membersApi.merge>) {
+    cacheMember(await send(membersApi.merge, { params: { id }, body }));
+    dropMember(body.memberId);
+  },
+  erase: (id: string) => send(membersApi.erase, { params: { id } }).then(() => dropMember(id)),
 });

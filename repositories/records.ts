@@ -1,32 +1,32 @@
 import { queryOptions } from '@tanstack/react-query';
 import { recordsApi } from '@/domain/endpoints/records';
-import { now } from '@/services/connection';
-import { cache } from './cache';
-import { type BodyOf, read, type Send } from './server';
+import type { CounterConsent } from '@/domain/schemas/permission';
+import { cache, pagedQuery } from './cache';
+import { type BodyOf, itemsOf, read, type Send } from './server';
 
-const ASK_EVERY_MS = 1500;
+// None of these is on the cache's allow-list, and each is dropped as soon as it leaves the screen.
+const UNKEPT = { gcTime: 0 };
+const NOTES_A_PAGE = 20;
 
-/** Lives in memory only. Each answer carries the time that it was asked for, and a refusal replaces the record. */
-const recordQuery = <Content>(name: string, readRecord: () => Promise<Content>) =>
-  queryOptions({
-    queryKey: ['record', name],
-    gcTime: 0,
-    refetchInterval: ASK_EVERY_MS,
-    async queryFn(): Promise<{ askedAt: string; record?: Content; error?: Error }> {
-      const askedAt = now();
-      return readRecord().then(
-        (record) => ({ askedAt, record }),
-        (error) => ({ askedAt, error }),
-      );
-    },
-  });
-export type RecordQuery<Content> = ReturnType<typeof recordQuery<Content>>;
-
-export const inCareQuery = recordQuery('in care', () => read(recordsApi.inCare));
-export const notesQuery = (send: Send, id: string) =>
-  recordQuery(`notes ${id}`, () => send(recordsApi.notes, { params: { id } }));
+export const inCareQuery = queryOptions({
+  ...UNKEPT,
+  queryKey: ['record', 'in care'],
+  queryFn: () => read(recordsApi.inCare),
+});
 export const custodyQuery = (id: string) =>
-  recordQuery(`custody ${id}`, () => read(recordsApi.custody, { params: { id } }));
+  queryOptions({
+    ...UNKEPT,
+    queryKey: ['record', 'custody', id],
+    queryFn: () => read(recordsApi.custody, { params: { id } }),
+  });
+export const notesQuery = (send: Send, id: string) => ({
+  ...pagedQuery(['record', 'notes', id], (cursor) =>
+    send(recordsApi.notes, { params: { id }, query: { limit: NOTES_A_PAGE, cursor } }),
+  ),
+  ...UNKEPT,
+});
+
+export const readPermissions = (id: string) => read(recordsApi.permissions, { params: { id } }).then(itemsOf);
 
 const reloadRecords = () => cache.invalidateQueries({ queryKey: ['record'] });
 
@@ -35,4 +35,7 @@ export const recordWrites = (send: Send) => ({
     send(recordsApi.addNote, { params: { id }, body }).then(reloadRecords),
   addCustody: (id: string, body: BodyOf<typeof recordsApi.addCustody>) =>
     send(recordsApi.addCustody, { params: { id }, body }).then(reloadRecords),
+  recordConsent: (id: string, body: CounterConsent) =>
+    send(recordsApi.recordConsent, { params: { id }, body }),
+  dismissWithdrawn: () => send(recordsApi.dismissWithdrawn).then(reloadRecords),
 });

@@ -14,6 +14,8 @@ import { nullWithoutShop, shopQuery } from './shop';
 interface Roster {
   revision?: number;
   members: Member[];
+  /** Members of whom the tablet must keep nothing. */
+  erased?: string[];
 }
 
 const KEY = ['roster'];
@@ -48,17 +50,23 @@ export const rosterQuery = queryOptions({
   structuralSharing: false,
   async queryFn(): Promise<Roster> {
     const before = cache.getQueryData<Roster>(KEY);
-    const { revision, setupRevision, whole, items, left } = await readChanges(
+    const { revision, setupRevision, whole, items, left, erased } = await readChanges(
       minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined,
     );
     const held = cache.getQueryData<Roster>(KEY) ?? { members: [] };
     invalidateOutdated({ revision, setupRevision });
     if (!whole && revision === held.revision) return held;
-    if (!whole) return { revision, members: merge(held.members, items, left) };
+    if (!whole)
+      return {
+        revision,
+        members: merge(held.members, items, left),
+        erased: [...new Set([...(held.erased ?? []), ...erased])],
+      };
     renewedAt = now();
     const old = new Set(before?.members);
     return {
       revision,
+      erased,
       members: merge(
         items,
         held.members.filter((member) => !old.has(member)),

@@ -16,7 +16,7 @@ export async function restoreSession() {
 export async function changeSession(token: string | null, expired = false) {
   await writeSecret(TOKEN_KEY, token);
   const cleared = clearCache();
-  useSession.setState({ token, expired, atTill: null, setup: null });
+  useSession.setState({ token, expired, atTill: null, setup: null, handedOver: undefined });
   usePreferences.setState({ counterMode: false });
   await cleared;
 }

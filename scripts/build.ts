@@ -5,12 +5,12 @@ import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
 import { build } from 'esbuild';
 import { generateSW } from 'workbox-build';
-import { copyScannerEngine } from './scanner-engine';
+import { writePublicFiles } from './public-files';
 
 const WEB = 'dist/web';
 
 async function buildWebApp() {
-  await copyScannerEngine();
+  await writePublicFiles();
   execFileSync(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'export', '--platform', 'web', '--output-dir', WEB],

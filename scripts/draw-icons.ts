@@ -18,11 +18,13 @@ function draw(name: string, size: number, { ground = true, paw = 0, corner = 0 }
   pen.setTransform(scale, 0, 0, scale, margin, margin);
   pen.fillStyle = brand.white;
   if (paw) pen.fill(new Path2D(PAW));
-  writeFileSync(`assets/${name}.png`, canvas.toBuffer('image/png'));
+  writeFileSync(`${name}.png`, canvas.toBuffer('image/png'));
 }
 
 mkdirSync('assets', { recursive: true });
-draw('icon', 1024, { paw: 0.6 });
-draw('favicon', 96, { paw: 0.66, corner: 0.24 });
-draw('gradient', 432, {});
-draw('paw', 1024, { ground: false, paw: 0.46 });
+draw('assets/icon', 1024, { paw: 0.6 });
+draw('assets/favicon', 96, { paw: 0.66, corner: 0.24 });
+draw('assets/gradient', 432, {});
+draw('assets/paw', 1024, { ground: false, paw: 0.46 });
+
+for (const size of [180, 192, 512]) draw(`public/icon-${size}`, size, { paw: 0.52 });

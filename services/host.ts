@@ -17,3 +17,5 @@ export const draftStorage = {
   setItem: (key: string, text: string) => void drafts.set(key, text),
   removeItem: (key: string) => void drafts.delete(key),
 };
+
+export const nameOnHomeScreen = (_name: string, _manifestUrl: string) => undefined as void;

@@ -34,3 +34,16 @@ export function askBeforeUnload() {
 
 /** Outlives a reload, and ends with the tab. */
 export const draftStorage = sessionStorage;
+
+/** Says what "Add to Home Screen" installs from this page. */
+export function nameOnHomeScreen(name: string, manifestUrl: string) {
+  document.title = name;
+  document
+    .querySelectorAll('link[rel=manifest], link[rel=apple-touch-icon], meta[name=apple-mobile-web-app-title]')
+    .forEach((tag) => tag.remove());
+  document.head.append(
+    Object.assign(document.createElement('link'), { rel: 'manifest', href: manifestUrl }),
+    Object.assign(document.createElement('link'), { rel: 'apple-touch-icon', href: '/icon-180.png' }),
+    Object.assign(document.createElement('meta'), { name: 'apple-mobile-web-app-title', content: name }),
+  );
+}

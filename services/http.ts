@@ -40,6 +40,7 @@ export const createHttp =
         },
         body: JSON.stringify(body),
         signal: abort.signal,
+        credentials: 'include',
       });
       if (!response.headers.has(SERVER_TIME_HEADER)) throw new Unreachable();
       reply = await response.json();

@@ -1,8 +1,10 @@
 import { createStore } from 'zustand/vanilla';
-import { subjectOf } from '@/domain/ledger';
+import { memberIdOf, subjectOf } from '@/domain/ledger';
 import { sortBy } from '@/domain/lists';
+import { ERASED } from '@/domain/merge';
 import { type QueuedWrite, saleCall } from '@/domain/queued-writes';
 import { Refusal } from '@/domain/refusal';
+import { saleTitle, STATUS_WORDS } from '@/domain/wording';
 import { isFinal } from './http';
 
 const FORMAT_VERSION = 2;
@@ -185,6 +187,27 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
     },
 
     dismiss: (item: QueueEntry) => storage.multiRemove([keyOf(item)]).then(() => show(others([item]))),
+
+    /** Takes erased members' names out of what is still held. */
+    async eraseNames(memberIds: readonly string[]) {
+      const erased = state.getState().items.flatMap(({ change, ...item }): QueueEntry[] => {
+        if (change.kind === 'barcode' || !memberIds.includes(memberIdOf(change))) return [];
+        if (change.kind === 'outcome')
+          return [{ ...item, change, label: `${STATUS_WORDS[change.status]} (${ERASED.memberName})` }];
+        const purchase = { ...change.purchase, memberName: ERASED.memberName, petName: null };
+        return [
+          {
+            ...item,
+            change: { ...change, purchase },
+            label: `${saleTitle(purchase)} (${ERASED.memberName})`,
+          },
+        ];
+      });
+      if (erased.length > 0)
+        await keep(
+          erased.map((item) => ({ ...item, refusal: item.refusal && 'The server did not accept it.' })),
+        );
+    },
 
     dismissUnreadable: () =>
       storage.multiRemove(state.getState().unreadable).then(() => state.setState({ unreadable: [] })),

@@ -1,12 +1,25 @@
-import { Fragment, type PropsWithChildren } from 'react';
+import { Redirect, usePathname } from 'expo-router';
+import { Fragment, type PropsWithChildren, useEffect, useState } from 'react';
+import { useCards } from '@/hooks/useOwnCard';
 import { useToken } from '@/hooks/useSignIn';
-import { isSecureHost } from '@/services/host';
+import { isSecureHost, nameOnHomeScreen } from '@/services/host';
 import { BrandScreen } from '../layout/BrandScreen';
 import { EmptyNotice } from '../ui/States';
 import { SignIn } from './SignIn';
 
+/** At the site's root, a phone that holds a card goes to it. */
+function SignedOut({ wasSignedIn }: { wasSignedIn: boolean }) {
+  const atRoot = usePathname() === '/';
+  const cards = useCards();
+  if (wasSignedIn || !atRoot || cards?.length === 0) return <SignIn />;
+  return cards && <Redirect href="/card" />;
+}
+
 export function SessionGate({ children }: PropsWithChildren) {
   const token = useToken();
+  const [wasSignedIn, setWasSignedIn] = useState(false);
+  if (token && !wasSignedIn) setWasSignedIn(true);
+  useEffect(() => nameOnHomeScreen('Wagtill', '/counter.webmanifest'), []);
 
   if (!isSecureHost()) {
     return (
@@ -21,5 +34,5 @@ export function SessionGate({ children }: PropsWithChildren) {
     );
   }
   if (token === undefined) return null;
-  return token ? <Fragment key={token}>{children}</Fragment> : <SignIn />;
+  return token ? <Fragment key={token}>{children}</Fragment> : <SignedOut wasSignedIn={wasSignedIn} />;
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type PropsWithChildren, useEffect, useLayoutEffect } from 'react';
+import { View } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { lockTill, useSession } from '@/contexts/session';
 import { showToast } from '@/contexts/toast';
@@ -7,6 +8,7 @@ import { useRole } from '@/hooks/useRole';
 import { usePreferences } from '@/services/preferences';
 import { CounterMode } from '../counter-mode/CounterMode';
 import { QuestionHost } from '../layout/QuestionHost';
+import { OwnerConsent } from '../records/OwnerConsent';
 import { StaffPin } from './StaffPin';
 
 function useRefusalToasts() {
@@ -17,7 +19,7 @@ function useRefusalToasts() {
         const refused = items.find(
           ({ key, refusal }) => refusal && !before.items.some((item) => item.key === key && item.refusal),
         );
-        if (refused)
+        if (refused && !useSession.getState().handedOver)
           showToast(`Not saved: ${refused.label}. ${refused.refusal}`, {
             kind: 'problem',
             action: { label: 'Show', run: () => router.navigate('/sync') },
@@ -29,6 +31,7 @@ function useRefusalToasts() {
 
 export function TillGate({ children }: PropsWithChildren) {
   const counterMode = usePreferences((preferences) => preferences.counterMode);
+  const handedOver = useSession((session) => session.handedOver);
   const { me } = useRole();
   useRefusalToasts();
   // Bringing someone back gives them a new PIN, so the old one opens no tablet that they had left unlocked.
@@ -39,9 +42,11 @@ export function TillGate({ children }: PropsWithChildren) {
   }, [staff]);
   if (counterMode) return <CounterMode />;
   if (!me) return <StaffPin />;
+
   return (
     <>
-      {children}
+      <View style={{ flex: 1, display: handedOver ? 'none' : 'flex' }}>{children}</View>
+      {handedOver && <OwnerConsent {...handedOver} />}
       <QuestionHost />
     </>
   );

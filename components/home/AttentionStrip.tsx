@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import { isPaid } from '@/domain/bookings';
 import { standing, takings } from '@/domain/sales';
+import { plural } from '@/domain/wording';
 import { useBill } from '@/hooks/useBill';
 import { useDiary } from '@/hooks/useDiary';
+import { useCardRequests } from '@/hooks/useLinking';
 import { useQueueItems } from '@/hooks/useQueue';
 import { useChecks } from '@/hooks/useSales';
 import { Button } from '../ui/Button';
@@ -19,6 +21,7 @@ export function AttentionStrip() {
   const notSaved = queued.notSaved.length + queued.unreadable.length;
   const uncharged =
     useDiary(today).data?.filter((entry) => entry.status === 'done' && !isPaid(entry)).length ?? 0;
+  const phones = useCardRequests().length;
   const bill = standing(useBill().sales);
 
   const needs = [
@@ -53,6 +56,17 @@ export function AttentionStrip() {
         grow={1}
         commits
         onPress={open('/uncharged')}
+      />
+    ),
+    phones > 0 && (
+      <Button
+        key="phones"
+        look="soft"
+        icon="phone-portrait-outline"
+        label={`${plural(phones, 'phone')} waiting`}
+        grow={1}
+        commits
+        onPress={open('/new-member')}
       />
     ),
     bill[0] && (

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useFieldArray } from 'react-hook-form';
 import { showToast } from '@/contexts/toast';
 import { LIMITS } from '@/domain/limits';
-import { contactWithPets, draftOf } from '@/domain/pet-draft';
+import { draftOf, joinDraft } from '@/domain/pet-draft';
 import type { ShopFront } from '@/domain/schemas/shop';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useJoinWrites } from '@/hooks/useOwnCard';
@@ -13,8 +13,10 @@ import { ContactFields, PetFields } from '../members/PersonFields';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Choice } from '../ui/Field';
 import { Text } from '../ui/Text';
 import { Perks } from './Perks';
+import { PermissionTicks } from './PermissionTicks';
 
 export const JoinPitch = ({ shop }: { shop: ShopFront }) => (
   <>
@@ -35,14 +37,15 @@ export function JoinForm({ shop, joinToken }: { shop: ShopFront; joinToken: stri
   const form = useAppForm({
     name: 'join',
     subject: shop.id,
-    schema: contactWithPets,
-    initial: { name: '', phone: '', email: '', pets: [draftOf()] },
+    schema: joinDraft,
+    initial: { name: '', phone: '', email: '', pets: [draftOf()], permissions: [] },
   });
   const pets = useFieldArray({ control: form.control, name: 'pets' });
   const submit = form.submit(
-    ({ id, values: { pets: own, ...member } }) =>
-      joinShop(null, { joinToken, member, pets: own, attempt: attemptOf(id) }),
-    () => {
+    ({ id, values: { pets: own, permissions, ...member } }) =>
+      joinShop(null, { joinToken, member, pets: own, permissions, attempt: attemptOf(id) }),
+    (open) => {
+      if (!open) return;
       showToast('Welcome! Ask at the counter for your free tag.');
       router.replace('/card');
     },
@@ -66,6 +69,9 @@ export function JoinForm({ shop, joinToken }: { shop: ShopFront; joinToken: stri
       {pets.fields.length < LIMITS.petsPerMember && (
         <Button look="soft" icon="add" label="Another pet" onPress={() => pets.append(draftOf())} />
       )}
+      <Choice form={form} name="permissions">
+        {(field) => <PermissionTicks shop={shop} {...field} />}
+      </Choice>
     </BrandScreen>
   );
 }

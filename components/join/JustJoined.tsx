@@ -2,12 +2,13 @@ import { useState } from 'react';
 import { Animated } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { plusMinutes } from '@/domain/calendar';
+import { earlier, plusMinutes } from '@/domain/calendar';
 import { sortBy } from '@/domain/lists';
 import { petsAtHome } from '@/domain/sales';
 import type { Member } from '@/domain/schemas/member';
 import { SPECIES_WORDS } from '@/domain/wording';
 import { useEntrance } from '@/hooks/useEntrance';
+import { useCardRequests } from '@/hooks/useLinking';
 import { useRoster } from '@/hooks/useMembers';
 import { now, useOfflineNotice } from '@/services/connection';
 import { brand, radii } from '@/theme/tokens';
@@ -18,11 +19,12 @@ import { Avatar, Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Perks } from './Perks';
+import { WaitingPhone } from './WaitingPhone';
 
 /** Someone who joined at the poster or in Counter Mode is still waiting for their tag when this screen opens. */
 const RECENT_MINUTES = 10;
 
-function Welcome({ member }: { member: Member }) {
+function Welcome({ member, linked }: { member: Member; linked: boolean }) {
   const { green } = useLook().colors;
   return (
     <Animated.View
@@ -37,7 +39,10 @@ function Welcome({ member }: { member: Member }) {
     >
       <Row gap={12}>
         <Icon name="checkmark-circle" size={44} color={green.ink} />
-        <Text kind="heading" color={green.ink}>{`${member.name} has joined`}</Text>
+        <Text
+          kind="heading"
+          color={green.ink}
+        >{`${member.name} ${linked ? 'has their card' : 'has joined'}`}</Text>
       </Row>
       {petsAtHome(member).map((pet) => (
         <ListRow
@@ -57,14 +62,24 @@ export function JustJoined() {
   const { shop } = useCounter();
   const offline = useOfflineNotice();
   const [since] = useState(() => plusMinutes(now(), -RECENT_MINUTES));
-  const { data = [] } = useRoster((members) => members.filter(({ joinedAt }) => joinedAt >= since));
-  if (data.length > 0)
+  const [linked, setLinked] = useState<string[]>([]);
+  const requests = useCardRequests();
+  const { data = [] } = useRoster((members) =>
+    members.filter(
+      ({ id, joinedAt, lastSeenAt }) => earlier(joinedAt, lastSeenAt) >= since || linked.includes(id),
+    ),
+  );
+
+  if (data.length + requests.length > 0)
     return (
       <Column>
-        {sortBy(data, ({ joinedAt }) => joinedAt, 'desc')
+        {requests.map((request) => (
+          <WaitingPhone key={request.id} request={request} onLinked={(id) => setLinked([...linked, id])} />
+        ))}
+        {sortBy(data, ({ lastSeenAt }) => lastSeenAt, 'desc')
           .slice(0, 10)
           .map((member) => (
-            <Welcome key={member.id} member={member} />
+            <Welcome key={member.id} member={member} linked={linked.includes(member.id)} />
           ))}
       </Column>
     );

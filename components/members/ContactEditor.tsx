@@ -1,4 +1,4 @@
-import { contact, type ContactInput } from '@/domain/schemas/member';
+import { contact, type ContactInput, shopContact } from '@/domain/schemas/member';
 import { useAppForm } from '@/hooks/useAppForm';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
@@ -16,7 +16,7 @@ export function ContactEditor({ member: { id, name, phone, email }, own, onSave,
   const form = useAppForm({
     name: own ? 'ownContact' : 'contact',
     subject: id,
-    schema: contact,
+    schema: own && phone ? contact : shopContact,
     initial: { name, phone, email },
   });
   return (

@@ -62,7 +62,8 @@ export function MemberActions({ member }: { member: Member }) {
           onPress={open('stamps')}
         />
       )}
-      {owner && <Button {...PLAIN} icon="phone-portrait-outline" label="Link phone" onPress={open('link')} />}
+      <Button {...PLAIN} icon="phone-portrait-outline" label="Link phone" onPress={open('link')} />
+      {owner && <Button {...PLAIN} icon="git-merge-outline" label="Merge" onPress={open('merge')} />}
       {owner && (
         <Button
           look="warning"

@@ -1,7 +1,9 @@
-import { memo, useDeferredValue, useMemo, useState } from 'react';
+import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { sortBy } from '@/domain/lists';
+import { digitsOf } from '@/domain/phones';
 import type { Member } from '@/domain/schemas/member';
-import { readTagCode } from '@/domain/tag-code';
+import { sameName } from '@/domain/search';
+import { hasTag, readTagCode } from '@/domain/tag-code';
 import { dotted, petNames } from '@/domain/wording';
 import { useMemberSearch, useWithPending } from '@/hooks/useMembers';
 import { useScan } from '@/hooks/useScan';
@@ -18,13 +20,20 @@ import { SearchBox } from '../ui/TextBox';
 const MemberRow = memo(function MemberRow({
   member,
   inToday,
+  namesake,
   onPick,
 }: {
+  namesake: boolean;
   member: Member;
   inToday: boolean;
   onPick(id: string): void;
 }) {
-  const detail = dotted(petNames(member.pets) || member.phone, inToday && 'in today');
+  const pets = petNames(member.pets);
+  const detail = dotted(
+    namesake && pets && member.phone && `…${digitsOf(member.phone).slice(-4)}`,
+    pets || member.phone,
+    inToday && 'in today',
+  );
   return (
     <ListRow
       title={member.name}
@@ -57,11 +66,13 @@ interface Props {
   onPick(memberId: string): void;
   /** Members due in today, who come first, in this order. */
   inToday?: readonly string[];
+  /** Under the finds of a search. */
+  footer?: ReactNode;
 }
 
 const NOBODY: string[] = [];
 
-export function MemberFinder({ onPick, inToday = NOBODY }: Props) {
+export function MemberFinder({ onPick, inToday = NOBODY, footer }: Props) {
   const [query, setQuery] = useState('');
   const search = useMemberSearch(useDeferredValue(query));
   const { problem } = useScan({ onTag: ({ memberId }) => onPick(memberId) });
@@ -73,7 +84,7 @@ export function MemberFinder({ onPick, inToday = NOBODY }: Props) {
 
   // A worn tag's code can be typed by hand.
   function submit(text: string) {
-    if (!members?.some(({ pets }) => pets.some(({ tagCode }) => tagCode === readTagCode(text)))) return;
+    if (!members?.some(({ pets }) => pets.some((pet) => hasTag(pet, readTagCode(text))))) return;
     setQuery('');
     scans.tell(text);
   }
@@ -92,8 +103,17 @@ export function MemberFinder({ onPick, inToday = NOBODY }: Props) {
           <List
             data={found}
             onEndReached={search.more}
+            ListFooterComponent={query.trim() ? <>{footer}</> : null}
             renderItem={({ item }) => (
-              <MemberRow member={item} inToday={inToday.includes(item.id)} onPick={onPick} />
+              <MemberRow
+                member={item}
+                namesake={found.some(
+                  (other) =>
+                    other.id !== item.id && other.name.length === item.name.length && sameName(other, item),
+                )}
+                inToday={inToday.includes(item.id)}
+                onPick={onPick}
+              />
             )}
             ListEmptyComponent={<NobodyFound searching={query.trim() !== ''} />}
           />

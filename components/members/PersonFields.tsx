@@ -23,7 +23,7 @@ export const ContactFields = <Values extends FieldValues>({
     <Field
       form={form}
       name={'phone' as Path<Values>}
-      label="Phone"
+      label={own ? 'Phone' : 'Phone (optional)'}
       inputMode="tel"
       autoComplete={own ? 'tel' : 'off'}
     />
@@ -65,12 +65,19 @@ export function PetFields<Values extends FieldValues>({
   form,
   at = '',
   brief,
-}: InForm<Values> & { at?: string; brief?: boolean }) {
+  optional,
+}: InForm<Values> & { at?: string; optional?: boolean; brief?: boolean }) {
   type Value = PathValue<Values, Path<Values>>;
   const path = (name: string) => (at + name) as Path<Values>;
   return (
     <>
-      <Field form={form} name={path('name')} label="Pet’s name" autoCapitalize="words" autoComplete="off" />
+      <Field
+        form={form}
+        name={path('name')}
+        label={optional ? 'Pet’s name (optional)' : 'Pet’s name'}
+        autoCapitalize="words"
+        autoComplete="off"
+      />
       <Choice form={form} name={path('species')}>
         {({ value, onChange }) => (
           <Chips<string>

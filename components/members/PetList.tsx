@@ -1,16 +1,19 @@
 import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import type { Member } from '@/domain/schemas/member';
+import { scopesOf } from '@/domain/schemas/permission';
 import { describePet } from '@/domain/wording';
+import { RecordButton } from '../records/RecordButton';
 import { PrintTagButton } from '../tags/PrintTagButton';
 import { Button } from '../ui/Button';
-import { Column } from '../ui/Flow';
+import { Column, Row } from '../ui/Flow';
 import { Avatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 export function PetList({ member }: { member: Member }) {
-  const { today } = useCounter();
-  const edit = (petId?: string) => router.push({ pathname: `/members/${member.id}/pet`, params: { petId } });
+  const { shop, today } = useCounter();
+  const edit = (petId?: string) =>
+    router.push({ pathname: `/members/${member.id}/pet`, params: { id: petId } });
   return (
     <Column gap={12}>
       {member.pets.map((pet) => (
@@ -20,7 +23,7 @@ export function PetList({ member }: { member: Member }) {
           detail={pet.gone ? 'No longer with them' : describePet(pet, today)}
           lead={<Avatar pet name={pet.name} />}
         >
-          {member.editable && (
+          <Row gap={8}>
             <Button
               look="quiet"
               iconOnly
@@ -28,11 +31,12 @@ export function PetList({ member }: { member: Member }) {
               label={`Edit ${pet.name}`}
               onPress={() => edit(pet.id)}
             />
-          )}
-          {!pet.gone && <PrintTagButton pet={pet} />}
+            <RecordButton pet={pet} memberId={member.id} />
+            {!pet.gone && <PrintTagButton pet={pet} iconOnly={scopesOf(shop).length > 0} />}
+          </Row>
         </ListRow>
       ))}
-      {member.editable && <Button look="plain" icon="add" label="Add a pet" onPress={() => edit()} />}
+      <Button look="plain" icon="add" label="Add a pet" onPress={() => edit()} />
     </Column>
   );
 }

@@ -3,8 +3,8 @@ import { useCounter } from '@/contexts/counter';
 import type { Member } from '@/domain/schemas/member';
 import { firstName, nameMoment, nameTime } from '@/domain/wording';
 import { useClock } from '@/hooks/useClock';
+import { useLinking } from '@/hooks/useLinking';
 import { useHistory } from '@/hooks/useMembers';
-import { useMemberWrites } from '@/hooks/useWrites';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { QrCode } from '../ui/QrCode';
@@ -13,7 +13,7 @@ import { Text } from '../ui/Text';
 
 export function PhoneLink({ member: { id, name } }: { member: Member }) {
   const { shop, staff, today } = useCounter();
-  const { offerLink } = useMemberWrites();
+  const { offerLink } = useLinking();
   const [link, setLink] = useState<Awaited<ReturnType<typeof offerLink>>>();
   const lastUsed = useHistory(id).data?.phoneLinks.find(({ usedAt }) => usedAt);
   const live = useClock((now) => link !== undefined && now < link.expiresAt);
@@ -40,7 +40,7 @@ export function PhoneLink({ member: { id, name } }: { member: Member }) {
     <EmptyNotice
       icon="phone-portrait-outline"
       title={`Put ${firstName(name)}’s card on a phone`}
-      body="Make sure that it is really them. Whoever scans the QR is signed in as this member, and any earlier phone is signed out."
+      body="Make sure that it is really them. Whoever scans the QR gets this shop’s card, and any earlier phone loses it."
     >
       <Button
         icon="qr-code-outline"

@@ -12,7 +12,7 @@ import { Dialog } from '../ui/Dialog';
 import { Field } from '../ui/Field';
 import { IconSquare } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { EmptyNotice } from '../ui/States';
+import { EmptyNotice, Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
 import { PetProfile, type Profile } from './PetProfile';
 
@@ -69,27 +69,29 @@ export function Custody(profile: Profile) {
 
   return (
     <>
-      <PetProfile {...profile} record={custody} footer={footer}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyNotice
-              icon="home-outline"
-              tone="green"
-              title="No stays yet"
-              body={`Check ${pet.name} in on arrival.`}
-            />
-          ) : (
-            items.map(({ id, kind, at, staffName, note }) => (
-              <ListRow
-                key={id}
-                title={KINDS[kind].past}
-                detail={`${nameMoment(shop, at, today)} · ${staffName}`}
-                lead={<IconSquare name={KINDS[kind].icon} tone={KINDS[kind].tone} />}
-                below={note !== null && <Text>{note}</Text>}
+      <PetProfile {...profile} footer={footer}>
+        <Loaded from={custody}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyNotice
+                icon="home-outline"
+                tone="green"
+                title="No stays yet"
+                body={`Check ${pet.name} in on arrival.`}
               />
-            ))
-          )
-        }
+            ) : (
+              items.map(({ id, kind, at, staffName, note }) => (
+                <ListRow
+                  key={id}
+                  title={KINDS[kind].past}
+                  detail={`${nameMoment(shop, at, today)} · ${staffName}`}
+                  lead={<IconSquare name={KINDS[kind].icon} tone={KINDS[kind].tone} />}
+                  below={note !== null && <Text>{note}</Text>}
+                />
+              ))
+            )
+          }
+        </Loaded>
       </PetProfile>
       {recording && <Handover pet={pet} kind={recording} onClose={() => setRecording(undefined)} />}
     </>

@@ -1,7 +1,7 @@
 import * as z from 'zod';
-import { typedNumber } from '@/domain/schemas/fields';
+import { optionalParagraph, typedNumber } from '@/domain/schemas/fields';
 import type { Pet } from '@/domain/schemas/pet';
-import { type ClinicalNote, noteInput, weightKg } from '@/domain/schemas/record';
+import { type ClinicalNote, NOTE_OR_WEIGHT, weightKg } from '@/domain/schemas/record';
 import { readNumber } from '@/domain/typed-number';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useRecordWrites } from '@/hooks/useWrites';
@@ -12,23 +12,25 @@ import { Field } from '../ui/Field';
 import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 
-const typedWeight = typedNumber((text) => readNumber(text.replace(/kg/i, ''), 2))
-  .transform((hundredths) => hundredths / 100)
+const typedWeight = typedNumber((text) => readNumber(text.replace(/kg/i, ''), 3))
+  .transform((grams) => grams / 1000)
   .pipe(weightKg);
 
-const schema = z.object({
-  text: noteInput.shape.text,
-  weightKg: z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(typedWeight.nullable()),
-});
+const schema = z
+  .object({
+    text: optionalParagraph(),
+    weightKg: z
+      .string()
+      .transform((text) => text.trim() || null)
+      .pipe(typedWeight.nullable()),
+  })
+  .refine(...NOTE_OR_WEIGHT);
 
 interface Props {
   pet: Pet;
   corrects?: ClinicalNote;
   /** Why the record is closed at the moment, if it is. */
-  lock: Error | null;
+  lock?: string;
   onClose(): void;
 }
 
@@ -57,7 +59,7 @@ export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
         <EmptyNotice
           icon="lock-closed-outline"
           tone="gold"
-          title={lock.message}
+          title={lock}
           body="Stay here and your correction is kept, for when the record opens again."
         />
       ) : (
@@ -73,7 +75,7 @@ export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
           <Text quiet>
             {corrects
               ? 'The old note stays, struck through.'
-              : 'A saved note can be corrected, but never changed or deleted.'}
+              : 'A weight can stand alone. A saved note can be corrected, but never changed or deleted.'}
           </Text>
         </Card>
       )}

@@ -1,41 +1,59 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { isRefusal } from '@/domain/refusal';
+import { handOver } from '@/contexts/session';
 import type { Member } from '@/domain/schemas/member';
+import { isWithdrawnOnPhone, type Permission, type Scope } from '@/domain/schemas/permission';
 import type { Pet } from '@/domain/schemas/pet';
-import { describePet, firstName } from '@/domain/wording';
+import { describePet, dotted, firstName } from '@/domain/wording';
 import { PetPortrait } from '../diary/BookingFacts';
 import { Screen } from '../layout/Screen';
 import { PrintTagButton } from '../tags/PrintTagButton';
+import { Button } from '../ui/Button';
 import { Card, Rule } from '../ui/Card';
 import { Column, Split } from '../ui/Flow';
 import { Avatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
-import { EmptyNotice, Loaded, type Source } from '../ui/States';
+import { EmptyNotice, Missing, type Source } from '../ui/States';
 import { Text } from '../ui/Text';
 
 export interface Profile {
   pet: Pet;
   member: Member;
   tabs: ReactNode;
+  permissions: Source<Permission[]>;
 }
 
-interface Props<Record> extends Profile {
-  record: Source<Record>;
-  footer?: ReactNode;
-  children(record: Record): ReactNode;
-}
-
-/** A pet and its owner, beside one of its records or the reason that it is locked. */
-export function PetProfile<Record>({ pet, member, tabs, record, footer, children }: Props<Record>) {
+/** A pet and its owner, beside one of its records. */
+export function PetProfile({
+  pet,
+  member,
+  tabs,
+  permissions,
+  footer,
+  children,
+}: PropsWithChildren<Profile & { footer?: ReactNode }>) {
   const { today } = useCounter();
   const { wide } = useLook();
+  const held = permissions.data;
   return (
     <Screen
       title={pet.name}
-      actions={<PrintTagButton pet={pet} />}
-      footer={record.data !== undefined && footer}
+      actions={
+        <>
+          {held?.some(({ granted }) => granted) && (
+            <Button
+              look="plain"
+              icon="shield-checkmark-outline"
+              label="Permissions"
+              iconOnly={!wide}
+              onPress={() => handOver(pet, held)}
+            />
+          )}
+          <PrintTagButton pet={pet} />
+        </>
+      }
+      footer={footer}
     >
       <Split shares={[1, 2]}>
         {wide ? (
@@ -54,24 +72,59 @@ export function PetProfile<Record>({ pet, member, tabs, record, footer, children
         ) : (
           <ListRow
             title={describePet(pet, today)}
-            detail={`${member.name} · ${member.phone}`}
+            detail={dotted(member.name, member.phone)}
             lead={<Avatar pet name={pet.name} />}
           />
         )}
         <Column grow gap={12}>
           {tabs}
-          {isRefusal(record.error, 'no_permission') ? (
-            <EmptyNotice
-              icon="lock-closed-outline"
-              tone="gold"
-              title="Permission not granted"
-              body={`${firstName(member.name)} can allow it on their own phone: open the member card, then Pets and privacy. With no card on their phone, use Link phone in Members.`}
-            />
-          ) : (
-            <Loaded from={record}>{children}</Loaded>
-          )}
+          {children}
         </Column>
       </Split>
     </Screen>
+  );
+}
+
+export const isOpen = ({ permissions }: Pick<Profile, 'permissions'>, scope: Scope) =>
+  permissions.data?.some((each) => each.scope === scope && each.granted);
+
+/** In place of a record that is not open, with the way to open it. */
+export function LockedRecord({ scope, ...profile }: Profile & { scope: Scope }) {
+  const { pet, member, permissions } = profile;
+  const held = permissions.data;
+  const onPhone = isWithdrawnOnPhone(held?.find((each) => each.scope === scope));
+  const name = firstName(member.name);
+  return (
+    <PetProfile
+      {...profile}
+      footer={
+        held &&
+        !onPhone && (
+          <Button
+            icon="hand-left-outline"
+            label="Hand the tablet to the owner"
+            size="large"
+            grow={1}
+            commits
+            onPress={() => handOver(pet, held)}
+          />
+        )
+      }
+    >
+      {held ? (
+        <EmptyNotice
+          icon="lock-closed-outline"
+          tone="gold"
+          title="Permission not granted"
+          body={
+            onPhone
+              ? `${name} withdrew it on their phone, and can allow it again only there, under Pets and privacy.`
+              : `${name} can allow it on their card, under Pets and privacy, or here on the tablet.`
+          }
+        />
+      ) : (
+        <Missing {...permissions} />
+      )}
+    </PetProfile>
   );
 }

@@ -1,107 +1,81 @@
-import { useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { toTime } from '@/domain/calendar';
 import { currencySign } from '@/domain/money';
-import { searchByName } from '@/domain/search';
 import { type Regions, useRegions } from '@/hooks/useShop';
-import { Badge } from '../ui/Badge';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { Dialog } from '../ui/Dialog';
-import { Choice } from '../ui/Field';
-import { IconSquare } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
+import { Choice, Labelled } from '../ui/Field';
+import { Column } from '../ui/Flow';
 import { Loaded } from '../ui/States';
 import { Text } from '../ui/Text';
-import { SearchBox } from '../ui/TextBox';
+import { ChoiceRow } from './ChoiceRow';
+import { currencyOfRegion } from './draft';
 import type { ShopForm } from './ShopFields';
 
 const zoneName = (zone: string) => zone.replace(/_/g, ' ').split('/').reverse().join(', ');
 
-const SETTINGS = {
-  timeZone: {
-    label: 'Time zone',
-    icon: 'globe-outline',
-    prompt: 'Your capital or a big city',
-    common: ['Europe/London', 'Europe/Paris', 'America/New_York', 'America/Los_Angeles', 'Australia/Sydney'],
-    show: zoneName,
-    all: ({ timeZones }: Regions) => timeZones.map((value) => ({ value, name: zoneName(value) })),
-  },
-  currency: {
-    label: 'Currency',
-    icon: 'cash-outline',
-    prompt: 'Its name or code',
-    common: ['EUR', 'GBP', 'USD', 'CAD', 'AUD'],
-    show: (code: string) => [...new Set([currencySign(code), code])].join(' '),
-    all: ({ currencies }: Regions) =>
-      currencies.map(({ code, name }) => ({ value: code, name: `${name} (${code})` })),
-  },
-} as const;
+function RegionRows({ form, regions: { countries, currencies }, settingUp }: Props & { regions: Regions }) {
+  const { control } = form;
+  const country = useController({ control, name: 'country' }).field;
+  const timeZone = useController({ control, name: 'timeZone' }).field;
+  const { field: currency, fieldState } = useController({ control, name: 'currency' });
+  const zonesOf = (code: string | null) => countries.find((each) => each.code === code)?.zones ?? [];
+  const zones = zonesOf(country.value);
 
-type Setting = (typeof SETTINGS)[keyof typeof SETTINGS];
+  function moveTo(code: string) {
+    country.onChange(code);
+    if (!settingUp) return;
+    currency.onChange(currencyOfRegion(code));
+    if (!zonesOf(code).some((zone) => zone.timeZone === timeZone.value))
+      timeZone.onChange(zonesOf(code)[0]?.timeZone ?? timeZone.value);
+  }
 
-function Finder({ setting, onPick }: { setting: Setting; onPick(value: string): void }) {
-  const [query, setQuery] = useState('');
   return (
-    <>
-      <SearchBox label={setting.prompt} value={query} onChangeText={setQuery} />
-      <Loaded from={useRegions()}>
-        {(regions) => {
-          const all = setting.all(regions);
-          const shown = query.trim()
-            ? searchByName(all, query).slice(0, 5)
-            : all.filter(({ value }) => setting.common.some((each) => each === value));
-          if (shown.length === 0)
-            return (
-              <Text quiet center>
-                Nothing by that name. Try another.
-              </Text>
-            );
-          return shown.map(({ value, name }) => (
-            <Button key={value} look="soft" label={name} onPress={() => onPick(value)} />
-          ));
-        }}
-      </Loaded>
-    </>
+    <Column gap={12}>
+      <ChoiceRow
+        label="Country"
+        icon="flag-outline"
+        value={country.value}
+        title={countries.find(({ code }) => code === country.value)?.name ?? 'Not chosen'}
+        options={countries.map(({ code, name }) => ({ value: code, name }))}
+        common={['GB', 'US', 'IE', 'CA', 'AU']}
+        onChange={moveTo}
+      />
+      <ChoiceRow
+        label="Time zone"
+        icon="globe-outline"
+        value={timeZone.value}
+        title={zones.find((zone) => zone.timeZone === timeZone.value)?.name ?? zoneName(timeZone.value)}
+        options={zones.map((zone) => ({
+          value: zone.timeZone,
+          name: `${zone.name} (${zoneName(zone.timeZone).split(',')[0]})`,
+        }))}
+        onChange={timeZone.onChange}
+      />
+      <Labelled error={fieldState.error?.message}>
+        <ChoiceRow
+          label="Currency"
+          icon="cash-outline"
+          value={currency.value}
+          title={[...new Set([currencySign(currency.value), currency.value])].join(' ')}
+          options={currencies.map(({ code, name }) => ({ value: code, name: `${name} (${code})` }))}
+          common={['EUR', 'GBP', 'USD', 'CAD', 'AUD']}
+          onChange={currency.onChange}
+        />
+      </Labelled>
+    </Column>
   );
 }
 
-export function RegionFields({ form }: ShopForm) {
-  const [open, setOpen] = useState<Setting>();
+/** While `settingUp`, the country brings its time zone and currency with it. */
+type Props = ShopForm & { settingUp?: boolean };
+
+export function RegionFields(props: Props) {
+  const { form } = props;
   const slot = useWatch({ control: form.control, name: 'slotMinutes' });
   return (
     <>
-      {(['timeZone', 'currency'] as const).map((name) => {
-        const setting = SETTINGS[name];
-        return (
-          <Choice key={name} form={form} name={name}>
-            {({ value, onChange }) => (
-              <>
-                <ListRow
-                  title={setting.show(value)}
-                  detail={setting.label}
-                  lead={<IconSquare name={setting.icon} tone="teal" />}
-                  onPress={() => setOpen(setting)}
-                >
-                  <Badge tone="blue" icon="create-outline" label="Change" />
-                </ListRow>
-                {open === setting && (
-                  <Dialog title={setting.label} onClose={() => setOpen(undefined)}>
-                    <Finder
-                      setting={setting}
-                      onPick={(picked) => {
-                        onChange(picked);
-                        setOpen(undefined);
-                      }}
-                    />
-                  </Dialog>
-                )}
-              </>
-            )}
-          </Choice>
-        );
-      })}
+      <Loaded from={useRegions()}>{(regions) => <RegionRows {...props} regions={regions} />}</Loaded>
       <Card grow style={{ justifyContent: 'center' }}>
         <Choice form={form} name="slotMinutes" label="Slot length">
           {(field) => (

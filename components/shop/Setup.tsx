@@ -81,7 +81,7 @@ export function Setup() {
       {step === 0 && <IdentityFields form={form} />}
       {step === 0 && <RecordFields form={form} />}
       {step === 1 && <HoursFields form={form} />}
-      {step === 2 && <RegionFields form={form} />}
+      {step === 2 && <RegionFields form={form} settingUp />}
       {step === 3 && <DiscountFields form={form} />}
       {last && (
         <Split>

@@ -29,6 +29,7 @@ export const firstDraft = (): ShopDraft => ({
   },
   slotMinutes: 30,
   memberDiscountPct: 10,
+  country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? null,
   timeZone: getCalendars()[0].timeZone ?? 'UTC',
   currency: getLocales()[0].currencyCode ?? currencyOfRegion(getLocales()[0].regionCode),
   clinicalEnabled: true,
@@ -37,7 +38,7 @@ export const firstDraft = (): ShopDraft => ({
 });
 
 /** A browser tells its region but not its currency. */
-const currencyOfRegion = (region: string | null) => countryToCurrency[region as Countries] ?? 'EUR';
+export const currencyOfRegion = (region: string | null) => countryToCurrency[region as Countries] ?? 'EUR';
 
 /** Records that were ticked for a clinic don't follow a change of mind to a groomer. */
 export const withoutStrayRecords = (draft: ShopDraft): ShopDraft =>

@@ -19,6 +19,7 @@ export const nala = {
   birthDate: null,
   tagCode: 'ABCDEFGH23',
   gone: false,
+  otherTagCodes: [],
 };
 
 const bath = {
@@ -105,12 +106,20 @@ export async function openCounter() {
   const replies = {
     '/shop': shop,
     '/staff': { items: [{ id: 'ana', name: 'Ana', role: 'owner', active: true, pinHash }] },
+    '/pets/nala/permissions': { items: [{ scope: 'clinical', granted: true }] },
     '/services': { items: [bath] },
     '/products': {
       items: [{ id: 'chews', name: 'Chews', priceCents: 800, isFood: false, barcode: '5012345678900' }],
     },
-    '/members/changes': { shopId: 'shop', revision: 1, whole: true, items: [zoe], left: [] },
-    '/members/changes?since=1': { shopId: 'shop', revision: 1, whole: false, items: [], left: [] },
+    '/members/changes': { shopId: 'shop', revision: 1, whole: true, items: [zoe], left: [], erased: [] },
+    '/members/changes?since=1': {
+      shopId: 'shop',
+      revision: 1,
+      whole: false,
+      items: [],
+      left: [],
+      erased: [],
+    },
     '/bookings?date=2027-01-12': { items: [{ ...visit, pet: nala, member: zoe, service: bath }] },
     '/codes/check': {
       code: { expiresAt: '2027-01-12T17:00:00.000Z' },

@@ -78,7 +78,7 @@ test('2. Joining: a phone joins by the QR, the banner appears, and the tag has t
   await expect.poll(() => qrOn(page)).toBe(pip.tagCode);
 
   await phone.goto(shop.joinUrl);
-  await tap(phone, 'Continue as Zoë');
+
   await see(phone, 'My card');
   expect(await world.store.memberships.find({ shopId: shop.id })).toHaveLength(2);
 });

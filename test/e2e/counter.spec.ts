@@ -295,8 +295,6 @@ test('a member added at the counter gets stamps, a pet, a code and a linked phon
 }) => {
   const zoe = await shop.addMember('Zoë Martin', ['Nala'], '07700 900123');
   await shop.book(zoe, '15:00');
-  await joinOn(phone, shop, 'zoe martin');
-  await see(phone, 'Already a member? Ask at the counter to link this phone.');
 
   await openCounter(page, shop);
   await tap(

@@ -215,6 +215,16 @@ export const FORM_CASES = {
     button: 'Check in',
     saved: inShop('custodyEvents', {}, 'note'),
   },
+  consent: {
+    open: ['Pets', 'Nala', 'Permissions', type({ 'Your name': 'Zoë' })],
+    ...choosing('Allow clinical', 'Allow clinical', ['false', 'true']),
+    saved: inShop('permissions', { scope: 'clinical' }, 'granted'),
+    elsewhere: [
+      ({ shop, zoe }) => shop.permit(zoe, 'custody', false),
+      inShop('permissions', { scope: 'custody' }, 'granted'),
+      'false',
+    ],
+  },
   join: {
     onPhone: true,
     start: (page, { shop }) => page.goto(shop.joinUrl),

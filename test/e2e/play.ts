@@ -1,9 +1,10 @@
 import { seedDemo } from '@/dev/demo/seed';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
+import { membersApi } from '@/domain/endpoints/members';
 import { shopApi } from '@/domain/endpoints/shop';
 import { shopFields } from '../support/world';
-import { openCounter, perform, see, tap } from './fixtures';
+import { fill, openCounter, perform, see, tap } from './fixtures';
 
 const SIZES = [
   [1180, 820],
@@ -34,6 +35,21 @@ const STAGES = {
     await shop.mark(await shop.book(await shop.addMember(), '09:30'), 'done');
     page.otherTablet = () => shop.sell(marta, shop.groom, { bookingId: groom.id });
     await openCounter(page, shop);
+  },
+  async duplicates(page, world) {
+    const shop = await world.openShop({ type: 'clinic' });
+    await shop.giveStamps(await shop.addMember('M Silva', ['Luna', 'Bo'], '+447700900120'), 4);
+    const marta = await shop.addMember('Marta Silva', ['Luna', 'Pip', 'Rex', 'Tia', 'Uma'], '07700 900120');
+    await shop.owner(membersApi.remove, { params: await shop.addMember() });
+    world.pass(11);
+    await shop.askForCard(marta);
+    await openCounter(page, shop);
+  },
+  async 'known person’s phone'(page, world) {
+    const shop = await world.openShop({ type: 'clinic' });
+    await shop.addMember('Sam', ['Otto'], '07700 900120');
+    await page.goto(shop.joinUrl);
+    await fill(page, { 'Your name': 'Sam', Phone: '07700 900120', 'Pet’s name': 'Otto' });
   },
   async 'long names'(page, world) {
     const shop = await world.openShop({

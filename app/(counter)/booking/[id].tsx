@@ -5,6 +5,7 @@ import { OutcomeButtons } from '@/components/diary/OutcomeButtons';
 import { WithBooking } from '@/components/diary/WithBooking';
 import { Screen } from '@/components/layout/Screen';
 import { CheckNotice } from '@/components/purchase/CheckPanel';
+import { RecordButton } from '@/components/records/RecordButton';
 import { PendingBadge } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { useCounter } from '@/contexts/counter';
@@ -23,6 +24,7 @@ export default function BookingDetail() {
             <>
               {pending && <PendingBadge />}
               <OutcomeBadge status={entry.status} />
+              <RecordButton pet={entry.pet} memberId={entry.memberId} />
               {entry.status === 'booked' && (
                 <Button
                   look="plain"

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
 import { showToast } from '@/contexts/toast';
-import { contactWithPets, draftOf } from '@/domain/pet-draft';
+import { counterEnrolment, draftOf } from '@/domain/pet-draft';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useLeave } from '@/hooks/useLeave';
 import { useMemberWrites } from '@/hooks/useWrites';
@@ -16,7 +16,7 @@ export default function AddMember() {
   const { add } = useMemberWrites();
   const form = useAppForm({
     name: 'newMember',
-    schema: contactWithPets,
+    schema: counterEnrolment,
     initial: { name: '', phone: '', email: '', pets: [draftOf()] },
   });
 
@@ -45,7 +45,7 @@ export default function AddMember() {
           <ContactFields form={form} />
         </Card>
         <Card grow>
-          <PetFields form={form} at="pets.0." />
+          <PetFields form={form} at="pets.0." optional />
         </Card>
       </Split>
     </Screen>

@@ -3,9 +3,11 @@ import { Screen } from '@/components/layout/Screen';
 import { MemberFinder } from '@/components/members/MemberFinder';
 import { Button } from '@/components/ui/Button';
 import { useLook } from '@/contexts/look';
+import { useRole } from '@/hooks/useRole';
 
 export default function Members() {
   const { wide } = useLook();
+  const { me } = useRole();
   return (
     <Screen
       title="Members"
@@ -28,7 +30,14 @@ export default function Members() {
         </>
       }
     >
-      <MemberFinder onPick={(id) => router.push(`/members/${id}`)} />
+      <MemberFinder
+        footer={
+          me?.role === 'owner' && (
+            <Button look="quiet" label="Former members" onPress={() => router.push('/members/former')} />
+          )
+        }
+        onPick={(id) => router.push(`/members/${id}`)}
+      />
     </Screen>
   );
 }

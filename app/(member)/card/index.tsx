@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { CardBookings, CardOffers, CardReminders } from '@/components/card/CardSections';
 import { OtherCards } from '@/components/card/DeadEnd';
 import { WithCard } from '@/components/card/WithCard';
@@ -8,9 +8,15 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Flow';
 import { Text } from '@/components/ui/Text';
+import { useWallet } from '@/contexts/wallet';
+import { firstName } from '@/domain/wording';
 import { useOfflineNotice } from '@/services/connection';
 
 export default function MyCard() {
+  const { join } = useLocalSearchParams<{ join?: string }>();
+  const twoPeople = useWallet(
+    ({ cards }) => new Set(cards.map(({ memberName }) => memberName).filter(Boolean)).size > 1,
+  );
   const offline = useOfflineNotice();
   return (
     <WithCard>
@@ -32,7 +38,7 @@ export default function MyCard() {
         >
           <Row spread wrap gap={8}>
             <Text kind="heading" role="heading" aria-level={2}>
-              My card
+              {twoPeople ? `${card.member.name}’s card` : 'My card'}
             </Text>
             {card.shop.memberDiscountPct > 0 && (
               <Badge tone="blue" icon="pricetag" label={`You always save ${card.shop.memberDiscountPct}%`} />
@@ -43,8 +49,15 @@ export default function MyCard() {
           <CardBookings card={card} />
           <CardReminders card={card} />
           <OtherCards from={1} />
+          {join && (
+            <Button
+              look="quiet"
+              label={`I’m not ${firstName(card.member.name)}`}
+              onPress={() => router.push(`/join/${join}?as=new`)}
+            />
+          )}
           <Text quiet center>
-            Bookmark this page, or scan the shop’s QR again to come back to it.
+            Add this page to your home screen, or scan the shop’s QR again to come back to it.
           </Text>
         </BrandScreen>
       )}

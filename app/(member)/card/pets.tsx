@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { PetPrivacy } from '@/components/card/PetPrivacy';
+import { PermissionLog, PetPrivacy } from '@/components/card/PetPrivacy';
 import { WithCard } from '@/components/card/WithCard';
 import { Screen } from '@/components/layout/Screen';
 import { ContactEditor } from '@/components/members/ContactEditor';
@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { confirm } from '@/contexts/question';
 import { scopesOf } from '@/domain/schemas/permission';
 import type { Pet } from '@/domain/schemas/pet';
+import { midStayWarning, petNames, recordsPromise } from '@/domain/wording';
 import { goBack } from '@/hooks/useLeave';
 import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 
@@ -22,7 +23,7 @@ function Details({ card }: { card: OwnCard }) {
   const leave = async () =>
     (await confirm(
       `Leave ${shop.name}?`,
-      'Your bookings, codes, reminders and permissions there end. Your stamps are kept in case you come back.',
+      `${card.petsInCare.length > 0 ? `${midStayWarning(petNames(pets.filter(({ id }) => card.petsInCare.includes(id))), shop.name)} ` : ''}Your bookings, codes, reminders and permissions there end. Your stamps are kept in case you come back.`,
       'Leave the shop',
     )) && writes.leave();
 
@@ -33,7 +34,9 @@ function Details({ card }: { card: OwnCard }) {
       <PetEditor
         own
         memberId={member.id}
+        pets={pets}
         pet={editing.pet}
+        onRemove={({ id }) => writes.removePet(id)}
         onAdd={writes.addPet}
         onChange={writes.updatePet}
         onClose={close}
@@ -48,11 +51,7 @@ function Details({ card }: { card: OwnCard }) {
       {pets.map((pet) => (
         <PetPrivacy key={pet.id} card={card} pet={pet} onEdit={() => setEditing({ pet })} />
       ))}
-      {scopesOf(shop).length > 0 && (
-        <Text
-          quiet
-        >{`${shop.name} can keep and read these records only while you allow it. Withdrawing hides them at once.`}</Text>
-      )}
+      {scopesOf(shop).length > 0 && <Text quiet>{recordsPromise(shop.name)}</Text>}
       <Section title="Your details">
         <ListRow title={member.name} detail={[member.phone, member.email].filter(Boolean).join('\n')}>
           <Button
@@ -64,6 +63,7 @@ function Details({ card }: { card: OwnCard }) {
           />
         </ListRow>
       </Section>
+      <PermissionLog card={card} />
       <Button look="warning" label="Leave this shop" onPress={leave} />
     </Screen>
   );

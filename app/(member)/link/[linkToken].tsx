@@ -25,7 +25,7 @@ export default function ClaimLink() {
       <EmptyNotice
         icon="phone-portrait-outline"
         title="Your card, on this phone"
-        body="See your stamps, book a visit and get offers. Any phone that had your card before is signed out."
+        body="See your stamps, book a visit and get offers. Any phone that had this card before loses it."
       />
     </BrandScreen>
   );

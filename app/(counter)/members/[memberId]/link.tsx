@@ -1,18 +1,15 @@
-import { RoleGate } from '@/components/access/RoleGate';
 import { Screen } from '@/components/layout/Screen';
 import { PhoneLink } from '@/components/members/PhoneLink';
 import { WithMember } from '@/components/members/WithMember';
 
 export default function LinkPhone() {
   return (
-    <RoleGate role="owner">
-      <WithMember>
-        {(member) => (
-          <Screen title="Link phone">
-            <PhoneLink member={member} />
-          </Screen>
-        )}
-      </WithMember>
-    </RoleGate>
+    <WithMember>
+      {(member) => (
+        <Screen title="Link phone">
+          <PhoneLink member={member} />
+        </Screen>
+      )}
+    </WithMember>
   );
 }

@@ -1,24 +1,26 @@
-import { useLocalSearchParams } from 'expo-router';
 import { PetEditor } from '@/components/members/PetEditor';
 import { WithMember } from '@/components/members/WithMember';
+import type { Member } from '@/domain/schemas/member';
+import { useEdited } from '@/hooks/useEdited';
 import { useLeave } from '@/hooks/useLeave';
 import { useMemberWrites } from '@/hooks/useWrites';
 
-export default function EditPet() {
-  const { petId } = useLocalSearchParams<{ petId?: string }>();
-  const { addPet, updatePet } = useMemberWrites();
+function Editing({ member: { id, pets } }: { member: Member }) {
+  const { addPet, updatePet, removePet } = useMemberWrites();
   const leave = useLeave();
   return (
-    <WithMember>
-      {({ id, pets }) => (
-        <PetEditor
-          pet={pets.find((pet) => pet.id === petId)}
-          memberId={id}
-          onAdd={(body) => addPet(id, body)}
-          onChange={updatePet}
-          onClose={leave}
-        />
-      )}
-    </WithMember>
+    <PetEditor
+      memberId={id}
+      pets={pets}
+      pet={useEdited(pets)}
+      onAdd={(body) => addPet(id, body)}
+      onChange={updatePet}
+      onRemove={removePet}
+      onClose={leave}
+    />
   );
+}
+
+export default function EditPet() {
+  return <WithMember>{(member) => <Editing member={member} />}</WithMember>;
 }
