@@ -65,3 +65,15 @@ export const dayRange = (shop: Zoned, day: Day) => ({
   gte: instantAt(shop, day, 0),
   lt: instantAt(shop, day, minutesInDay),
 });
+
+export const firstOfMonth = (day: Day): Day => `${day.slice(0, 8)}01`;
+export const daysOfMonth = (day: Day): Day[] =>
+  Array.from({ length: 31 }, (_, index) => shiftDay(firstOfMonth(day), index)).filter(
+    (each) => firstOfMonth(each) === firstOfMonth(day),
+  );
+export const shiftMonth = (day: Day, months: -1 | 1) =>
+  firstOfMonth(shiftDay(firstOfMonth(day), months > 0 ? 31 : -1));
+
+/** When each day of a month starts, and then when the last one ends. */
+export const dayBounds = (shop: Zoned, day: Day): Instant[] =>
+  [...daysOfMonth(day), shiftMonth(day, 1)].map((each) => instantAt(shop, each, 0));

@@ -19,6 +19,8 @@ export const FORMS = {
   stamps: { saves: 'new' },
   newBooking: { saves: 'new' },
   moveBooking: { saves: 'changes' },
+  block: { saves: 'new' },
+  petNotes: { saves: 'changes' },
   newOffer: { saves: 'new' },
   note: { saves: 'new', secret: true },
   custody: { saves: 'new', secret: true },

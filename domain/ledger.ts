@@ -55,6 +55,8 @@ export function applyToBooking<Visit extends Booking>(booking: Visit, change: Ch
       changeId,
       changedAt: at,
       updatedBy: staffId,
+      unseen: staffId === null,
+      cancelledByShop: status === 'cancelled' && staffId !== null,
       doneStamp: status === 'done' && earnsStamp,
     };
   }

@@ -31,3 +31,6 @@ export const indexById = <T extends { id: string }>(list: readonly T[]) =>
 
 export const withoutId = <T extends { id: string }>(list: readonly T[], id?: string) =>
   list.filter((each) => each.id !== id);
+
+export const sumOf = <T>(list: readonly T[], value: (item: T) => number) =>
+  list.reduce((sum, item) => sum + value(item), 0);

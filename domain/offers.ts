@@ -1,5 +1,6 @@
 import { isLive, isPaid } from './bookings';
 import { dayOf, type Instant } from './calendar';
+import { type DayPlan, slotsOn } from './capacity';
 import { sortBy } from './lists';
 import type { Till } from './pricing';
 import type { Booking } from './schemas/booking';
@@ -7,7 +8,7 @@ import type { Service } from './schemas/catalogue';
 import type { Ledger } from './schemas/member';
 import type { Code, Offer, OfferTerms } from './schemas/offer';
 import type { Purchase } from './schemas/purchase';
-import { type Held, slotsOn, type Timetable } from './slots';
+import type { Timetable } from './slots';
 
 export const isOfferLive = (offer: Pick<Offer, 'status' | 'expiresAt'>, now: Instant) =>
   offer.status === 'active' && now < offer.expiresAt;
@@ -64,21 +65,21 @@ export const offerAt = (
       mayTakeOffer(member, offer.id),
   );
 
-export interface ShopToday {
+export interface ShopToday extends DayPlan {
   shop: Timetable;
   services: readonly Service[];
-  bookings: readonly Held[];
+
   now: Instant;
 }
 
 /** Today's times, still to come, that are really free for the service or, with none named, for some service. */
 export function freeTimesToday(
-  { shop, services, bookings, now }: ShopToday,
+  { shop, services, now, ...plan }: ShopToday,
   serviceId?: string | null,
 ): Instant[] {
   const times = services
     .filter((service) => !service.archived && covers(serviceId, service.id))
-    .flatMap((service) => slotsOn(shop, dayOf(shop, now), service, bookings))
+    .flatMap((service) => slotsOn(shop, dayOf(shop, now), { service }, plan))
     .filter(({ state, startAt }) => state === 'free' && startAt >= now)
     .map(({ startAt }) => startAt);
   return [...new Set(times)].sort();

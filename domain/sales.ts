@@ -4,12 +4,12 @@ import type { SaleChange } from './ledger';
 import type { Price, SaleChoice, Till } from './pricing';
 import type { Booking } from './schemas/booking';
 import { BATH_KINDS, isService, type Item } from './schemas/catalogue';
-import type { Member } from './schemas/member';
+import type { Pet } from './schemas/pet';
 import type { Purchase } from './schemas/purchase';
 import type { ReminderKind } from './schemas/reminder';
 import type { Role } from './schemas/staff';
 
-export const petsAtHome = ({ pets }: Pick<Member, 'pets'>) => pets.filter((pet) => !pet.gone);
+export const petsAtHome = <Owned extends Pet>({ pets }: { pets: Owned[] }) => pets.filter((pet) => !pet.gone);
 
 function reminderKindOf(item: Item): ReminderKind | null {
   if (isService(item)) return BATH_KINDS.includes(item.kind) ? 'bath' : null;

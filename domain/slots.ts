@@ -1,21 +1,9 @@
-import { endOf, isLive } from './bookings';
-import { type Day, dayOf, type Instant, instantAt, shiftDay, toMinutes, weekdayOf } from './calendar';
-import { conflict, invalid } from './refusal';
-import type { Booking } from './schemas/booking';
+import { endOf } from './bookings';
+import { type Day, dayOf, type Instant, instantAt, shiftDay, timeOf, toMinutes, weekdayOf } from './calendar';
+import type { Booking, TimeSpan } from './schemas/booking';
 import type { Hours, Shop } from './schemas/shop';
 
-export type Timetable = Pick<Shop, 'hours' | 'slotMinutes' | 'offsets'>;
-
-/** The service to fit in. A booking being moved brings the duration that it was made with. */
-type Fitting = { id: string; durationMin: number };
-
-export type Held = Pick<Booking, 'serviceId' | 'startAt' | 'durationMin' | 'status'>;
-
-export interface Slot {
-  startAt: Instant;
-  /** Staff may take a slot that overlaps, since a salon can have two tables. Members may not. */
-  state: 'free' | 'overlaps' | 'taken';
-}
+export type Timetable = Pick<Shop, 'hours' | 'slotMinutes' | 'offsets' | 'petsAtOnce'>;
 
 export const openingOn = (hours: Hours, day: Day) =>
   hours.closedDates.includes(day) ? [] : hours.weekly[weekdayOf(day)];
@@ -37,33 +25,14 @@ export function nextOpenDay(shop: Timetable, from: Day, durationMin: number, ear
   return days.find((day) => startsOn(shop, day, durationMin).some((start) => start >= earliest)) ?? from;
 }
 
-export function slotsOn(shop: Timetable, day: Day, service: Fitting, bookings: readonly Held[]): Slot[] {
-  const held = bookings
-    .filter((booking) => booking.serviceId === service.id && isLive(booking))
-    .map((booking) => ({ from: booking.startAt, to: endOf(booking) }));
-  return startsOn(shop, day, service.durationMin).map((startAt) => {
-    if (held.some(({ from }) => from === startAt)) return { startAt, state: 'taken' };
-    const end = endOf({ startAt, durationMin: service.durationMin });
-    return { startAt, state: held.some(({ from, to }) => from < end && startAt < to) ? 'overlaps' : 'free' };
-  });
-}
+type Visit = Pick<Booking, 'startAt' | 'durationMin'>;
 
-/** The slot that starts at this time. Refuses a time off the grid or already taken. */
-export function openSlot(
-  shop: Timetable,
-  startAt: Instant,
-  service: Fitting,
-  bookings: readonly Held[],
-): Slot {
-  const day = dayOf(shop, startAt);
-  if (openingOn(shop.hours, day).length === 0) throw invalid('startAt', 'The shop is closed that day.');
-  const slot = slotsOn(shop, day, service, bookings).find((each) => each.startAt === startAt);
-  if (!slot)
-    throw invalid(
-      'startAt',
-      `Choose a ${shop.slotMinutes}-minute slot in opening hours that ends by closing time.`,
-    );
-  if (slot.state === 'taken')
-    throw conflict('slot_taken', 'That time has just been taken. Choose another.', 'startAt');
-  return slot;
+export const spanOf = (visit: Visit): TimeSpan => ({ from: visit.startAt, until: endOf(visit) });
+export const overlap = (a: TimeSpan, b: TimeSpan) => a.from < b.until && b.from < a.until;
+
+export function isWithinHours(shop: Pick<Shop, 'hours' | 'offsets'>, { startAt, durationMin }: Visit) {
+  const start = toMinutes(timeOf(shop, startAt));
+  return openingOn(shop.hours, dayOf(shop, startAt)).some(
+    ({ open, close }) => toMinutes(open) <= start && start + durationMin <= toMinutes(close),
+  );
 }

@@ -1,6 +1,6 @@
 import { samplePrice } from './money';
 import { BATH_KINDS, type ServiceKind } from './schemas/catalogue';
-import type { ShopType } from './schemas/shop';
+import type { Shop, ShopType } from './schemas/shop';
 
 type Suggestion = [name: string, kind: ServiceKind, minutes: number, price: number];
 
@@ -22,11 +22,12 @@ const SUGGESTIONS: Record<ShopType, Suggestion[]> = {
 };
 
 /** Services that this type of shop usually has, at a starting price to edit. A stay books only its drop-off. */
-export const suggestedServices = (type: ShopType, currency: string) =>
+export const suggestedServices = ({ type, currency, petsAtOnce }: Shop) =>
   SUGGESTIONS[type].map(([name, kind, durationMin, price]) => ({
     name,
     kind,
     durationMin,
     priceCents: samplePrice(price, currency),
+    atOnce: petsAtOnce ?? 1,
     earnsStamp: BATH_KINDS.includes(kind),
   }));

@@ -82,7 +82,7 @@ async function withOwnBarcode({ db, shop }: ShopContext, fields: Partial<Rows['p
 
 export const catalogueRoutes = [
   route(servicesApi.list, services.list),
-  route(servicesApi.create, (context, { body }) => services.add(context, body)),
+  route(servicesApi.create, (context, { body }) => services.add(context, { atOnce: 1, ...body })),
   route(servicesApi.update, (context, { params, body }) => services.update(context, params.id, body)),
   route(servicesApi.remove, (context, { params }) => services.remove(context, params.id, 'service')),
 

@@ -1,25 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import { type Day, dayOf, dayRange, type Instant } from '@/domain/calendar';
-import { isSame } from '@/domain/changes';
+import { type DayPlan, openSlot } from '@/domain/capacity';
+import { withoutId } from '@/domain/lists';
 import { offerAt, termsOf } from '@/domain/offers';
 import { conflict } from '@/domain/refusal';
 import type { Booking, BookingInput, MoveInput } from '@/domain/schemas/booking';
 import { BATH_KINDS, type ServiceKind } from '@/domain/schemas/catalogue';
 import type { Member } from '@/domain/schemas/member';
-import { openSlot } from '@/domain/slots';
 import { nameWhen, STATUS_WORDS } from '@/domain/wording';
-import type { WriteContext } from '../http/idempotency';
 import { markSeen } from '../members/seen';
-import { type MemberView, viewAnyMember, viewMember } from '../members/view';
+import { type MemberView, viewMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
 import { found, type ShopContext } from '../shop-context';
 import { diaryEntryOf } from './read';
 
-export const bookingsOn = ({ db, shop }: ShopContext, day: Day) =>
-  db.bookings.find(
-    { shopId: shop.id, startAt: dayRange(shop, day) },
-    { only: ['id', 'serviceId', 'startAt', 'durationMin', 'status'] },
-  );
+export async function dayPlan({ db, shop }: ShopContext, day: Day, leavingOut?: string): Promise<DayPlan> {
+  const { gte, lt } = dayRange(shop, day);
+  return {
+    bookings: withoutId(
+      await db.bookings.find(
+        { shopId: shop.id, startAt: { gte, lt } },
+        { only: ['id', 'serviceId', 'petId', 'startAt', 'durationMin', 'status'] },
+      ),
+      leavingOut,
+    ),
+    blocks: await db.blocks.find({ shopId: shop.id, until: { gt: gte }, from: { lt } }),
+  };
+}
 
 export const bookableService = async ({ db, shop }: ShopContext, id: string) =>
   found(await db.services.first({ id, shopId: shop.id, archived: false }), 'Service');
@@ -38,7 +45,7 @@ export function checkPet({ pets }: MemberView, petId: string) {
   if (pet.gone) throw conflict('pet_gone', `${pet.name} is no longer with this member.`, 'petId');
 }
 
-async function afterBookingChange(
+export async function afterBookingChange(
   context: ShopContext,
   member: MemberView,
   { petId }: Pick<Booking, 'petId'>,
@@ -48,19 +55,21 @@ async function afterBookingChange(
   if (BATH_KINDS.includes(kind)) await refreshReminder(context, member, petId, 'bath');
 }
 
-/** Books a slot. With no staff member it is the member's own booking, which may not overlap another. */
-export async function addBooking(
-  context: ShopContext,
-  staffId: string | null,
-  id: string,
-  input: BookingInput,
-) {
+export type NewBooking = BookingInput & Pick<Booking, 'id' | 'bookedWith'>;
+
+/** Books a slot. With no staff member it is the member's own booking, which must fit every limit. */
+export async function addBooking(context: ShopContext, staffId: string | null, { id, ...input }: NewBooking) {
   const { db, shop, now } = context;
   const member = await viewMember(context, input.memberId);
   checkPet(member, input.petId);
   const service = await bookableService(context, input.serviceId);
-  const slot = openSlot(shop, input.startAt, service, await bookingsOn(context, dayOf(shop, input.startAt)));
-  if (slot.state === 'overlaps' && !staffId)
+  const slot = openSlot(
+    shop,
+    input.startAt,
+    { service, petId: input.petId },
+    await dayPlan(context, dayOf(shop, input.startAt)),
+  );
+  if (slot.state !== 'free' && !staffId)
     throw conflict('slot_taken', 'That time is no longer free. Choose another.', 'startAt');
 
   const booking: Booking = {
@@ -76,39 +85,15 @@ export async function addBooking(
     updatedBy: staffId,
     changeId: id,
     changedAt: now,
+    unseen: !staffId,
+    cancelledByShop: false,
+    movedFrom: null,
     doneStamp: false,
     payments: [],
   };
   await db.bookings.insert(booking);
   await afterBookingChange(context, member, booking, service.kind);
 }
-
-/** Books once for a name. A correction takes the booking's place, as long as nothing has happened to it. */
-export const bookOnce = (
-  context: WriteContext,
-  { id: name, ...input }: BookingInput & { id?: string },
-  book: (id: string) => Promise<void>,
-) =>
-  context.create(context.db.bookings, name, {
-    insert: book,
-    async correct(id) {
-      const { memberId, petId, serviceId, startAt, status, payments, service } = await diaryEntryOf(
-        context,
-        id,
-      );
-      if (status !== 'booked')
-        throw conflict(
-          'booking_changed',
-          `This booking was already saved, and is now marked ${STATUS_WORDS[status]}.`,
-        );
-      if (isSame([petId, serviceId, startAt], [input.petId, input.serviceId, input.startAt])) return;
-      if (payments.length > 0)
-        throw conflict('booking_changed', 'This booking was already saved and paid for. Move it instead.');
-      await context.db.bookings.remove({ id });
-      await afterBookingChange(context, await viewAnyMember(context, memberId), { petId }, service.kind);
-      await book(id);
-    },
-  });
 
 export async function moveBooking(
   context: ShopContext,
@@ -128,11 +113,27 @@ export async function moveBooking(
       'booking_changed',
       `Someone else changed this booking first. It is now ${nameWhen(shop, entry.startAt, dayOf(shop, now))}.`,
     );
-  const others = (await bookingsOn(context, dayOf(shop, startAt))).filter((other) => other.id !== id);
-  openSlot(shop, startAt, { id: service.id, durationMin }, others);
+  const { atOnce } = found(await db.services.first({ id: service.id }), 'Service');
+  openSlot(
+    shop,
+    startAt,
+    { service: { id: service.id, durationMin, atOnce }, petId },
+    await dayPlan(context, dayOf(shop, startAt), id),
+  );
 
   const keepsOffer = offerId && (await db.offers.first({ id: offerId }))?.slotTimes.includes(startAt);
   const terms = keepsOffer ? {} : await termsAt(context, member, service.id, startAt);
-  await db.bookings.update({ id }, { ...terms, startAt, updatedBy: staffId, changeId, changedAt: now });
+  await db.bookings.update(
+    { id },
+    {
+      ...terms,
+      startAt,
+      movedFrom: startAt === entry.startAt ? entry.movedFrom : entry.startAt,
+      unseen: false,
+      updatedBy: staffId,
+      changeId,
+      changedAt: now,
+    },
+  );
   await afterBookingChange(context, member, entry, service.kind);
 }

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { CANCEL_HOURS, checkMove, isLive, isPaid, LIVE_STATUSES } from '@/domain/bookings';
-import { earlier, plusMinutes } from '@/domain/calendar';
+import { CANCEL_HOURS, checkMove, isLive, isPaid } from '@/domain/bookings';
+import { dayOf, earlier, plusMinutes } from '@/domain/calendar';
+import { slotFinder } from '@/domain/capacity';
 import { applyToBooking, applyToLedger, type OutcomeChange } from '@/domain/ledger';
 import { upsert } from '@/domain/lists';
 import { mayTakeOffer, termsOf } from '@/domain/offers';
@@ -11,14 +12,22 @@ import { saveCard } from '../members/stamps';
 import { type MemberView, viewAnyMember } from '../members/view';
 import { refreshReminder } from '../reminders/refresh';
 import { flagPayments, reviewChecks } from '../sales/checks';
-import type { ShopContext } from '../shop-context';
-import { checkPet } from './booking';
+import { found, type ShopContext } from '../shop-context';
+import { checkPet, dayPlan } from './booking';
 import { diaryEntryOf } from './read';
 
-async function checkRevival({ db }: ShopContext, { serviceId, startAt, petId }: Booking, member: MemberView) {
+async function checkRevival(
+  context: ShopContext,
+  { serviceId, startAt, petId }: Booking,
+  member: MemberView,
+) {
   if (!member.active) throw conflict('member_left', `${member.name} is no longer a member.`);
   checkPet(member, petId);
-  if (await db.bookings.first({ serviceId, startAt, status: { in: LIVE_STATUSES } })) {
+  const service = found(await context.db.services.first({ id: serviceId }), 'Service');
+  if (
+    slotFinder(context.shop, { service }, await dayPlan(context, dayOf(context.shop, startAt)))(startAt)
+      .state === 'taken'
+  ) {
     throw conflict('slot_taken', 'That time has gone to another booking, so this cannot be undone.');
   }
 }
@@ -68,7 +77,14 @@ export async function cancelUpcoming(
   // Neither is a way round the limit on a member's cancelling.
   const from = by === 'member' ? plusMinutes(now, CANCEL_HOURS * 60) : now;
   const upcoming = { ...whose, shopId: shop.id, status: 'booked', startAt: { gte: from } } as const;
-  const cancelled = { status: 'cancelled', changeId: randomUUID(), changedAt: now, updatedBy: null } as const;
+  const cancelled = {
+    status: 'cancelled',
+    changeId: randomUUID(),
+    changedAt: now,
+    updatedBy: null,
+    unseen: by === 'member',
+    cancelledByShop: by === 'staff',
+  } as const;
   await flagPayments(
     context,
     (await db.bookings.find(upcoming)).map((booking) => ({ ...booking, ...cancelled })),

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { dayRange } from '@/domain/calendar';
-import { diaryApi } from '@/domain/endpoints/diary';
-import { route } from '../http/route';
+import { dayRange, plusDays } from '@/domain/calendar';
+import { blocksApi, diaryApi } from '@/domain/endpoints/diary';
+import { LIMITS } from '@/domain/limits';
+import { OK, route } from '../http/route';
 import { viewAnyMember } from '../members/view';
 import { applyOnce } from '../sales/apply-once';
-import { addBooking, bookOnce, moveBooking } from './booking';
+import { found } from '../shop-context';
+import { addBooking, moveBooking } from './booking';
 import { setStatus } from './outcomes';
+import { bookParty } from './party';
+import { affectedBookings, blockTime, monthLoad } from './planning';
 import { diaryEntryOf, readDiary } from './read';
 
 export const diaryRoutes = [
@@ -19,11 +23,38 @@ export const diaryRoutes = [
 
   route(diaryApi.get, (context, { params }) => diaryEntryOf(context, params.id)),
 
-  route(diaryApi.create, async (context, { body }) =>
-    diaryEntryOf(
-      context,
-      await bookOnce(context, body, (id) => addBooking(context, context.staff.id, id, body)),
+  route(diaryApi.month, async (context, { query }) => ({ items: await monthLoad(context, query.date) })),
+  route(diaryApi.affected, async (context, { body }) => ({ items: await affectedBookings(context, body) })),
+
+  route(diaryApi.unseen, async (context) => ({
+    items: await readDiary(context, { unseen: true }, { orderBy: ['startAt', 'id'], limit: LIMITS.pageSize }),
+  })),
+  route(diaryApi.markSeen, ({ db, shop, once }, { body }) =>
+    once(() =>
+      db.bookings.update(
+        { shopId: shop.id, unseen: true, changeId: { in: body.changeIds } },
+        { unseen: false },
+      ),
+    ).then(() => OK),
+  ),
+
+  route(blocksApi.list, async ({ db, shop, now }) => ({
+    items: await db.blocks.find(
+      { shopId: shop.id, until: { gt: plusDays(now, -31) } },
+      { orderBy: ['from', 'id'] },
     ),
+  })),
+  route(blocksApi.create, (context, { body }) => blockTime(context, body)),
+  route(blocksApi.remove, ({ db, shop, once }, { params }) =>
+    once(async () =>
+      db.blocks.remove({
+        id: found(await db.blocks.first({ id: params.id, shopId: shop.id }), 'Blocked time').id,
+      }),
+    ).then(() => OK),
+  ),
+
+  route(diaryApi.create, (context, { body }) =>
+    bookParty(context, body, (booking) => addBooking(context, context.staff.id, booking)),
   ),
 
   route(diaryApi.move, async (context, { params, body }) => {

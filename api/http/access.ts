@@ -58,7 +58,7 @@ async function actingStaff({ db, shop }: ShopContext, access: Role | 'queued', r
   return staff;
 }
 
-const SETUP_PATHS = /^\/(shop|staff|services|products|offers)/;
+const SETUP_PATHS = /^\/(shop|staff|services|products|offers|blocks)/;
 
 /** Locks the shop for a write. Tablets read its slow-changing lists again only after a write to one of them. */
 export async function lockFor({ path }: Endpoint, db: Transaction, accountId: string) {

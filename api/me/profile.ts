@@ -37,7 +37,8 @@ export async function profileAt(db: Db, { member, membership, shop }: CardRecord
 export async function profileOf(db: Db, cards: readonly CardRecord[]): Promise<Profile> {
   const open = openCards(cards);
   const sources = open.length > 0 ? open : cards.filter(({ card }) => !card.moved);
-  const profiles = await Promise.all(sources.map((each) => profileAt(db, each)));
+  const profiles = [];
+  for (const source of sources) profiles.push(await profileAt(db, source));
   return {
     member: found(profiles.at(-1), 'Member').member,
     pets: byName([...indexById(profiles.flatMap(({ pets }) => pets)).values()]),
@@ -64,7 +65,10 @@ async function changeProfile(
     await inLockedShop(caller, card.shopId, (context) => {
       for (const pet of pets) checkBirthDate(context, pet);
       return context.once(() =>
-        context.db.cards.update({ tokenHash: card.tokenHash }, { ownProfile: { member, pets } }),
+        context.db.cards.update(
+          { tokenHash: card.tokenHash },
+          { ownProfile: { member, pets: meApi.profile.reply.shape.pets.parse(pets) } },
+        ),
       );
     });
   }
@@ -88,6 +92,7 @@ export const updateOwnContact = (caller: MemberCaller, changes: Partial<ContactI
 
 export async function addOwnPet(caller: MemberCaller, input: PetInput & { id?: string }) {
   // The first shop settles the id and the tag that the others use.
+  const [{ card }] = caller.cards as [CardRecord];
   let added: Pet | undefined;
   await changeProfile(
     caller,
@@ -97,7 +102,7 @@ export async function addOwnPet(caller: MemberCaller, input: PetInput & { id?: s
         id: added?.id ?? input.id,
         tagCode: added?.tagCode,
       })),
-    ({ member, pets }) => ({ pets: upsert(pets, (added = petRow('', member.id, input))) }),
+    ({ member, pets }) => ({ pets: upsert(pets, (added = petRow(card.shopId, member.id, input))) }),
   );
   return found(added, 'Pet');
 }

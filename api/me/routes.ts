@@ -1,7 +1,6 @@
 import { meApi } from '@/domain/endpoints/me';
 import { notFound } from '@/domain/refusal';
 import { giveCode } from '../codes/codes';
-import { bookOnce } from '../diary/booking';
 import { OK, route } from '../http/route';
 import { setCardCookie } from '../join/cookies';
 import { endMembership } from '../members/leave';
@@ -12,7 +11,8 @@ import { found, shopContext } from '../shop-context';
 import { bookOwn, cancelOwn } from './bookings';
 import { inLockedShop, memberShopContext, openCards, withCard } from './cards';
 import { addOwnPet, profileOf, removeOwnPet, updateOwnContact, updateOwnPet } from './profile';
-import { cardSummary, freeSlots, ownBooking, wholeCard } from './shop-view';
+import { cardSummary, ownBooking, wholeCard } from './shop-view';
+import { freeSlots } from './slots';
 
 export const meRoutes = [
   route(meApi.profile, ({ deps, cards }) => profileOf(deps.store, cards)),
@@ -58,16 +58,10 @@ export const meRoutes = [
 
   route(meApi.slots, async (caller, { params, query }) => {
     const { context, card } = memberShopContext(caller, params.shopId);
-    return { items: await freeSlots(context, card.memberId, query.serviceId, query.date) };
+    return { items: await freeSlots(context, card.memberId, query) };
   }),
-  route(meApi.book, (caller, { params, body: { id: name, ...body } }) =>
-    withCard(caller, params.shopId, async (context, memberId) => {
-      const input = { ...body, memberId };
-      return ownBooking(
-        context,
-        await bookOnce(context, { ...input, id: name }, (id) => bookOwn(context, id, input)),
-      );
-    }),
+  route(meApi.book, (caller, { params, body }) =>
+    withCard(caller, params.shopId, (context, memberId) => bookOwn(context, { ...body, memberId })),
   ),
   route(meApi.cancel, async (caller, { params }) => {
     const { id, shopId } = found(await caller.deps.store.bookings.first({ id: params.id }), 'Booking');

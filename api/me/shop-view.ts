@@ -1,17 +1,13 @@
-import { BOOK_AHEAD_DAYS, cancelUntil, isPaid, paidCents } from '@/domain/bookings';
-import { type Day, dayOf, plusDays } from '@/domain/calendar';
+import { cancelUntil, isPaid, paidCents } from '@/domain/bookings';
 import { LIMITS } from '@/domain/limits';
 import { indexById } from '@/domain/lists';
-import { isCodeValid, offerAt, remainingSlots, termsOf } from '@/domain/offers';
+import { isCodeValid, remainingSlots } from '@/domain/offers';
 import { type Price, priceOf } from '@/domain/pricing';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { byName } from '@/domain/search';
-import { slotsOn } from '@/domain/slots';
 import { cardOf } from '@/domain/stamps';
-import { bookableService, bookingsOn } from '../diary/booking';
 import { readDiary } from '../diary/read';
 import type { CardRecord } from '../members/queries';
-import { viewMember } from '../members/view';
 import { liveOffers, offerView, shopToday } from '../offers/offers';
 import { pendingReminders } from '../reminders/refresh';
 import { shopFront } from '../shop/shop';
@@ -24,7 +20,7 @@ export const cardSummary = (context: ShopContext, { stamps, freeUsed }: Rows['me
   stampCard: cardOf(stamps, freeUsed),
 });
 
-const shownPrice = ({ totalCents, offerId, discountPct }: Price) => ({
+export const shownPrice = ({ totalCents, offerId, discountPct }: Price) => ({
   totalCents,
   offerPct: offerId ? discountPct : null,
 });
@@ -53,10 +49,9 @@ export async function wholeCard(context: ShopContext, held: CardRecord) {
   const { memberId, shopId } = membership;
   const today = await shopToday(context);
   const codes = await db.codes.find({ memberId, shopId, expiresAt: { gt: now } });
-  const bookings = await readDiary(
+  const upcoming = await ownBookings(
     context,
-    { memberId, status: 'booked', startAt: { gte: now } },
-    { orderBy: ['startAt'] },
+    await readDiary(context, { memberId, startAt: { gte: now } }, { orderBy: ['startAt'] }),
   );
   const offers = await liveOffers(context);
   const sales = await db.purchases.find(
@@ -75,7 +70,8 @@ export async function wholeCard(context: ShopContext, held: CardRecord) {
       .filter(({ lastCustody, stayDismissed }) => lastCustody === 'check_in' && !stayDismissed)
       .map(({ id }) => id),
     services: byName(today.services),
-    bookings: await ownBookings(context, bookings),
+    bookings: upcoming.filter(({ status }) => status === 'booked'),
+    cancelledByShop: upcoming.filter(({ cancelledByShop }) => cancelledByShop),
     reminders: await pendingReminders(context, { memberId }),
     codes: codes.filter((code) => isCodeValid(code, now)),
     offers: offers.map((offer) => ({
@@ -84,19 +80,4 @@ export async function wholeCard(context: ShopContext, held: CardRecord) {
       used: used.includes(offer.id),
     })),
   };
-}
-
-export async function freeSlots(context: ShopContext, memberId: string, serviceId: string, day: Day) {
-  const { shop, now } = context;
-  const offers = day === dayOf(shop, now) ? await liveOffers(context) : [];
-  const item = await bookableService(context, serviceId);
-  const buyer = { shop, member: await viewMember(context, memberId), at: now };
-  return slotsOn(shop, day, item, await bookingsOn(context, day))
-    .filter(
-      ({ state, startAt }) => state === 'free' && startAt >= now && startAt <= plusDays(now, BOOK_AHEAD_DAYS),
-    )
-    .map(({ startAt }) => ({
-      startAt,
-      ...shownPrice(priceOf(shop, { item }, termsOf(offerAt(buyer, offers, serviceId, startAt)))),
-    }));
 }

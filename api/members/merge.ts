@@ -5,6 +5,7 @@ import { likelyPairs, mergedCard, type PetPair, prevailing } from '@/domain/merg
 import { invalid, notFound } from '@/domain/refusal';
 import { REMINDER_KINDS } from '@/domain/schemas/reminder';
 import { stampsOn } from '@/domain/stamps';
+import { dotted } from '@/domain/wording';
 import { refreshReminder } from '../reminders/refresh';
 import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
@@ -44,6 +45,8 @@ async function mergePets(
     {
       breed: kept.breed ?? merged.breed,
       birthDate: kept.birthDate ?? merged.birthDate,
+      warning: dotted(...new Set([kept.warning, merged.warning])),
+      note: [...new Set([kept.note, merged.note])].join('\n').trim(),
       gone: kept.gone && merged.gone,
       otherTagCodes: [...kept.otherTagCodes, merged.tagCode, ...merged.otherTagCodes],
       lastCustody: lastEvent?.kind ?? null,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { dayOf } from '@/domain/calendar';
+import { type Day, dayOf, dayRange } from '@/domain/calendar';
 import { LIMITS } from '@/domain/limits';
 import { conflict, invalid } from '@/domain/refusal';
-import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
+import type { Pet, PetChanges, PetInput, PetNotes } from '@/domain/schemas/pet';
 import { REMINDER_KINDS } from '@/domain/schemas/reminder';
 import { sameName } from '@/domain/search';
 import { readTagCode } from '@/domain/tag-code';
@@ -48,6 +48,8 @@ export const petRow = (
   tagCode,
   otherTagCodes: [],
   gone,
+  warning: '',
+  note: '',
   mergedInto: null,
   lastCustody: null,
   stayDismissed: false,
@@ -97,7 +99,7 @@ export async function addPet(
 export async function changePet(
   context: ShopContext,
   id: string,
-  input: PetChanges,
+  input: PetChanges & Partial<PetNotes>,
   by: 'member' | 'staff' = 'staff',
 ) {
   const { memberId, shopId, gone } = await petOfShop(context, id);
@@ -130,4 +132,22 @@ export async function petWithTag({ db, shop }: ShopContext, text: string) {
   return tagged?.mergedInto
     ? db.pets.first({ id: tagged.mergedInto, shopId: shop.id, mergedInto: null })
     : tagged;
+}
+
+/** A pet's latest done visit or walk-in service before a day. */
+export async function lastVisitOf(context: ShopContext, petId: string, before: Day) {
+  const { db, shop } = context;
+  const { memberId, shopId } = await petOfShop(context, petId);
+  const [pet, lt] = [{ memberId, shopId, petId }, dayRange(shop, before).gte];
+  const done = await db.bookings.first(
+    { ...pet, status: 'done', startAt: { lt } },
+    { orderBy: ['startAt'], descending: true },
+  );
+  const sold = await db.purchases.first(
+    { ...pet, productId: null, bookingId: null, voidedAt: null, createdAt: { lt } },
+    { orderBy: ['createdAt'], descending: true },
+  );
+  if (sold && sold.createdAt > (done?.startAt ?? ''))
+    return { at: sold.createdAt, serviceName: sold.itemName };
+  return done ? { at: done.startAt, serviceName: done.serviceName } : null;
 }

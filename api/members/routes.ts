@@ -14,7 +14,7 @@ import { addAtCounter, correctEnrolment } from './enrol';
 import { eraseMember } from './erase';
 import { endMembership } from './leave';
 import { mergeMembers } from './merge';
-import { addPet, changePet, petOfShop, petWithTag, removePet } from './pets';
+import { addPet, changePet, lastVisitOf, petOfShop, petWithTag, removePet } from './pets';
 import { adjustStamps } from './stamps';
 import { activeMembership, inSnapshot, viewMember, viewMembers } from './view';
 
@@ -131,6 +131,9 @@ export const memberRoutes = [
     await context.once(() => changePet(context, params.id, body));
     return petOfShop(context, params.id);
   }),
+  route(membersApi.lastVisit, async (context, { params, query }) => ({
+    visit: await lastVisitOf(context, params.id, query.before),
+  })),
   route(membersApi.removePet, (context, { params }) =>
     context.once(() => removePet(context, params.id)).then(() => OK),
   ),

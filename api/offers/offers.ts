@@ -2,7 +2,7 @@ import { dayOf, type Instant, plusDays, timeOf } from '@/domain/calendar';
 import { freeTimesToday, isOfferLive, type ShopToday, termsOf } from '@/domain/offers';
 import { conflict, invalid } from '@/domain/refusal';
 import type { Offer, OfferInput } from '@/domain/schemas/offer';
-import { bookableService, bookingsOn } from '../diary/booking';
+import { bookableService, dayPlan } from '../diary/booking';
 import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 
@@ -28,7 +28,7 @@ export async function shopToday(context: ShopContext): Promise<ShopToday> {
     shop,
     now,
     services: await db.services.find({ shopId: shop.id, archived: false }),
-    bookings: await bookingsOn(context, dayOf(shop, now)),
+    ...(await dayPlan(context, dayOf(shop, now))),
   };
 }
 

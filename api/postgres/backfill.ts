@@ -1,9 +1,10 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { searchColumns } from '@/domain/member-search';
+import { isPaleLogo } from '../shop/logo';
 import { countryOfZone } from '../shop/regions';
 import { searchQueries } from './queries/search';
-import { shops } from './schema/shops';
+import { logos, shops } from './schema/shops';
 
 const BATCH = 5000;
 
@@ -20,6 +21,16 @@ export async function backfill(db: NodePgDatabase) {
         .set({ country })
         .where(and(eq(shops.timeZone, timeZone), isNull(shops.country)));
   }
+
+  for (const { id, base64 } of await db
+    .select({ id: shops.id, base64: logos.base64 })
+    .from(shops)
+    .innerJoin(logos, eq(logos.id, shops.logoId))
+    .where(isNull(shops.logoIsPale)))
+    await db
+      .update(shops)
+      .set({ logoIsPale: isPaleLogo(base64) })
+      .where(eq(shops.id, id));
 
   const { membersToIndex, saveSearchColumns } = searchQueries(db);
   for (let batch = await membersToIndex(BATCH); batch.length > 0; batch = await membersToIndex(BATCH))

@@ -2,7 +2,7 @@ import { cardRequests, cards, phoneLinks } from './schema/cards';
 import { members, memberships, pets, stampEntries } from './schema/members';
 import { clinicalNotes, custodyEvents, permissionLog, permissions } from './schema/records';
 import { accounts, logos, products, services, sessions, shops, staff, usedKeys } from './schema/shops';
-import { bookings, codes, offers, purchases, reminders } from './schema/trade';
+import { blocks, bookings, codes, offers, purchases, reminders } from './schema/trade';
 
 export const tables = {
   accounts,
@@ -23,6 +23,7 @@ export const tables = {
   offers,
   codes,
   bookings,
+  blocks,
   purchases,
   reminders,
   permissions,

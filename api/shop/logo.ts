@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { PNG } from 'pngjs';
 import { LIMITS } from '@/domain/limits';
 import { invalid } from '@/domain/refusal';
 import type { ShopContext } from '../shop-context';
@@ -16,6 +17,27 @@ function mediaTypeOf(base64: string): string {
   return mediaType;
 }
 
+const MOST_PIXELS = 1500 * 1500;
+
+/** Whether next to nothing of a logo would show on white. One too large to unpack safely is taken to show. */
+export function isPaleLogo(base64: string): boolean {
+  const bytes = Buffer.from(base64, 'base64');
+  try {
+    // pngjs bounds its unpacking by the stated size, except for an interlaced picture.
+    const interlaced = bytes[28] !== 0;
+    if (interlaced || bytes.readUInt32BE(16) * bytes.readUInt32BE(20) > MOST_PIXELS) return false;
+    const { data } = PNG.sync.read(bytes);
+    const pixels = { clear: 0, pale: 0, dark: 0 };
+    for (let at = 0; at < data.length; at += 4) {
+      const light = data.readUInt8(at) + data.readUInt8(at + 1) + data.readUInt8(at + 2);
+      pixels[data.readUInt8(at + 3) < 128 ? 'clear' : light > 3 * 215 ? 'pale' : 'dark']++;
+    }
+    return pixels.clear > 0 && pixels.pale > 4 * pixels.dark;
+  } catch {
+    return false;
+  }
+}
+
 /** Replaces or removes the logo. Each one gets a new address, so it can be cached for good. */
 export async function setLogo({ db, shop }: ShopContext, base64: string | null) {
   const logo =
@@ -23,5 +45,5 @@ export async function setLogo({ db, shop }: ShopContext, base64: string | null) 
   await db.logos.remove({ shopId: shop.id });
   if (logo) await db.logos.insert(logo);
   const logoId = logo?.id ?? null;
-  await db.shops.update({ id: shop.id }, { logoId });
+  await db.shops.update({ id: shop.id }, { logoId, logoIsPale: logo && isPaleLogo(logo.base64) });
 }

@@ -7,8 +7,12 @@ import { setLogo } from './logo';
 import { regions } from './regions';
 import { setUpShop, shopView, updateShop } from './shop';
 
-const stored = async ({ deps }: Caller, { db, shop, now }: ShopContext) =>
-  shopView(shopContext(db, found(await db.shops.first({ id: shop.id }), 'Shop'), now).shop, deps.publicUrl);
+const stored = async ({ deps }: Caller, { db, shop: { id }, now }: ShopContext) =>
+  shopView(
+    shopContext(db, found(await db.shops.first({ id }), 'Shop'), now).shop,
+    deps.publicUrl,
+    Boolean(await db.purchases.first({ shopId: id })),
+  );
 
 const after = (context: StaffCaller, write: () => Promise<unknown>) =>
   context.once(write).then(() => stored(context, context));
@@ -17,7 +21,7 @@ export const shopRoutes = [
   route(shopApi.create, (caller, { body }) =>
     caller.deps.store.transact(async (db) => stored(caller, await setUpShop(caller, db, body))),
   ),
-  route(shopApi.get, ({ shop, deps }) => shopView(shop, deps.publicUrl)),
+  route(shopApi.get, (context) => stored(context, context)),
   route(shopApi.update, (context, { body }) => after(context, () => updateShop(context, body))),
   route(shopApi.rotateJoinToken, (context) =>
     after(context, () => context.db.shops.update({ id: context.shop.id }, { joinToken: newLinkToken() })),

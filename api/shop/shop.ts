@@ -7,11 +7,13 @@ import { phoneKeyOf } from '@/domain/phones';
 import { conflict, invalid } from '@/domain/refusal';
 import {
   keepsRecords,
+  PALE_LOGO,
   type Shop,
   type ShopChanges,
   type shopInput,
   type ShopType,
 } from '@/domain/schemas/shop';
+import { keepWallTimes } from '../diary/planning';
 import { lockFor } from '../http/access';
 import type { Caller } from '../http/route';
 import { newLinkToken } from '../secrets';
@@ -24,10 +26,11 @@ import { countryOfZone, isCountry } from './regions';
 /** What anyone may see of a shop. The reply's schema leaves out the rest. */
 export const shopFront = (shop: ShopContext['shop']) => ({
   ...shop,
-  logoUrl: shop.logoId && `/api/logos/${shop.logoId}`,
+  logoUrl: shop.logoId && `/api/logos/${shop.logoId}${shop.logoIsPale ? PALE_LOGO : ''}`,
 });
 
-export const shopView = (shop: ShopContext['shop'], publicUrl: string): Shop => ({
+export const shopView = (shop: ShopContext['shop'], publicUrl: string, hasSales: boolean): Shop => ({
+  hasSales,
   ...shopFront(shop),
   joinUrl: `${publicUrl}/join/${shop.joinToken}`,
 });
@@ -58,11 +61,13 @@ async function insertShop(
     clinicalEnabled: records,
     custodyEnabled: records,
     bathIntervalDays: 30,
+    petsAtOnce: null,
     ...fields,
     country: fields.country ?? countryOfZone(fields.timeZone),
     id,
     accountId,
     logoId: null,
+    logoIsPale: null,
     joinToken: newLinkToken(),
     revision: 1,
     setupRevision: 1,
@@ -103,7 +108,7 @@ export async function setUpShop(
   return context;
 }
 
-export async function updateShop(context: ShopContext, { hours, ...fields }: ShopChanges) {
+export async function updateShop(context: ShopContext, { hours, servicesAtOnce, ...fields }: ShopChanges) {
   const { db, shop } = context;
   const { type = shop.type, currency = shop.currency, bathIntervalDays = shop.bathIntervalDays } = fields;
   checkFields(fields, type);
@@ -121,6 +126,8 @@ export async function updateShop(context: ShopContext, { hours, ...fields }: Sho
       rows.map((row) => ({ ...row, phoneKey: phoneKeyOf(row.phone, fields.country ?? null) })),
     );
   }
+  if (fields.timeZone && fields.timeZone !== shop.timeZone) await keepWallTimes(context, fields.timeZone);
+  if (servicesAtOnce) await db.services.update({ shopId: shop.id }, { atOnce: servicesAtOnce });
   const changes = keepsRecords(type) ? fields : { ...fields, clinicalEnabled: false, custodyEnabled: false };
   await db.shops.update({ id: shop.id }, { ...changes, hours: hours && changeHours(shop.hours, hours) });
 }

@@ -6,6 +6,7 @@ const service = (name: string, kind: ServiceKind, durationMin: number, priceCent
   kind,
   durationMin,
   priceCents,
+  atOnce: 2,
   earnsStamp: kind === 'bath' || kind === 'grooming',
 });
 

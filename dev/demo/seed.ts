@@ -4,8 +4,9 @@ import { offsetsOf } from '@/api/shop/offsets';
 import { found } from '@/api/shop-context';
 import { dayOf, type Instant, plusDays, plusMinutes, shiftDay, timeOf, toTime } from '@/domain/calendar';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
-import { diaryApi } from '@/domain/endpoints/diary';
+import { blocksApi, diaryApi } from '@/domain/endpoints/diary';
 import { joinApi } from '@/domain/endpoints/join';
+import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
 import { codesApi, offersApi } from '@/domain/endpoints/offers';
 import { salesApi } from '@/domain/endpoints/sales';
@@ -53,6 +54,8 @@ export async function seedDemo(deps: ServerDeps, token: string, type: keyof type
       type,
       hours,
       slotMinutes: 15,
+      petsAtOnce: 3,
+      country: 'GB',
       memberDiscountPct: 10,
       timeZone,
       currency: 'GBP',
@@ -130,6 +133,23 @@ export async function seedDemo(deps: ServerDeps, token: string, type: keyof type
     await visit(plusMinutes(quarter, minutes), who, what, outcome);
   for (const who of [1, 5, 11]) await visit(plusMinutes(plusDays(quarter, 1), who * 15 - 60), who, who);
   for (const who of [8, 10, 11]) await sell(plusMinutes(now, who * 20 - 255), who, who);
+  clock.now = plusMinutes(now, -15);
+  await call(membersApi.updatePet, {
+    params: { id: whose(3).petId },
+    body: { warning: 'Nips near his paws', note: 'Oatmeal shampoo, low dryer. Leave the tail as it is.' },
+  });
+  await call(blocksApi.create, {
+    body: { label: 'Lunch', from: plusMinutes(quarter, 240), until: plusMinutes(quarter, 270) },
+  });
+  const tomorrow = { serviceId: at(services, 0).id, startAt: plusMinutes(plusDays(quarter, 1), 30) };
+  const marta = at(members, 0);
+  await clientOf(app, marta)(meApi.book, {
+    params: { shopId: shop.id },
+    body: { ...tomorrow, petId: at(marta.pets, 0).id, also: [{ ...tomorrow, petId: at(marta.pets, 1).id }] },
+  });
+  for (let who = 6; who < 11; who++)
+    for (const days of [4, who + 2, 28])
+      await visit(plusMinutes(plusDays(quarter, days), (who - 6) * 30), who, days);
   if (type === 'clinic') await seedRecords({ app, call, clock, now, members });
 
   clock.now = now;

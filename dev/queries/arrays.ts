@@ -1,5 +1,6 @@
 import { found } from '@/api/shop-context';
 import type { Range, Rows, Where } from '@/api/store';
+import type { Instant } from '@/domain/calendar';
 
 /** The in-memory store's tables, as the twins of the named queries see them. */
 export interface Arrays {
@@ -24,3 +25,13 @@ export const memberOf = ({ rows }: Arrays, { memberId, shopId }: { memberId: str
   ...found(rows('memberships', { memberId, shopId })[0], 'Member'),
   id: memberId,
 });
+
+/** Rows grouped by which of the days between these bounds they fall on. */
+export const perDay = <Row>(
+  bounds: readonly Instant[],
+  rowsIn: (range: { gte: Instant; lt: Instant }) => Row[],
+) =>
+  bounds
+    .slice(1)
+    .map((lt, day) => ({ day, rows: rowsIn({ gte: bounds[day] ?? lt, lt }) }))
+    .filter(({ rows }) => rows.length > 0);

@@ -1,6 +1,8 @@
 import type { DiaryQueries } from '@/api/diary/queries';
 import { found } from '@/api/shop-context';
-import { type Arrays, memberOf, petOf } from './arrays';
+import { isLive } from '@/domain/bookings';
+import { sumOf } from '@/domain/lists';
+import { type Arrays, memberOf, perDay, petOf } from './arrays';
 
 export const diaryTwins = (db: Arrays): DiaryQueries => ({
   diary: async (where, range) =>
@@ -10,4 +12,18 @@ export const diaryTwins = (db: Arrays): DiaryQueries => ({
       member: memberOf(db, booking),
       service: found(db.rows('services', { id: booking.serviceId })[0], 'Service'),
     })),
+
+  bookedPerDay: async (shopId, bounds) =>
+    perDay(bounds, (startAt) => db.rows('bookings', { shopId, startAt }).filter(isLive)).map(
+      ({ day, rows }) => ({
+        day,
+        bookings: rows.length,
+        minutes: sumOf(rows, ({ durationMin }) => durationMin),
+      }),
+    ),
+
+  async saveTimes(rows) {
+    for (const name of ['bookings', 'blocks', 'offers'] as const)
+      for (const row of rows[name]) await db.change(name, { id: row.id }, () => row);
+  },
 });

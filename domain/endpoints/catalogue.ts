@@ -19,7 +19,7 @@ export const servicesApi = {
     path: '/services',
     access: 'staff',
     summary: 'Add a service',
-    body: serviceFields.extend(named),
+    body: serviceFields.partial({ atOnce: true }).extend(named),
     reply: service,
   },
   update: {

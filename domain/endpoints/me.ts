@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { bookingInput, diaryEntry } from '../schemas/booking';
+import { LIMITS } from '../limits';
+import { diaryEntry, partyInput } from '../schemas/booking';
 import { service } from '../schemas/catalogue';
 import { byId, day, id, instant, line, listOf, named, ok, priceCents } from '../schemas/fields';
 import { contact, person, stampCard } from '../schemas/member';
@@ -27,10 +28,15 @@ const ownBooking = diaryEntry
     status: true,
     offerId: true,
 
-    pet: true,
+    movedFrom: true,
     service: true,
   })
-  .extend({ cancelUntil: instant, ...price.shape, paid: z.boolean() });
+  .extend({
+    cancelUntil: instant,
+    ...price.shape,
+    paid: z.boolean(),
+    pet: diaryEntry.shape.pet.omit({ warning: true }),
+  });
 
 const cardSummary = z.object({ shop: shopFront, stampCard });
 
@@ -40,6 +46,7 @@ const wholeCard = cardSummary.extend({
   petsInCare: z.array(id),
   services: z.array(service),
   bookings: z.array(ownBooking).describe('The upcoming ones'),
+  cancelledByShop: z.array(ownBooking),
   reminders: z.array(reminder),
   offers: z
     .array(offer.extend({ used: z.boolean() }))
@@ -133,8 +140,20 @@ export const meApi = {
     access: 'member',
     summary: 'A day’s free times for a service',
     params: atShop,
-    query: z.object({ serviceId: id, date: day }),
-    reply: listOf(price.extend({ startAt: instant })),
+    query: z.object({
+      serviceId: id,
+      date: day,
+      petId: id.optional().describe('Leaves out the times when this pet is booked'),
+      also: z
+        .string()
+        .transform((text) => text.split(',').map((pair) => pair.split(':')))
+        .pipe(z.array(z.tuple([id, id])).max(LIMITS.petsBookedTogether - 1))
+        .optional()
+        .describe('More pets, as petId:serviceId with commas between'),
+    }),
+    reply: listOf(
+      price.extend({ startAt: instant, starts: z.array(instant).describe('For each pet in turn') }),
+    ),
   },
   book: {
     method: 'POST',
@@ -142,8 +161,7 @@ export const meApi = {
     access: 'member',
     summary: 'Book a free time',
     params: atShop,
-    body: bookingInput.omit({ memberId: true }).extend({
-      ...named,
+    body: partyInput.omit({ memberId: true }).extend({
       totalCents: priceCents.optional().describe('The price on show. If it has risen, the answer is 409'),
     }),
     reply: ownBooking,

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { diaryEntry } from '../schemas/booking';
-import { byId, id, instant, line, listOf, named, ok, pageOf, pageQuery } from '../schemas/fields';
+import { byId, day, id, instant, line, listOf, named, ok, pageOf, pageQuery } from '../schemas/fields';
 import { member, membership, shopContact, stampAdjustment, stampEntry } from '../schemas/member';
-import { pet, petChanges, petInput, petInputs } from '../schemas/pet';
+import { petChanges, petInput, petInputs, petNotes, shopPet } from '../schemas/pet';
 import { purchase } from '../schemas/purchase';
 import type { Endpoints } from './endpoint';
 
@@ -117,6 +117,15 @@ export const membersApi = {
     params: byId,
     reply: ok,
   },
+  lastVisit: {
+    method: 'GET',
+    path: '/pets/:id/last-visit',
+    access: 'counter',
+    summary: 'A pet’s latest service before a day',
+    params: byId,
+    query: z.object({ before: day }),
+    reply: z.object({ visit: z.object({ at: instant, serviceName: z.string() }).nullable() }),
+  },
   removePet: {
     method: 'DELETE',
     path: '/pets/:id',
@@ -132,7 +141,7 @@ export const membersApi = {
     summary: 'Add a pet',
     params: byId,
     body: petInput.extend(named),
-    reply: pet,
+    reply: shopPet,
   },
   updatePet: {
     method: 'PATCH',
@@ -140,8 +149,8 @@ export const membersApi = {
     access: 'staff',
     summary: 'Edit a pet, or mark it as gone',
     params: byId,
-    body: petChanges,
-    reply: pet,
+    body: petChanges.extend(petNotes.partial().shape),
+    reply: shopPet,
   },
   adjustStamps: {
     method: 'POST',

@@ -1,9 +1,9 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { service } from './catalogue';
-import { id, instant } from './fields';
+import { id, instant, line, named } from './fields';
 import { offerTerms } from './offer';
-import { pet } from './pet';
+import { shopPet } from './pet';
 
 export const BOOKING_STATUSES = ['booked', 'done', 'no_show', 'cancelled'] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
@@ -15,6 +15,23 @@ export const changeKey = z.string().regex(/^[!-~]{1,100}$/, 'Use 1 to 100 plain 
 
 export const bookingInput = z.object({ memberId: id, petId: id, serviceId: id, startAt: instant });
 export type BookingInput = z.infer<typeof bookingInput>;
+
+export const partyInput = bookingInput.extend({
+  ...named,
+  also: z
+    .array(bookingInput.omit({ memberId: true }))
+    .max(LIMITS.petsBookedTogether - 1, `Book at most ${LIMITS.petsBookedTogether} pets together`)
+    .optional()
+    .describe('More of the member’s pets. All are booked, or none'),
+});
+export type PartyInput = z.infer<typeof partyInput>;
+
+export const timeSpan = z.object({ from: instant, until: instant });
+export type TimeSpan = z.infer<typeof timeSpan>;
+
+export const blockInput = timeSpan.extend({ label: line('Say what the time is for') });
+export const block = blockInput.extend({ id, shopId: id });
+export type Block = z.infer<typeof block>;
 
 export const moveInput = z.object({
   startAt: instant,
@@ -51,6 +68,10 @@ export const booking = bookingInput.extend({
   updatedBy: id.nullable(),
   changeId: changeKey.describe('The latest change, which the next one names in "follows"'),
   changedAt: instant,
+  unseen: z.boolean().describe('Made or cancelled on the member’s phone, and not yet seen by staff'),
+  cancelledByShop: z.boolean(),
+  movedFrom: instant.nullable().describe('Its time before the shop last moved it'),
+  bookedWith: id.nullable().describe('The first of the bookings that were made together with it'),
   doneStamp: z.boolean().describe('Done, on a service that earned a stamp at the time'),
   payments: z
     .array(z.object({ id, cents: z.int(), earnsStamp: z.boolean(), voided: z.boolean() }))
@@ -59,7 +80,7 @@ export const booking = bookingInput.extend({
 export type Booking = z.infer<typeof booking>;
 
 export const diaryEntry = booking.extend({
-  pet: pet.pick({ id: true, name: true, species: true, breed: true, birthDate: true }),
+  pet: shopPet.pick({ id: true, name: true, species: true, breed: true, birthDate: true, warning: true }),
   member: z.object({ id, name: z.string(), phone: z.string() }),
   service: service.pick({ id: true, name: true, kind: true, priceCents: true, earnsStamp: true }),
 });

@@ -17,6 +17,7 @@ export const serviceFields = z.object({
   durationMin: wholeNumber(5, 1440),
   priceCents,
   earnsStamp: z.boolean(),
+  atOnce: wholeNumber(1, LIMITS.atOnce).describe('How many pets can have it at the same time'),
 });
 
 export const productFields = z.object({

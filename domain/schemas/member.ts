@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { booking } from './booking';
 import { id, instant, line, optionalEmail, optionalPhone, phone, wholeNumber } from './fields';
 import { code } from './offer';
-import { pet } from './pet';
+import { shopPet } from './pet';
 import { purchase } from './purchase';
 
 export const contact = z.object({ name: line('Enter a name'), phone, email: optionalEmail });
@@ -62,7 +62,7 @@ export const member = shopContact.extend({
   lastSeenAt: instant,
   revision: z.int().describe('The shop’s revision when this member last changed'),
   editable: z.boolean().describe('Always true: each shop edits its own record of a member'),
-  pets: z.array(pet),
+  pets: z.array(shopPet),
   ...ledger.shape,
 });
 export type Member = z.infer<typeof member>;

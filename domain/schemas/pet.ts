@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { day, id, line, optionalLine } from './fields';
+import { day, id, line, optionalLine, optionalParagraph } from './fields';
 
 export const SPECIES = ['dog', 'cat', 'rabbit', 'bird', 'other'] as const;
 export type Species = (typeof SPECIES)[number];
@@ -27,6 +27,16 @@ export const pet = petInput.extend({
   gone: z.boolean().describe('No longer with its owner'),
 });
 export type Pet = z.infer<typeof pet>;
+
+/** For handling and the cut. They are one shop's own, and are in no reply to the member. */
+export const petNotes = z.object({
+  warning: optionalLine(LIMITS.warningLength),
+  note: optionalParagraph(LIMITS.petNoteLength),
+});
+export type PetNotes = z.infer<typeof petNotes>;
+
+export const shopPet = pet.extend(petNotes.shape);
+export type ShopPet = z.infer<typeof shopPet>;
 
 export const petChanges = petInput.extend({ gone: pet.shape.gone }).partial();
 export type PetChanges = z.infer<typeof petChanges>;

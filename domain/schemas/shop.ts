@@ -42,6 +42,7 @@ export const shopFields = z.object({
   type: z.enum(SHOP_TYPES, 'Choose the type of shop'),
   hours,
   slotMinutes: wholeNumber(5, 240),
+  petsAtOnce: wholeNumber(1, LIMITS.atOnce).nullable().describe('Across all services. Null is no limit'),
   memberDiscountPct: wholeNumber(0, 50),
   country: z
     .string('Choose a country')
@@ -61,7 +62,13 @@ export const shopFields = z.object({
 });
 
 export const shopInput = shopFields
-  .partial({ country: true, clinicalEnabled: true, custodyEnabled: true, bathIntervalDays: true })
+  .partial({
+    country: true,
+    petsAtOnce: true,
+    clinicalEnabled: true,
+    custodyEnabled: true,
+    bathIntervalDays: true,
+  })
   .extend({
     ...named,
     owner: staffInput.pick({ name: true, pinHash: true }),
@@ -70,6 +77,7 @@ export const shopInput = shopFields
 
 export const shopChanges = shopFields
   .extend({
+    servicesAtOnce: wholeNumber(1, LIMITS.atOnce).describe('Sets atOnce for every service'),
     hours: hours
       .extend({
         weekly: hours.shape.weekly.partial(),
@@ -86,10 +94,19 @@ export const shop = shopFields.extend({
   logoUrl: z.string().nullable(),
   joinToken: z.string(),
   joinUrl: z.string(),
+  hasSales: z.boolean().describe('Once true, the currency is fixed'),
   offsets: z.array(z.object({ from: instant, minutes: z.number() })),
 });
 export type Shop = z.infer<typeof shop>;
 
 /** What members and the public see of a shop. */
-export const shopFront = shop.omit({ joinToken: true, joinUrl: true, bathIntervalDays: true });
+export const shopFront = shop.omit({
+  joinToken: true,
+  joinUrl: true,
+  hasSales: true,
+  bathIntervalDays: true,
+});
 export type ShopFront = z.infer<typeof shopFront>;
+
+/** Ends the address of a logo that needs a dark ground. */
+export const PALE_LOGO = '?pale';

@@ -11,6 +11,7 @@ import { refusal, test } from '../support/api-test';
 import { credentialsFor, furnish, inject, nameOf, RULES } from '../support/route-rules';
 
 const SHOP_TABLES = [
+  'blocks',
   'pets',
   'cards',
   'cardRequests',

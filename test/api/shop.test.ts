@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { PNG } from 'pngjs';
 import { expect } from 'vitest';
 import { setOwnerPassword } from '@/api/auth/accounts';
@@ -6,6 +7,7 @@ import { authApi } from '@/domain/endpoints/auth';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { shopApi } from '@/domain/endpoints/shop';
 import { staffApi } from '@/domain/endpoints/staff';
+import { PALE_LOGO } from '@/domain/schemas/shop';
 import { refusal, test } from '../support/api-test';
 import { shopFields } from '../support/world';
 
@@ -142,4 +144,24 @@ test('a barcode belongs to one product, however it is typed or padded', async ({
   });
   expect((await give(shop.food, '')).barcode).toBeNull();
   expect((await give(shop.toy, '036000291452')).barcode).toBe('036000291452');
+});
+
+test('a white logo on a clear background asks for a dark ground', async ({ shop }) => {
+  const urlOf = async (name) =>
+    (await shop.owner(shopApi.setLogo, { body: { image: readFileSync(`assets/${name}.png`, 'base64') } }))
+      .logoUrl;
+  expect([await urlOf('paw'), await urlOf('favicon')].map((url) => url.endsWith(PALE_LOGO))).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('each country lists its zones, the main one first', async ({ shop }) => {
+  const { countries } = await shop.tablet(shopApi.regions);
+  const mainZone = (name) => countries.find((each) => each.name === name).zones[0].timeZone;
+  expect(['India', 'United States', 'China'].map(mainZone)).toEqual([
+    'Asia/Kolkata',
+    'America/New_York',
+    'Asia/Shanghai',
+  ]);
 });

@@ -3,7 +3,9 @@ import { expect, test } from 'vitest';
 import { offsetsOf } from '@/api/shop/offsets';
 import { everyDay } from '@/dev/client';
 import { dayOf, dayRange, instantAt, minutesBetween, timeOf } from '@/domain/calendar';
-import { slotsOn, startsOn } from '@/domain/slots';
+import { slotsOn } from '@/domain/capacity';
+import { reshaped } from '@/domain/hours';
+import { startsOn } from '@/domain/slots';
 import { describePet, nameDay } from '@/domain/wording';
 
 const zoned = (zone) => ({ offsets: offsetsOf(zone, '2027-01-01T00:00:00.000Z') });
@@ -70,8 +72,13 @@ test('only a live booking of the same service takes or overlaps a slot', () => {
     held('groom', '11:00', 'booked'),
   ];
   expect(
-    slotsOn(shop, '2027-01-12', { id: 'bath', durationMin: 60 }, bookings).map(({ state }) => state),
-  ).toEqual(['free', 'overlaps', 'taken', 'overlaps', 'free']);
+    slotsOn(
+      shop,
+      '2027-01-12',
+      { service: { id: 'bath', durationMin: 60, atOnce: 1 } },
+      { bookings, blocks: [] },
+    ).map(({ state }) => state),
+  ).toEqual(['free', 'full', 'taken', 'full', 'free']);
 });
 
 test('days and pets are put in plain words', () => {
@@ -84,4 +91,11 @@ test('days and pets are put in plain words', () => {
   expect(describePet({ species: 'cat', breed: null, birthDate: '2026-12-01' }, '2027-01-09')).toBe(
     'Cat · 1 month',
   );
+});
+
+test('a break leaves a short day as short as it was', () => {
+  expect(reshaped([{ open: '09:00', close: '12:30' }], 2)).toEqual([
+    { open: '09:00', close: '10:45' },
+    { open: '11:00', close: '12:30' },
+  ]);
 });

@@ -23,6 +23,7 @@ export async function furnish(world, name) {
     shop,
     member,
     pet,
+    block: await shop.block('09:00', '09:30'),
     sparePet: member.pets[1],
     twin,
     twinPet: twin.pets[0],
@@ -136,6 +137,25 @@ export const RULES = {
   'PUT /pets/:id/permissions': ['staff', on('pet', { clinical: false, custody: true, signedBy: 'Sam' })],
   'POST /members/link': ['public', ({ linkToken }) => ({ body: { linkToken, attempt } })],
   'GET /bookings': ['counter', today],
+  'GET /bookings/month': ['counter', today],
+  'GET /bookings/new': ['counter'],
+  'POST /bookings/seen': ['staff', sending({ changeIds: ['one'] })],
+  'POST /bookings/affected': [
+    'staff',
+    ({ shop }) => ({
+      body: { hours: { close: [shop.today()] }, block: { from: shop.at('13:00'), until: shop.at('14:00') } },
+    }),
+  ],
+  'GET /blocks': ['counter'],
+  'POST /blocks': [
+    'staff',
+    ({ shop }) => ({ body: { label: 'Lunch', from: shop.at('13:00'), until: shop.at('14:00') } }),
+  ],
+  'DELETE /blocks/:id': ['staff', on('block')],
+  'GET /pets/:id/last-visit': [
+    'counter',
+    (own) => ({ ...on('pet')(own), query: { before: own.shop.today() } }),
+  ],
   'GET /bookings/:id': ['counter', on('booking')],
   'POST /bookings': ['staff', (own) => ({ body: { memberId: own.id.member, ...slot(own) } })],
   'POST /bookings/:id/move': ['staff', (own) => on('booking', { startAt: own.shop.at('12:00') })(own)],

@@ -6,7 +6,7 @@ import { clientOf, everyDay, hashPin } from '@/dev/client';
 import { STAFF } from '@/dev/demo/cast';
 import { dayOf, instantAt, plusMinutes, shiftDay, toMinutes } from '@/domain/calendar';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
-import { diaryApi } from '@/domain/endpoints/diary';
+import { blocksApi, diaryApi } from '@/domain/endpoints/diary';
 import { joinApi } from '@/domain/endpoints/join';
 import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
@@ -177,6 +177,8 @@ async function openShop({ app, clock, stranger }, { email, token }, fields) {
       staff(salesApi.attach, { params: purchase, body: { bookingId: booking.id } }),
     move: (booking, time, days = 0) =>
       staff(diaryApi.move, { params: booking, body: { startAt: at(time, days) } }),
+    block: (from, until, days = 0) =>
+      staff(blocksApi.create, { body: { label: 'Lunch', from: at(from, days), until: at(until, days) } }),
     toCheck: async () => (await tablet(salesApi.toCheck)).items,
     giveStamps: (member, stamps) =>
       owner(membersApi.adjustStamps, { params: { id: member.id }, body: { stamps, reason: 'Paper card' } }),

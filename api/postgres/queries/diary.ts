@@ -1,11 +1,13 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import { LIVE_STATUSES } from '@/domain/bookings';
 import type { DiaryQueries } from '../../diary/queries';
 import { memberships, pets } from '../schema/members';
 import { services } from '../schema/shops';
 import { bookings } from '../schema/trade';
 import { filtered, type Run } from '../statements';
-import { CONTACT, membershipOf, petOf } from './helpers';
+import { tables } from '../tables';
+import { byDay, CONTACT, membershipOf, petOf, total, updateEach } from './helpers';
 
 export const diaryQueries = (db: NodePgDatabase, run: Run): DiaryQueries => ({
   diary: filtered(run, 'diary', bookings, () =>
@@ -18,6 +20,7 @@ export const diaryQueries = (db: NodePgDatabase, run: Run): DiaryQueries => ({
           species: pets.species,
           breed: pets.breed,
           birthDate: pets.birthDate,
+          warning: pets.warning,
         },
         member: CONTACT,
         service: {
@@ -34,4 +37,18 @@ export const diaryQueries = (db: NodePgDatabase, run: Run): DiaryQueries => ({
       .innerJoin(services, eq(services.id, bookings.serviceId))
       .$dynamic(),
   ),
+
+  bookedPerDay(shopId, bounds) {
+    const { day, within } = byDay(bookings.startAt, bounds);
+    return db
+      .select({ day, bookings: count(), minutes: total(bookings.durationMin) })
+      .from(bookings)
+      .where(and(eq(bookings.shopId, shopId), within, inArray(bookings.status, [...LIVE_STATUSES])))
+      .groupBy(sql`day`);
+  },
+
+  async saveTimes(rows) {
+    for (const name of ['bookings', 'blocks', 'offers'] as const)
+      await updateEach(db, tables[name], rows[name]);
+  },
 });

@@ -1,8 +1,10 @@
 import { and, eq, type InferColumnsDataTypes, sql, type SQLWrapper } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { PgColumn } from 'drizzle-orm/pg-core';
+import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import type { Instant } from '@/domain/calendar';
 import { memberships, pets } from '../schema/members';
-import type { Statement } from '../statements';
+import { columnOf, type Statement } from '../statements';
 
 export const param = sql.placeholder;
 
@@ -44,3 +46,30 @@ export const CONTACT = { id: memberships.memberId, name: memberships.name, phone
 
 /** To select from, when every column is a subquery. */
 export const ONE_ROW = sql`(select) one`;
+
+/** Gives each row its own values, by id, in one statement. */
+export async function updateEach(db: NodePgDatabase, table: PgTable, rows: readonly { id: string }[]) {
+  const fields = Object.keys(rows[0] ?? {});
+  if (fields.length === 0) return;
+  const shape = sql.join(
+    fields.map((field) => sql`${sql.identifier(field)} ${sql.raw(columnOf(table, field).getSQLType())}`),
+    sql`, `,
+  );
+  await db
+    .update(table)
+    .set(
+      Object.fromEntries(
+        fields.filter((field) => field !== 'id').map((field) => [field, sql`given.${sql.identifier(field)}`]),
+      ),
+    )
+    .from(sql`json_to_recordset(${JSON.stringify(rows)}) given (${shape})`)
+    .where(eq(columnOf(table, 'id'), sql`given.id`));
+}
+
+/** Which of the days between these bounds a time falls on, from 0, and the filter that it falls on one at all. */
+export const byDay = (column: PgColumn, bounds: readonly Instant[]) => ({
+  day: sql<number>`width_bucket(${column}, ${sql.param(bounds)}::timestamptz[]) - 1`.as('day'),
+  within: sql`${column} >= ${bounds[0]} and ${column} < ${bounds.at(-1)}`,
+});
+
+export const total = (value: PgColumn) => sql`coalesce(sum(${value}), 0)`.mapWith(Number);

@@ -13,6 +13,8 @@ const CARD = ['stamps', 'freeUsed', 'foodPets', 'lastBought', 'lastSeenAt', 'rev
 const VISIT_STATE = [
   'status',
   'doneStamp',
+  'unseen',
+  'cancelledByShop',
   'changeId',
   'changedAt',
   'updatedBy',

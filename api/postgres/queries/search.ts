@@ -4,7 +4,7 @@ import type { SearchQueries } from '../../members/queries';
 import { memberships, pets } from '../schema/members';
 import { shops } from '../schema/shops';
 import { containing } from '../statements';
-import { CONTACT, membershipOf, nested } from './helpers';
+import { CONTACT, membershipOf, nested, updateEach } from './helpers';
 
 export const searchQueries = (db: NodePgDatabase) => ({
   searchMembers(
@@ -37,15 +37,8 @@ export const searchQueries = (db: NodePgDatabase) => ({
       .from(memberships)
       .where(and(eq(memberships.shopId, shopId), like(memberships.searchText, containing(start).slice(1)))),
 
-  async saveSearchColumns(rows: Parameters<SearchQueries['saveSearchColumns']>[0]) {
-    await db
-      .update(memberships)
-      .set({ searchText: sql`given."searchText"`, phoneKey: sql`given."phoneKey"` })
-      .from(
-        sql`json_to_recordset(${JSON.stringify(rows)}) given (id uuid, "searchText" text, "phoneKey" text)`,
-      )
-      .where(eq(memberships.id, sql`given.id`));
-  },
+  saveSearchColumns: (rows: Parameters<SearchQueries['saveSearchColumns']>[0]) =>
+    updateEach(db, memberships, rows),
 
   membersToIndex: (limit: number) =>
     db

@@ -52,6 +52,8 @@ export const pets = pgTable(
     tagCode: text().notNull(),
     otherTagCodes: jsonb().$type<string[]>().notNull(),
     gone: boolean().notNull(),
+    warning: text().notNull(),
+    note: text().notNull(),
     /** A merged pet stays hidden, for its tag and for a tablet's unsent sale. So does a deleted one, which names itself. */
     mergedInto: uuid(),
     lastCustody: custodyKind(),

@@ -51,8 +51,11 @@ export const shops = pgTable(
     name: text().notNull(),
     type: shopType().notNull(),
     logoId: uuid(),
+    /** Whether the logo is pale on a clear background. Null until it has been looked at. */
+    logoIsPale: boolean(),
     hours: jsonb().$type<Hours>().notNull(),
     slotMinutes: integer().notNull(),
+    petsAtOnce: integer(),
     memberDiscountPct: integer().notNull(),
     joinToken: text().notNull().unique('shops_join_token'),
     clinicalEnabled: boolean().notNull(),
@@ -119,6 +122,7 @@ export const services = pgTable(
     kind: serviceKind().notNull(),
     durationMin: integer().notNull(),
     earnsStamp: boolean().notNull(),
+    atOnce: integer().notNull(),
   },
   (t) => [
     index().on(t.shopId),

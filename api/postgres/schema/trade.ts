@@ -93,14 +93,16 @@ export const bookings = pgTable(
     updatedBy: staffId(),
     changeId: text().notNull(),
     changedAt: instant().notNull(),
+    unseen: boolean().notNull(),
+    cancelledByShop: boolean().notNull(),
+    movedFrom: instant(),
+    bookedWith: uuid(),
     doneStamp: boolean().notNull(),
     payments: jsonb().$type<Booking['payments']>().notNull(),
   },
   (t) => [
     petKey('bookings', t),
-    uniqueIndex('bookings_one_per_slot')
-      .on(t.serviceId, t.startAt)
-      .where(sql`${t.status} in ('booked', 'done')`),
+    index().on(t.shopId, t.unseen),
     index().on(t.shopId, t.startAt),
     index().on(t.memberId, t.shopId, t.startAt),
     index('bookings_last_activity').on(t.memberId, t.shopId, lastActivity(t)),
@@ -112,6 +114,18 @@ export const bookings = pgTable(
       .where(sql`${t.offerId} is not null`),
     check('bookings_stamp', sql`${t.status} = 'done' or not ${t.doneStamp}`),
   ],
+);
+
+export const blocks = pgTable(
+  'blocks',
+  {
+    id: primaryId(),
+    shopId: shopId(),
+    label: text().notNull(),
+    from: instant().notNull(),
+    until: instant().notNull(),
+  },
+  (t) => [index().on(t.shopId, t.until)],
 );
 
 export const purchases = pgTable(
