@@ -5,7 +5,10 @@ const project = (platform) => {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/app/*.test.tsx'],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/app/device.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/test-results'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', '(?!(country-to-currency|'),

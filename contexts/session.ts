@@ -32,3 +32,7 @@ export const lockTill = () => useSession.setState({ atTill: null });
 
 /** Inside a screen that somebody's PIN opened, that person. What is done there is done in their name. */
 export const ApproverContext = createContext<Staff | undefined>(undefined);
+
+/** True once this visit has been to the counter, on a device that may also hold a member's card. */
+export const useChoseCounter = create(() => false);
+export const chooseCounter = () => useChoseCounter.setState(true);

@@ -1,21 +1,41 @@
 import { useQuery } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
-import type { Day } from '@/domain/calendar';
+import { type Day, dayRange, type Instant } from '@/domain/calendar';
 import { applyToBooking, bookingIdOf, stampsMoved } from '@/domain/ledger';
 import { attachWrite, outcomeWrite } from '@/domain/queued-writes';
 import type { Booking, BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
 import type { Member, StampCard } from '@/domain/schemas/member';
 import type { Purchase } from '@/domain/schemas/purchase';
+import { overlap } from '@/domain/slots';
 import { addStamps, CARD_SIZE, freeOnes } from '@/domain/stamps';
-import { bookingQuery, diaryQuery } from '@/repositories/diary';
+import {
+  affectedQuery,
+  blocksQuery,
+  bookingQuery,
+  diaryQuery,
+  monthLoadQuery,
+  type PlannedChange,
+  unseenQuery,
+} from '@/repositories/diary';
+import { lastVisitQuery } from '@/repositories/members';
+import { useOfflineNotice } from '@/services/connection';
 import { feelSaved } from '@/services/haptics';
+import { usePreferences } from '@/services/preferences';
 import { newWriteMeta, useIsHeldUp, usePendingChanges } from './useQueue';
+import { useDiaryWrites } from './useWrites';
 
 /** A day's bookings with the unsent taps laid over them, and the ids of those that have some. */
 export function useDiary(day: Day) {
   const { data, error, refetch } = useQuery(diaryQuery(day));
+  const allBlocks = useQuery(blocksQuery).data;
+  const { gte, lt } = dayRange(useCounter().shop, day);
+  const blocks = useMemo(
+    () => allBlocks?.filter((each) => overlap(each, { from: gte, until: lt })) ?? [],
+    [allBlocks, gte, lt],
+  );
   const changes = usePendingChanges(bookingIdOf);
   const entries = useMemo(
     () => data?.map((entry) => changes.reduce<DiaryEntry>(applyToBooking, entry)),
@@ -23,11 +43,27 @@ export function useDiary(day: Day) {
   );
   return {
     data: entries,
+    blocks,
     pendingIds: new Set(useIsHeldUp() ? changes.map(bookingIdOf) : []),
     error,
     refetch,
   };
 }
+
+/** When the tablet last knew a day to be right, if it is offline now. */
+export function useLastUpdated(day: Day): Instant | undefined {
+  const { isStale, dataUpdatedAt } = useQuery(diaryQuery(day));
+  if (!useOfflineNotice() || !dataUpdatedAt) return undefined;
+  const { clockOffset, heardAt } = usePreferences.getState();
+  return new Date(Math.max(dataUpdatedAt + clockOffset, isStale ? 0 : heardAt)).toISOString();
+}
+
+export const useUnseenBookings = () => useQuery(unseenQuery);
+export const useMonthLoad = (first: Day) => useQuery(monthLoadQuery(first));
+export const useAffectedBookings = (change: DiaryChange) => useQuery(affectedQuery(change));
+export type DiaryChange = PlannedChange;
+export const useLastVisit = (petId: string, before: Day) =>
+  useQuery(lastVisitQuery(petId, before)).data?.visit;
 
 /** One booking: from its day or, if it has moved off that, from the server. */
 export function useBooking(id: string, day: Day) {
@@ -94,4 +130,12 @@ export function useMarkBooking() {
           : { label: 'Undo', run: () => mark(applyToBooking(entry, queued.change), 'booked') },
     });
   };
+}
+
+/** Opening a new booking is seeing it. Offline it simply stays new. */
+export function useMarkSeen(entry: DiaryEntry) {
+  const { markSeen } = useDiaryWrites();
+  const mark = useEffectEvent(() => void markSeen([entry]).catch(() => undefined));
+  const due = useIsFocused() && entry.unseen;
+  useEffect(() => (due ? mark() : undefined), [due, entry.changeId]);
 }

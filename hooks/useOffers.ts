@@ -24,8 +24,9 @@ export function useOffers() {
 /** Undefined until today's diary has loaded, since no slot is known to be free before then. */
 export function useShopToday(): ShopToday | undefined {
   const { shop, services, today } = useCounter();
-  const [bookings, now] = [useDiary(today).data, useMinute()];
-  return bookings && { shop, services, bookings, now };
+  const { data: bookings, blocks } = useDiary(today);
+  const minute = useMinute();
+  return bookings && { shop, services, bookings, blocks, now: minute };
 }
 
 export const useCodeLookup = (digits: string) =>

@@ -1,6 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
 import { useWallet } from '@/contexts/wallet';
-import type { Day } from '@/domain/calendar';
 import type { HeldCard } from '@/domain/schemas/card';
 import { cardQuery, cardWrites, forgetCard, restoreQuery, slotsQuery } from '@/repositories/card';
 import { answerQuery, claimCard, invitationQuery, joinShop } from '@/repositories/joining';
@@ -9,8 +8,7 @@ export const useOwnCard = (held: HeldCard) => useQuery(cardQuery(held));
 export type OwnCard = NonNullable<ReturnType<typeof useOwnCard>['data']>;
 
 export const useCardWrites = (card: OwnCard) => cardWrites(card);
-export const useFreeSlots = (card: OwnCard, serviceId: string, date: Day) =>
-  useQuery(slotsQuery(card, serviceId, date));
+export const useFreeSlots = (...wanted: Parameters<typeof slotsQuery>) => useQuery(slotsQuery(...wanted));
 export const useInvitation = (joinToken: string) => useQuery(invitationQuery(joinToken));
 
 const JOIN_WRITES = { joinShop, claimCard, forgetCard };

@@ -36,7 +36,7 @@ export const PERSISTED = { staleTime: Infinity, gcTime: Infinity };
 export const persistedDays = (today: Day) => [-1, 0, 1, 2, 3, 4, 5, 6].map((days) => shiftDay(today, days));
 
 export const isSetup = (queryName: unknown) =>
-  ['shop', 'staff', 'services', 'products', 'offers'].includes(String(queryName));
+  ['shop', 'staff', 'services', 'products', 'offers', 'blocks'].includes(String(queryName));
 
 /** The allow-list. Nothing else reaches the tablet's storage, and so no clinical or custody record does. */
 function isPersisted({ queryKey: [name, day], state }: Query): boolean {

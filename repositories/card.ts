@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { dropCards, useWallet } from '@/contexts/wallet';
-import type { Day } from '@/domain/calendar';
+import type { InputOf } from '@/domain/endpoints/endpoint';
 import { joinApi } from '@/domain/endpoints/join';
 import { meApi } from '@/domain/endpoints/me';
 import { indexById, sortBy } from '@/domain/lists';
@@ -37,12 +37,11 @@ interface CardHandle {
   shop: { id: string };
 }
 
-export const slotsQuery = ({ token, shop }: CardHandle, serviceId: string, date: Day) =>
+export const slotsQuery = ({ token, shop }: CardHandle, query: InputOf<typeof meApi.slots>['query']) =>
   queryOptions({
-    queryKey: ['slots', token, serviceId, date],
+    queryKey: ['slots', token, query],
     refetchInterval: MEMBER_POLL_MS,
-    queryFn: () =>
-      sendAsMember(token)(meApi.slots, { params: { shopId: shop.id }, query: { serviceId, date } }),
+    queryFn: () => sendAsMember(token)(meApi.slots, { params: { shopId: shop.id }, query }),
   });
 
 /** Adds the cards that the browser's cookies hold and its script storage has lost. */

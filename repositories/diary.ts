@@ -1,6 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { type Day, dayOf } from '@/domain/calendar';
-import { diaryApi } from '@/domain/endpoints/diary';
+import { blocksApi, diaryApi } from '@/domain/endpoints/diary';
 import { sortBy, upsert, withoutId } from '@/domain/lists';
 import type { Booking, DiaryEntry, MoveInput } from '@/domain/schemas/booking';
 import { cache, editCached, PERSISTED } from './cache';
@@ -20,6 +20,30 @@ export const bookingQuery = (id: string) =>
     queryKey: ['booking', id],
     gcTime: 0,
     queryFn: () => read(diaryApi.get, { params: { id } }),
+  });
+
+export const blocksQuery = queryOptions({
+  ...PERSISTED,
+  queryKey: ['blocks'],
+  queryFn: () => read(blocksApi.list).then(itemsOf),
+});
+
+export const unseenQuery = queryOptions({
+  queryKey: ['unseen'],
+  queryFn: () => read(diaryApi.unseen).then(itemsOf),
+});
+
+export const monthLoadQuery = (date: Day) =>
+  queryOptions({
+    queryKey: ['month load', date],
+    queryFn: () => read(diaryApi.month, { query: { date } }).then(itemsOf),
+  });
+
+export type PlannedChange = BodyOf<typeof diaryApi.affected>;
+export const affectedQuery = (body: PlannedChange) =>
+  queryOptions({
+    queryKey: ['affected', body],
+    queryFn: () => read(diaryApi.affected, { body }).then(itemsOf),
   });
 
 /** Puts a booking on its day, and takes it off any other. A bare one keeps the names that its entry had. */
@@ -45,8 +69,23 @@ function cacheVisit(entry: DiaryEntry) {
 }
 
 export const diaryWrites = (send: Send) => ({
-  book: (body: BodyOf<typeof diaryApi.create>) => send(diaryApi.create, { body }).then(cacheVisit),
+  book: (body: BodyOf<typeof diaryApi.create>) =>
+    send(diaryApi.create, { body }).then(({ also, ...first }) => [first, ...also].map(cacheVisit)),
   move: (id: string, body: MoveInput) => send(diaryApi.move, { params: { id }, body }).then(cacheVisit),
+  affected: (change: PlannedChange) => cache.fetchQuery(affectedQuery(change)),
+  async markSeen(entries: readonly DiaryEntry[]) {
+    const changeIds = entries.map(({ changeId }) => changeId);
+    await send(diaryApi.markSeen, { body: { changeIds } });
+    editCached(unseenQuery, (unseen) => unseen.filter(({ changeId }) => !changeIds.includes(changeId)));
+  },
+  async block(body: BodyOf<typeof blocksApi.create>) {
+    const saved = await send(blocksApi.create, { body });
+    editCached(blocksQuery, (held) => upsert(held, saved));
+  },
+  unblock: (id: string) =>
+    send(blocksApi.remove, { params: { id } }).then(() =>
+      editCached(blocksQuery, (held) => withoutId(held, id)),
+    ),
   /** After a refusal, so that the next try starts from the booking as it is. */
   reload: (id: string) => send(diaryApi.get, { params: { id } }).then(cacheVisit),
 });

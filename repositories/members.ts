@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
+import type { Day } from '@/domain/calendar';
 import type { ReplyOf } from '@/domain/endpoints/endpoint';
 import { membersApi } from '@/domain/endpoints/members';
 import { upsert, withoutId } from '@/domain/lists';
 import type { ContactInput } from '@/domain/schemas/member';
-import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
+import type { Pet, PetInput, ShopPet } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
 import { hasTag } from '@/domain/tag-code';
 import { cache, pagedQuery, saveCacheSoon } from './cache';
@@ -22,6 +23,12 @@ export const memberQuery = (id: string) =>
 
 export const searchQuery = (q: string, status?: 'left') =>
   pagedQuery(['search', q, status], (cursor) => read(membersApi.search, { query: { q, status, cursor } }));
+
+export const lastVisitQuery = (id: string, before: Day) =>
+  queryOptions({
+    queryKey: ['last visit', id, before],
+    queryFn: () => read(membersApi.lastVisit, { params: { id }, query: { before } }),
+  });
 
 export const duplicatesQuery = (id: string) =>
   queryOptions({
@@ -50,7 +57,7 @@ export async function ownerOfTag(tagCode: string) {
   return { memberId: cacheMember(found.member).id, petId: found.petId };
 }
 
-const cachePet = (saved: Pet) =>
+const cachePet = (saved: ShopPet) =>
   editMember(saved.memberId, ({ pets }) => ({ pets: byName(upsert(pets, saved)) }));
 
 export const memberWrites = (send: Send) => ({
@@ -60,7 +67,7 @@ export const memberWrites = (send: Send) => ({
   remove: (id: string) => send(membersApi.remove, { params: { id } }).then(() => dropMember(id)),
   addPet: (id: string, body: PetInput & { id: string }) =>
     send(membersApi.addPet, { params: { id }, body }).then(cachePet),
-  updatePet: (id: string, body: PetChanges) =>
+  updatePet: (id: string, body: BodyOf<typeof membersApi.updatePet>) =>
     send(membersApi.updatePet, { params: { id }, body }).then(cachePet),
   adjustStamps: (id: string, body: BodyOf<typeof membersApi.adjustStamps>) =>
     send(membersApi.adjustStamps, { params: { id }, body }).then(cacheMember),

@@ -2,7 +2,7 @@ import { QueryObserver } from '@tanstack/react-query';
 import type { Day } from '@/domain/calendar';
 import { cache, persistedDays } from './cache';
 import { productsQuery, servicesQuery } from './catalogue';
-import { diaryQuery } from './diary';
+import { blocksQuery, diaryQuery } from './diary';
 import { offersQuery } from './offers';
 import { renewRosterAtNextPoll, rosterQuery } from './roster';
 import { checksQuery, salesQuery } from './sales';
@@ -28,6 +28,7 @@ export function keepInSync(today: Day) {
     new QueryObserver(cache, productsQuery),
     new QueryObserver(cache, offersQuery),
     new QueryObserver(cache, checksQuery),
+    new QueryObserver(cache, blocksQuery),
     new QueryObserver(cache, diaryQuery(today)),
     new QueryObserver(cache, salesQuery(today)),
   ].map((observer) => observer.subscribe(() => undefined));

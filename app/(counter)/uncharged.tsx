@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { DiaryRow } from '@/components/diary/DiaryRow';
+import { DiaryRow, useRowLayout } from '@/components/diary/DiaryRow';
 import { Screen } from '@/components/layout/Screen';
 import { List } from '@/components/ui/List';
 import { EmptyNotice, Loaded } from '@/components/ui/States';
@@ -11,6 +11,7 @@ import { useSteadyList } from '@/hooks/useSteadyList';
 export default function NotCharged() {
   const { today } = useCounter();
   const diary = useDiary(today);
+  const layoutOf = useRowLayout(diary.pendingIds, diary.blocks);
   const done = diary.data?.filter(({ status }) => status === 'done') ?? [];
   // A row stays once it is paid, so that the next pet's Charge does not slide under the finger.
   const listed = useSteadyList(
@@ -24,9 +25,7 @@ export default function NotCharged() {
         {() => (
           <List
             data={entries}
-            renderItem={({ item }) => (
-              <DiaryRow entry={item} pending={diary.pendingIds.has(item.id)} toCheck={false} />
-            )}
+            renderItem={({ item }) => <DiaryRow {...layoutOf(item)} />}
             ListEmptyComponent={
               <EmptyNotice
                 icon="checkmark-circle-outline"

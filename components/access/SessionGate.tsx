@@ -1,5 +1,6 @@
 import { Redirect, usePathname } from 'expo-router';
-import { Fragment, type PropsWithChildren, useEffect, useState } from 'react';
+import { Fragment, type PropsWithChildren, useEffect } from 'react';
+import { chooseCounter, useChoseCounter } from '@/contexts/session';
 import { useCards } from '@/hooks/useOwnCard';
 import { useToken } from '@/hooks/useSignIn';
 import { isSecureHost, nameOnHomeScreen } from '@/services/host';
@@ -8,17 +9,19 @@ import { EmptyNotice } from '../ui/States';
 import { SignIn } from './SignIn';
 
 /** At the site's root, a phone that holds a card goes to it. */
-function SignedOut({ wasSignedIn }: { wasSignedIn: boolean }) {
+function SignedOut() {
+  const choseCounter = useChoseCounter();
   const atRoot = usePathname() === '/';
   const cards = useCards();
-  if (wasSignedIn || !atRoot || cards?.length === 0) return <SignIn />;
+  if (choseCounter || !atRoot || cards?.length === 0) return <SignIn />;
   return cards && <Redirect href="/card" />;
 }
 
 export function SessionGate({ children }: PropsWithChildren) {
   const token = useToken();
-  const [wasSignedIn, setWasSignedIn] = useState(false);
-  if (token && !wasSignedIn) setWasSignedIn(true);
+  useEffect(() => {
+    if (token) chooseCounter();
+  }, [token]);
   useEffect(() => nameOnHomeScreen('Wagtill', '/counter.webmanifest'), []);
 
   if (!isSecureHost()) {
@@ -34,5 +37,5 @@ export function SessionGate({ children }: PropsWithChildren) {
     );
   }
   if (token === undefined) return null;
-  return token ? <Fragment key={token}>{children}</Fragment> : <SignedOut wasSignedIn={wasSignedIn} />;
+  return token ? <Fragment key={token}>{children}</Fragment> : <SignedOut />;
 }

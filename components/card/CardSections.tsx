@@ -4,16 +4,16 @@ import { confirm } from '@/contexts/question';
 import { dayOf, timeOf } from '@/domain/calendar';
 import { formatMoney } from '@/domain/money';
 import type { Code } from '@/domain/schemas/offer';
-import { dotted, nameDay, nameMoment, nameTime, reminderSentence } from '@/domain/wording';
+import { dotted, nameDay, nameMoment, nameTime, nameWhen, reminderSentence } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
 import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 import { radii } from '@/theme/tokens';
 import { ReminderIcon } from '../members/ReminderIcon';
-import { Badge } from '../ui/Badge';
+import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import { Column, Row } from '../ui/Flow';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 
@@ -91,8 +91,15 @@ export function CardBookings({ card }: Props) {
   const now = useMinute();
   return (
     <Section title="Next bookings">
+      {card.cancelledByShop.map(({ id, pet, service, startAt }) => (
+        <Notice
+          key={id}
+          icon="ban"
+          text={`The shop cancelled ${pet.name}’s ${service.name} ${nameWhen(shop, startAt, dayOf(shop, now))}.`}
+        />
+      ))}
       {bookings.length === 0 && <Text quiet>Nothing booked. Tap Book a visit to choose a time.</Text>}
-      {bookings.map(({ id, pet, service, startAt, offerPct, cancelUntil, totalCents, paid }) => {
+      {bookings.map(({ id, pet, service, startAt, offerPct, cancelUntil, totalCents, paid, movedFrom }) => {
         const when = nameMoment(shop, startAt, dayOf(shop, now));
         const what = `${service.name} for ${pet.name}`;
         const cancel = async () =>
@@ -107,13 +114,22 @@ export function CardBookings({ card }: Props) {
               `${paid ? 'Paid ' : ''}${formatMoney(totalCents, shop.currency)}`,
               offerPct !== null && `${offerPct}% off`,
             )}
-            lead={<Avatar pet name={pet.name} />}
+            lead={<PetAvatar pet={pet} />}
             below={
-              now > cancelUntil ? (
-                <Text quiet>To cancel now, please call the shop.</Text>
-              ) : (
-                <Button look="quiet" size="small" label="Cancel" onPress={cancel} />
-              )
+              <>
+                <Notice
+                  tone="gold"
+                  icon="swap-horizontal"
+                  text={
+                    movedFrom && `The shop moved this. It was ${nameWhen(shop, movedFrom, dayOf(shop, now))}.`
+                  }
+                />
+                {now > cancelUntil ? (
+                  <Text quiet>To cancel now, please call the shop.</Text>
+                ) : (
+                  <Button look="quiet" size="small" label="Cancel booking" onPress={cancel} />
+                )}
+              </>
             }
           />
         );

@@ -9,7 +9,7 @@ import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
 import { Column } from '../ui/Flow';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Tick } from '../ui/Tick';
@@ -45,7 +45,7 @@ export function PetPrivacy({ card, pet, onEdit }: { card: OwnCard; pet: Pet; onE
     <ListRow
       title={pet.name}
       detail={pet.gone ? 'No longer with you' : describePet(pet, today)}
-      lead={<Avatar pet name={pet.name} />}
+      lead={<PetAvatar pet={pet} />}
       below={ticks}
     >
       <Button look="quiet" iconOnly icon="create-outline" label={`Edit ${pet.name}`} onPress={onEdit} />

@@ -1,18 +1,21 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
-import * as z from 'zod';
+import { ask } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
-import { BOOK_AHEAD_DAYS } from '@/domain/bookings';
+import { BOOK_AHEAD_DAYS, CANCEL_HOURS, cancelUntil } from '@/domain/bookings';
 import { type Day, dayOf, shiftDay, timeOf } from '@/domain/calendar';
+import { withoutId } from '@/domain/lists';
 import { formatMoney } from '@/domain/money';
+import { petsAtHome } from '@/domain/sales';
 import type { Service } from '@/domain/schemas/catalogue';
 import type { Pet } from '@/domain/schemas/pet';
 import { nextOpenDay, openingOn } from '@/domain/slots';
-import { nameDay, nameMoment } from '@/domain/wording';
+import { dotted, formatDay, nameDay, nameMoment } from '@/domain/wording';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useMinute } from '@/hooks/useClock';
 import { goBack, useLeave } from '@/hooks/useLeave';
 import { type OwnCard, useCardWrites, useFreeSlots } from '@/hooks/useOwnCard';
+import { AlsoBook, partyDraft } from '../diary/AlsoBook';
 import { Screen } from '../layout/Screen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
@@ -42,11 +45,18 @@ export function PickTime({
   const form = useAppForm({
     name: 'ownBooking',
     subject: shop.id,
-    schema: z.object({ time: z.string() }),
-    initial: { time: '' },
+    schema: partyDraft,
+    initial: { time: '', also: [] },
   });
   const { value: picked, onChange: setPicked } = useController({ control: form.control, name: 'time' }).field;
-  const slots = useFreeSlots(card, service.id, day);
+  const also = useController({ control: form.control, name: 'also' }).field;
+  const others = also.value.filter(({ petId }) => petId !== pet.id);
+  const slots = useFreeSlots(card, {
+    serviceId: service.id,
+    petId: pet.id,
+    date: day,
+    also: others.map(({ petId, serviceId }) => `${petId}:${serviceId}`).join() || undefined,
+  });
   const slot = slots.data?.items.find(({ startAt }) => startAt === picked);
 
   function show(wanted: Day) {
@@ -62,6 +72,7 @@ export function PickTime({
         serviceId: service.id,
         startAt: picked,
         totalCents: slot?.totalCents,
+        also: others.map((other, index) => ({ ...other, startAt: slot?.starts[index + 1] ?? picked })),
       }),
     () => {
       showToast(`Booked: ${nameMoment(shop, picked, today)}.`);
@@ -69,8 +80,17 @@ export function PickTime({
     },
   );
 
+  const confirmIfSoon = async () =>
+    cancelUntil({ startAt: picked }) > now ||
+    ask({
+      title: 'This is too soon to cancel',
+      body: `A visit less than ${CANCEL_HOURS} hours away can be cancelled only by calling the shop.`,
+      answers: [{ label: 'Book it', value: true }],
+    });
+
   return (
     <Screen
+      onDiscard={form.discard}
       title={`${service.name} for ${pet.name}`}
       onBack={onBack}
       problem={form.screen.problem}
@@ -78,16 +98,22 @@ export function PickTime({
         <Button
           label={
             slot
-              ? `Book ${timeOf(shop, slot.startAt)} for ${formatMoney(slot.totalCents, shop.currency)}`
+              ? `Book ${[...new Set(slot.starts)].map((start) => timeOf(shop, start)).join(' and ')} for ${formatMoney(slot.totalCents, shop.currency)}`
               : 'Choose a time'
           }
           disabled={!slot}
           grow={1}
           commits
-          onPress={book}
+          onPress={async () => (await confirmIfSoon()) && book()}
         />
       }
     >
+      <AlsoBook
+        pets={withoutId(petsAtHome(card), pet.id)}
+        services={card.services}
+        value={others}
+        onChange={also.onChange}
+      />
       <Row gap={8}>
         <Button
           look="plain"
@@ -100,7 +126,7 @@ export function PickTime({
         <Button
           look="soft"
           icon="calendar-outline"
-          label={nameDay(day, today)}
+          label={dotted(...new Set([nameDay(day, today), formatDay(day)]))}
           grow={1}
           onPress={() => setCalendar(!calendar)}
         />

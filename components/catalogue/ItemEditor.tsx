@@ -1,31 +1,44 @@
 import type { PropsWithChildren } from 'react';
-import { showToast } from '@/contexts/toast';
+import { ask } from '@/contexts/question';
 import type { Item } from '@/domain/schemas/catalogue';
+import { sameName } from '@/domain/search';
 import { useLeave } from '@/hooks/useLeave';
 import { useRemove } from '@/hooks/useRemove';
 import { useRole } from '@/hooks/useRole';
-import { useCatalogueWrites } from '@/hooks/useWrites';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { Button } from '../ui/Button';
 
 interface Props extends Pick<ScreenProps, 'unsaved' | 'onDiscard' | 'problem'> {
   itemType: 'service' | 'product';
   item?: Item;
-  onSave(): unknown;
+  others: Item[];
+  typedName(): string;
+  /** Saves what was edited, and archives or restores the item too if told to. */
+  onSave(archived?: boolean): unknown;
 }
 
 /** The frame around a service's or product's form: Save, Archive and, for the owner, Delete. */
-export function ItemEditor({ itemType, item, onSave, ...screen }: PropsWithChildren<Props>) {
-  const { update } = useCatalogueWrites();
+export function ItemEditor({
+  itemType,
+  item,
+  others,
+  typedName,
+  onSave,
+  ...screen
+}: PropsWithChildren<Props>) {
   const leave = useLeave();
   const remove = useRemove();
   const { me } = useRole();
 
-  async function toggleArchived(listed: Item) {
-    const { name, archived } = listed;
-    await update(listed, { archived: !archived });
-    showToast(archived ? `${name} is back on sale.` : `${name} was archived.`);
-    leave();
+  async function save() {
+    const name = typedName().trim();
+    const twin = name !== item?.name && others.find((other) => sameName(other, { name }));
+    const question = twin && {
+      title: `A second ${twin.name}?`,
+      body: `There is already ${twin.archived ? 'an archived' : 'a'} ${itemType} with this name, and the two would look alike.`,
+      answers: [{ label: 'Keep both', value: true }],
+    };
+    return (!question || (await ask(question))) && onSave();
   }
 
   const actions = item && (
@@ -35,7 +48,7 @@ export function ItemEditor({ itemType, item, onSave, ...screen }: PropsWithChild
         icon="archive-outline"
         label={item.archived ? 'Restore' : 'Archive'}
         commits
-        onPress={() => toggleArchived(item)}
+        onPress={() => onSave(!item.archived)}
       />
       {me?.role === 'owner' && (
         <Button
@@ -51,7 +64,7 @@ export function ItemEditor({ itemType, item, onSave, ...screen }: PropsWithChild
     <Screen
       title={`${item ? 'Edit' : 'New'} ${itemType}`}
       actions={actions}
-      footer={<Button label="Save" grow={1} commits onPress={onSave} />}
+      footer={<Button label="Save" grow={1} commits onPress={save} />}
       {...screen}
     />
   );

@@ -10,7 +10,7 @@ const ICONS = {
   grooming: { name: 'cut-outline', tone: 'violet' },
   consultation: { name: 'medkit-outline', tone: 'red' },
   other: { name: 'sparkles-outline', tone: 'teal' },
-  food: { name: 'fish-outline', tone: 'green' },
+  food: { name: 'bone', tone: 'green' },
   goods: { name: 'cube-outline', tone: 'gold' },
 } as const;
 

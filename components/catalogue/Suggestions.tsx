@@ -9,7 +9,7 @@ import { Text } from '../ui/Text';
 export function Suggestions() {
   const { shop, services, money } = useCounter();
   const { addService } = useCatalogueWrites();
-  const missing = suggestedServices(shop.type, shop.currency).filter(
+  const missing = suggestedServices(shop).filter(
     ({ name }) => !services.some((service) => fold(service.name) === fold(name)),
   );
   if (missing.length === 0) return null;

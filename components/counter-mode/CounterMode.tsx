@@ -1,10 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { BackHandler, Platform, useWindowDimensions, View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useCounter } from '@/contexts/counter';
-import { useLook } from '@/contexts/look';
 import { TENTH_IS_FREE } from '@/domain/wording';
 import { useIdleTimeout } from '@/hooks/useIdleTimeout';
 import { useStayAwake } from '@/hooks/useStayAwake';
@@ -18,13 +17,13 @@ import { QrCode } from '../ui/QrCode';
 import { Text } from '../ui/Text';
 import { ExitKeypad } from './ExitKeypad';
 import { Headline } from './Headline';
+import { useSignLayout } from './useSignLayout';
 
 const LONG_PRESS_MS = 800;
 
 /** White in dark too, for the cameras. */
 function Invitation() {
-  const { wide, narrow } = useLook();
-  const { height } = useWindowDimensions();
+  const { wide, narrow, tight, height } = useSignLayout();
   const { ink, quiet } = SCHEMES.light;
   const card = { padding: narrow ? 8 : 24, borderRadius: 36, backgroundColor: brand.white };
   const title = (
@@ -36,7 +35,7 @@ function Invitation() {
     <QrCode
       url={useCounter().shop.joinUrl}
       label="Join QR"
-      size={wide ? 420 : height * (narrow ? 0.24 : 0.29)}
+      size={wide ? Math.min(420, height - 290) : height * (tight ? 0.24 : 0.29)}
     />
   );
   const perks = !narrow && (
@@ -69,7 +68,7 @@ function Invitation() {
 /** Faces the shop. It shows no member's data, and only a long press and a PIN lead out of it. */
 export function CounterMode() {
   const { shop } = useCounter();
-  const { wide, narrow } = useLook();
+  const { wide, narrow, tight } = useSignLayout();
   const [leaving, setLeaving] = useState<'by PIN' | 'by password'>();
   const [hinting, setHinting] = useState(true);
   const { refused } = useStayAwake();
@@ -111,14 +110,14 @@ export function CounterMode() {
         >
           <Banner
             paw={{ size: 420, bottom: -230, left: '33%' }}
-            style={{ flex: 1, borderRadius: 0, padding: narrow ? 16 : 52 }}
+            style={{ flex: 1, borderRadius: 0, padding: narrow ? 16 : tight ? 44 : 52 }}
           >
             <SafeAreaView style={{ flex: 1, gap: narrow ? 12 : 32, flexDirection: wide ? 'row' : 'column' }}>
               <Column gap={8} style={{ flex: 1, justifyContent: 'space-between', overflow: 'hidden' }}>
                 <Row style={{ gap: 20 }}>
-                  {shop.logoUrl && <Logo url={shop.logoUrl} size={narrow ? 56 : 112} />}
+                  {shop.logoUrl && <Logo url={shop.logoUrl} size={tight ? 56 : 112} />}{' '}
                   <Text
-                    kind={narrow ? 'heading' : 'display'}
+                    kind={tight ? 'heading' : 'display'}
                     role="heading"
                     aria-level={1}
                     color={brand.white}

@@ -1,6 +1,5 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useCounter } from '@/contexts/counter';
-import { useLook } from '@/contexts/look';
 import { timeOf } from '@/domain/calendar';
 import { remainingSlots } from '@/domain/offers';
 import type { Offer } from '@/domain/schemas/offer';
@@ -9,20 +8,21 @@ import { brand, radii } from '@/theme/tokens';
 import { Badge } from '../ui/Badge';
 import { Column, Row } from '../ui/Flow';
 import { Text } from '../ui/Text';
+import { useSignLayout } from './useSignLayout';
 
-const MOST_SLOTS = 8;
+const MOST_SLOTS = 6;
 
 /** The newest live offer that can still be had, else the member discount, else the stamp card. */
 export function Headline() {
   const { shop, services } = useCounter();
-  const { wide, narrow } = useLook();
+  const { wide, narrow, tight, width } = useSignLayout();
   const today = useShopToday();
   const slotsOf = (each: Offer) => (today ? remainingSlots(today, each) : []);
   const offer = useOffers().live.find((each) => each.slotTimes.length === 0 || slotsOf(each).length > 0);
   const pct = offer?.discountPct ?? shop.memberDiscountPct;
-  const fontSize = Math.min(140, useWindowDimensions().width / (wide ? 8.8 : 4.6));
+  const fontSize = Math.min(tight ? 96 : 140, width / (wide ? 8.8 : 4.6));
   const service = services.find(({ id }) => id === offer?.serviceId)?.name ?? 'Any service';
-  const slots = offer ? slotsOf(offer).slice(0, narrow ? MOST_SLOTS / 2 : MOST_SLOTS) : [];
+  const slots = offer ? slotsOf(offer).slice(0, narrow ? 2 : tight ? 3 : MOST_SLOTS) : [];
 
   return (
     <>
@@ -42,7 +42,7 @@ export function Headline() {
         >
           {pct ? `${pct}% off` : '10th free'}
         </Text>
-        <Text kind="display" color={brand.white} lines={2}>
+        <Text kind={tight ? 'title' : 'display'} color={brand.white} lines={2}>
           {offer?.title ?? (pct ? 'for members, every time' : 'Every bath or groom earns a stamp')}
         </Text>
         <Row wrap gap={12}>

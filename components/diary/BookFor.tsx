@@ -12,7 +12,8 @@ import { Button } from '../ui/Button';
 import { EmptyNotice } from '../ui/States';
 import { WhenScreen } from './WhenScreen';
 
-export type BookingStart = { day?: string; petId?: string; serviceId?: string };
+/** `also` is more pets, as petId:serviceId with commas between. */
+export type BookingStart = { day?: string; time?: string; petId?: string; serviceId?: string; also?: string };
 
 /** The "what" and "when" of a new booking. */
 export function BookFor({ member, start, onBack }: { member: Member; start: BookingStart; onBack(): void }) {
@@ -24,18 +25,21 @@ export function BookFor({ member, start, onBack }: { member: Member; start: Book
   const pet = pets.find(({ id }) => id === chosen.petId);
 
   if (service && pet) {
-    const book = (startAt: string, id: string) =>
-      writes.book({ id, memberId: member.id, petId: pet.id, serviceId: service.id, startAt });
+    const also = start.also
+      ?.split(',')
+      .filter(Boolean)
+      .map((pair) => ({
+        petId: pair.slice(0, pair.indexOf(':')),
+        serviceId: pair.slice(pair.indexOf(':') + 1),
+      }));
     return (
       <WhenScreen
         title={`When? ${service.name} for ${pet.name}`}
-        verb="Book"
-        memberId={member.id}
-        petId={pet.id}
-        from={start.day}
-        service={service}
-        onBack={() => setChosen({})}
-        onSave={book}
+        member={member}
+        first={{ service, petId: pet.id }}
+        start={{ ...start, also }}
+        onBack={start.serviceId ? onBack : () => setChosen({})}
+        onSave={([first, ...others], id) => writes.book({ id, memberId: member.id, ...first, also: others })}
       />
     );
   }

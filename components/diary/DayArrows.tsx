@@ -15,9 +15,12 @@ export function useShownDay(): Day {
   return (day && realDay.safeParse(day).data) || today;
 }
 
-export function DayArrows({ last }: { last?: Day }) {
+export const showDiary = (day: Day, today: Day) =>
+  router.dismissTo({ pathname: '/today', params: { day: day === today ? '' : day } });
+
+export function DayArrows({ last, onDatePress }: { last?: Day; onDatePress?(): void }) {
   const { today } = useCounter();
-  const { wide, narrow } = useLook();
+  const { narrow } = useLook();
   const day = useShownDay();
   const show = (wanted: Day) => router.setParams({ day: wanted === today ? '' : wanted });
   return (
@@ -25,7 +28,7 @@ export function DayArrows({ last }: { last?: Day }) {
       {day !== today && (
         <Button look="plain" label="Today" style={{ paddingHorizontal: 12 }} onPress={() => show(today)} />
       )}
-      <Row gap={wide ? 8 : 0}>
+      <Row gap={8}>
         <Button
           look="quiet"
           iconOnly
@@ -33,9 +36,20 @@ export function DayArrows({ last }: { last?: Day }) {
           label="Day before"
           onPress={() => show(shiftDay(day, -1))}
         />
-        <Text kind="button" center style={{ minWidth: narrow ? 120 : 140 }}>
-          {formatDay(day, narrow ? 'd MMM' : undefined)}
-        </Text>
+        {onDatePress ? (
+          <Button
+            look="plain"
+            icon="calendar-outline"
+            label={formatDay(day, narrow ? 'd MMM' : undefined)}
+            style={!narrow && { width: 236 }}
+            commits
+            onPress={onDatePress}
+          />
+        ) : (
+          <Text kind="button" center style={{ minWidth: narrow ? 120 : 140 }}>
+            {formatDay(day, narrow ? 'd MMM' : undefined)}
+          </Text>
+        )}
         <Button
           look="quiet"
           iconOnly

@@ -1,75 +1,107 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { isPaid, paidCents } from '@/domain/bookings';
-import { dayOf, timeOf, type Zoned } from '@/domain/calendar';
+import { dayOf, type Instant, timeOf, type Zoned } from '@/domain/calendar';
+import { isSame } from '@/domain/changes';
+import { sumOf } from '@/domain/lists';
 import { priceOf } from '@/domain/pricing';
-import type { Booking, DiaryEntry } from '@/domain/schemas/booking';
-import { PendingBadge } from '../sync/SyncStatus';
-import { Badge } from '../ui/Badge';
+import type { Block, Booking, DiaryEntry } from '@/domain/schemas/booking';
+import { isWithinHours, overlap, spanOf } from '@/domain/slots';
+import { dotted } from '@/domain/wording';
+import { useUnseenBookings } from '@/hooks/useDiary';
+import { useChecks } from '@/hooks/useSales';
+import { PENDING_BADGE } from '../sync/SyncStatus';
+import { Badge, type BadgeProps } from '../ui/Badge';
 import { Fill, Row } from '../ui/Flow';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { ChargeButton } from './ChargeButton';
-import { OfferBadge, OutcomeBadge } from './OutcomeBadge';
+import { OutcomeBadge } from './OutcomeBadge';
 
 export const TIME_WIDTH = 96;
 
 export const openBooking = (shop: Zoned, { id, startAt }: Pick<Booking, 'id' | 'startAt'>) =>
   router.push({ pathname: '/booking/[id]', params: { id, day: dayOf(shop, startAt) } });
 
-export const needsSecondLine = (entry: DiaryEntry, pending: boolean, wide: boolean) =>
-  !wide && pending && (isPaid(entry) || entry.status === 'done');
-
-export const DiaryRow = memo(function DiaryRow({
-  entry,
-  pending,
-  toCheck,
-}: {
-  entry: DiaryEntry;
-  pending: boolean;
-  toCheck: boolean;
-}) {
-  const { shop, services, money } = useCounter();
-  const { wide, narrow } = useLook();
-  const item = services.find(({ id }) => id === entry.serviceId);
-  const paid = isPaid(entry);
-  const due = entry.status === 'done' && !paid;
-  const price =
-    item && entry.status === 'booked' && !paid ? priceOf(shop, { item, booking: entry }, entry) : undefined;
-  const stacked = narrow
-    ? pending || paid || due || Boolean(price?.offerId)
-    : needsSecondLine(entry, pending, wide);
-  const time = timeOf(shop, entry.startAt);
-  const extras = (
-    <>
-      {toCheck ? (
-        <Badge tone="red" icon="alert-circle" label="Check" />
-      ) : (
-        paid && <Text kind="label" quiet>{`Paid ${money(paidCents(entry))}`}</Text>
-      )}
-      {pending ? <PendingBadge /> : price?.offerId && <OfferBadge pct={price.discountPct} />}
-      {due && <ChargeButton booking={entry} />}
-    </>
-  );
+export function AtTime({ at, children }: PropsWithChildren<{ at: Instant }>) {
+  const { shop } = useCounter();
   return (
     <Row gap={12}>
-      {!narrow && (
+      {!useLook().narrow && (
         <Text kind="heading" allowFontScaling={false} style={{ width: TIME_WIDTH }}>
-          {time}
+          {timeOf(shop, at)}
         </Text>
       )}
-      <Fill>
+      <Fill>{children}</Fill>
+    </Row>
+  );
+}
+
+/** For each booking, its badges, and whether they need a line of their own to leave the names whole. */
+export function useRowLayout(pendingIds: Set<unknown>, blocks: readonly Block[]) {
+  const { shop, services, money } = useCounter();
+  const { wide } = useLook();
+  const toCheck = useChecks().data;
+  const unseen = useUnseenBookings().data;
+  // What is left beside the time, the avatar, the names and the status.
+  const room = useWindowDimensions().width - TIME_WIDTH - (wide ? 680 : 430);
+
+  return (entry: DiaryEntry) => {
+    const booked = entry.status === 'booked';
+    const item = services.find(({ id }) => id === entry.serviceId);
+    const price =
+      item && booked && !isPaid(entry) ? priceOf(shop, { item, booking: entry }, entry) : undefined;
+    const badges: BadgeProps[] = [];
+    if (entry.pet.warning && booked) badges.push({ tone: 'red', icon: 'warning', label: entry.pet.warning });
+    if (toCheck?.some(({ bookingId }) => bookingId === entry.id))
+      badges.push({ tone: 'red', icon: 'alert-circle', label: 'Check' });
+    if (unseen?.some(({ id }) => id === entry.id) ?? entry.unseen)
+      badges.push({ tone: 'violet', icon: 'phone-portrait-outline', label: 'New' });
+    if (booked && !isWithinHours(shop, entry))
+      badges.push({ tone: 'gold', icon: 'moon', label: 'Outside hours' });
+    else if (booked && blocks.some((each) => overlap(each, spanOf(entry))))
+      badges.push({ tone: 'gold', icon: 'cafe', label: 'In blocked time' });
+    if (price?.offerId) badges.push({ tone: 'violet', icon: 'flash', label: `${price.discountPct}% offer` });
+    if (pendingIds.has(entry.id)) badges.push(PENDING_BADGE);
+    const paid = isPaid(entry) && `Paid ${money(paidCents(entry))}`;
+    const due = entry.status === 'done' && !paid;
+    const needed = sumOf(badges, ({ label }) => 84 + label.length * 12) + (paid ? 150 : due ? 220 : 0);
+    return { entry, badges, paid, due, stacked: needed > Math.max(0, room) };
+  };
+}
+
+type Props = ReturnType<ReturnType<typeof useRowLayout>>;
+
+export const DiaryRow = memo(
+  function DiaryRow({ entry, badges, paid, due, stacked }: Props) {
+    const { shop } = useCounter();
+    const { wide, narrow } = useLook();
+    const extras = (
+      <>
+        {badges.map((badge) => (
+          <Badge key={badge.label} {...badge} />
+        ))}
+        {paid && (
+          <Text kind="label" quiet>
+            {paid}
+          </Text>
+        )}
+        {due && <ChargeButton booking={entry} />}
+      </>
+    );
+    return (
+      <AtTime at={entry.startAt}>
         <ListRow
-          title={narrow ? `${time} ${entry.pet.name}` : entry.pet.name}
-          detail={`${entry.service.name} · ${entry.member.name}`}
-          oneLine={!narrow}
-          lead={wide && <Avatar pet name={entry.pet.name} />}
+          title={narrow ? `${timeOf(shop, entry.startAt)} ${entry.pet.name}` : entry.pet.name}
+          detail={dotted(entry.service.name, entry.member.name)}
+          lead={wide && <PetAvatar pet={entry.pet} />}
           below={
             stacked && (
-              <Row wrap style={!narrow && { minHeight: 72, justifyContent: 'flex-end' }}>
+              <Row wrap style={!narrow && { justifyContent: 'flex-end' }}>
                 {extras}
               </Row>
             )
@@ -81,7 +113,8 @@ export const DiaryRow = memo(function DiaryRow({
           {!stacked && extras}
           <OutcomeBadge status={entry.status} />
         </ListRow>
-      </Fill>
-    </Row>
-  );
-});
+      </AtTime>
+    );
+  },
+  ({ entry, ...before }, { entry: next, ...after }) => entry === next && isSame(before, after),
+);

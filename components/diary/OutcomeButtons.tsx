@@ -1,12 +1,13 @@
-import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { isLive, isPaid, movesOf } from '@/domain/bookings';
 import { dayOf } from '@/domain/calendar';
+import { petsAtHome } from '@/domain/sales';
 import type { BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
 import { dotted, firstName, formatDay, nameTime, STATUS_WORDS } from '@/domain/wording';
+import { useBookAgain } from '@/hooks/useBookAgain';
 import { useClock } from '@/hooks/useClock';
 import { useMarkBooking, wasChangedHere } from '@/hooks/useDiary';
 import { goBack } from '@/hooks/useLeave';
@@ -21,7 +22,7 @@ import { ChargeButton } from './ChargeButton';
 const BUTTONS = [
   { to: 'done', label: 'Done', icon: 'checkmark-circle', look: 'done', grow: 8 },
   { to: 'no_show', label: 'No-show', icon: 'close-circle-outline', look: 'warning', grow: 1 },
-  { to: 'cancelled', label: 'Cancel', icon: 'ban-outline', look: 'plain', grow: 1 },
+  { to: 'cancelled', label: 'Cancel booking', icon: 'ban-outline', look: 'plain', grow: 1 },
 ] as const;
 
 /** Long enough for a finger that was already on its way. */
@@ -60,8 +61,10 @@ export function OutcomeButtons({ entry }: { entry: DiaryEntry }) {
   const settlePayment = useSettlePayment();
   const askAboutWalkIn = useAskAboutWalkIn(day);
   const member = useMember(entry.memberId).data;
-  const canUndo = useClock((now) => movesOf(entry, now).includes('booked'));
-  const { memberId, petId, serviceId, changeId } = entry;
+  const bookAgain = useBookAgain();
+  const atHome = member && petsAtHome(member).some(({ id }) => id === entry.petId);
+  const canUndo = useClock((now) => movesOf(entry, now).includes('booked')) && (atHome || isLive(entry));
+  const { changeId } = entry;
 
   const [settledId, setSettledId] = useState(changeId);
   useEffect(() => {
@@ -107,13 +110,13 @@ export function OutcomeButtons({ entry }: { entry: DiaryEntry }) {
       {entry.status === 'done' && !isPaid(entry) ? (
         <ChargeButton booking={entry} {...button} />
       ) : (
-        member && (
+        atHome && (
           <Button
             look="soft"
             icon="calendar-outline"
             label="Book again"
             {...button}
-            onPress={() => router.push({ pathname: '/booking/new', params: { memberId, petId, serviceId } })}
+            onPress={() => bookAgain(entry)}
           />
         )
       )}

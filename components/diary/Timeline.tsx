@@ -3,16 +3,17 @@ import { View } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import type { Day } from '@/domain/calendar';
-import type { DiaryEntry } from '@/domain/schemas/booking';
+import { sortBy } from '@/domain/lists';
+import type { Block, DiaryEntry } from '@/domain/schemas/booking';
 import { useMinute } from '@/hooks/useClock';
-import { useChecks } from '@/hooks/useSales';
 import { Row } from '../ui/Flow';
 import { List, LIST_GAP } from '../ui/List';
 import { Text } from '../ui/Text';
-import { DiaryRow, needsSecondLine, TIME_WIDTH } from './DiaryRow';
+import { BlockRow, BlockTimeButton } from './Blocks';
+import { DiaryRow, TIME_WIDTH, useRowLayout } from './DiaryRow';
 
-// Rows have known heights, so that the day can open at the present without drawing the morning first.
-const HEIGHTS = { now: 32, row: 98, secondLine: 80 };
+// Rows' usual heights, so that the day can open at the present without drawing the morning first.
+const HEIGHTS = { now: 32, row: 98, badges: 56, button: 80 };
 
 function NowLine() {
   const { ink } = useLook().colors.blue;
@@ -26,21 +27,32 @@ function NowLine() {
   );
 }
 
-export function Timeline({
-  day,
-  entries,
-  pendingIds,
-}: {
+interface Props {
   day: Day;
   entries: DiaryEntry[];
+  blocks: Block[];
   pendingIds: Set<unknown>;
-}) {
+}
+
+export function Timeline({ day, entries, blocks, pendingIds }: Props) {
   const { today } = useCounter();
   const { wide, narrow } = useLook();
   const now = useMinute();
-  const toCheck = new Set(useChecks().data?.map(({ bookingId }) => bookingId));
-  const begun = entries.filter(({ startAt }) => startAt < now).length;
-  const rows = day === today ? [...entries.slice(0, begun), null, ...entries.slice(begun)] : entries;
+  const rowOf = useRowLayout(pendingIds, blocks);
+  const timed = sortBy(
+    [
+      ...blocks.map((blocked) => ({ id: blocked.id, at: blocked.from, blocked, visit: undefined })),
+      ...entries.map((entry) => ({
+        id: entry.id,
+        at: entry.startAt,
+        blocked: undefined,
+        visit: rowOf(entry),
+      })),
+    ],
+    ({ at }) => at,
+  );
+  const begun = timed.filter(({ at }) => at < now).length;
+  const rows = day === today ? [...timed.slice(0, begun), null, ...timed.slice(begun)] : timed;
   const [firstRow] = useState(
     day === today && !narrow && (wide || rows.length > 8)
       ? Math.max(0, Math.min(begun - 3, rows.length - 6))
@@ -51,7 +63,7 @@ export function Timeline({
     (row) =>
       LIST_GAP +
       (row
-        ? HEIGHTS.row + (needsSecondLine(row, pendingIds.has(row.id), wide) ? HEIGHTS.secondLine : 0)
+        ? HEIGHTS.row + (row.visit?.stacked ? HEIGHTS[row.visit.due ? 'button' : 'badges'] : 0)
         : HEIGHTS.now),
   );
   const layoutOf = (_: unknown, index: number) => ({
@@ -68,10 +80,19 @@ export function Timeline({
       initialScrollIndex={firstRow}
       renderItem={({ item }) =>
         item ? (
-          <DiaryRow entry={item} toCheck={toCheck.has(item.id)} pending={pendingIds.has(item.id)} />
+          item.visit ? (
+            <DiaryRow {...item.visit} />
+          ) : (
+            <BlockRow block={item.blocked} day={day} />
+          )
         ) : (
           <NowLine />
         )
+      }
+      ListFooterComponent={
+        <Row center>
+          <BlockTimeButton day={day} />
+        </Row>
       }
     />
   );

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { lockTill } from '@/contexts/session';
 import { scopesOf } from '@/domain/schemas/permission';
-import { useDiary } from '@/hooks/useDiary';
+import { useDiary, useUnseenBookings } from '@/hooks/useDiary';
 import { useOffers } from '@/hooks/useOffers';
 import { useRole } from '@/hooks/useRole';
 import { usePreferences } from '@/services/preferences';
@@ -21,9 +21,16 @@ export function HomeTiles() {
 // Home stays under every other screen, so it redraws only when one of its figures changes.
 const TileGrid = memo(function TileGrid({ toCome }: { toCome?: number }) {
   const { shop } = useCounter();
+  const unseen = useUnseenBookings().data?.length;
   const live = useOffers().live.length;
   const tiles: TileProps[] = [
-    tileTo('/today', 'Today', toCome ? `${toCome} still to come` : 'The diary', 'calendar-outline', 'blue'),
+    tileTo(
+      '/today',
+      'Today',
+      unseen ? `${unseen} new` : toCome ? `${toCome} still to come` : 'The diary',
+      'calendar-outline',
+      'blue',
+    ),
     tileTo('/purchase', 'Purchase', 'Log a sale', 'bag-handle-outline', 'green'),
     tileTo('/redeem', 'Redeem Code', 'Enter 4 digits', 'keypad-outline', 'gold'),
     tileTo('/new-member', 'New Member', 'Show the join QR', 'person-add-outline', 'violet'),

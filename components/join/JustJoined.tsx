@@ -15,7 +15,7 @@ import { brand, radii } from '@/theme/tokens';
 import { PrintTagButton } from '../tags/PrintTagButton';
 import { Banner } from '../ui/Banner';
 import { Column, Row } from '../ui/Flow';
-import { Avatar, Icon } from '../ui/Icon';
+import { Icon, PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 import { Perks } from './Perks';
@@ -49,7 +49,7 @@ function Welcome({ member, linked }: { member: Member; linked: boolean }) {
           key={pet.id}
           title={pet.name}
           detail={SPECIES_WORDS[pet.species]}
-          lead={<Avatar pet name={pet.name} />}
+          lead={<PetAvatar pet={pet} />}
         >
           <PrintTagButton pet={pet} />
         </ListRow>

@@ -9,7 +9,7 @@ import { openBooking } from '../diary/DiaryRow';
 import { OutcomeBadge } from '../diary/OutcomeBadge';
 import { SaleList } from '../purchase/SaleList';
 import { Badge } from '../ui/Badge';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { EmptyNotice } from '../ui/States';
@@ -60,7 +60,7 @@ export function BookingHistory({ bookings }: Props) {
         <ListRow
           title={`${item.service.name} for ${item.pet.name}`}
           detail={nameMoment(shop, item.startAt, today)}
-          lead={<Avatar pet name={item.pet.name} />}
+          lead={<PetAvatar pet={item.pet} />}
           chevron
           onPress={() => openBooking(shop, item)}
         >

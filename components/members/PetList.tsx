@@ -3,11 +3,13 @@ import { useCounter } from '@/contexts/counter';
 import type { Member } from '@/domain/schemas/member';
 import { scopesOf } from '@/domain/schemas/permission';
 import { describePet } from '@/domain/wording';
+import { editPetNotes } from '../diary/PetCard';
 import { RecordButton } from '../records/RecordButton';
 import { PrintTagButton } from '../tags/PrintTagButton';
+import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flow';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 export function PetList({ member }: { member: Member }) {
@@ -21,7 +23,22 @@ export function PetList({ member }: { member: Member }) {
           key={pet.id}
           title={pet.name}
           detail={pet.gone ? 'No longer with them' : describePet(pet, today)}
-          lead={<Avatar pet name={pet.name} />}
+          lead={<PetAvatar pet={pet} />}
+          below={
+            !pet.gone && (
+              <Row wrap gap={8}>
+                <Button
+                  look="plain"
+                  size="small"
+                  icon="document-text-outline"
+                  label="Notes"
+                  aria-label={`Notes on ${pet.name}`}
+                  onPress={() => editPetNotes(pet)}
+                />
+                {pet.warning !== '' && <Badge tone="red" icon="warning" label={pet.warning} />}
+              </Row>
+            )
+          }
         >
           <Row gap={8}>
             <Button

@@ -3,7 +3,7 @@ import { IconSquare } from '../ui/Icon';
 
 export const ReminderIcon = ({ kind }: { kind: ReminderKind }) =>
   kind === 'food' ? (
-    <IconSquare name="fish-outline" tone="green" />
+    <IconSquare name="bone" tone="green" />
   ) : (
     <IconSquare name="water-outline" tone="blue" />
   );

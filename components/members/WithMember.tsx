@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { isRefusal } from '@/domain/refusal';
 import type { Member } from '@/domain/schemas/member';
-import type { Pet } from '@/domain/schemas/pet';
+import type { ShopPet } from '@/domain/schemas/pet';
 import { useMember } from '@/hooks/useMembers';
 import { Screen } from '../layout/Screen';
 import { EmptyNotice, Missing } from '../ui/States';
@@ -28,7 +28,7 @@ export function WithMember({ id, children }: { id?: string; children(member: Mem
   );
 }
 
-export function WithPet({ children }: { children(pet: Pet, member: Member): ReactNode }) {
+export function WithPet({ children }: { children(pet: ShopPet, member: Member): ReactNode }) {
   const { petId } = useLocalSearchParams<{ petId: string }>();
   return (
     <WithMember>

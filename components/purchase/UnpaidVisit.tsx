@@ -5,7 +5,7 @@ import type { Booking } from '@/domain/schemas/booking';
 import { nameWhen, STATUS_WORDS } from '@/domain/wording';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 interface Props {
@@ -29,7 +29,7 @@ export function UnpaidVisit({ till, booking, unitPriceCents, onSell }: Props) {
     <ListRow
       title={`${pet.name}’s ${booking.serviceName}`}
       detail={`${STATUS_WORDS[booking.status]} ${nameWhen(shop, booking.startAt, today)}${due ? ', not paid yet' : ''}`}
-      lead={<Avatar pet name={pet.name} />}
+      lead={<PetAvatar pet={pet} />}
     >
       {isPaid(booking) && (
         <Badge tone="green" icon="checkmark-circle" label={`Paid ${money(paidCents(booking))}`} />

@@ -4,21 +4,21 @@ import { useLook } from '@/contexts/look';
 import { handOver } from '@/contexts/session';
 import type { Member } from '@/domain/schemas/member';
 import { isWithdrawnOnPhone, type Permission, type Scope } from '@/domain/schemas/permission';
-import type { Pet } from '@/domain/schemas/pet';
+import type { ShopPet } from '@/domain/schemas/pet';
 import { describePet, dotted, firstName } from '@/domain/wording';
-import { PetPortrait } from '../diary/BookingFacts';
 import { Screen } from '../layout/Screen';
 import { PrintTagButton } from '../tags/PrintTagButton';
+import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card, Rule } from '../ui/Card';
 import { Column, Split } from '../ui/Flow';
-import { Avatar } from '../ui/Icon';
+import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { EmptyNotice, Missing, type Source } from '../ui/States';
 import { Text } from '../ui/Text';
 
 export interface Profile {
-  pet: Pet;
+  pet: ShopPet;
   member: Member;
   tabs: ReactNode;
   permissions: Source<Permission[]>;
@@ -58,7 +58,15 @@ export function PetProfile({
       <Split shares={[1, 2]}>
         {wide ? (
           <Card>
-            <PetPortrait pet={pet} />
+            <Column center gap={8}>
+              <PetAvatar pet={pet} size={144} />
+              <Text kind={pet.name.length > 9 ? 'title' : 'figure'} center>
+                {pet.name}
+              </Text>
+              <Text quiet center>
+                {describePet(pet, today)}
+              </Text>
+            </Column>
             <Rule />
             <Column gap={0}>
               <Text quiet center>
@@ -73,10 +81,11 @@ export function PetProfile({
           <ListRow
             title={describePet(pet, today)}
             detail={dotted(member.name, member.phone)}
-            lead={<Avatar pet name={pet.name} />}
+            lead={<PetAvatar pet={pet} />}
           />
         )}
         <Column grow gap={12}>
+          <Notice icon="warning" text={pet.warning} />
           {tabs}
           {children}
         </Column>

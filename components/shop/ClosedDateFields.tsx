@@ -7,7 +7,6 @@ import { Column, Split } from '../ui/Flow';
 import { ListRow } from '../ui/ListRow';
 import { MonthGrid } from '../ui/MonthGrid';
 import { EmptyNotice } from '../ui/States';
-import { Text } from '../ui/Text';
 import type { ShopForm } from './ShopFields';
 
 export function ClosedDateFields({ form }: ShopForm) {
@@ -36,7 +35,6 @@ export function ClosedDateFields({ form }: ShopForm) {
               <Button look="plain" label="Reopen" onPress={() => toggle(day)} />
             </ListRow>
           ))}
-          <Text quiet>Bookings already made for these days stay in the diary.</Text>
         </Column>
       )}
     </Split>

@@ -2,19 +2,16 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useLook } from '@/contexts/look';
 import { toMinutes, toTime, type Weekday, WEEKDAYS } from '@/domain/calendar';
-import type { Hours } from '@/domain/schemas/shop';
+import { type Ranges, reshaped } from '@/domain/hours';
 import { radii } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chips } from '../ui/Chips';
-import { Column, Grid, Row, Split } from '../ui/Flow';
+import { Column, Grid, Split } from '../ui/Flow';
 import { Press } from '../ui/Press';
-import { Stepper } from '../ui/Stepper';
+import { TimeStepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
-import { USUAL_HOURS } from './draft';
 import type { ShopForm } from './ShopFields';
-
-type Ranges = Hours['weekly'][Weekday];
 
 const NAMES: Record<Weekday, string> = {
   mon: 'Monday',
@@ -27,20 +24,6 @@ const NAMES: Record<Weekday, string> = {
 };
 const SHAPES = ['Closed', 'Open', 'With a break'].map((label, value) => ({ label, value }));
 const STEP = 15;
-
-/** The day closed, open right through, or with an hour's break in the middle. */
-function reshaped(ranges: Ranges, count: number): Ranges {
-  if (count === 0) return [];
-  const [first, last] = [ranges[0], ranges.at(-1)];
-  if (!first || !last || (count === 2 && toMinutes(last.close) - toMinutes(first.open) < 240))
-    return reshaped(USUAL_HOURS, count);
-  if (count === 1) return [{ open: first.open, close: last.close }];
-  const noon = Math.floor((toMinutes(first.open) + toMinutes(last.close)) / 120) * 60;
-  return [
-    { open: first.open, close: toTime(noon) },
-    { open: toTime(noon + 60), close: last.close },
-  ];
-}
 
 /** Each time stays between its neighbours, so the hours cannot be made invalid. */
 function Times({ ranges, onChange }: { ranges: Ranges; onChange(ranges: Ranges): void }) {
@@ -63,18 +46,14 @@ function Times({ ranges, onChange }: { ranges: Ranges; onChange(ranges: Ranges):
         ),
       );
     return (
-      <Row key={index} spread wrap gap={8}>
-        <Text kind="label">{label}</Text>
-        <Stepper
-          label={label}
-          value={time}
-          onChange={set}
-          step={STEP}
-          show={toTime}
-          min={(times[index - 1] ?? -STEP) + STEP}
-          max={(times[index + 1] ?? 24 * 60 + STEP) - STEP}
-        />
-      </Row>
+      <TimeStepper
+        key={index}
+        label={label}
+        value={time}
+        onChange={set}
+        min={(times[index - 1] ?? -STEP) + STEP}
+        max={(times[index + 1] ?? 24 * 60 + STEP) - STEP}
+      />
     );
   });
 }

@@ -1,13 +1,9 @@
-import { useController, useWatch } from 'react-hook-form';
-import { toTime } from '@/domain/calendar';
+import { useController } from 'react-hook-form';
 import { currencySign } from '@/domain/money';
-import { type Regions, useRegions } from '@/hooks/useShop';
-import { Card } from '../ui/Card';
-import { Chips } from '../ui/Chips';
-import { Choice, Labelled } from '../ui/Field';
+import { type Regions, useRegions, useShop } from '@/hooks/useShop';
+import { Labelled } from '../ui/Field';
 import { Column } from '../ui/Flow';
 import { Loaded } from '../ui/States';
-import { Text } from '../ui/Text';
 import { ChoiceRow } from './ChoiceRow';
 import { currencyOfRegion } from './draft';
 import type { ShopForm } from './ShopFields';
@@ -19,6 +15,7 @@ function RegionRows({ form, regions: { countries, currencies }, settingUp }: Pro
   const country = useController({ control, name: 'country' }).field;
   const timeZone = useController({ control, name: 'timeZone' }).field;
   const { field: currency, fieldState } = useController({ control, name: 'currency' });
+  const fixed = useShop().data?.hasSales;
   const zonesOf = (code: string | null) => countries.find((each) => each.code === code)?.zones ?? [];
   const zones = zonesOf(country.value);
 
@@ -54,11 +51,13 @@ function RegionRows({ form, regions: { countries, currencies }, settingUp }: Pro
       />
       <Labelled error={fieldState.error?.message}>
         <ChoiceRow
-          label="Currency"
+          label={fixed ? 'Currency, fixed since the first sale' : 'Currency'}
           icon="cash-outline"
           value={currency.value}
           title={[...new Set([currencySign(currency.value), currency.value])].join(' ')}
-          options={currencies.map(({ code, name }) => ({ value: code, name: `${name} (${code})` }))}
+          options={
+            fixed ? [] : currencies.map(({ code, name }) => ({ value: code, name: `${name} (${code})` }))
+          }
           common={['EUR', 'GBP', 'USD', 'CAD', 'AUD']}
           onChange={currency.onChange}
         />
@@ -71,26 +70,5 @@ function RegionRows({ form, regions: { countries, currencies }, settingUp }: Pro
 type Props = ShopForm & { settingUp?: boolean };
 
 export function RegionFields(props: Props) {
-  const { form } = props;
-  const slot = useWatch({ control: form.control, name: 'slotMinutes' });
-  return (
-    <>
-      <Loaded from={useRegions()}>{(regions) => <RegionRows {...props} regions={regions} />}</Loaded>
-      <Card grow style={{ justifyContent: 'center' }}>
-        <Choice form={form} name="slotMinutes" label="Slot length">
-          {(field) => (
-            <Chips
-              {...field}
-              fill
-              options={[10, 15, 20, 30, 45, 60].map((value) => ({ value, label: `${value} min` }))}
-            />
-          )}
-        </Choice>
-        <Text quiet>
-          Opening at nine, bookings start at{' '}
-          {[0, 1, 2].map((step) => toTime(9 * 60 + step * slot)).join(', ')} and so on.
-        </Text>
-      </Card>
-    </>
-  );
+  return <Loaded from={useRegions()}>{(regions) => <RegionRows {...props} regions={regions} />}</Loaded>;
 }

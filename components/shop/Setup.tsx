@@ -17,12 +17,20 @@ import { Field } from '../ui/Field';
 import { Split } from '../ui/Flow';
 import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
+import { DiaryFields } from './DiaryFields';
 import { firstDraft, logoImage, shopDraft, withoutStrayRecords } from './draft';
 import { HoursFields } from './HoursFields';
 import { RegionFields } from './RegionFields';
 import { DiscountFields, IdentityFields, RecordFields, type ShopForm } from './ShopFields';
 
-const TITLES = ['Set up your shop', 'Opening hours', 'Time and money', 'Member discount', 'You, the owner'];
+const TITLES = [
+  'Set up your shop',
+  'Time and money',
+  'Opening hours',
+  'The diary',
+  'Member discount',
+  'You, the owner',
+];
 
 const schema = shopDraft.extend({ step: z.number(), ownerName: staffInput.shape.name, pin: newPin });
 
@@ -80,9 +88,10 @@ export function Setup() {
     >
       {step === 0 && <IdentityFields form={form} />}
       {step === 0 && <RecordFields form={form} />}
-      {step === 1 && <HoursFields form={form} />}
-      {step === 2 && <RegionFields form={form} settingUp />}
-      {step === 3 && <DiscountFields form={form} />}
+      {step === 1 && <RegionFields form={form} settingUp />}
+      {step === 2 && <HoursFields form={form} />}
+      {step === 3 && <DiaryFields form={form} />}
+      {step === 4 && <DiscountFields form={form} />}
       {last && (
         <Split>
           <Card grow style={{ justifyContent: 'center' }}>

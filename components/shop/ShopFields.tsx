@@ -132,7 +132,7 @@ export const ReminderFields = ({ form }: ShopForm) => (
       </Text>
     </Card>
     <Card grow center>
-      <IconSquare name="fish-outline" tone="green" size={112} />
+      <IconSquare name="bone" tone="green" size={112} />
       <Text kind="title">Food reminder</Text>
       <Text quiet center>
         Due 5 days before a pack runs out. Each food’s days are set in Services and products.

@@ -1,6 +1,7 @@
 import countryToCurrency, { type Countries } from 'country-to-currency';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as z from 'zod';
+import { USUAL_HOURS } from '@/domain/hours';
 import { keepsRecords, shopFields } from '@/domain/schemas/shop';
 
 /** The shop as Setup and Settings edit it. `logoUrl` is a data address while a new logo waits to be saved. */
@@ -8,8 +9,6 @@ export const shopDraft = shopFields.extend({ logoUrl: z.string().nullable() });
 export type ShopDraft = z.infer<typeof shopDraft>;
 
 export const NEW_LOGO = 'data:image/png;base64,';
-
-export const USUAL_HOURS = [{ open: '09:00', close: '18:00' }];
 
 export const firstDraft = (): ShopDraft => ({
   name: '',
@@ -28,6 +27,7 @@ export const firstDraft = (): ShopDraft => ({
     closedDates: [],
   },
   slotMinutes: 30,
+  petsAtOnce: 1,
   memberDiscountPct: 10,
   country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? null,
   timeZone: getCalendars()[0].timeZone ?? 'UTC',

@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
 import { useIsHeldUp, useQueueItems } from '@/hooks/useQueue';
 import { useConnection } from '@/services/connection';
-import { Badge } from '../ui/Badge';
+import { Badge, type BadgeProps } from '../ui/Badge';
 import { Button } from '../ui/Button';
 
-export const PendingBadge = () => <Badge tone="gold" icon="cloud-upload-outline" label="Pending sync" />;
+export const PENDING_BADGE: BadgeProps = {
+  tone: 'gold',
+  icon: 'cloud-upload-outline',
+  label: 'Pending sync',
+};
+export const PendingBadge = () => <Badge {...PENDING_BADGE} />;
 
 /** Shows only when there is something to know. */
 export function SyncButton() {

@@ -5,7 +5,13 @@ import { Row } from './Flow';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ label, icon, tone }: { label: string; icon?: IconName; tone: Tone | 'stamp' }) {
+export interface BadgeProps {
+  label: string;
+  icon?: IconName;
+  tone: Tone | 'stamp';
+}
+
+export function Badge({ label, icon, tone }: BadgeProps) {
   const { colors, badge, type } = useLook();
   const { ink, tint } = tone === 'stamp' ? { ink: brand.navy, tint: brand.stamp } : colors[tone];
   return (

@@ -7,7 +7,7 @@ import { Text } from './Text';
 
 interface ChipProps extends PressProps {
   label: string;
-  /** A second line, such as "Overlaps". */
+  /** A second line, such as "2 of 3". */
   note?: string;
   noteTone?: Tone;
   icon?: IconName;
@@ -41,7 +41,7 @@ export function Chip({ label, note, noteTone = 'violet', icon, chosen, tight, st
         </Text>
       </Row>
       {note && (
-        <Text kind="label" color={chosen ? ink : colors[noteTone].ink} lines={1}>
+        <Text kind="label" color={chosen ? ink : colors[noteTone].ink} center>
           {note}
         </Text>
       )}

@@ -15,8 +15,7 @@ interface Props {
   children?: ReactNode;
   below?: ReactNode;
   struck?: boolean;
-  /** For a row of a fixed height. Otherwise long words wrap, so that their ends stay in view. */
-  oneLine?: boolean;
+
   chevron?: boolean;
   onPress?(): unknown;
   /** Set when a row that can be pressed holds a button too, so that a screen reader reaches both. */
@@ -30,23 +29,18 @@ export function ListRow({
   children,
   below,
   struck,
-  oneLine,
   chevron,
   onPress,
   holdsButton,
 }: Props) {
   const { colors, narrow, control } = useLook();
-  const lines = oneLine ? 1 : undefined;
+
   const words = (
     <>
-      <Text kind="heading" lines={lines} struck={struck} quiet={struck}>
+      <Text kind="heading" struck={struck} quiet={struck}>
         {title}
       </Text>
-      {detail ? (
-        <Text quiet lines={lines}>
-          {detail}
-        </Text>
-      ) : null}
+      {detail ? <Text quiet>{detail}</Text> : null}
     </>
   );
   const content = (

@@ -1,7 +1,8 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
+import { PALE_LOGO } from '@/domain/schemas/shop';
 import { SERVER_URL } from '@/services/connection';
-import { brand } from '@/theme/tokens';
+import { brand, SCHEMES } from '@/theme/tokens';
 import { Banner, Paw } from './Banner';
 
 /** The shop's logo or, with none that loads, Wagtill's paw. */
@@ -27,6 +28,12 @@ export function Logo({ url, size }: { url?: string | null; size: number }) {
       </Banner>
     );
   }
+  // Until the server has looked at a new logo, it stands on a grey that shows both black and white.
+  const ground = url.startsWith('data:')
+    ? SCHEMES.dark.quiet
+    : url.endsWith(PALE_LOGO)
+      ? brand.navy
+      : brand.white;
   const uri = url.startsWith('/') ? SERVER_URL + url : url;
   return (
     <Image
@@ -34,7 +41,7 @@ export function Logo({ url, size }: { url?: string | null; size: number }) {
       source={{ uri }}
       contentFit="contain"
       onError={() => setBroken(url)}
-      style={[box, { backgroundColor: brand.white }]}
+      style={[box, { backgroundColor: ground }]}
     />
   );
 }

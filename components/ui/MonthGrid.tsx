@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
-import { type Day, shiftDay, weekdayOf, WEEKDAYS } from '@/domain/calendar';
+import { type Day, daysOfMonth, firstOfMonth, shiftMonth, weekdayOf, WEEKDAYS } from '@/domain/calendar';
 import { formatDay } from '@/domain/wording';
 import { brand, radii } from '@/theme/tokens';
 import { Button } from './Button';
@@ -15,28 +15,27 @@ interface Props {
   /** The month to open at. */
   start?: Day;
   chosen: readonly Day[];
-  allows(day: Day): boolean;
+  /** Which days from today on can be picked. Without it, every day can, past ones too. */
+  allows?(day: Day): boolean;
+  /** Drawn under each day's number. */
+  Detail?(props: { day: Day; chosen: boolean }): ReactNode;
   onPick(day: Day): void;
 }
 
-const firstOf = (day: Day) => `${day.slice(0, 8)}01`;
-
-/** A month to pick days from, today or later. */
-export function MonthGrid({ today, start = today, chosen, allows, onPick }: Props) {
+export function MonthGrid({ today, start = today, chosen, allows, Detail, onPick }: Props) {
   const { colors, target } = useLook();
-  const [first, setFirst] = useState(firstOf(start));
+  const [first, setFirst] = useState(firstOfMonth(start));
   const blanks = WEEKDAYS.slice(0, WEEKDAYS.indexOf(weekdayOf(first)));
-  const days = Array.from({ length: 31 }, (_, index) => shiftDay(first, index)).filter(
-    (day) => firstOf(day) === first,
-  );
+  const days = daysOfMonth(first);
   const cell = {
     minHeight: target,
+    flexGrow: 1,
     borderRadius: radii.control,
     alignItems: 'center',
     justifyContent: 'center',
   } as const;
   return (
-    <Card style={{ padding: 12, gap: 8 }}>
+    <Card grow={Boolean(Detail)} style={{ padding: 12, gap: 8 }}>
       <Row spread gap={8}>
         <Button
           look="quiet"
@@ -44,8 +43,8 @@ export function MonthGrid({ today, start = today, chosen, allows, onPick }: Prop
           iconOnly
           icon="chevron-back"
           label="Earlier month"
-          disabled={first <= today}
-          onPress={() => setFirst(firstOf(shiftDay(first, -1)))}
+          disabled={allows && first <= today}
+          onPress={() => setFirst(shiftMonth(first, -1))}
         />
         <Text kind="heading" center>
           {formatDay(first, 'MMMM yyyy')}
@@ -56,10 +55,10 @@ export function MonthGrid({ today, start = today, chosen, allows, onPick }: Prop
           iconOnly
           icon="chevron-forward"
           label="Later month"
-          onPress={() => setFirst(firstOf(shiftDay(first, 31)))}
+          onPress={() => setFirst(shiftMonth(first, 1))}
         />
       </Row>
-      <Grid columns={7} gap={0}>
+      <Grid grow columns={7} gap={0}>
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} aria-hidden quiet center>
             {weekday[0]?.toUpperCase()}
@@ -76,14 +75,15 @@ export function MonthGrid({ today, start = today, chosen, allows, onPick }: Prop
               key={day}
               role="checkbox"
               aria-checked={picked}
-              aria-label={formatDay(day, 'EEEE d MMMM')}
-              disabled={day < today || !allows(day)}
+              aria-label={Detail ? undefined : formatDay(day, 'EEEE d MMMM')}
+              disabled={allows && (day < today || !allows(day))}
               onPress={() => onPick(day)}
               style={[cell, { backgroundColor }]}
             >
               <Text kind="button" color={picked ? brand.white : undefined}>
                 {Number(day.slice(8))}
               </Text>
+              {Detail && <Detail day={day} chosen={picked} />}
             </Press>
           );
         })}

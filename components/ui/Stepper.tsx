@@ -1,3 +1,4 @@
+import { toTime } from '@/domain/calendar';
 import { Button } from './Button';
 import { Row } from './Flow';
 import { Text } from './Text';
@@ -10,12 +11,24 @@ interface Props {
   min: number;
   max: number;
   step?: number;
+  /** Where the steps below the value are smaller than those above. */
+  stepDown?: number;
   show?(value: number): string;
   /** Room for the widest value, so that the buttons stay under the finger. */
   width?: number;
 }
 
-export function Stepper({ label, value, onChange, min, max, step = 1, show = String, width = 120 }: Props) {
+export function Stepper({
+  label,
+  value,
+  onChange,
+  min,
+  max,
+  step = 1,
+  stepDown = step,
+  show = String,
+  width = 120,
+}: Props) {
   return (
     <Row gap={8}>
       <Button
@@ -24,7 +37,7 @@ export function Stepper({ label, value, onChange, min, max, step = 1, show = Str
         icon="remove"
         label={`${label}: less`}
         disabled={value <= min}
-        onPress={() => onChange(Math.max(min, value - step))}
+        onPress={() => onChange(Math.max(min, value - stepDown))}
       />
       <Text kind="title" center aria-live="polite" style={{ minWidth: width }}>
         {show(value)}
@@ -40,3 +53,11 @@ export function Stepper({ label, value, onChange, min, max, step = 1, show = Str
     </Row>
   );
 }
+
+/** A time of day, in minutes past midnight, by the quarter hour. */
+export const TimeStepper = (props: Props) => (
+  <Row spread wrap gap={8}>
+    <Text kind="label">{props.label}</Text>
+    <Stepper step={15} show={toTime} {...props} />
+  </Row>
+);

@@ -19,6 +19,8 @@ export const nala = {
   birthDate: null,
   tagCode: 'ABCDEFGH23',
   gone: false,
+  warning: '',
+  note: '',
   otherTagCodes: [],
 };
 
@@ -29,6 +31,7 @@ const bath = {
   durationMin: 30,
   priceCents: 4000,
   earnsStamp: true,
+  atOnce: 1,
   archived: false,
 };
 const visit = {

@@ -30,7 +30,7 @@ test('1. Empty start: set up a shop, reach Home, and Today is empty', async ({ p
   await tap(page, 'Sign in', 'Next');
   await see(page, 'Enter the shop’s name');
   await fill(page, { 'Shop name': 'Muddy Paws' });
-  await tap(page, 'Next', 'Next', 'Next', '20%', 'Next');
+  await tap(page, 'Next', 'Next', 'Next', 'Next', '20%', 'Next');
   await fill(page, { 'Your name': 'Ana' });
   await tap(page, '1', '2', '3', '4', 'Create shop', 'Bath, £40.00');
   await see(page, '£40.00 · 45 min · Bath');

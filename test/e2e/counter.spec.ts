@@ -147,6 +147,7 @@ test('five wrong PINs lock the keypad for 60 s, through a restart', async ({ pag
   await openCounter(page, shop, '/', null);
   for (let tries = 1; tries <= 5; tries++) {
     await enterPin(page, '0000');
+    await expect.poll(() => stored(page)).toContain(`wrongPins\\":${tries % 5}`);
     await see(page, tries < 5 ? 'Wrong PIN. Try again.' : /^Locked/);
   }
   await page.reload();

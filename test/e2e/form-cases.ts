@@ -74,6 +74,7 @@ export const FORM_CASES = {
       'Next',
       'Next',
       'Next',
+      'Next',
       ...'1234',
     ],
     ...typing('Your name', 'Ana', 'Anna'),
@@ -195,6 +196,22 @@ export const FORM_CASES = {
       times,
       '16:00',
       'Someone else changed this booking first. It is now today at 16:00.',
+    ],
+  },
+  block: {
+    open: ['Today', 'Block time'],
+    ...choosing('Break', 'Training'),
+    button: 'Block 13:00',
+    saved: inShop('blocks', {}, 'label'),
+  },
+  petNotes: {
+    open: [...ZOE, 'Notes on Nala'],
+    ...typing('Warning', 'Nips', 'Bites'),
+    saved: pets('warning'),
+    elsewhere: [
+      ({ shop, zoe }) => shop.staff(membersApi.updatePet, { params: zoe.pets[0], body: { note: 'Short' } }),
+      pets('note'),
+      'Short',
     ],
   },
   newOffer: {

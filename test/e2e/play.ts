@@ -10,7 +10,9 @@ const SIZES = [
   [1180, 820],
   [1024, 768],
   [1280, 800],
+  [960, 600],
   [820, 1180],
+  [768, 1024],
   [390, 844],
 ].map(([width, height]) => ({ width, height }));
 
@@ -86,8 +88,8 @@ const STAGES = {
   },
 };
 
-/** Plays a scene, then calls `look` in light and dark at each size that the screen is for. */
-export async function play({ stage, proof, steps, onPhone }, page, world, look) {
+/** Plays a scene, then calls `look` at each size that the screen is for: in light, and in dark at the first size or at all. */
+export async function play({ stage, proof, steps, onPhone, allInDark }, page, world, look) {
   const sizes = onPhone ? SIZES.slice(-1) : SIZES;
   await page.setViewportSize(sizes[0]);
   await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -98,7 +100,7 @@ export async function play({ stage, proof, steps, onPhone }, page, world, look) 
   await page.locator('[data-paper-ripple]').last().waitFor({ state: 'detached' });
   for (const size of sizes) {
     await page.setViewportSize(size);
-    for (const colorScheme of ['light', 'dark']) {
+    for (const colorScheme of allInDark || size === sizes[0] ? ['dark', 'light'] : ['light']) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(150);
       await page.evaluate(() => document.getAnimations().forEach((animation) => animation.cancel()));

@@ -6,6 +6,13 @@ import { SCENES } from './scenes';
 /** Runs in the page. */
 function measure({ smallestText, smallestTarget }) {
   const flaws = [];
+  function isClipped(element, box) {
+    for (let frame = element.parentElement; frame; frame = frame.parentElement) {
+      const { overflowY } = getComputedStyle(frame);
+      if (overflowY === 'auto' || overflowY === 'scroll') return false;
+      if (overflowY === 'hidden' && box.bottom > frame.getBoundingClientRect().bottom + 4) return true;
+    }
+  }
   for (const element of document.body.querySelectorAll('*')) {
     const box = element.getBoundingClientRect();
     // A tag's preview is a picture of small print, and the faint paws run off their banners on purpose.
@@ -25,6 +32,7 @@ function measure({ smallestText, smallestTarget }) {
       (element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 4)
     )
       flaws.push(`A pack size is cut off: ${words}`);
+    if (hasText && isClipped(element, box)) flaws.push(`Cut off below: ${words}`);
     if (isTarget && box.height < smallestTarget - 0.5) flaws.push(`Small target: ${words}`);
     if ((hasText || isTarget) && (box.left < -0.5 || box.right > innerWidth + 0.5))
       flaws.push(`Runs off the side: ${words}`);

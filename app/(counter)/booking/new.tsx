@@ -1,6 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { BlockTimeButton } from '@/components/diary/Blocks';
 import { BookFor, type BookingStart } from '@/components/diary/BookFor';
+import { useShownDay } from '@/components/diary/DayArrows';
 import { Screen } from '@/components/layout/Screen';
 import { MemberFinder } from '@/components/members/MemberFinder';
 import { WithMember } from '@/components/members/WithMember';
@@ -12,6 +14,7 @@ import { useOfflineNotice } from '@/services/connection';
 export default function AddBooking() {
   const { memberId: given, ...start } = useLocalSearchParams<BookingStart & { memberId?: string }>();
   const [memberId, setMemberId] = useState(given);
+  const day = useShownDay();
   const offline = useOfflineNotice();
   if (memberId) {
     return (
@@ -27,7 +30,12 @@ export default function AddBooking() {
     <Screen
       title="Who is booking?"
       fixed
-      actions={<Button look="soft" icon="person-add-outline" label="Add a member" onPress={add} />}
+      actions={
+        <>
+          <BlockTimeButton day={day} />
+          <Button look="soft" icon="person-add-outline" label="Add a member" onPress={add} />
+        </>
+      }
     >
       <Notice tone="gold" icon="cloud-offline-outline" text={offline && `${offline} to add a booking.`} />
       <MemberFinder onPick={setMemberId} />

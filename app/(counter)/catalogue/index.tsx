@@ -51,7 +51,7 @@ export default function Catalogue() {
         renderItem={({ item }) => <ItemRow item={item} onPress={() => open(item.id)} />}
         ListEmptyComponent={
           <EmptyNotice
-            icon={itemType === 'service' ? 'cut-outline' : 'fish-outline'}
+            icon={itemType === 'service' ? 'cut-outline' : 'bone'}
             title={long ? 'Nothing by that name' : `No ${itemType}s yet`}
             body={ABOUT[itemType]}
           />

@@ -8,6 +8,7 @@ import { Split } from '@/components/ui/Flow';
 import { Tick } from '@/components/ui/Tick';
 import { useCounter } from '@/contexts/counter';
 import { barcode } from '@/domain/barcode';
+import { withoutId } from '@/domain/lists';
 import { moneyText } from '@/domain/money';
 import { packDays, productFields } from '@/domain/schemas/catalogue';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -34,18 +35,26 @@ export default function ProductForm() {
   });
   const isFood = useWatch({ control: form.control, name: 'isFood' });
 
-  const submit = form.submit(
-    ({ id, values, changes }) => {
-      const pack = { defaultPackDays: isFood ? values.defaultPackDays : null };
-      return item
-        ? writes.update(item, { ...changes, ...('isFood' in changes && pack) })
-        : writes.addProduct({ id, ...values, ...pack });
-    },
-    () => leave(),
-  );
+  const submit = (archived?: boolean) =>
+    form.submit(
+      ({ id, values, changes }) => {
+        const pack = { defaultPackDays: isFood ? values.defaultPackDays : null };
+        return item
+          ? writes.update(item, { ...changes, archived, ...('isFood' in changes && pack) })
+          : writes.addProduct({ id, ...values, ...pack });
+      },
+      () => leave(),
+    )();
 
   return (
-    <ItemEditor itemType="product" item={item} onSave={submit} {...form.screen}>
+    <ItemEditor
+      itemType="product"
+      item={item}
+      onSave={submit}
+      others={withoutId(products, item?.id ?? form.id)}
+      typedName={() => form.getValues('name')}
+      {...form.screen}
+    >
       <Split>
         <Card grow style={{ gap: 24 }}>
           <Field form={form} name="name" label="Name" />

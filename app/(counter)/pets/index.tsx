@@ -4,7 +4,7 @@ import { Screen } from '@/components/layout/Screen';
 import { NobodyFound } from '@/components/members/MemberFinder';
 import { Badge, Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Avatar } from '@/components/ui/Icon';
+import { PetAvatar } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
 import { ListRow } from '@/components/ui/ListRow';
 import { Loaded } from '@/components/ui/States';
@@ -72,7 +72,7 @@ export default function Pets() {
               <ListRow
                 title={pet.name}
                 detail={`${describePet(pet, today)} · ${member.name}`}
-                lead={<Avatar pet name={pet.name} />}
+                lead={<PetAvatar pet={pet} />}
                 chevron
                 onPress={() =>
                   router.push({ pathname: '/pets/[petId]', params: { petId: pet.id, memberId: member.id } })

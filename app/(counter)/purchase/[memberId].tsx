@@ -11,10 +11,10 @@ import { Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { openBill, selectPet, useBillStore } from '@/contexts/bill';
 import { useCounter } from '@/contexts/counter';
-import { standing } from '@/domain/sales';
+import { petsAtHome, standing } from '@/domain/sales';
 import type { Member } from '@/domain/schemas/member';
 import { unpaidVisits } from '@/domain/till';
-import { firstName } from '@/domain/wording';
+import { dotted, firstName } from '@/domain/wording';
 import { goBack } from '@/hooks/useLeave';
 import { useSell } from '@/hooks/useSell';
 import { now } from '@/services/connection';
@@ -55,6 +55,10 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
       <Notice
         tone="gold"
         text={selected?.gone && `${selected.name} is no longer with ${firstName(member.name)}.`}
+      />
+      <Notice
+        icon="warning"
+        text={dotted(...petsAtHome(member).map(({ name, warning }) => warning && `${name}: ${warning}`))}
       />
       {scanner.view}
       <SaleGrid

@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
 import { Bill } from '@/components/purchase/Bill';
+import { BookAgainButton } from '@/components/purchase/BookAgainButton';
 import { CheckPanel } from '@/components/purchase/CheckPanel';
 import { useSaleScanner } from '@/components/purchase/useSaleScanner';
 import { StampPanel } from '@/components/stamps/StampPanel';
@@ -69,6 +70,7 @@ export default function PurchaseSaved() {
       actions={pending && <PendingBadge />}
       footer={
         <>
+          {member && <BookAgainButton member={member} sales={sales} />}
           <Button
             look="soft"
             icon="add"
@@ -78,7 +80,7 @@ export default function PurchaseSaved() {
             commits
             onPress={sellMore}
           />
-          <Button label="Finish" size="large" grow={2} commits onPress={close} />
+          <Button label="Finish" size="large" grow={3} commits onPress={close} />
         </>
       }
     >

@@ -1,5 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { ClosedDateFields } from '@/components/shop/ClosedDateFields';
+import { DiaryFields } from '@/components/shop/DiaryFields';
 import { HoursFields } from '@/components/shop/HoursFields';
 import { RegionFields } from '@/components/shop/RegionFields';
 import { ShopEditor } from '@/components/shop/ShopEditor';
@@ -9,6 +10,7 @@ const PARTS = [
   { name: 'shop', title: 'Shop details', Fields: IdentityFields },
   { name: 'hours', title: 'Opening hours', Fields: HoursFields },
   { name: 'closed', title: 'Closed dates', Fields: ClosedDateFields },
+  { name: 'diary', title: 'The diary', Fields: DiaryFields },
   { name: 'region', title: 'Time and money', Fields: RegionFields },
   { name: 'reminders', title: 'Reminders', Fields: ReminderFields },
 ];

@@ -54,7 +54,8 @@ export default function Settings() {
             'red',
           ),
           tileTo('/settings/reminders', 'Reminders', 'Baths and food', 'notifications-outline', 'gold'),
-          tileTo('/settings/region', 'Time, money', 'And slot length', 'globe-outline', 'teal'),
+          tileTo('/settings/region', 'Time, money', 'And country', 'globe-outline', 'teal'),
+          tileTo('/settings/diary', 'The diary', 'Pets at once, slots', 'calendar-outline', 'blue'),
           tileTo('/settings/features', 'Features', 'Pets’ records', 'toggle-outline', 'green'),
           tileTo('/settings/appearance', 'Appearance', 'Light or dark', 'contrast-outline', 'violet'),
           {

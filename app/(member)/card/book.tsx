@@ -6,7 +6,7 @@ import { ItemIcon } from '@/components/catalogue/ItemRow';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Card';
-import { Avatar } from '@/components/ui/Icon';
+import { PetAvatar } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyNotice } from '@/components/ui/States';
 import { formatMoney, lineTotal } from '@/domain/money';
@@ -43,11 +43,11 @@ function Steps({ card }: { card: OwnCard }) {
     if (!pet)
       return (
         <Section title="Which pet?">
-          {pets.map(({ id, name }) => (
+          {pets.map(({ id, name, species }) => (
             <ListRow
               key={id}
               title={name}
-              lead={<Avatar pet name={name} />}
+              lead={<PetAvatar pet={{ name, species }} />}
               chevron
               onPress={() => setPetId(id)}
             />
