@@ -10,7 +10,8 @@ import { Refusal } from '@/domain/refusal';
 import { sendError } from './http/errors';
 import { registerRoutes } from './http/register';
 import { serveWebApp } from './http/web-app';
-import { scheduleReminders } from './reminders/send-due';
+import { servePages } from './pages/routes';
+import { schedulePushes } from './reminders/schedule';
 import { routes } from './routes';
 import type { ServerDeps } from './server-deps';
 
@@ -68,8 +69,10 @@ export async function buildServer(deps: ServerDeps, { webRoot, appOrigins, ...op
       new Refusal(429, 'too_many_tries', 'Too many tries. Wait a minute and try again.'),
   });
 
+  if (deps.push) schedulePushes(app, deps);
   await registerRoutes(app, deps, routes);
+  await app.register((scope) => servePages(scope, deps));
   await app.register((scope) => serveWebApp(scope, webRoot));
-  scheduleReminders(app, deps);
+
   return app;
 }

@@ -1,5 +1,6 @@
 import type { DiaryQueries } from './diary/queries';
 import type { MemberQueries, SearchQueries } from './members/queries';
+import type { OfferQueries } from './offers/queries';
 import type { tables } from './postgres/tables';
 import type { RecordQueries } from './records/queries';
 import type { ReminderQueries } from './reminders/queries';
@@ -50,6 +51,7 @@ export interface Db
     Tables,
     DiaryQueries,
     MemberQueries,
+    OfferQueries,
     RecordQueries,
     ReminderQueries,
     SaleQueries,

@@ -14,7 +14,7 @@ const {
   HOST = 'localhost',
   PORT = '3000',
   APP_PORT = '8081',
-  PUBLIC_URL = `http://${HOST}:${APP_PORT}`,
+  PUBLIC_URL = `http://${HOST}:${PORT}`,
 } = process.env;
 const [mode, type = 'groomer'] = process.argv.slice(2);
 
@@ -45,11 +45,15 @@ async function main() {
   };
   const counter = `http://localhost:${APP_PORT}`;
   const apiUrl = `http://${HOST}:${PORT}`;
+  const appUrl = `http://${new URL(PUBLIC_URL).hostname}:${APP_PORT}`;
   const lines = mode === 'demo' ? await demoLines(deps) : [];
   const app = await buildServer(deps, {
     logger: { level: 'warn' },
-    appOrigins: [counter, `http://127.0.0.1:${APP_PORT}`, deps.publicUrl],
+    appOrigins: [counter, `http://127.0.0.1:${APP_PORT}`, appUrl],
   });
+  // In production one address serves both. Here Expo has the screens that the server's links lead to.
+  for (const screen of ['/join/*', '/link/*', '/card', '/card/*'])
+    app.get(screen, (request, reply) => reply.redirect(appUrl + request.url));
   await app.listen({ host: HOST, port: Number(PORT) });
   await writePublicFiles();
   await startExpo({ host: HOST, port: Number(APP_PORT), apiUrl });

@@ -12,6 +12,7 @@ import { sortBy } from '@/domain/lists';
 import type { Arrays } from './queries/arrays';
 import { diaryTwins } from './queries/diary';
 import { memberTwins } from './queries/members';
+import { offerTwins } from './queries/offers';
 import { recordTwins } from './queries/records';
 import { reminderTwins } from './queries/reminders';
 import { saleTwins } from './queries/sales';
@@ -102,6 +103,7 @@ export function createMemoryStore(): Store {
       ...db,
       ...diaryTwins(arrays),
       ...memberTwins(arrays),
+      ...offerTwins(arrays),
       ...recordTwins(arrays),
       ...reminderTwins(arrays),
       ...saleTwins(arrays),

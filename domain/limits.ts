@@ -3,6 +3,7 @@ export const LIMITS = {
   nameLength: 80,
   emailLength: 254,
   phoneLength: 30,
+  addressLength: 200,
   reasonLength: 200,
   noteLength: 5000,
   passwordLength: 200,
@@ -26,4 +27,6 @@ export const LIMITS = {
   logoBytes: 1024 * 1024,
   signInsPerMinute: 10,
   joinsPerMinute: 30,
+  tagLookupsPerMinute: 20,
+  publicReadsPerMinute: 120,
 } as const;

@@ -34,3 +34,5 @@ export const withoutId = <T extends { id: string }>(list: readonly T[], id?: str
 
 export const sumOf = <T>(list: readonly T[], value: (item: T) => number) =>
   list.reduce((sum, item) => sum + value(item), 0);
+
+export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);

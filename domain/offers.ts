@@ -8,6 +8,7 @@ import type { Service } from './schemas/catalogue';
 import type { Ledger } from './schemas/member';
 import type { Code, Offer, OfferTerms } from './schemas/offer';
 import type { Purchase } from './schemas/purchase';
+import type { Shop } from './schemas/shop';
 import type { Timetable } from './slots';
 
 export const isOfferLive = (offer: Pick<Offer, 'status' | 'expiresAt'>, now: Instant) =>
@@ -87,3 +88,7 @@ export function freeTimesToday(
 
 export const remainingSlots = (today: ShopToday, offer: Pick<Offer, 'serviceId' | 'slotTimes'>) =>
   freeTimesToday(today, offer.serviceId).filter((time) => offer.slotTimes.includes(time));
+
+/** The offer's public page. It leads to the join form, so a new join QR ends it too. */
+export const offerUrl = (shop: Pick<Shop, 'publicUrl' | 'joinToken'>, offerId: string) =>
+  `${shop.publicUrl}/offer/${shop.joinToken}/${offerId}`;

@@ -1,5 +1,5 @@
 import { isPaid } from './bookings';
-import { dayOf, earlier, type Instant, plusDays, type Zoned } from './calendar';
+import { dayOf, earlier, type Instant, plusDays, timeOf, type Zoned } from './calendar';
 import { groupBy, sortBy } from './lists';
 import type { Booking } from './schemas/booking';
 import type { Purchase } from './schemas/purchase';
@@ -75,3 +75,10 @@ export function bathDue(
     itemName: null,
   };
 }
+
+/** Nobody's phone is made to ring outside these hours, on the shop's clock. */
+export const isDaytime = (shop: Zoned, at: Instant) =>
+  timeOf(shop, at) >= '09:00' && timeOf(shop, at) < '19:00';
+
+/** A booking that moves needs reminding of again. */
+export const subjectOfVisit = ({ id, startAt }: Pick<Booking, 'id' | 'startAt'>) => `${id}@${startAt}`;

@@ -6,9 +6,17 @@ export const TAG_LENGTH = 10;
 
 const TAG = new RegExp(`^[${TAG_ALPHABET}]{${TAG_LENGTH}}$`);
 
-/** The tag code in scanned or typed text, if that is what it is. */
+/** A pet has one code in every shop, so its link says which shop printed it. The start of the id is enough, and keeps the QR small. */
+export const shopKeyOf = (shopId: string) => shopId.slice(0, 6).toUpperCase();
+
+export const tagUrl = (shop: { id: string; publicUrl: string }, tagCode: string) =>
+  `${shop.publicUrl}/t/${shopKeyOf(shop.id)}/${tagCode}`;
+
+const LINK_START = /^\s*https?:\/\/[^/]+\/t\/\w+\//i;
+
+/** The tag code in scanned or typed text, if that is what it is: a tag's link on any host, or the code alone. */
 export function readTagCode(text: string): string | null {
-  const code = text.replace(/[\s-]/g, '').toUpperCase();
+  const code = text.replace(LINK_START, '').replace(/[\s-]/g, '').toUpperCase();
   return TAG.test(code) ? code : null;
 }
 

@@ -62,6 +62,13 @@ export function nameDay(day: Day, today: Day): string {
   return day.slice(0, 4) === today.slice(0, 4) ? formatDay(day) : formatDay(day, 'd MMM yyyy');
 }
 
+/** "9 days ago", for any day before yesterday. */
+export function nameAge(day: Day, today: Day) {
+  const days = differenceInCalendarDays(parseISO(today), parseISO(day));
+  return days > 1 ? `${days} days ago` : undefined;
+}
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+
 /** "Today, 11:30" */
 export const nameMoment = (shop: Zoned, at: Instant, today: Day) =>
   `${nameDay(dayOf(shop, at), today)}, ${timeOf(shop, at)}`;

@@ -38,7 +38,7 @@ const buildServiceWorker = () =>
     globIgnores: ['**/MaterialCommunityIcons*'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/api\//],
+    navigateFallbackDenylist: [/^\/(api|t|offer)\//],
     runtimeCaching: [
       {
         urlPattern: /\/api\/logos\//,

@@ -8,7 +8,6 @@ import { sha256 } from '../secrets';
 import type { ServerDeps } from '../server-deps';
 import { type ShopContext, shopContext } from '../shop-context';
 import type { Db, Rows, Transaction } from '../store';
-import { describeFault } from './errors';
 import { keyOf, writeContextFor } from './idempotency';
 import type { Caller, Route, StaffCaller } from './route';
 
@@ -89,8 +88,6 @@ export async function serve(
   };
   if (access === 'public' || access === 'member' || access === 'account') return handle(caller, request);
 
-  const followUps: (() => Promise<void>)[] = [];
-
   const inShop = async (db: Db, shop: Rows['shops'] | undefined) => {
     if (!shop) throw new Refusal(404, 'no_shop', 'Set up your shop first.');
     const context = shopContext(db, shop, clock());
@@ -100,16 +97,11 @@ export async function serve(
       ...caller.writeIn(context),
       key: keyOf(request),
       staff: await actingStaff(context, access, request),
-
-      afterCommit: (work) => followUps.push(work),
     };
     return handle(staffCaller, request);
   };
 
   if (access === 'counter' || !isWrite(endpoint))
     return inShop(store, await store.shops.first({ accountId }));
-  const result = await store.transact(async (db) => inShop(db, await lockFor(endpoint, db, accountId)));
-  for (const work of followUps)
-    work().catch((error) => log.error(describeFault(error), 'Follow-up work failed'));
-  return result;
+  return store.transact(async (db) => inShop(db, await lockFor(endpoint, db, accountId)));
 }

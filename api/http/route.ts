@@ -25,9 +25,6 @@ export interface MemberCaller extends Caller {
 export interface StaffCaller extends Caller, WriteContext {
   staff: Rows['staff'];
   key: string | undefined;
-
-  /** Starts work once the write is safely stored, without holding up the reply. */
-  afterCommit(work: () => Promise<void>): void;
 }
 
 interface Callers {

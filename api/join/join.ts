@@ -14,7 +14,7 @@ import { petsOf, saveMember } from '../members/contact';
 import { correctEnrolment, enrol, knownAs, resumeMembership } from '../members/enrol';
 import { insertPets, removePet } from '../members/pets';
 import { grantOnJoining, setPermission } from '../records/permissions';
-import { newToken, sha256 } from '../secrets';
+import { newLinkToken, newToken, sha256 } from '../secrets';
 import { shopFront } from '../shop/shop';
 import type { ShopContext } from '../shop-context';
 import type { Db } from '../store';
@@ -41,6 +41,7 @@ export const insertCard = (
   pushToken: string | null = null,
 ) =>
   db.cards.insert({
+    calendarToken: newLinkToken(),
     id: randomUUID(),
     tokenHash,
     shopId: shop.id,

@@ -3,12 +3,14 @@ import { notFound } from '@/domain/refusal';
 import { giveCode } from '../codes/codes';
 import { OK, route } from '../http/route';
 import { setCardCookie } from '../join/cookies';
+import { saveMember } from '../members/contact';
 import { endMembership } from '../members/leave';
 import { petOfShop } from '../members/pets';
 import type { CardRecord } from '../members/queries';
 import { setPermission } from '../records/permissions';
 import { found, shopContext } from '../shop-context';
 import { bookOwn, cancelOwn } from './bookings';
+import { calendarFeed } from './calendar';
 import { inLockedShop, memberShopContext, openCards, withCard } from './cards';
 import { addOwnPet, profileOf, removeOwnPet, updateOwnContact, updateOwnPet } from './profile';
 import { cardSummary, ownBooking, wholeCard } from './shop-view';
@@ -42,7 +44,17 @@ export const meRoutes = [
   route(meApi.card, (caller, { params }) => {
     const { context, ...held } = memberShopContext(caller, params.shopId);
     setCardCookie(caller, String(caller.token));
-    return wholeCard(context, held);
+    return wholeCard(context, held, caller.deps.publicUrl);
+  }),
+  route(meApi.choose, (caller, { params, body }) =>
+    withCard(caller, params.shopId, (context, memberId) =>
+      context.once(() => saveMember(context, memberId, body)),
+    ).then(() => OK),
+  ),
+  route(meApi.calendar, async ({ deps, reply }, { params, query }) => {
+    const feed = await calendarFeed(deps, params.calendarToken, query.only);
+    reply.type('text/calendar; charset=utf-8');
+    return feed;
   }),
   route(meApi.leave, async (caller, { params: { shopId } }) => {
     if (

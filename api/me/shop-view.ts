@@ -1,7 +1,9 @@
 import { cancelUntil, isPaid, paidCents } from '@/domain/bookings';
+import { toCall } from '@/domain/endpoints/endpoint';
+import { meApi } from '@/domain/endpoints/me';
 import { LIMITS } from '@/domain/limits';
-import { indexById } from '@/domain/lists';
-import { isCodeValid, remainingSlots } from '@/domain/offers';
+import { idsOf, indexById } from '@/domain/lists';
+import { covers, isCodeValid, remainingSlots } from '@/domain/offers';
 import { type Price, priceOf } from '@/domain/pricing';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { byName } from '@/domain/search';
@@ -42,18 +44,20 @@ export async function ownBookings({ db, shop }: ShopContext, entries: readonly D
 export const ownBooking = async (context: ShopContext, id: string) =>
   found((await ownBookings(context, await readDiary(context, { id })))[0], 'Booking');
 
-export async function wholeCard(context: ShopContext, held: CardRecord) {
+export async function wholeCard(context: ShopContext, held: CardRecord, publicUrl: string) {
   const { db, now } = context;
   const { membership } = held;
   const profile = await profileAt(db, held);
-  const { memberId, shopId } = membership;
+  const { memberId, shopId, wantsReminders, wantsOffers } = membership;
   const today = await shopToday(context);
   const codes = await db.codes.find({ memberId, shopId, expiresAt: { gt: now } });
   const upcoming = await ownBookings(
     context,
     await readDiary(context, { memberId, startAt: { gte: now } }, { orderBy: ['startAt'] }),
   );
-  const offers = await liveOffers(context);
+  const offers = (await liveOffers(context)).filter(
+    ({ id }) => wantsOffers || codes.some(({ offerId }) => offerId === id),
+  );
   const sales = await db.purchases.find(
     { memberId, offerId: { in: offers.map(({ id }) => id) }, voidedAt: null },
     { only: ['offerId'] },
@@ -62,6 +66,9 @@ export async function wholeCard(context: ShopContext, held: CardRecord) {
   return {
     ...cardSummary(context, membership),
     ...profile,
+    wantsReminders,
+    wantsOffers,
+    calendarUrl: `${publicUrl}/api${toCall(meApi.calendar, { params: held.card, query: {} }).url}`,
     permissionLog: await db.permissionLog.find(
       { petId: { in: profile.pets.map(({ id }) => id) }, shopId },
       { orderBy: ['revision', 'id'], descending: true, limit: LIMITS.pageSize },
@@ -72,12 +79,16 @@ export async function wholeCard(context: ShopContext, held: CardRecord) {
     services: byName(today.services),
     bookings: upcoming.filter(({ status }) => status === 'booked'),
     cancelledByShop: upcoming.filter(({ cancelledByShop }) => cancelledByShop),
-    reminders: await pendingReminders(context, { memberId }),
+    reminders: wantsReminders ? await pendingReminders(context, memberId) : [],
     codes: codes.filter((code) => isCodeValid(code, now)),
     offers: offers.map((offer) => ({
       ...offerView(offer, now),
       slotTimes: remainingSlots(today, offer),
       used: used.includes(offer.id),
+      serviceIds: idsOf(today.services).filter(
+        (serviceId) =>
+          covers(offer.serviceId, serviceId) && remainingSlots(today, { ...offer, serviceId }).length > 0,
+      ),
     })),
   };
 }

@@ -1,5 +1,5 @@
 import { searchColumns } from '@/domain/member-search';
-import type { ContactInput } from '@/domain/schemas/member';
+import type { Choices, ContactInput } from '@/domain/schemas/member';
 import { byName } from '@/domain/search';
 import type { ShopContext } from '../shop-context';
 import { activeMembership } from './view';
@@ -11,17 +11,19 @@ export const petsOf = async ({ db, shop }: ShopContext, memberId: string) =>
 export async function saveMember(
   context: ShopContext,
   memberId: string,
-  changes: Partial<ContactInput> = {},
+  changes: Partial<ContactInput & Choices> = {},
 ) {
   const { db, shop } = context;
   const membership = await activeMembership(context, memberId);
-  const { name = membership.name, phone = membership.phone, email } = changes;
+  const { name = membership.name, phone = membership.phone, email, wantsReminders, wantsOffers } = changes;
   await db.memberships.update(
     { id: membership.id },
     {
       name,
       phone,
       email,
+      wantsReminders,
+      wantsOffers,
       ...searchColumns({ name, phone }, await petsOf(context, memberId), shop.country),
       revision: shop.revision,
     },

@@ -51,6 +51,8 @@ export const membershipRow = (
   ...searchColumns({ name, phone }, pets, shop.country),
   mergedInto: null,
   erased: false,
+  wantsReminders: true,
+  wantsOffers: true,
   stamps: 0,
   freeUsed: 0,
   foodPets: {},

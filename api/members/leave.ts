@@ -1,5 +1,6 @@
 import { cancelUpcoming } from '../diary/outcomes';
 import { setPermission } from '../records/permissions';
+import { newLinkToken } from '../secrets';
 import type { ShopContext } from '../shop-context';
 import { petsOf } from './contact';
 import { activeMembership } from './view';
@@ -15,6 +16,7 @@ export async function endMembership(context: ShopContext, memberId: string, by: 
   await db.codes.update({ ...theirs, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
   await db.phoneLinks.update({ ...theirs, expiresAt: { gt: now } }, { expiresAt: now });
   await db.reminders.remove({ ...theirs, sentAt: null });
+  await db.cards.update(theirs, { calendarToken: newLinkToken() });
   for (const grant of await db.permissions.find(
     { shopId: shop.id, petId, granted: true },
     { only: ['petId', 'scope'] },

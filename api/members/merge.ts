@@ -118,7 +118,12 @@ export async function mergeMembers(
       ...sales.reduce(habitsAfter, { lastBought: {}, foodPets: {} }),
     },
   );
-  await saveMember(context, keptId, { phone: kept.phone || merged.phone, email: kept.email || merged.email });
+  await saveMember(context, keptId, {
+    phone: kept.phone || merged.phone,
+    email: kept.email || merged.email,
+    wantsReminders: kept.wantsReminders && merged.wantsReminders,
+    wantsOffers: kept.wantsOffers && merged.wantsOffers,
+  });
 
   const member = await viewMember(context, keptId);
   for (const { keep } of pairs)

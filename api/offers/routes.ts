@@ -1,23 +1,40 @@
+import { LIVE_STATUSES } from '@/domain/bookings';
 import { plusDays } from '@/domain/calendar';
 import { offersApi } from '@/domain/endpoints/offers';
+import { groupBy, idsOf } from '@/domain/lists';
 import { route } from '../http/route';
-import { announceOffer } from './announce';
+import type { ShopContext } from '../shop-context';
 import { editOffer, NEWEST_OFFER, offerOf, offerView, publishOffer, withdrawOffers } from './offers';
 
+const recentOffers = ({ db, shop, now }: ShopContext) =>
+  db.offers.find({ shopId: shop.id, archived: false, expiresAt: { gt: plusDays(now, -7) } }, NEWEST_OFFER);
+
 export const offerRoutes = [
-  route(offersApi.list, async ({ db, shop, now }) => {
-    const offers = await db.offers.find(
-      { shopId: shop.id, archived: false, expiresAt: { gt: plusDays(now, -7) } },
-      NEWEST_OFFER,
+  route(offersApi.list, async (context) => ({
+    items: (await recentOffers(context)).map((offer) => offerView(offer, context.now)),
+  })),
+
+  route(offersApi.reach, async (context) => {
+    const { db, shop, deps } = context;
+    const audience = await db.offerAudience(shop.id);
+    const booked = await db.bookings.find(
+      { offerId: { in: idsOf(await recentOffers(context)) }, status: { in: LIVE_STATUSES } },
+      { only: ['offerId'] },
     );
-    return { items: offers.map((offer) => offerView(offer, now)) };
+    return {
+      cards: audience.cards,
+      notified: deps.push ? audience.notified : 0,
+      slotsFilled: Object.fromEntries(
+        [...groupBy(booked, ({ offerId }) => String(offerId))].map(([id, visits]) => [id, visits.length]),
+      ),
+    };
   }),
 
   route(offersApi.create, async (context, { body }) => {
     const id = await context.create(context.db.offers, body.id, {
       async insert(offerId) {
-        const offer = await publishOffer(context, offerId, body);
-        context.afterCommit(() => announceOffer(context, context.shop, offer));
+        await publishOffer(context, offerId, body);
+        if (context.deps.push) await context.db.queueOfferPushes(context.shop.id, offerId);
       },
       correct: async (offerId) => editOffer(context, await offerOf(context, offerId), body),
     });

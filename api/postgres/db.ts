@@ -5,6 +5,7 @@ import type { Pool, PoolClient } from 'pg';
 import { givenOf, type Table, type Tables, type Transaction } from '../store';
 import { diaryQueries } from './queries/diary';
 import { memberQueries } from './queries/members';
+import { offerQueries } from './queries/offers';
 import { recordQueries } from './queries/records';
 import { reminderQueries } from './queries/reminders';
 import { saleQueries } from './queries/sales';
@@ -81,6 +82,7 @@ export function dbOn(client: Pool | PoolClient): Transaction {
     ...(plain as unknown as Tables),
     ...diaryQueries(db, run),
     ...memberQueries(db),
+    ...offerQueries(db, run),
     ...recordQueries(db, run),
     ...reminderQueries(db, run),
     ...saleQueries(db),

@@ -1,8 +1,9 @@
 import { cardRequests, cards, phoneLinks } from './schema/cards';
 import { members, memberships, pets, stampEntries } from './schema/members';
 import { clinicalNotes, custodyEvents, permissionLog, permissions } from './schema/records';
+import { offerPushes, reminders, ticks } from './schema/reminders';
 import { accounts, logos, products, services, sessions, shops, staff, usedKeys } from './schema/shops';
-import { blocks, bookings, codes, offers, purchases, reminders } from './schema/trade';
+import { blocks, bookings, codes, offers, purchases } from './schema/trade';
 
 export const tables = {
   accounts,
@@ -26,6 +27,8 @@ export const tables = {
   blocks,
   purchases,
   reminders,
+  ticks,
+  offerPushes,
   permissions,
   permissionLog,
   clinicalNotes,

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { bathDue, foodDue } from '@/domain/reminders';
+import { type Instant, plusDays } from '@/domain/calendar';
+import { bathDue, type Due, foodDue } from '@/domain/reminders';
 import { petsAtHome } from '@/domain/sales';
 import type { ReminderKind } from '@/domain/schemas/reminder';
 import type { MemberView } from '../members/view';
 import type { ShopContext } from '../shop-context';
-import type { Range, Rows, Where } from '../store';
+import type { Rows } from '../store';
 import type { PetAtShop } from './queries';
 
 async function historyOf({ db, shop }: ShopContext, pet: PetAtShop, kind: ReminderKind) {
@@ -15,6 +16,16 @@ async function historyOf({ db, shop }: ShopContext, pet: PetAtShop, kind: Remind
   const { reminders, bookings, walkIns } = await db.bathHistory(pet);
   return { reminders, due: bathDue(shop, bookings, walkIns) };
 }
+
+export const reminderRow = (pet: PetAtShop, kind: ReminderKind, due: Due): Rows['reminders'] => ({
+  id: randomUUID(),
+  ...pet,
+  kind,
+  ...due,
+  claimedUntil: null,
+  failures: 0,
+  sentAt: null,
+});
 
 /** Makes a pet's pending reminder match its history. One that was already sent is not raised again. */
 export async function refreshReminder(
@@ -30,19 +41,20 @@ export async function refreshReminder(
   const wanted = member.active && petsAtHome(member).some(({ id }) => id === petId);
   if (!due || !wanted || reminders.some(({ sourceId, sentAt }) => sentAt && sourceId === due.sourceId)) {
     if (pending) await db.reminders.remove({ id: pending.id, sentAt: null });
-  } else if (!pending || !(await db.reminders.update({ id: pending.id, sentAt: null }, due))) {
-    if (pending?.sourceId !== due.sourceId)
-      await db.reminders.insert({ id: randomUUID(), ...pet, kind, ...due, claimedUntil: null, sentAt: null });
+  } else if (
+    !pending ||
+    !(await db.reminders.update({ id: pending.id, sentAt: null }, { ...due, failures: 0 }))
+  ) {
+    if (pending?.sourceId !== due.sourceId) await db.reminders.insert(reminderRow(pet, kind, due));
   }
 }
 
-/** Unsent reminders that no upcoming booking holds back, soonest first. */
-export const pendingReminders = (
-  { db, shop, now }: ShopContext,
-  where: Where<Rows['reminders']>,
-  range?: Range<Rows['reminders']>,
-) =>
-  db.remindersWithNames(
-    { ...where, shopId: shop.id, sentAt: null, heldUntil: { notAfter: now } },
-    { orderBy: ['dueAt', 'id'], ...range },
+/** A member's unsent reminders that no upcoming booking holds back, soonest first. */
+export const pendingReminders = ({ db, shop, now }: ShopContext, memberId: string) =>
+  db.reminders.find(
+    { memberId, shopId: shop.id, sentAt: null, heldUntil: { notAfter: now } },
+    { orderBy: ['dueAt', 'id'] },
   );
+
+/** A booking that nobody has marked holds a reminder back for a day more, or it could arrive while the dog is in the bath. */
+export const heldNoLaterThan = (now: Instant) => plusDays(now, -1);

@@ -1,57 +1,48 @@
-import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
-import { plusDays, plusMinutes } from '@/domain/calendar';
-import { reminderSentence } from '@/domain/wording';
-import { describeFault } from '../http/errors';
+import type { FastifyBaseLogger } from 'fastify';
+import { NIL } from 'uuid';
+import { plusDays } from '@/domain/calendar';
+import { dueNews } from '@/domain/messages';
+import { isDaytime } from '@/domain/reminders';
 import type { ServerDeps } from '../server-deps';
-import { deliver, PUSH_BATCH } from './deliver';
+import { offsetsOf } from '../shop/offsets';
+import { afterFailure, claimEnd, deliver, PUSH_BATCH } from './deliver';
+import { heldNoLaterThan } from './refresh';
 
-const RUN_EVERY_MS = 60_000;
-/** How long a reminder waits for a run that died while sending it. */
-const CLAIM_MINUTES = 15;
+/** A reminder this far overdue is left to staff. */
+const STALE_DAYS = 7;
 
-/** Sends every reminder that is due. Any number of runs may overlap, on any number of instances. */
-export async function sendDueReminders({ store, clock, push }: ServerDeps, log: FastifyBaseLogger) {
+/** Sends every reminder that is due, where it is daytime. Any number of runs may overlap, on any number of instances. */
+export async function sendDueReminders(
+  { store, clock, push }: ServerDeps,
+  log: FastifyBaseLogger,
+  stop?: AbortSignal,
+) {
   if (!push) return;
-  const passed = { notAfter: clock() };
-  // A booking that nobody has marked gets a day's grace, or the push could arrive while the dog is in the bath.
+  const now = clock();
   const due = {
     sentAt: null,
-    dueAt: passed,
-    heldUntil: { notAfter: plusDays(clock(), -1) },
-    claimedUntil: passed,
+    dueAt: { gte: plusDays(now, -STALE_DAYS), notAfter: now },
+    heldUntil: { notAfter: heldNoLaterThan(now) },
+    claimedUntil: { notAfter: now },
   };
 
-  for (let after: string | undefined = '00000000-0000-0000-0000-000000000000'; after;) {
+  for (let after: string | undefined = NIL; after && !stop?.aborted;) {
     const batch = await store.remindersToPush(
       { ...due, id: { gt: after } },
       { orderBy: ['id'], limit: PUSH_BATCH },
     );
     await Promise.all(
-      batch.map(async ({ id, sourceId, kind, itemName, pushToken, shopName, petName }) => {
-        const claimedUntil = plusMinutes(clock(), CLAIM_MINUTES);
-        if (!pushToken || !(await store.reminders.update({ ...due, id }, { claimedUntil }))) return;
-        const body = `${reminderSentence(kind, petName)}${itemName ? `: ${itemName}` : ''}.`;
-        const sent = await deliver(push, log, pushToken, { title: shopName, body });
-        await store.reminders.update({ id, sourceId }, { claimedUntil: null, sentAt: sent ? clock() : null });
+      batch.map(async ({ id, sourceId, kind, itemName, failures, pushTokens, shop, petName }) => {
+        if (!isDaytime({ offsets: offsetsOf(shop.timeZone, now) }, clock())) return;
+        if (!(await store.reminders.update({ ...due, id }, { claimedUntil: claimEnd(clock()) }))) return;
+        const message = { title: shop.name, body: dueNews(kind, petName, itemName) };
+        const sent = await Promise.all(pushTokens.map((pushToken) => deliver(push, log, pushToken, message)));
+        await store.reminders.update(
+          { id, sourceId },
+          sent.includes(true) ? { claimedUntil: null, sentAt: clock() } : afterFailure(failures, clock()),
+        );
       }),
     );
     after = batch[PUSH_BATCH - 1]?.id;
   }
-}
-
-export function scheduleReminders(app: FastifyInstance, deps: ServerDeps) {
-  const run = () =>
-    sendDueReminders(deps, app.log).catch((error) =>
-      app.log.error(describeFault(error), 'The reminder run failed'),
-    );
-  let timer: ReturnType<typeof setInterval> | undefined;
-  let latest: Promise<void> | undefined;
-  app.addHook('onListen', async () => {
-    latest = run();
-    timer = setInterval(() => (latest = run()), RUN_EVERY_MS);
-  });
-  app.addHook('onClose', async () => {
-    clearInterval(timer);
-    await latest;
-  });
 }

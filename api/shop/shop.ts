@@ -31,6 +31,7 @@ export const shopFront = (shop: ShopContext['shop']) => ({
 
 export const shopView = (shop: ShopContext['shop'], publicUrl: string, hasSales: boolean): Shop => ({
   hasSales,
+  publicUrl,
   ...shopFront(shop),
   joinUrl: `${publicUrl}/join/${shop.joinToken}`,
 });
@@ -62,6 +63,8 @@ async function insertShop(
     custodyEnabled: records,
     bathIntervalDays: 30,
     petsAtOnce: null,
+    phone: '',
+    address: '',
     ...fields,
     country: fields.country ?? countryOfZone(fields.timeZone),
     id,

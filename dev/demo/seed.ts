@@ -51,6 +51,8 @@ export async function seedDemo(deps: ServerDeps, token: string, type: keyof type
   const shop = await account(shopApi.create, {
     body: {
       name: cast.name,
+      phone: '020 7946 0123',
+      address: '12 Mill Lane, London',
       type,
       hours,
       slotMinutes: 15,

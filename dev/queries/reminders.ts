@@ -1,8 +1,23 @@
-import type { ReminderQueries } from '@/api/reminders/queries';
+import type { DueFilter, ReminderQueries } from '@/api/reminders/queries';
 import { found } from '@/api/shop-context';
 import { plusDays } from '@/domain/calendar';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import { type Arrays, memberOf, petOf } from './arrays';
+
+const dueRows = (db: Arrays, { shopId, dueBefore, heldUntil }: DueFilter) =>
+  db
+    .rows(
+      'reminders',
+      { shopId, sentAt: null, dueAt: { lt: dueBefore }, heldUntil: { notAfter: heldUntil } },
+      { orderBy: ['dueAt', 'id'] },
+    )
+    .map((row) => ({
+      ...row,
+      member: memberOf(db, row),
+      pet: petOf(db, row),
+      tick: db.rows('ticks', { subject: row.sourceId, shopId })[0] ?? null,
+    }))
+    .filter(({ member }) => member.wantsReminders);
 
 export const reminderTwins = (db: Arrays): ReminderQueries => ({
   foodHistory: async (pet) => ({
@@ -22,23 +37,25 @@ export const reminderTwins = (db: Arrays): ReminderQueries => ({
     };
   },
 
-  remindersWithNames: async (where, range) =>
-    db
-      .rows('reminders', where, range)
-      .map((row) => ({ ...row, member: memberOf(db, row), pet: petOf(db, row) })),
+  remindersToSend: async (due, tickedSince, { limit, offset }) =>
+    dueRows(db, due)
+      .filter(({ tick }) => !tick || tick.at >= tickedSince)
+      .slice(offset, offset + limit),
+
+  countUnticked: async (due) => dueRows(db, due).filter(({ tick }) => !tick).length,
 
   remindersToPush: async (where, { limit, ...range }) =>
     db
       .rows('reminders', where, range)
       .map((row) => ({
         ...row,
-        pushToken:
-          db.rows('cards', { memberId: row.memberId, shopId: row.shopId, moved: false })[0]?.pushToken ??
-          null,
-        shopName: found(db.rows('shops', { id: row.shopId })[0], 'Shop').name,
+        pushTokens: db
+          .rows('cards', { memberId: row.memberId, shopId: row.shopId })
+          .flatMap(({ pushToken }) => pushToken ?? []),
+        shop: found(db.rows('shops', { id: row.shopId })[0], 'Shop'),
         petName: petOf(db, row).name,
       }))
-      .filter(({ pushToken }) => pushToken)
+      .filter((row) => row.pushTokens.length > 0 && memberOf(db, row).wantsReminders)
       .slice(0, limit),
 
   async shiftBathReminders(shopId, days) {

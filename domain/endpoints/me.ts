@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { diaryEntry, partyInput } from '../schemas/booking';
 import { service } from '../schemas/catalogue';
 import { byId, day, id, instant, line, listOf, named, ok, priceCents } from '../schemas/fields';
-import { contact, person, stampCard } from '../schemas/member';
+import { choices, contact, person, stampCard } from '../schemas/member';
 import { code, offer } from '../schemas/offer';
 import { permission, permissionInput } from '../schemas/permission';
 import { pet, petChanges, petInput } from '../schemas/pet';
@@ -43,13 +43,22 @@ const cardSummary = z.object({ shop: shopFront, stampCard });
 const wholeCard = cardSummary.extend({
   ...profile.shape,
   permissionLog: z.array(permission).describe('The latest 100 grants and withdrawals, newest first'),
+  ...choices.shape,
+  calendarUrl: z
+    .string()
+    .describe('An iCalendar feed of the bookings and reminders. Add ?only= and the id of one for that alone'),
   petsInCare: z.array(id),
   services: z.array(service),
   bookings: z.array(ownBooking).describe('The upcoming ones'),
   cancelledByShop: z.array(ownBooking),
   reminders: z.array(reminder),
   offers: z
-    .array(offer.extend({ used: z.boolean() }))
+    .array(
+      offer.extend({
+        used: z.boolean(),
+        serviceIds: z.array(id).describe('The services that fit one of its free slots'),
+      }),
+    )
     .describe('The live ones, each with the slots that are still free'),
   codes: z.array(code).describe('The ones that can still be redeemed'),
 });
@@ -125,6 +134,25 @@ export const meApi = {
     summary: 'Stamps, services, bookings, reminders, offers and codes at one shop',
     params: atShop,
     reply: wholeCard,
+  },
+  choose: {
+    method: 'PATCH',
+    path: '/me/shops/:shopId',
+    access: 'member',
+    summary: 'Turn this shop’s reminders or offers on or off',
+    params: atShop,
+    body: choices.partial(),
+    reply: ok,
+  },
+  calendar: {
+    method: 'GET',
+    path: '/calendar/:calendarToken/wagtill.ics',
+    access: 'public',
+    summary: 'The feed behind calendarUrl',
+    params: z.object({ calendarToken: line('Give the calendar’s address', 100) }),
+    query: z.object({ only: id.optional() }),
+    perMinute: LIMITS.publicReadsPerMinute,
+    reply: z.string().describe('text/calendar'),
   },
   leave: {
     method: 'DELETE',

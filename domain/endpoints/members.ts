@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { diaryEntry } from '../schemas/booking';
 import { byId, day, id, instant, line, listOf, named, ok, pageOf, pageQuery } from '../schemas/fields';
-import { member, membership, shopContact, stampAdjustment, stampEntry } from '../schemas/member';
+import { choices, member, membership, shopContact, stampAdjustment, stampEntry } from '../schemas/member';
 import { petChanges, petInput, petInputs, petNotes, shopPet } from '../schemas/pet';
 import { purchase } from '../schemas/purchase';
 import type { Endpoints } from './endpoint';
@@ -74,7 +74,7 @@ export const membersApi = {
     access: 'staff',
     summary: 'Correct this shop’s record of a member',
     params: byId,
-    body: shopContact.partial(),
+    body: shopContact.extend(choices.shape).partial(),
     reply: member,
   },
   remove: {

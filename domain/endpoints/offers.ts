@@ -5,6 +5,17 @@ import { code, codeDigits, offer, offerInput } from '../schemas/offer';
 import type { Endpoints } from './endpoint';
 
 export const offersApi = {
+  reach: {
+    method: 'GET',
+    path: '/offers/reach',
+    access: 'counter',
+    summary: 'Who would see a new offer, and how many slots each recent one filled',
+    reply: z.object({
+      cards: z.int().describe('Members who would see it on their card'),
+      notified: z.int().describe('Phones that would get a notification'),
+      slotsFilled: z.record(z.string(), z.int()).describe('By offer'),
+    }),
+  },
   list: {
     method: 'GET',
     path: '/offers',

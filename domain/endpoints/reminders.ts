@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { diaryEntry } from '../schemas/booking';
 import { id, listOf, pageOf, pageQuery } from '../schemas/fields';
-import { reminder } from '../schemas/reminder';
+import { reminder, tick, tickable } from '../schemas/reminder';
 import type { Endpoints } from './endpoint';
 
 export const remindersApi = {
@@ -17,10 +17,36 @@ export const remindersApi = {
     method: 'GET',
     path: '/reminders/due',
     access: 'counter',
-    summary: 'Unsent reminders due within a week either side of now',
+    summary: 'Reminders that are overdue or due within a week. A ticked one stays until the day ends',
     query: pageQuery.omit({ q: true }),
     reply: pageOf(
-      reminder.extend({ member: diaryEntry.shape.member, pet: z.object({ id, name: z.string() }) }),
+      reminder.extend({
+        ...tickable.shape,
+        member: diaryEntry.shape.member,
+        pet: z.object({ id, name: z.string() }),
+      }),
     ),
+  },
+  tomorrow: {
+    method: 'GET',
+    path: '/reminders/tomorrow',
+    access: 'counter',
+    summary: 'The bookings to remind people of: tomorrow’s, or those of the next day that the shop opens',
+    reply: listOf(diaryEntry.extend(tickable.shape)),
+  },
+  count: {
+    method: 'GET',
+    path: '/reminders/count',
+    access: 'counter',
+    summary: 'How many of each are not ticked',
+    reply: z.object({ due: z.int(), tomorrow: z.int() }),
+  },
+  tick: {
+    method: 'PUT',
+    path: '/reminders/tick',
+    access: 'staff',
+    summary: 'Tick one off, or undo that with null. The first tick stands',
+    body: z.object({ subject: tickable.shape.subject, state: tick.shape.state.nullable() }),
+    reply: tickable,
   },
 } satisfies Endpoints;

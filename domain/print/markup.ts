@@ -1,7 +1,6 @@
 import { create as createQr } from 'qrcode';
+import { escapeHtml } from '../html';
 import { CUT_WIDTH, type Drawing, QR_LEVEL } from './drawing';
-
-const escape = (text: string) => text.replace(/[&<>"']/g, (sign) => `&#${sign.charCodeAt(0)};`);
 
 function qrMarkup({ value, x, y, size }: Drawing['qr']): string {
   const { data, size: modules } = createQr(value, { errorCorrectionLevel: QR_LEVEL }).modules;
@@ -19,7 +18,7 @@ export const toSvg = ({ width, height, cuts, lines, qr }: Drawing, fontUrl: stri
     ...cuts.map((path) => `<path d="${path}" fill="none" stroke="black" stroke-width="${CUT_WIDTH}"/>`),
     ...lines.map(({ text, x, y, size, latin }) => {
       const font = `font-family="${latin ? 'Figtree, ' : ''}sans-serif" font-weight="bold" font-size="${size}"`;
-      return `<text x="${x}" y="${y}" text-anchor="middle" text-rendering="geometricPrecision" ${font}>${escape(text)}</text>`;
+      return `<text x="${x}" y="${y}" text-anchor="middle" text-rendering="geometricPrecision" ${font}>${escapeHtml(text)}</text>`;
     }),
     qrMarkup(qr),
     '</svg>',
@@ -32,5 +31,5 @@ export function toHtml(drawing: Drawing, fontUrl: string, toPaper = false): stri
   const length = (mm: number) => (toPaper ? `${(mm / width) * 100}%` : `${mm}mm`);
   const place = `margin: ${length(margin)} 0 0 ${length(margin)}; width: ${length(drawing.width)}; height: auto`;
   const style = `${page} body { margin: 0 } svg { display: block; ${place} }`;
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escape(drawing.title)}</title><style>${style}</style><body>${toSvg(drawing, fontUrl)}</body></html>`;
+  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(drawing.title)}</title><style>${style}</style><body>${toSvg(drawing, fontUrl)}</body></html>`;
 }

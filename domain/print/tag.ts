@@ -1,3 +1,5 @@
+import type { Shop } from '../schemas/shop';
+import { tagUrl } from '../tag-code';
 import { A4, CUT_WIDTH, type Drawing, fitText } from './drawing';
 
 export const TAG_SIZES = { collar: { width: 30, height: 45 }, label: { width: 62, height: 29 } };
@@ -15,17 +17,25 @@ function collarCuts(): string[] {
 }
 
 /** A long name shrinks and wraps. The QR never gives way. */
-export function drawTag(size: TagSize, pet: { name: string; tagCode: string }, shopName: string): Drawing {
+export function drawTag(
+  size: TagSize,
+  pet: { name: string; tagCode: string },
+  shop: Pick<Shop, 'id' | 'name' | 'phone' | 'publicUrl'>,
+): Drawing {
+  const value = tagUrl(shop, pet.tagCode);
+  const phoneIn = (box: Parameters<typeof fitText>[1], largest: number) =>
+    shop.phone ? fitText(shop.phone, box, largest) : [];
   const common = { title: `${pet.name} tag`, ...TAG_SIZES[size] };
   if (size === 'label') {
     return {
       ...common,
       paper: { ...TAG_SIZES.label, margin: 0 },
       cuts: [],
-      qr: { value: pet.tagCode, x: 4, y: 4, size: 21 },
+      qr: { value, x: 3.5, y: 3.5, size: 22 },
       lines: [
-        ...fitText(pet.name, { x: 29, y: 3.5, width: 30, height: 14.5 }, 8),
-        ...fitText(shopName, { x: 29, y: 18.5, width: 30, height: 7 }, 3.2),
+        ...fitText(pet.name, { x: 29, y: 3, width: 30, height: 12 }, 8),
+        ...fitText(shop.name, { x: 29, y: 15.5, width: 30, height: 5.5 }, 3),
+        ...phoneIn({ x: 29, y: 21, width: 30, height: 5 }, 3.8),
       ],
     };
   }
@@ -33,10 +43,11 @@ export function drawTag(size: TagSize, pet: { name: string; tagCode: string }, s
     ...common,
     paper: A4,
     cuts: collarCuts(),
-    qr: { value: pet.tagCode, x: 6, y: 17.5, size: 18 },
+    qr: { value, x: 5.5, y: 15.4, size: 19 },
     lines: [
-      ...fitText(pet.name, { x: 1.5, y: 6.2, width: 27, height: 7.8 }, 5.4),
-      ...fitText(shopName, { x: 3, y: 38.9, width: 24, height: 4.2 }, 2.5),
+      ...fitText(pet.name, { x: 1.5, y: 5.7, width: 27, height: 7 }, 5.4),
+      ...fitText(shop.name, { x: 2, y: 37, width: 26, height: 3.3 }, 2.4),
+      ...phoneIn({ x: 3, y: 40.2, width: 24, height: 3.5 }, 2.9),
     ],
   };
 }

@@ -14,6 +14,10 @@ export type ContactInput = z.infer<typeof contactInput>;
 /** As a shop keeps it. Only the name is needed. */
 export const shopContact = contact.extend({ phone: optionalPhone });
 
+/** What a member is happy to hear of from one shop. */
+export const choices = z.object({ wantsReminders: z.boolean(), wantsOffers: z.boolean() });
+export type Choices = z.infer<typeof choices>;
+
 export const stampCard = z.object({ count: z.int(), freeEarned: z.int(), freeUsed: z.int() });
 export type StampCard = z.infer<typeof stampCard>;
 
@@ -63,6 +67,7 @@ export const member = shopContact.extend({
   revision: z.int().describe('The shop’s revision when this member last changed'),
   editable: z.boolean().describe('Always true: each shop edits its own record of a member'),
   pets: z.array(shopPet),
+  ...choices.shape,
   ...ledger.shape,
 });
 export type Member = z.infer<typeof member>;

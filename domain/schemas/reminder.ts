@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { changeKey } from './booking';
 import { id, instant } from './fields';
 
 export const REMINDER_KINDS = ['food', 'bath'] as const;
@@ -14,3 +15,19 @@ export const reminder = z.object({
   dueAt: instant,
   sentAt: instant.nullable(),
 });
+
+export const TICK_STATES = ['reminded', 'skipped'] as const;
+
+export const tick = z.object({
+  state: z.enum(TICK_STATES, 'Choose reminded or skipped'),
+  staffId: id,
+  at: instant,
+});
+export type TickMark = z.infer<typeof tick>;
+
+/** Something in To remind. */
+export const tickable = z.object({
+  subject: changeKey.describe('Names it for a tick. A new bag, a new bath or a move gives it another'),
+  tick: tick.nullable(),
+});
+export type Tickable = z.infer<typeof tickable>;

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { day, id, instant, line, named, wholeNumber } from './fields';
+import { day, id, instant, line, named, optionalLine, optionalPhone, wholeNumber } from './fields';
 import { staffInput } from './staff';
 
 export const SHOP_TYPES = ['pet_shop', 'groomer', 'clinic', 'hotel', 'daycare'] as const;
@@ -40,6 +40,8 @@ export type Hours = z.infer<typeof hours>;
 export const shopFields = z.object({
   name: line('Enter the shop’s name'),
   type: z.enum(SHOP_TYPES, 'Choose the type of shop'),
+  phone: optionalPhone,
+  address: optionalLine(LIMITS.addressLength),
   hours,
   slotMinutes: wholeNumber(5, 240),
   petsAtOnce: wholeNumber(1, LIMITS.atOnce).nullable().describe('Across all services. Null is no limit'),
@@ -63,6 +65,8 @@ export const shopFields = z.object({
 
 export const shopInput = shopFields
   .partial({
+    phone: true,
+    address: true,
     country: true,
     petsAtOnce: true,
     clinicalEnabled: true,
@@ -94,6 +98,7 @@ export const shop = shopFields.extend({
   logoUrl: z.string().nullable(),
   joinToken: z.string(),
   joinUrl: z.string(),
+  publicUrl: z.string().describe('Where tags and shared links point'),
   hasSales: z.boolean().describe('Once true, the currency is fixed'),
   offsets: z.array(z.object({ from: instant, minutes: z.number() })),
 });
@@ -103,6 +108,7 @@ export type Shop = z.infer<typeof shop>;
 export const shopFront = shop.omit({
   joinToken: true,
   joinUrl: true,
+  publicUrl: true,
   hasSales: true,
   bathIntervalDays: true,
 });

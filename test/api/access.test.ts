@@ -12,6 +12,7 @@ import { credentialsFor, furnish, inject, nameOf, RULES } from '../support/route
 
 const SHOP_TABLES = [
   'blocks',
+  'ticks',
   'pets',
   'cards',
   'cardRequests',

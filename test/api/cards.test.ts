@@ -53,7 +53,7 @@ test('a known person’s phone learns only two digits, and gets the card once st
   await answer(shop.staff, request);
   expect(await cardOf({ me: clientOf(world.app, request) }, shop)).toMatchObject({
     member: { id: sam.id },
-    pets: sam.pets,
+    pets: [{ id: sam.pets[0].id, tagCode: sam.pets[0].tagCode }],
     stampCard: { count: 7 },
   });
   expect(await world.stranger(joinApi.cardRequest, { params: impostor })).toEqual({ state: 'refused' });

@@ -1,12 +1,16 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { sendOfferPushes } from '@/api/offers/send-pushes';
 import { sendDueReminders } from '@/api/reminders/send-due';
-import { plusDays } from '@/domain/calendar';
+import { plusDays, shiftDay } from '@/domain/calendar';
 import { productsApi } from '@/domain/endpoints/catalogue';
 import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
+import { offersApi } from '@/domain/endpoints/offers';
 import { remindersApi } from '@/domain/endpoints/reminders';
 import { shopApi } from '@/domain/endpoints/shop';
 import { refusal, test } from '../support/api-test';
+import { createWorld } from '../support/world';
 
 const DAY = 24 * 60;
 const dueDates = async (shop, member) => (await shop.reminders(member)).map(({ dueAt }) => dueAt);
@@ -121,12 +125,129 @@ test('a pet that is no longer with its owner gets no reminders or bookings', asy
   expect((await refusal(shop.book(zoe, '13:00'))).code).toBe('pet_gone');
 });
 
-test('"Due this week" gives the phone number', async ({ world, shop, zoe }) => {
+test('nobody drops off To remind until they are reminded, buy, book or are skipped', async ({
+  world,
+  shop,
+  zoe,
+}) => {
   await shop.sell(zoe, shop.food);
+  await shop.sell(zoe, shop.bath);
   const due = async () => (await shop.tablet(remindersApi.due, { query: {} })).items;
+  const mark = (call, { subject }, state) => call(remindersApi.tick, { body: { subject, state } });
   expect(await due()).toEqual([]);
-  world.pass(20 * DAY);
-  expect(await due()).toMatchObject([{ kind: 'food', member: { phone: zoe.phone }, pet: { name: 'Nala' } }]);
+  world.pass(80 * DAY);
+  const [food, bath] = await due();
+  expect([food, bath]).toMatchObject([
+    { itemName: 'Salmon kibble', member: { phone: zoe.phone }, tick: null },
+    { kind: 'bath' },
+  ]);
+
+  await mark(shop.staff, food, 'reminded');
+  await mark(shop.owner, food, 'skipped');
+  await shop.undoSale((await shop.sell(zoe, shop.food)).purchase);
+  expect((await due())[0].tick).toMatchObject({ state: 'reminded', staffId: shop.ben.id });
+  expect((await shop.tablet(remindersApi.count)).due).toBe(1);
+  await mark(shop.owner, food, null);
+  expect((await shop.tablet(remindersApi.count)).due).toBe(2);
+
+  await mark(shop.owner, food, 'skipped');
+  await shop.book(zoe, '10:00', { days: 5 });
+  world.pass(DAY);
+  expect(await due()).toEqual([]);
+});
+
+test('tomorrow’s bookings reach past a closed day, and a move needs a new reminder', async ({
+  shop,
+  zoe,
+}) => {
+  const booking = await shop.book(zoe, '10:00', { days: 2 });
+  const listed = async () => (await shop.tablet(remindersApi.tomorrow)).items;
+  expect(await listed()).toEqual([]);
+  await shop.owner(shopApi.update, { body: { hours: { close: [shiftDay(shop.today(), 1)] } } });
+  await shop.staff(remindersApi.tick, { body: { subject: (await listed())[0].subject, state: 'reminded' } });
+  expect((await shop.tablet(remindersApi.count)).tomorrow).toBe(0);
+  await shop.move(booking, '11:00', 2);
+  expect((await shop.tablet(remindersApi.count)).tomorrow).toBe(1);
+});
+
+test('reminders and offers are turned off separately, on every route out', async ({ world, shop }) => {
+  const [sam, tom] = [await withFoodAndPhone(shop, 'Sam'), await withFoodAndPhone(shop, 'Tom')];
+  const params = { shopId: shop.id };
+  await sam.me(meApi.choose, { params, body: { wantsReminders: false } });
+  await shop.staff(membersApi.update, { params: tom, body: { wantsOffers: false } });
+  world.pass(25 * DAY);
+  await shop.book(sam, '10:00', { days: 1 });
+  await run(world);
+  await shop.publish();
+  await expect
+    .poll(() => world.push.sent)
+    .toMatchObject([
+      { pushToken: 'Tom-phone', title: shop.name },
+      { pushToken: 'Sam-phone', title: `${shop.name}: 20% off` },
+    ]);
+  expect(await shop.tablet(remindersApi.count)).toEqual({ due: 0, tomorrow: 0 });
+  expect(await shop.tablet(offersApi.reach)).toMatchObject({ cards: 1, notified: 1 });
+  expect((await tom.me(meApi.card, { params })).offers).toEqual([]);
+  const { body } = await world.app.inject((await sam.me(meApi.card, { params })).calendarUrl);
+  expect([/Bath for Nala/.test(body), /VALARM|food/.test(body)]).toEqual([true, false]);
+});
+
+test('a push waits for the shop’s daytime, backs off, and is dropped when stale', async ({ world, shop }) => {
+  await withFoodAndPhone(shop, 'Lee');
+  let tries = 0;
+  world.push.before = async (token) => token === 'Lee-phone' && Promise.reject(new Error(`Try ${++tries}`));
+  world.setTime(shop.at('23:00', 25));
+  await run(world);
+  expect(tries).toBe(0);
+  world.setTime(shop.at('09:00', 1));
+  for (let minute = 0; minute < 60; minute++, world.pass(1)) await run(world);
+  expect(tries).toBe(7);
+  world.pass(8 * DAY);
+  await run(world);
+  expect(tries).toBe(7);
+});
+
+test('an offer’s messages stop between batches, and survive a restart', async ({ world, shop, zoe }) => {
+  const card = await world.store.cards.first({ memberId: zoe.id });
+  const phones = Array.from({ length: 250 }, (_, index) => `phone-${index}`);
+  for (const pushToken of phones)
+    await world.store.cards.insert({ ...card, id: randomUUID(), tokenHash: pushToken, pushToken });
+  let closing;
+  world.push.before = async () => {
+    closing ??= world.app.close();
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  };
+  await shop.publish();
+  await expect.poll(() => Boolean(closing)).toBe(true);
+  await closing;
+  expect(world.push.sent).toHaveLength(100);
+
+  const restarted = await createWorld(world.store);
+  await restarted.app.listen({ host: '127.0.0.1', port: 0 });
+  await expect.poll(() => restarted.push.sent.length).toBe(150);
+  await restarted.app.close();
+  expect([...world.push.sent, ...restarted.push.sent].map(({ pushToken }) => pushToken).sort()).toEqual(
+    phones.sort(),
+  );
+});
+
+test('a failed offer message is tried again, but not once the offer has ended', async ({
+  world,
+  shop,
+  zoe,
+}) => {
+  await zoe.me(meApi.setPushToken, { body: { pushToken: 'zoe-phone' } });
+  const waiting = () => world.store.offerPushes.find({ shopId: shop.id });
+  world.push.before = () => Promise.reject(new Error('Down'));
+  const offer = await shop.publish();
+  await expect.poll(waiting).toMatchObject([{ failures: 1 }]);
+  await sendOfferPushes(world.deps, world.app.log);
+  expect(await waiting()).toMatchObject([{ failures: 2 }]);
+  await shop.staff(offersApi.update, { params: offer, body: { status: 'withdrawn' } });
+  world.push.before = async () => undefined;
+  world.pass(5);
+  await sendOfferPushes(world.deps, world.app.log);
+  expect([world.push.sent, await waiting()]).toEqual([[], []]);
 });
 
 test('two reminder runs overlap with a slow sender: one push', async ({ world, shop }) => {

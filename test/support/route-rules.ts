@@ -40,6 +40,7 @@ export async function furnish(world, name) {
     shop,
     member,
     pushToken,
+    calendarToken: (await world.store.cards.first({ memberId: member.id })).calendarToken,
     id: Object.fromEntries(Object.entries(records).map(([kind, { id }]) => [kind, id])),
     code: (await shop.giveCode(member, offer)).code,
     logo: (await shop.owner(shopApi.setLogo, { body: { image } })).logoUrl.split('/').pop(),
@@ -145,6 +146,18 @@ export const RULES = {
     ({ shop }) => ({
       body: { hours: { close: [shop.today()] }, block: { from: shop.at('13:00'), until: shop.at('14:00') } },
     }),
+  ],
+  'GET /offers/reach': ['counter'],
+  'GET /reminders/tomorrow': ['counter'],
+  'GET /reminders/count': ['counter'],
+  'PUT /reminders/tick': ['staff', sending({ subject: 'one', state: 'skipped' })],
+  'PATCH /me/shops/:shopId': [
+    'member',
+    (own) => ({ ...atShop(own), body: { wantsReminders: false, wantsOffers: false } }),
+  ],
+  'GET /calendar/:calendarToken/wagtill.ics': [
+    'public',
+    ({ calendarToken, id }) => ({ params: { calendarToken }, query: { only: id.booking } }),
   ],
   'GET /blocks': ['counter'],
   'POST /blocks': [

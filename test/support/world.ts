@@ -75,6 +75,8 @@ export async function createWorld(store, { running = false, ...options } = {}) {
 export const shopFields = async (fields) => ({
   name: 'Bubbles & Bark',
   type: 'groomer',
+  phone: '020 7946 0123',
+  address: '12 Mill Lane, London',
   hours: everyDay('09:00', '17:00'),
   slotMinutes: 15,
   memberDiscountPct: 10,

@@ -1,15 +1,31 @@
-import { and, desc, eq, getTableColumns, gte, isNotNull, isNull, max, notExists, sql } from 'drizzle-orm';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  getTableColumns,
+  gte,
+  isNotNull,
+  isNull,
+  lt,
+  lte,
+  max,
+  notExists,
+  or,
+  sql,
+} from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import type { BookingStatus } from '@/domain/schemas/booking';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import type { ReminderKind } from '@/domain/schemas/reminder';
-import type { ReminderQueries } from '../../reminders/queries';
+import type { DueFilter, ReminderQueries } from '../../reminders/queries';
 import { found } from '../../shop-context';
 import { cards } from '../schema/cards';
 import { memberships, pets } from '../schema/members';
+import { reminders, ticks } from '../schema/reminders';
 import { services, shops } from '../schema/shops';
-import { bookings, purchases, reminders } from '../schema/trade';
+import { bookings, purchases } from '../schema/trade';
 import { filtered, type Run } from '../statements';
 import { CONTACT, membershipOf, nested, ONE_ROW, param, petOf, prepared } from './helpers';
 
@@ -98,38 +114,64 @@ export function reminderQueries(db: NodePgDatabase, run: Run): ReminderQueries {
       .from(ONE_ROW);
   });
 
+  const isDue = ({ shopId, dueBefore, heldUntil }: DueFilter) =>
+    and(
+      eq(reminders.shopId, shopId),
+      isNull(reminders.sentAt),
+      lt(reminders.dueAt, dueBefore),
+      or(isNull(reminders.heldUntil), lte(reminders.heldUntil, heldUntil)),
+    );
+  const willingMember = and(membershipOf(reminders), sql`${memberships.wantsReminders}`);
+  const itsTick = and(
+    eq(ticks.subject, sql`${reminders.sourceId}::text`),
+    eq(ticks.shopId, reminders.shopId),
+  );
+
   return {
     foodHistory: async (pet) => found((await food(pet))[0], 'History'),
     bathHistory: async (pet) => found((await bath(pet))[0], 'History'),
 
-    remindersWithNames: filtered(run, 'named', reminders, () =>
+    remindersToSend: (due, tickedSince, { limit, offset }) =>
       db
-        .select({ ...getTableColumns(reminders), member: CONTACT, pet: { id: pets.id, name: pets.name } })
+        .select({
+          ...getTableColumns(reminders),
+          member: CONTACT,
+          pet: { id: pets.id, name: pets.name },
+          tick: ticks,
+        })
         .from(reminders)
-        .innerJoin(memberships, membershipOf(reminders))
+        .innerJoin(memberships, willingMember)
         .innerJoin(pets, petOf(reminders))
-        .$dynamic(),
-    ),
+        .leftJoin(ticks, itsTick)
+        .where(and(isDue(due), or(isNull(ticks.at), gte(ticks.at, tickedSince))))
+        .orderBy(reminders.dueAt, reminders.id)
+        .limit(limit)
+        .offset(offset),
+
+    async countUnticked(due) {
+      const [row] = await db
+        .select({ count: count() })
+        .from(reminders)
+        .innerJoin(memberships, willingMember)
+        .leftJoin(ticks, itsTick)
+        .where(and(isDue(due), isNull(ticks.subject)));
+      return row?.count ?? 0;
+    },
 
     remindersToPush: filtered(run, 'to push', reminders, () =>
       db
         .select({
           ...getTableColumns(reminders),
-          pushToken: cards.pushToken,
-          shopName: shops.name,
+          pushTokens: sql<string[]>`array_agg(distinct ${cards.pushToken})`,
+          shop: { name: shops.name, timeZone: shops.timeZone },
           petName: pets.name,
         })
         .from(reminders)
-        .innerJoin(
-          cards,
-          and(
-            eq(cards.memberId, reminders.memberId),
-            eq(cards.shopId, reminders.shopId),
-            isNotNull(cards.pushToken),
-          ),
-        )
+        .innerJoin(memberships, willingMember)
+        .innerJoin(cards, and(membershipOf(cards), isNotNull(cards.pushToken)))
         .innerJoin(shops, eq(shops.id, reminders.shopId))
         .innerJoin(pets, petOf(reminders))
+        .groupBy(reminders.id, shops.id, pets.name)
         .$dynamic(),
     ),
 

@@ -18,12 +18,19 @@ export const cards = pgTable(
     shopId: shopId(),
     memberId: memberId(),
     pushToken: text(),
+    /** Opens the member's calendar feed, and nothing else. */
+    calendarToken: text().notNull(),
     /** A card that moved to another phone stays, so that this one can be told. */
     moved: boolean().notNull(),
     /** What the member has said about themselves while they belong to no shop. */
     ownProfile: jsonb().$type<{ member: Welcome['member']; pets: Pet[] }>(),
   },
-  (t) => [unique('cards_once').on(t.tokenHash, t.shopId), index().on(t.memberId, t.shopId)],
+  (t) => [
+    unique('cards_once').on(t.tokenHash, t.shopId),
+    index().on(t.memberId, t.shopId),
+    index().on(t.shopId),
+    index().on(t.calendarToken),
+  ],
 );
 
 export const phoneLinks = pgTable(

@@ -85,6 +85,8 @@ export const memberships = pgTable(
     email: text().notNull(),
     mergedInto: uuid(),
     erased: boolean().notNull(),
+    wantsReminders: boolean().notNull(),
+    wantsOffers: boolean().notNull(),
     /** These two are `searchColumns`. A migration empties the text to have both worked out again. */
     searchText: text().notNull(),
     phoneKey: text().notNull(),

@@ -50,6 +50,8 @@ export const shops = pgTable(
       .references(() => accounts.id),
     name: text().notNull(),
     type: shopType().notNull(),
+    phone: text().notNull(),
+    address: text().notNull(),
     logoId: uuid(),
     /** Whether the logo is pale on a clear background. Null until it has been looked at. */
     logoIsPale: boolean(),

@@ -11,7 +11,6 @@ import {
   pgTable,
   text,
   unique,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import type { Instant } from '@/domain/calendar';
@@ -183,33 +182,5 @@ export const purchases = pgTable(
     check('purchases_quantity', sql`${t.quantity} = 1 or (${t.quantity} > 1 and ${t.serviceId} is null)`),
     check('purchases_money', sql`least(${t.unitPriceCents}, ${t.totalCents}, ${t.chargedCents}) >= 0`),
     check('purchases_discount', within(t.discountPct, 0, 100)),
-  ],
-);
-
-export const reminders = pgTable(
-  'reminders',
-  {
-    id: primaryId(),
-    shopId: shopId(),
-    memberId: memberId(),
-    petId: uuid().notNull(),
-    kind: reminderKind().notNull(),
-    sourceId: uuid().notNull(),
-    itemName: text(),
-    dueAt: instant().notNull(),
-    heldUntil: instant(),
-    /** Set by the run that is sending it, so that another instance leaves it alone. */
-    claimedUntil: instant(),
-    sentAt: instant(),
-  },
-  (t) => [
-    petKey('reminders', t),
-    unique('reminders_one_per_source').on(t.petId, t.shopId, t.kind, t.sourceId),
-    uniqueIndex('reminders_one_pending')
-      .on(t.memberId, t.shopId, t.petId, t.kind)
-      .where(sql`${t.sentAt} is null`),
-    index()
-      .on(t.shopId, t.dueAt)
-      .where(sql`${t.sentAt} is null`),
   ],
 );
