@@ -66,7 +66,7 @@ export function useMemberSearch(typed: string) {
   const { data: members, error, refetch } = useRoster(everyone);
   const { country } = useCounter().shop;
   const [q, setQ] = useState('');
-  const query = typed.trim().slice(0, LIMITS.nameLength);
+  const query = (typed.includes('/') && readTagCode(typed)) || typed.trim().slice(0, LIMITS.nameLength);
   useEffect(() => {
     const timer = setTimeout(() => setQ(query), 200);
     return () => clearTimeout(timer);

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useCounter } from '@/contexts/counter';
 import { isOfferLive, type ShopToday } from '@/domain/offers';
-import { codeQuery, offersQuery } from '@/repositories/offers';
+import { codeQuery, offersQuery, reachQuery } from '@/repositories/offers';
 import { useClock, useMinute } from './useClock';
 import { useDiary } from './useDiary';
 
@@ -32,3 +32,5 @@ export function useShopToday(): ShopToday | undefined {
 export const useCodeLookup = (digits: string) =>
   useQuery({ ...codeQuery(digits), enabled: digits.length === 4 });
 export type FoundCode = NonNullable<ReturnType<typeof useCodeLookup>['data']>;
+
+export const useOfferReach = () => useQuery(reachQuery).data;

@@ -5,6 +5,7 @@ import { diaryWrites } from '@/repositories/diary';
 import { memberWrites } from '@/repositories/members';
 import { offerWrites } from '@/repositories/offers';
 import { recordWrites } from '@/repositories/records';
+import { reminderWrites } from '@/repositories/reminders';
 import { sendAs } from '@/repositories/server';
 import { shopWrites } from '@/repositories/shop';
 import { staffWrites } from '@/repositories/staff';
@@ -23,3 +24,5 @@ export const useDiaryWrites = () => diaryWrites(useSend());
 export const useOfferWrites = () => offerWrites(useSend());
 export const useMemberWrites = () => memberWrites(useSend());
 export const useRecordWrites = () => recordWrites(useSend());
+
+export const useReminderWrites = () => reminderWrites(useSend());

@@ -6,7 +6,7 @@ import { meApi } from '@/domain/endpoints/me';
 import { indexById, sortBy } from '@/domain/lists';
 import { isRefusal } from '@/domain/refusal';
 import type { HeldCard } from '@/domain/schemas/card';
-import type { ContactInput } from '@/domain/schemas/member';
+import type { Choices, ContactInput } from '@/domain/schemas/member';
 import type { Scope } from '@/domain/schemas/permission';
 import type { PetChanges, PetInput } from '@/domain/schemas/pet';
 import { http } from '@/services/connection';
@@ -80,6 +80,7 @@ export function cardWrites({ token, shop: { id: shopId } }: CardHandle) {
     book: (body: BodyOf<typeof meApi.book>) => send(meApi.book, { params, body }).then(reload),
     cancel: (id: string) => send(meApi.cancel, { params: { id } }).then(reload),
     getCode: (offerId: string) => send(meApi.claim, { params, body: { offerId } }).then(reload),
+    choose: (body: Partial<Choices>) => send(meApi.choose, { params, body }).then(reload),
     leave: () => send(meApi.leave, { params }).then(reload),
   };
 }

@@ -3,7 +3,6 @@ import type { Day } from '@/domain/calendar';
 import type { ReplyOf } from '@/domain/endpoints/endpoint';
 import { membersApi } from '@/domain/endpoints/members';
 import { upsert, withoutId } from '@/domain/lists';
-import type { ContactInput } from '@/domain/schemas/member';
 import type { Pet, PetInput, ShopPet } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
 import { hasTag } from '@/domain/tag-code';
@@ -62,7 +61,7 @@ const cachePet = (saved: ShopPet) =>
 
 export const memberWrites = (send: Send) => ({
   add: (body: BodyOf<typeof membersApi.create>) => send(membersApi.create, { body }).then(cacheMember),
-  update: (id: string, body: Partial<ContactInput>) =>
+  update: (id: string, body: BodyOf<typeof membersApi.update>) =>
     send(membersApi.update, { params: { id }, body }).then(cacheMember),
   remove: (id: string) => send(membersApi.remove, { params: { id } }).then(() => dropMember(id)),
   addPet: (id: string, body: PetInput & { id: string }) =>

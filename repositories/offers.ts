@@ -12,6 +12,8 @@ export const offersQuery = queryOptions({
   queryFn: () => read(offersApi.list).then(itemsOf),
 });
 
+export const reachQuery = queryOptions({ queryKey: ['offer reach'], queryFn: () => read(offersApi.reach) });
+
 /** Read once: after Confirm the code is spent, and a fresh look would call it not valid. */
 export const codeQuery = (digits: string) =>
   queryOptions({

@@ -19,3 +19,6 @@ export const draftStorage = {
 };
 
 export const nameOnHomeScreen = (_name: string, _manifestUrl: string) => undefined as void;
+
+export const openLink = (url: string): Promise<unknown> => Linking.openURL(url);
+import { Linking } from 'react-native';

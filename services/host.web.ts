@@ -47,3 +47,6 @@ export function nameOnHomeScreen(name: string, manifestUrl: string) {
     Object.assign(document.createElement('meta'), { name: 'apple-mobile-web-app-title', content: name }),
   );
 }
+
+/** Hands a link to whichever app opens it, leaving this page where it is. */
+export const openLink = async (url: string): Promise<unknown> => window.open(url, '_self');

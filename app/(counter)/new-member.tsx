@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import { JustJoined } from '@/components/join/JustJoined';
 import { Screen } from '@/components/layout/Screen';
+import { ShareButton } from '@/components/reminders/ShareButton';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
 import { QrCode } from '@/components/ui/QrCode';
 import { Text } from '@/components/ui/Text';
 import { useCounter } from '@/contexts/counter';
+import { joinMessage } from '@/domain/messages';
 import { drawPoster } from '@/domain/print/poster';
 import { usePrinter } from '@/hooks/usePrinter';
 
@@ -22,12 +24,12 @@ export default function NewMember() {
           <Button
             look="plain"
             icon="print-outline"
-            label={failed ? 'Retry printing' : 'Print join poster'}
+            label={failed ? 'Retry printing' : 'Print poster'}
             grow={1}
             onPress={() => run('print', drawPoster(shop))}
           />
+          <ShareButton label="Share link" text={joinMessage(shop)} url={shop.joinUrl} grow={1} />
           <Button
-            look="soft"
             icon="person-add-outline"
             label="Add at the counter"
             grow={1}

@@ -1,50 +1,111 @@
-import { router } from 'expo-router';
+import { useState } from 'react';
 import { Screen } from '@/components/layout/Screen';
 import { ReminderIcon } from '@/components/members/ReminderIcon';
-import { Badge } from '@/components/ui/Badge';
+import { RemindRow } from '@/components/reminders/RemindRow';
+import { Chips, optionsOf } from '@/components/ui/Chips';
+import { PetAvatar } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
-import { ListRow } from '@/components/ui/ListRow';
 import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
-import { dayOf } from '@/domain/calendar';
-import { dotted, nameDay, reminderSentence } from '@/domain/wording';
-import { useDueReminders } from '@/hooks/useReminders';
+import { dayOf, plusDays, shiftDay } from '@/domain/calendar';
+import { dueMessage, visitMessage } from '@/domain/messages';
+import { openingOn } from '@/domain/slots';
+import { dotted, formatDay, nameAge, nameDay, nameMoment, reminderSentence } from '@/domain/wording';
+import { useBookedTomorrow, useDueReminders, useRemindCount } from '@/hooks/useReminders';
 
-export default function DueThisWeek() {
+function DueList() {
   const { shop, today } = useCounter();
   const due = useDueReminders();
   return (
-    <Screen title="Due this week" fixed>
-      <Loaded from={due}>
-        {(reminders) => (
-          <List
-            data={reminders}
-            onEndReached={due.more}
-            renderItem={({ item: { kind, pet, member, dueAt, itemName } }) => (
-              <ListRow
-                title={reminderSentence(kind, pet.name)}
-                detail={dotted(member.phone, member.name, itemName)}
-                lead={<ReminderIcon kind={kind} />}
-                chevron
-                onPress={() => router.push(`/members/${member.id}`)}
-              >
-                <Badge
-                  tone={dayOf(shop, dueAt) <= today ? 'gold' : 'grey'}
-                  icon="time-outline"
-                  label={nameDay(dayOf(shop, dueAt), today)}
-                />
-              </ListRow>
-            )}
-            ListEmptyComponent={
-              <EmptyNotice
-                icon="notifications-outline"
-                title="Nobody is due"
-                body="Pets show up here when their food is running low or a bath is due, with a number to call."
+    <Loaded from={due}>
+      {(items) => (
+        <List
+          data={items}
+          onEndReached={due.more}
+          renderItem={({ item }) => {
+            const day = dayOf(shop, item.dueAt);
+            const lastIn = formatDay(dayOf(shop, plusDays(item.dueAt, -shop.bathIntervalDays)), 'd MMM');
+            return (
+              <RemindRow
+                {...item}
+                title={reminderSentence(item.kind, item.pet.name)}
+                detail={dotted(
+                  item.member.name,
+                  item.kind === 'food' ? item.itemName : `last in on ${lastIn}`,
+                )}
+                lead={<ReminderIcon kind={item.kind} />}
+                when={{
+                  tone: day <= today ? 'gold' : 'grey',
+                  label: nameAge(day, today) ?? nameDay(day, today),
+                }}
+                text={dueMessage(shop, item)}
               />
-            }
-          />
-        )}
-      </Loaded>
+            );
+          }}
+          ListEmptyComponent={
+            <EmptyNotice
+              icon="notifications-outline"
+              title="Nobody is due"
+              body="Pets show up here a week before their food runs low or a bath is due."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+function TomorrowList() {
+  const { shop, today } = useCounter();
+  return (
+    <Loaded from={useBookedTomorrow()}>
+      {(entries) => (
+        <List
+          data={entries}
+          renderItem={({ item }) => (
+            <RemindRow
+              {...item}
+              title={`${item.service.name} for ${item.pet.name}`}
+              detail={item.member.name}
+              lead={<PetAvatar pet={item.pet} />}
+              when={{ tone: 'grey', label: nameMoment(shop, item.startAt, today) }}
+              text={visitMessage(shop, item, today)}
+            />
+          )}
+          ListEmptyComponent={
+            <EmptyNotice
+              icon="calendar-outline"
+              title="Nobody to remind"
+              body="Bookings show up here on the day before."
+            />
+          }
+        />
+      )}
+    </Loaded>
+  );
+}
+
+export default function ToRemind() {
+  const { shop, today } = useCounter();
+  const [list, setList] = useState<'due' | 'tomorrow'>('due');
+  const counts = useRemindCount().data;
+  const next = openingOn(shop.hours, shiftDay(today, 1)).length > 0 ? 'Booked tomorrow' : 'Booked next';
+  return (
+    <Screen
+      title="To remind"
+      fixed
+      actions={
+        <Chips
+          value={list}
+          onChange={setList}
+          options={optionsOf({
+            due: dotted('Due', counts && `${counts.due}`),
+            tomorrow: dotted(next, counts && `${counts.tomorrow}`),
+          })}
+        />
+      }
+    >
+      {list === 'due' ? <DueList /> : <TomorrowList />}
     </Screen>
   );
 }

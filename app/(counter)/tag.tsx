@@ -27,7 +27,8 @@ const FAILURES = { print: 'The tag didn’t print. Check the printer.', share: '
 function TagScreen({ pet }: { pet: Pet }) {
   const { colors, gutter, wide } = useLook();
   const size = usePreferences(({ tagSize }) => tagSize);
-  const drawing = drawTag(size, pet, useCounter().shop.name);
+  const { shop } = useCounter();
+  const drawing = drawTag(size, pet, shop);
   const { run, failed } = usePrinter();
   const problem = failed && FAILURES[failed];
   const buttons = (
@@ -75,7 +76,9 @@ function TagScreen({ pet }: { pet: Pet }) {
               <Notice text={problem} />
             ) : (
               <Text quiet center>
-                Tags are free for members
+                {shop.phone
+                  ? `Whoever finds ${pet.name} can scan this and call the shop.`
+                  : 'Add the shop’s phone in Settings first, so that a finder can call.'}
               </Text>
             )}
             {wide && buttons}

@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { dayOf, timeOf } from '@/domain/calendar';
+import { callLink } from '@/domain/links';
 import { formatMoney } from '@/domain/money';
 import type { Code } from '@/domain/schemas/offer';
-import { dotted, nameDay, nameMoment, nameTime, nameWhen, reminderSentence } from '@/domain/wording';
+import { dotted, nameMoment, nameTime, nameWhen } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
 import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
+import { openLink } from '@/services/host';
 import { radii } from '@/theme/tokens';
-import { ReminderIcon } from '../members/ReminderIcon';
 import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
@@ -16,6 +17,7 @@ import { Column, Row } from '../ui/Flow';
 import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { AddToCalendar } from './CardCalendar';
 
 type Props = { card: OwnCard };
 
@@ -65,9 +67,7 @@ export function CardOffers({ card }: Props) {
                   look="plain"
                   label="Book a slot"
                   grow={1}
-                  onPress={() =>
-                    router.push({ pathname: '/card/book', params: { serviceId: serviceId ?? undefined } })
-                  }
+                  onPress={() => router.push({ pathname: '/card/book', params: { offerId: id } })}
                 />
               )}
               {!code && !used && <Button look="soft" label="Get code" grow={1} onPress={() => getCode(id)} />}
@@ -124,35 +124,28 @@ export function CardBookings({ card }: Props) {
                     movedFrom && `The shop moved this. It was ${nameWhen(shop, movedFrom, dayOf(shop, now))}.`
                   }
                 />
-                {now > cancelUntil ? (
-                  <Text quiet>To cancel now, please call the shop.</Text>
-                ) : (
-                  <Button look="quiet" size="small" label="Cancel booking" onPress={cancel} />
-                )}
+                {now > cancelUntil && <Text quiet>To cancel now, please call the shop.</Text>}
+                <Row gap={8} wrap>
+                  <AddToCalendar card={card} id={id} />
+                  {now <= cancelUntil ? (
+                    <Button look="quiet" size="small" label="Cancel booking" grow={1} onPress={cancel} />
+                  ) : (
+                    shop.phone !== '' && (
+                      <Button
+                        look="quiet"
+                        size="small"
+                        icon="call-outline"
+                        label="Call"
+                        grow={1}
+                        onPress={() => openLink(callLink(shop.phone))}
+                      />
+                    )
+                  )}
+                </Row>
               </>
             }
           />
         );
-      })}
-    </Section>
-  );
-}
-
-export function CardReminders({ card: { shop, reminders, pets } }: Props) {
-  const now = useMinute();
-  if (reminders.length === 0) return null;
-  return (
-    <Section title="Reminders">
-      {reminders.map(({ id, kind, petId, dueAt, itemName }) => {
-        const name = pets.find((pet) => pet.id === petId)?.name ?? 'Your pet';
-        const words =
-          dueAt <= now
-            ? { title: reminderSentence(kind, name), detail: dotted(itemName) }
-            : {
-                title: `${name}’s next ${kind}`,
-                detail: dotted(nameDay(dayOf(shop, dueAt), dayOf(shop, now)), itemName),
-              };
-        return <ListRow key={id} {...words} lead={<ReminderIcon kind={kind} />} />;
       })}
     </Section>
   );

@@ -1,10 +1,13 @@
 import { useCounter } from '@/contexts/counter';
 import { endOf, isLive, isPaid, paidCents } from '@/domain/bookings';
 import { timeOf } from '@/domain/calendar';
+import { visitMessage } from '@/domain/messages';
+import { subjectOfVisit } from '@/domain/reminders';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import { freeOnes } from '@/domain/stamps';
 import { nameMoment } from '@/domain/wording';
 import { useCharge } from '@/hooks/useCharge';
+import { MessageButton } from '../reminders/MessageButton';
 import { StampBadge } from '../stamps/StampBadge';
 import { Badge } from '../ui/Badge';
 import { Card, Fact, Rule } from '../ui/Card';
@@ -15,6 +18,7 @@ export function BookingFacts({ entry }: { entry: DiaryEntry }) {
   const { shop, today, money } = useCounter();
   const due = useCharge(entry);
   const card = due?.member.stampCard;
+  const remindable = entry.status === 'booked' && due?.member.wantsReminders;
 
   const price = isLive(entry) && !isPaid(entry) ? due?.price : undefined;
   return (
@@ -25,7 +29,19 @@ export function BookingFacts({ entry }: { entry: DiaryEntry }) {
       />
       <Fact label="Service" value={entry.service.name} />
       <Fact label="Owner" value={entry.member.name} />
-      <Fact label="Phone" value={entry.member.phone || 'None given'} />
+      {entry.member.phone !== '' && (remindable || entry.status === 'done') ? (
+        <Row spread wrap gap={8}>
+          <MessageButton
+            look="soft"
+            member={entry.member}
+            text={visitMessage(shop, entry, today)}
+            subject={remindable ? subjectOfVisit(entry) : undefined}
+          />
+          <Text kind="label">{entry.member.phone}</Text>
+        </Row>
+      ) : (
+        <Fact label="Phone" value={entry.member.phone || 'None given'} />
+      )}
       {card && (
         <Row spread wrap>
           <Text quiet>Stamps</Text>

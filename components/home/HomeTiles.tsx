@@ -4,6 +4,7 @@ import { lockTill } from '@/contexts/session';
 import { scopesOf } from '@/domain/schemas/permission';
 import { useDiary, useUnseenBookings } from '@/hooks/useDiary';
 import { useOffers } from '@/hooks/useOffers';
+import { useRemindCount } from '@/hooks/useReminders';
 import { useRole } from '@/hooks/useRole';
 import { usePreferences } from '@/services/preferences';
 import { type TileProps, Tiles, tileTo } from '../ui/Tile';
@@ -23,6 +24,8 @@ const TileGrid = memo(function TileGrid({ toCome }: { toCome?: number }) {
   const { shop } = useCounter();
   const unseen = useUnseenBookings().data?.length;
   const live = useOffers().live.length;
+  const counts = useRemindCount().data;
+  const toRemind = counts && counts.due + counts.tomorrow;
   const tiles: TileProps[] = [
     tileTo(
       '/today',
@@ -36,6 +39,13 @@ const TileGrid = memo(function TileGrid({ toCome }: { toCome?: number }) {
     tileTo('/new-member', 'New Member', 'Show the join QR', 'person-add-outline', 'violet'),
     tileTo('/offers', 'Offers', live ? `${live} live now` : 'Fill free slots', 'flash-outline', 'red'),
     tileTo('/members', 'Members', 'Cards and tags', 'people-outline', 'teal'),
+    tileTo(
+      '/remind',
+      'To remind',
+      toRemind ? `${toRemind} waiting` : 'Food and visits',
+      'notifications-outline',
+      'gold',
+    ),
     ...(scopesOf(shop).length > 0 ? [tileTo('/pets', 'Pets', 'Notes and care', 'paw-outline', 'green')] : []),
     {
       title: 'Counter Mode',

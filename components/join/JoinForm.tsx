@@ -28,7 +28,7 @@ export const JoinPitch = ({ shop }: { shop: ShopFront }) => (
     </Banner>
     <Text
       quiet
-    >{`Your contact details and pets go to ${shop.name}, for your bookings, stamps and reminders.`}</Text>
+    >{`Your contact details and pets go to ${shop.name}, for your bookings, stamps and reminders. Whoever scans your pet’s tag sees its name and the shop’s number, and nothing about you.`}</Text>
   </>
 );
 

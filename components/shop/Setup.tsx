@@ -21,11 +21,11 @@ import { DiaryFields } from './DiaryFields';
 import { firstDraft, logoImage, shopDraft, withoutStrayRecords } from './draft';
 import { HoursFields } from './HoursFields';
 import { RegionFields } from './RegionFields';
-import { DiscountFields, IdentityFields, RecordFields, type ShopForm } from './ShopFields';
+import { DiscountFields, IdentityFields, ReachFields, RecordFields, type ShopForm } from './ShopFields';
 
 const TITLES = [
   'Set up your shop',
-  'Time and money',
+  'Where you are',
   'Opening hours',
   'The diary',
   'Member discount',
@@ -88,6 +88,7 @@ export function Setup() {
     >
       {step === 0 && <IdentityFields form={form} />}
       {step === 0 && <RecordFields form={form} />}
+      {step === 1 && <ReachFields form={form} />}
       {step === 1 && <RegionFields form={form} settingUp />}
       {step === 2 && <HoursFields form={form} />}
       {step === 3 && <DiaryFields form={form} />}

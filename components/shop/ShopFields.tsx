@@ -60,6 +60,16 @@ export const IdentityFields = ({ form }: ShopForm) => (
   </Split>
 );
 
+export const ReachFields = ({ form }: ShopForm) => (
+  <Card>
+    <Split shares={[2, 3]}>
+      <Field form={form} name="phone" label="Shop’s phone" inputMode="tel" />
+      <Field form={form} name="address" label="Address" autoCapitalize="words" />
+    </Split>
+    <Text quiet>Members see both on their card. The number goes on every pet tag.</Text>
+  </Card>
+);
+
 export function RecordFields({ form }: ShopForm) {
   const { wide } = useLook();
   if (!keepsRecords(useWatch({ control: form.control, name: 'type' }))) return null;

@@ -13,6 +13,8 @@ export const NEW_LOGO = 'data:image/png;base64,';
 export const firstDraft = (): ShopDraft => ({
   name: '',
   type: 'groomer',
+  phone: '',
+  address: '',
   logoUrl: null,
   hours: {
     weekly: {

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { ProblemContext } from '@/contexts/toast';
@@ -9,6 +9,7 @@ import { radii } from '@/theme/tokens';
 import { Notice } from './Badge';
 import { Button } from './Button';
 import { Card } from './Card';
+import { Row } from './Flow';
 import { HardwareKeys } from './HardwareKeys';
 import { Text } from './Text';
 
@@ -17,9 +18,16 @@ export function Dialog({
   title,
   dismiss = 'Go back',
   problem: given,
+  actions,
   onClose,
   children,
-}: PropsWithChildren<{ problem?: string; title: string; dismiss?: string; onClose(): void }>) {
+}: PropsWithChildren<{
+  problem?: string;
+  title: string;
+  dismiss?: string;
+  actions?: ReactNode;
+  onClose(): void;
+}>) {
   const { colors } = useLook();
   const noReply = useNoReply();
   const [problem, setProblem] = useState<string>();
@@ -43,7 +51,10 @@ export function Dialog({
             </Text>
             <ProblemContext value={setProblem}>{children}</ProblemContext>
             <Notice text={noReply ?? given ?? problem} tone={noReply ? 'gold' : 'red'} />
-            <Button look="quiet" label={dismiss} commits onPress={onClose} />
+            <Row wrap gap={12}>
+              <Button look="quiet" label={dismiss} grow={1} commits onPress={onClose} />
+              {actions}
+            </Row>
           </Card>
           <HardwareKeys />
         </ScrollView>

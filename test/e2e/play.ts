@@ -3,6 +3,8 @@ import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
 import { membersApi } from '@/domain/endpoints/members';
 import { shopApi } from '@/domain/endpoints/shop';
+import { offerUrl } from '@/domain/offers';
+import { tagUrl } from '@/domain/tag-code';
 import { shopFields } from '../support/world';
 import { fill, openCounter, perform, see, tap } from './fixtures';
 
@@ -52,6 +54,14 @@ const STAGES = {
     await shop.addMember('Sam', ['Otto'], '07700 900120');
     await page.goto(shop.joinUrl);
     await fill(page, { 'Your name': 'Sam', Phone: '07700 900120', 'Pet’s name': 'Otto' });
+  },
+  async 'finder’s phone'(page, world) {
+    const shop = await world.openShop();
+    await page.goto(tagUrl(shop, (await shop.addMember('Sam', ['Biscuit'])).pets[0].tagCode));
+  },
+  async 'friend’s phone'(page, world) {
+    const shop = await world.openShop();
+    await page.goto(offerUrl(shop, (await shop.publish()).id));
   },
   async 'long names'(page, world) {
     const shop = await world.openShop({

@@ -13,21 +13,13 @@ export default function Members() {
       title="Members"
       fixed
       actions={
-        <>
-          <Button
-            look="plain"
-            icon="notifications-outline"
-            label="Due this week"
-            onPress={() => router.push('/members/due')}
-          />
-          <Button
-            look="soft"
-            icon="person-add-outline"
-            label="Add a member"
-            iconOnly={!wide}
-            onPress={() => router.push('/members/add')}
-          />
-        </>
+        <Button
+          look="soft"
+          icon="person-add-outline"
+          label="Add a member"
+          iconOnly={!wide}
+          onPress={() => router.push('/members/add')}
+        />
       }
     >
       <MemberFinder

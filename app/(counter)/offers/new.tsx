@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Screen } from '@/components/layout/Screen';
+import { Audience } from '@/components/offers/Audience';
 import { offerDraft, OfferTerms, OfferTimes } from '@/components/offers/OfferFields';
 import { Button } from '@/components/ui/Button';
 import { Missing } from '@/components/ui/States';
@@ -72,7 +73,7 @@ export default function NewOffer() {
       footer={
         <Button
           icon="flash"
-          label="Publish to members"
+          label="Publish"
           disabled={slotTimes.length === 0}
           grow={1}
           commits
@@ -80,6 +81,7 @@ export default function NewOffer() {
         />
       }
     >
+      <Audience />
       {free ? <OfferTimes form={form} free={free} /> : <Missing {...source} />}
     </Screen>
   );

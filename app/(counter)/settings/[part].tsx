@@ -4,10 +4,17 @@ import { DiaryFields } from '@/components/shop/DiaryFields';
 import { HoursFields } from '@/components/shop/HoursFields';
 import { RegionFields } from '@/components/shop/RegionFields';
 import { ShopEditor } from '@/components/shop/ShopEditor';
-import { IdentityFields, ReminderFields } from '@/components/shop/ShopFields';
+import { IdentityFields, ReachFields, ReminderFields, type ShopForm } from '@/components/shop/ShopFields';
+
+const DetailFields = ({ form }: ShopForm) => (
+  <>
+    <IdentityFields form={form} />
+    <ReachFields form={form} />
+  </>
+);
 
 const PARTS = [
-  { name: 'shop', title: 'Shop details', Fields: IdentityFields },
+  { name: 'shop', title: 'Shop details', Fields: DetailFields },
   { name: 'hours', title: 'Opening hours', Fields: HoursFields },
   { name: 'closed', title: 'Closed dates', Fields: ClosedDateFields },
   { name: 'diary', title: 'The diary', Fields: DiaryFields },

@@ -10,19 +10,26 @@ import { PetAvatar } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyNotice } from '@/components/ui/States';
 import { formatMoney, lineTotal } from '@/domain/money';
+import { discountOf, termsOf } from '@/domain/offers';
 import { petsAtHome } from '@/domain/sales';
 import { nameDuration } from '@/domain/wording';
 import { goBack } from '@/hooks/useLeave';
 import type { OwnCard } from '@/hooks/useOwnCard';
 
 function Steps({ card }: { card: OwnCard }) {
-  const { shop, services } = card;
+  const { shop } = card;
+  const { offerId } = useLocalSearchParams<{ offerId?: string }>();
+  // As it was on arrival, so that its last slot going does not change the question.
+  const [offer] = useState(card.offers.find(({ id, serviceIds }) => id === offerId && serviceIds.length > 0));
+  const services = card.services.filter(({ id }) => offer?.serviceIds.includes(id) ?? true);
+  const taken = offer?.used || card.bookings.some((each) => each.offerId === offerId);
+  const { discountPct } = discountOf(shop, termsOf(taken ? null : offer));
   const pets = petsAtHome(card);
   const [petId, setPetId] = useState<string>();
-  const [serviceId, setServiceId] = useState(useLocalSearchParams<{ serviceId?: string }>().serviceId);
+  const [serviceId, setServiceId] = useState(offer?.serviceId);
   const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
   const service = services.find(({ id }) => id === serviceId);
-  const priceOf = (cents: number) => formatMoney(lineTotal(cents, 1, shop.memberDiscountPct), shop.currency);
+  const priceOf = (cents: number) => formatMoney(lineTotal(cents, 1, discountPct), shop.currency);
 
   function question() {
     if (services.length === 0)

@@ -1,16 +1,27 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { CardBookings, CardOffers, CardReminders } from '@/components/card/CardSections';
+import { AboutShop } from '@/components/card/AboutShop';
+import { CardReminders } from '@/components/card/CardCalendar';
+import { CardBookings, CardOffers } from '@/components/card/CardSections';
 import { OtherCards } from '@/components/card/DeadEnd';
 import { WithCard } from '@/components/card/WithCard';
 import { BrandScreen } from '@/components/layout/BrandScreen';
+import { ChoiceTicks } from '@/components/members/ChoiceTicks';
 import { StampPanel } from '@/components/stamps/StampPanel';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flow';
 import { Text } from '@/components/ui/Text';
 import { useWallet } from '@/contexts/wallet';
 import { firstName } from '@/domain/wording';
+import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
 import { useOfflineNotice } from '@/services/connection';
+
+const HappyToGet = ({ card }: { card: OwnCard }) => (
+  <Section title="I’m happy to get">
+    <ChoiceTicks value={card} onChange={useCardWrites(card).choose} />
+  </Section>
+);
 
 export default function MyCard() {
   const { join } = useLocalSearchParams<{ join?: string }>();
@@ -48,6 +59,8 @@ export default function MyCard() {
           <CardOffers card={card} />
           <CardBookings card={card} />
           <CardReminders card={card} />
+          <AboutShop shop={card.shop} />
+          <HappyToGet card={card} />
           <OtherCards from={1} />
           {join && (
             <Button

@@ -17,12 +17,17 @@ type Props = { shop: ShopFront; joinToken: string; held: HeldCard };
 /** The phone has a card from this shop, and goes to it unless that was left or has moved. */
 function Returning(props: Props) {
   const { held, joinToken } = props;
+  const { offerId } = useLocalSearchParams<{ offerId?: string }>();
   const { isSuccess, error, refetch } = useOwnCard(held);
   useEffect(() => {
     if (!isSuccess) return;
     showCard(held);
-    router.replace({ pathname: '/card', params: { join: joinToken } });
-  }, [isSuccess, held, joinToken]);
+    router.replace(
+      offerId
+        ? { pathname: '/card/book', params: { offerId } }
+        : { pathname: '/card', params: { join: joinToken } },
+    );
+  }, [isSuccess, held, joinToken, offerId]);
   // Each poll clears the error for a moment, which would take the form away.
   const [refusal, setRefusal] = useState<string>();
   if (!refusal && error instanceof Refusal && error.status < 500) setRefusal(error.code);

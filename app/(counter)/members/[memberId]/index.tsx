@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
+import { ChoiceTicks } from '@/components/members/ChoiceTicks';
 import { MemberActions } from '@/components/members/MemberActions';
 import { MemberDetails } from '@/components/members/MemberDetails';
 import { PetList } from '@/components/members/PetList';
@@ -7,16 +8,19 @@ import { WithMember } from '@/components/members/WithMember';
 import { StampPanel } from '@/components/stamps/StampPanel';
 import { Notice } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
+import { Section } from '@/components/ui/Card';
 import { Column, Split } from '@/components/ui/Flow';
 import { useLook } from '@/contexts/look';
 import type { Member } from '@/domain/schemas/member';
 import { startSale } from '@/hooks/useBill';
 import { useDuplicates } from '@/hooks/useMembers';
 import { useRole } from '@/hooks/useRole';
+import { useMemberWrites } from '@/hooks/useWrites';
 
 function MemberPage({ member }: { member: Member }) {
   const { wide } = useLook();
   const { me } = useRole();
+  const writes = useMemberWrites();
   const [duplicate] = useDuplicates(member.id);
   const actions = <MemberActions member={member} />;
   return (
@@ -43,6 +47,9 @@ function MemberPage({ member }: { member: Member }) {
           <MemberDetails member={member} />
           {!wide && actions}
           <PetList member={member} />
+          <Section title="Happy to get">
+            <ChoiceTicks value={member} onChange={(changes) => writes.update(member.id, changes)} />
+          </Section>
           {duplicate && me?.role === 'owner' && (
             <Notice tone="blue" icon="git-merge-outline" text={`${duplicate.name} has the same number.`}>
               <Button

@@ -1,0 +1,45 @@
+import { dayOf, shiftDay, WEEKDAYS } from '@/domain/calendar';
+import { callLink } from '@/domain/links';
+import type { ShopFront } from '@/domain/schemas/shop';
+import { openingOn } from '@/domain/slots';
+import { formatDay } from '@/domain/wording';
+import { useMinute } from '@/hooks/useClock';
+import { openLink } from '@/services/host';
+import { Button } from '../ui/Button';
+import { Card, Fact, Section } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+export function AboutShop({ shop }: { shop: ShopFront }) {
+  const today = dayOf(shop, useMinute());
+  const week = WEEKDAYS.map((_, ahead) => shiftDay(today, ahead));
+  return (
+    <Section title="Find us">
+      <Card style={{ gap: 8 }}>
+        {shop.address !== '' && (
+          <Text kind="label" selectable>
+            {shop.address}
+          </Text>
+        )}
+        {week.map((day) => (
+          <Fact
+            key={day}
+            label={day === today ? 'Today' : formatDay(day, 'EEEE')}
+            value={
+              openingOn(shop.hours, day)
+                .map(({ open, close }) => `${open}–${close}`)
+                .join(', ') || 'Closed'
+            }
+          />
+        ))}
+        {shop.phone !== '' && (
+          <Button
+            look="soft"
+            icon="call-outline"
+            label={`Call ${shop.phone}`}
+            onPress={() => openLink(callLink(shop.phone))}
+          />
+        )}
+      </Card>
+    </Section>
+  );
+}
