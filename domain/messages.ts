@@ -1,11 +1,12 @@
-import type { Day, Zoned } from './calendar';
+import type { Day } from './calendar';
+import type { Local } from './formats';
 import type { DiaryEntry } from './schemas/booking';
 import type { Offer } from './schemas/offer';
 import type { ReminderKind } from './schemas/reminder';
 import type { Shop } from './schemas/shop';
 import { firstName, memberPerks, nameWhen, reminderSentence } from './wording';
 
-type Sender = Pick<Shop, 'name'> & Zoned;
+type Sender = Pick<Shop, 'name'> & Local;
 type About = { member: { name: string }; pet: { name: string } };
 
 const from = (shop: Sender, { member }: About, news: string) =>

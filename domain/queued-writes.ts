@@ -4,11 +4,12 @@ import { productsApi } from './endpoints/catalogue';
 import { diaryApi } from './endpoints/diary';
 import { type Call, toCall } from './endpoints/endpoint';
 import { salesApi } from './endpoints/sales';
+import { formatMoney } from './formats';
 import type { Change, OutcomeChange, SaleChange } from './ledger';
-import { formatMoney } from './money';
 import type { Booking, BookingStatus, DiaryEntry } from './schemas/booking';
 import type { Product } from './schemas/catalogue';
 import type { Purchase } from './schemas/purchase';
+import type { Shop } from './schemas/shop';
 import { saleTitle, STATUS_WORDS } from './wording';
 
 /** Who tapped and when. The key is a new UUID, sent as the Idempotency-Key. */
@@ -54,12 +55,16 @@ export const saleCall = ({ purchase, booking }: SaleChange) =>
     },
   });
 
-export function saleWrite(meta: WriteMeta, planned: SaleChange, currency: string): QueuedWrite<SaleChange> {
+export function saleWrite(
+  meta: WriteMeta,
+  planned: SaleChange,
+  shop: Pick<Shop, 'currency' | 'formats'>,
+): QueuedWrite<SaleChange> {
   const purchase = { ...planned.purchase, id: meta.key, staffId: meta.staffId, createdAt: meta.at };
   const change = { ...planned, purchase };
   return {
     ...meta,
-    label: `${saleTitle(purchase)} (${purchase.memberName}), ${formatMoney(purchase.chargedCents, currency)}`,
+    label: `${saleTitle(purchase)} (${purchase.memberName}), ${formatMoney(purchase.chargedCents, shop)}`,
     call: saleCall(change),
     change,
   };

@@ -1,3 +1,8 @@
+import { currencySign, formatMoney, KG_IN_LB } from './formats';
+import { LIMITS } from './limits';
+import { decimalsOf } from './money';
+import type { Formats } from './schemas/shop';
+
 export type Reading = { value: number } | { problem: string };
 
 const THOUSANDS = /^[1-9]\d{0,2}([ .,'])(?:\d{2,3}\1)*\d{3}$/;
@@ -31,4 +36,32 @@ export function readNumber(typed: string, decimals: number): Reading {
   if (significant.length > decimals)
     return { problem: decimals ? `Use at most ${decimals} decimals` : 'Use a whole number' };
   return scaled(whole, significant);
+}
+
+/** Reads a typed price, with or without the shop's own currency sign or code. */
+export function readMoney(typed: string, currency: string): Reading {
+  const text = typed.trim().toUpperCase().replace('￥', '¥');
+  // Only at either end: without its sign, 12€50 would be 1250.
+  // Some devices write A$ where people type $.
+  const own = currencySign(currency).toUpperCase();
+  const signs = [currency, own, own.replace(/^[A-Z]+(?=[$¥])/, '')];
+  const [before = '', after = ''] = [
+    signs.find((sign) => text.startsWith(sign)),
+    signs.find((sign) => text.endsWith(sign)),
+  ];
+  const bare = text.slice(before.length, text.length - after.length);
+  if (/^[$£€¥₹₩]|[$£€¥₹₩]$/.test(bare)) return { problem: `Prices in this shop are in ${currency}` };
+  const reading = readNumber(bare, decimalsOf(currency));
+  if ('value' in reading && reading.value > LIMITS.priceCents)
+    return { problem: `The highest price is ${formatMoney(LIMITS.priceCents, { currency })}` };
+  return reading;
+}
+
+/** Reads a typed weight as kilograms. It is in the shop's unit unless it names the other. */
+export function readWeight(typed: string, usual: Formats['weightUnit']): Reading {
+  const [suffix = '', unit = usual] = /(kg|lb)s?\.?\s*$/i.exec(typed) ?? [];
+  const reading = readNumber(typed.slice(0, typed.length - suffix.length), 3);
+  return 'value' in reading
+    ? { value: Number(((reading.value / 1000) * (unit.toLowerCase() === 'lb' ? KG_IN_LB : 1)).toFixed(4)) }
+    : reading;
 }

@@ -1,7 +1,8 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMonths } from 'date-fns/differenceInMonths';
-import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { type Day, dayOf, type Instant, shiftDay, timeOf, type Zoned } from './calendar';
+import { type Day, dayOf, type Instant, shiftDay } from './calendar';
+import { formatDay, formatTime, type Local } from './formats';
 import type { BookingStatus } from './schemas/booking';
 import type { ServiceKind } from './schemas/catalogue';
 import type { StampCard } from './schemas/member';
@@ -51,15 +52,12 @@ export const firstName = (name: string) =>
 export const nameDuration = (minutes: number) =>
   minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60 || ''}`.trim();
 
-/** "Sat 9 Jan", or any other date-fns pattern. */
-export const formatDay = (day: Day, pattern = 'EEE d MMM') => format(parseISO(day), pattern);
-
 /** "Today", "Tomorrow", "Yesterday", "Sat 9 Jan" or, in another year, "9 Jan 2026". */
-export function nameDay(day: Day, today: Day): string {
+export function nameDay(shop: Local, day: Day, today: Day): string {
   if (day === today) return 'Today';
   if (day === shiftDay(today, 1)) return 'Tomorrow';
   if (day === shiftDay(today, -1)) return 'Yesterday';
-  return day.slice(0, 4) === today.slice(0, 4) ? formatDay(day) : formatDay(day, 'd MMM yyyy');
+  return day.slice(0, 4) === today.slice(0, 4) ? formatDay(shop, day) : formatDay(shop, day, 'd MMM yyyy');
 }
 
 /** "9 days ago", for any day before yesterday. */
@@ -67,24 +65,25 @@ export function nameAge(day: Day, today: Day) {
   const days = differenceInCalendarDays(parseISO(today), parseISO(day));
   return days > 1 ? `${days} days ago` : undefined;
 }
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 /** "Today, 11:30" */
-export const nameMoment = (shop: Zoned, at: Instant, today: Day) =>
-  `${nameDay(dayOf(shop, at), today)}, ${timeOf(shop, at)}`;
+export const nameMoment = (shop: Local, at: Instant, today: Day) =>
+  `${nameDay(shop, dayOf(shop, at), today)}, ${formatTime(shop, at)}`;
 
 /** For the middle of a sentence: "today at 11:30", "on Sat 9 Jan at 11:30". */
-export function nameWhen(shop: Zoned, at: Instant, today: Day) {
-  const day = nameDay(dayOf(shop, at), today);
-  return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${timeOf(shop, at)}`;
+export function nameWhen(shop: Local, at: Instant, today: Day) {
+  const day = nameDay(shop, dayOf(shop, at), today);
+  return `${/\d/.test(day) ? `on ${day}` : day.toLowerCase()} at ${formatTime(shop, at)}`;
 }
 
-export const paysFor = (shop: Zoned, startAt: Instant, today: Day) =>
-  `Pays for the ${dayOf(shop, startAt) === today ? timeOf(shop, startAt) : formatDay(dayOf(shop, startAt))} visit`;
+export const paysFor = (shop: Local, startAt: Instant, today: Day) =>
+  `Pays for the ${dayOf(shop, startAt) === today ? formatTime(shop, startAt) : formatDay(shop, dayOf(shop, startAt))} visit`;
 
 /** "17:00" today, and otherwise "Sun 10 Jan, 17:00". */
-export const nameTime = (shop: Zoned, at: Instant, today: Day) =>
-  dayOf(shop, at) === today ? timeOf(shop, at) : `${formatDay(dayOf(shop, at))}, ${timeOf(shop, at)}`;
+export const nameTime = (shop: Local, at: Instant, today: Day) =>
+  dayOf(shop, at) === today
+    ? formatTime(shop, at)
+    : `${formatDay(shop, dayOf(shop, at))}, ${formatTime(shop, at)}`;
 
 /** "Beagle · 4 years" */
 export function describePet(pet: Pick<Pet, 'species' | 'breed' | 'birthDate'>, today: Day): string {

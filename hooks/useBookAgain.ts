@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import { ask } from '@/contexts/question';
 import { type Day, dayOf, type Instant, shiftDay, timeOf, toMinutes } from '@/domain/calendar';
+import { formatDay, formatTime } from '@/domain/formats';
 import { sortBy } from '@/domain/lists';
 import type { Booking } from '@/domain/schemas/booking';
 import { startsOn } from '@/domain/slots';
-import { formatDay } from '@/domain/wording';
 
 const WEEKS = [4, 6, 8];
 
@@ -25,7 +25,7 @@ export function useBookAgain() {
         Math.abs(toMinutes(timeOf(shop, start)) - minutes),
       );
       return {
-        label: `In ${weeks} weeks · ${formatDay(day)}, ${time ? timeOf(shop, time) : 'closed'}`,
+        label: `In ${weeks} weeks · ${formatDay(shop, day)}, ${time ? formatTime(shop, time) : 'closed'}`,
         value: { day, time },
         look: 'soft' as const,
       };

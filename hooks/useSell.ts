@@ -49,7 +49,7 @@ export function useSell() {
       );
       return answer !== undefined && sellAll(buyer, answered);
     }
-    const writes = plan.map(({ change }) => saleWrite(newWriteMeta(), change, shop.currency));
+    const writes = plan.map(({ change }) => saleWrite(newWriteMeta(), change, shop));
     await queue.add(writes);
     addToBill(
       member.id,

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { AppState } from 'react-native';
 import type { Counter } from '@/contexts/counter';
 import { dayOf } from '@/domain/calendar';
-import { formatMoney } from '@/domain/money';
+import { formatMoney } from '@/domain/formats';
 import type { Shop } from '@/domain/schemas/shop';
 import { productsQuery, servicesQuery } from '@/repositories/catalogue';
 import { regionsQuery, shopQuery } from '@/repositories/shop';
@@ -46,7 +46,7 @@ export function useOpenCounter(shop: Shop) {
         products,
         queue,
         today,
-        money: (cents) => formatMoney(cents, shop.currency),
+        money: (cents) => formatMoney(cents, shop),
       },
     [shop, staff, services, products, queue, today],
   );

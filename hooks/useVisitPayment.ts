@@ -1,7 +1,8 @@
 import { useCounter } from '@/contexts/counter';
 import { ask } from '@/contexts/question';
 import { paidCents, standingPayments } from '@/domain/bookings';
-import { type Day, timeOf } from '@/domain/calendar';
+import type { Day } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { couldPayFor } from '@/domain/sales';
 import type { Booking, DiaryEntry } from '@/domain/schemas/booking';
 import type { Purchase } from '@/domain/schemas/purchase';
@@ -24,7 +25,7 @@ export function useAskAboutWalkIn(day: Day) {
     if (!sale) return null;
     return ask<Purchase | null>({
       title: 'Is this visit already paid?',
-      body: `${saleTitle(sale)} was sold at ${timeOf(shop, sale.createdAt)} for ${money(sale.chargedCents)}, with no booking.`,
+      body: `${saleTitle(sale)} was sold at ${formatTime(shop, sale.createdAt)} for ${money(sale.chargedCents)}, with no booking.`,
       answers: [
         { label: 'Yes, that sale was for it', value: sale, look: 'soft' },
         { label: 'No, it is another visit', value: null, look: 'soft' },

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { BOOK_AHEAD_DAYS, CANCEL_HOURS, cancelUntil, MOST_FUTURE_BOOKINGS } from '@/domain/bookings';
 import { plusDays } from '@/domain/calendar';
+import { formatMoney } from '@/domain/formats';
 import { sumOf } from '@/domain/lists';
-import { formatMoney } from '@/domain/money';
 import { conflict, invalid } from '@/domain/refusal';
 import type { PartyInput } from '@/domain/schemas/booking';
 import { addBooking, type NewBooking } from '../diary/booking';
@@ -51,7 +51,7 @@ export async function bookOwn(
   if (totalCents > shown)
     throw conflict(
       'price_changed',
-      `The price is now ${formatMoney(totalCents, context.shop.currency)}, so nothing was booked.`,
+      `The price is now ${formatMoney(totalCents, context.shop)}, so nothing was booked.`,
     );
   return found(booked[0], 'Booking');
 }

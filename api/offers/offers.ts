@@ -1,4 +1,5 @@
-import { dayOf, type Instant, plusDays, timeOf } from '@/domain/calendar';
+import { dayOf, type Instant, plusDays } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { freeTimesToday, isOfferLive, type ShopToday, termsOf } from '@/domain/offers';
 import { conflict, invalid } from '@/domain/refusal';
 import type { Offer, OfferInput } from '@/domain/schemas/offer';
@@ -44,10 +45,10 @@ async function checked(context: ShopContext, input: OfferInput, held: readonly I
   const slotTimes = [...new Set(input.slotTimes)].sort();
   const free = [...held, ...freeTimesToday(await shopToday(context), serviceId)];
   const gone = slotTimes.find((time) => !free.includes(time));
-  if (gone) throw conflict('slot_taken', `${timeOf(shop, gone)} is not a free time today.`, 'slotTimes');
+  if (gone) throw conflict('slot_taken', `${formatTime(shop, gone)} is not a free time today.`, 'slotTimes');
   const last = slotTimes.at(-1);
   if (last && expiresAt < last)
-    throw invalid('expiresAt', `The offer cannot end before its ${timeOf(shop, last)} slot.`);
+    throw invalid('expiresAt', `The offer cannot end before its ${formatTime(shop, last)} slot.`);
   return { title, discountPct, serviceId, slotTimes, expiresAt };
 }
 

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import type { FastifyBaseLogger } from 'fastify';
 import { NIL } from 'uuid';
-import { type Instant, timeOf } from '@/domain/calendar';
+import type { Instant } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { groupBy, idsOf } from '@/domain/lists';
 import { isOfferLive } from '@/domain/offers';
 import { afterFailure, claimEnd, deliver, PUSH_BATCH } from '../reminders/deliver';
 import type { ServerDeps } from '../server-deps';
-import { offsetsOf } from '../shop/offsets';
+import { localised } from '../shop-context';
 import type { OfferPush } from './queries';
 
 /** What to say now, or nothing if the offer or the member's wish to hear of it has passed. */
 function messageFor({ offer, shop, wanted }: OfferPush, now: Instant) {
   if (!offer || !wanted || !isOfferLive(offer, now)) return undefined;
-  const zoned = { ...shop, offsets: offsetsOf(shop.timeZone, now) };
+  const zoned = localised(shop, now);
   const times = offer.slotTimes
     .filter((time) => time >= now)
-    .map((time) => timeOf(zoned, time))
+    .map((time) => formatTime(zoned, time))
     .join(', ');
   if (!times && offer.slotTimes.length > 0) return undefined;
   return {

@@ -1,4 +1,5 @@
-import { dayOf, timeOf } from '@/domain/calendar';
+import { dayOf } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { isOfferLive, remainingSlots } from '@/domain/offers';
 import { id } from '@/domain/schemas/fields';
 import { nameTime } from '@/domain/wording';
@@ -23,7 +24,7 @@ export async function offerPage({ store, clock }: ServerDeps, joinToken: string,
     shared.title,
     `${shared.discountPct}% off ${what} at ${shop.name}, until ${nameTime(shop, shared.expiresAt, dayOf(shop, now))}.`,
     markup`<section><h2>${slots.length > 0 ? 'Free today' : 'Every slot has gone'}</h2>
-${slots.length > 0 && markup`<ul>${slots.map((time) => markup`<li>${timeOf(shop, time)}</li>`)}</ul>`}
+${slots.length > 0 && markup`<ul>${slots.map((time) => markup`<li>${formatTime(shop, time)}</li>`)}</ul>`}
 <a class="main" href="/join/${joinToken}?offerId=${offerId}">${slots.length > 0 ? 'Book a slot' : 'Book another time'}</a>
 <p>It is for members. Not one yet? Joining is free, and takes a minute.</p></section>${shopSection(shop)}`,
   );

@@ -2,6 +2,7 @@ import { tzOffset } from '@date-fns/tz';
 import { getAllCountries, getCountry, getCountryForTimezone } from 'countries-and-timezones';
 import type { Instant } from '@/domain/calendar';
 import { groupBy, sortBy } from '@/domain/lists';
+import { formatsOf } from './country-formats';
 import { isTimeZone } from './offsets';
 
 export const countryOfZone = (timeZone: string): string | null => getCountryForTimezone(timeZone)?.id ?? null;
@@ -35,6 +36,7 @@ function listRegions(year: number) {
     code: id,
     name: countryNames.of(id) ?? id,
     zones: zonesOf(timezones, year),
+    formats: formatsOf({ country: id }),
   }));
   return {
     countries,

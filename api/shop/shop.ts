@@ -63,6 +63,8 @@ async function insertShop(
     custodyEnabled: records,
     bathIntervalDays: 30,
     petsAtOnce: null,
+    clock: null,
+    weightUnit: null,
     phone: '',
     address: '',
     ...fields,

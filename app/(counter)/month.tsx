@@ -8,7 +8,7 @@ import { useCounter } from '@/contexts/counter';
 import { useOfflineNotice } from '@/services/connection';
 
 export default function DiaryMonth() {
-  const { today } = useCounter();
+  const { shop, today } = useCounter();
   const day = useShownDay();
   const offline = useOfflineNotice();
   return (
@@ -22,6 +22,7 @@ export default function DiaryMonth() {
         text={offline && `${offline} to show how full each day is now.`}
       />
       <MonthGrid
+        shop={shop}
         today={today}
         start={day}
         chosen={[day]}

@@ -8,9 +8,10 @@ import { List } from '@/components/ui/List';
 import { EmptyNotice, Loaded } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { dayOf, plusDays, shiftDay } from '@/domain/calendar';
+import { formatDay } from '@/domain/formats';
 import { dueMessage, visitMessage } from '@/domain/messages';
 import { openingOn } from '@/domain/slots';
-import { dotted, formatDay, nameAge, nameDay, nameMoment, reminderSentence } from '@/domain/wording';
+import { dotted, nameAge, nameDay, nameMoment, reminderSentence } from '@/domain/wording';
 import { useBookedTomorrow, useDueReminders, useRemindCount } from '@/hooks/useReminders';
 
 function DueList() {
@@ -24,7 +25,11 @@ function DueList() {
           onEndReached={due.more}
           renderItem={({ item }) => {
             const day = dayOf(shop, item.dueAt);
-            const lastIn = formatDay(dayOf(shop, plusDays(item.dueAt, -shop.bathIntervalDays)), 'd MMM');
+            const lastIn = formatDay(
+              shop,
+              dayOf(shop, plusDays(item.dueAt, -shop.bathIntervalDays)),
+              'd MMM',
+            );
             return (
               <RemindRow
                 {...item}
@@ -36,7 +41,7 @@ function DueList() {
                 lead={<ReminderIcon kind={item.kind} />}
                 when={{
                   tone: day <= today ? 'gold' : 'grey',
-                  label: nameAge(day, today) ?? nameDay(day, today),
+                  label: nameAge(day, today) ?? nameDay(shop, day, today),
                 }}
                 text={dueMessage(shop, item)}
               />

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { takeTill } from '@/contexts/session';
-import { formatDay } from '@/domain/wording';
+import { formatDay } from '@/domain/formats';
 import { PIN_TITLES } from '@/hooks/useRole';
 import { SignInLayout } from '../layout/SignInLayout';
 import { Button } from '../ui/Button';
@@ -14,7 +14,7 @@ export function StaffPin() {
   const [forgot, setForgot] = useState(false);
   if (forgot) return <ForgotPin onBack={() => setForgot(false)} />;
   return (
-    <SignInLayout name={shop.name} logoUrl={shop.logoUrl} motto={formatDay(today, 'EEEE d MMMM')}>
+    <SignInLayout name={shop.name} logoUrl={shop.logoUrl} motto={formatDay(shop, today, 'EEEE d MMMM')}>
       <Text kind="title" role="heading" aria-level={1} center>
         {PIN_TITLES.staff}
       </Text>

@@ -1,8 +1,8 @@
-import { dayOf, shiftDay, WEEKDAYS } from '@/domain/calendar';
+import { dayOf, shiftDay, toMinutes, WEEKDAYS } from '@/domain/calendar';
+import { formatDay, formatMinutes } from '@/domain/formats';
 import { callLink } from '@/domain/links';
 import type { ShopFront } from '@/domain/schemas/shop';
 import { openingOn } from '@/domain/slots';
-import { formatDay } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
 import { openLink } from '@/services/host';
 import { Button } from '../ui/Button';
@@ -23,10 +23,12 @@ export function AboutShop({ shop }: { shop: ShopFront }) {
         {week.map((day) => (
           <Fact
             key={day}
-            label={day === today ? 'Today' : formatDay(day, 'EEEE')}
+            label={day === today ? 'Today' : formatDay(shop, day, 'EEEE')}
             value={
               openingOn(shop.hours, day)
-                .map(({ open, close }) => `${open}–${close}`)
+                .map(({ open, close }) =>
+                  [open, close].map((time) => formatMinutes(shop, toMinutes(time))).join('–'),
+                )
                 .join(', ') || 'Closed'
             }
           />

@@ -60,7 +60,7 @@ export function CardReminders({ card }: { card: OwnCard }) {
             ? { title: reminderSentence(kind, name), detail: dotted(itemName) }
             : {
                 title: `${name}’s next ${kind}`,
-                detail: dotted(nameDay(dayOf(shop, dueAt), dayOf(shop, now)), itemName),
+                detail: dotted(nameDay(shop, dayOf(shop, dueAt), dayOf(shop, now)), itemName),
               };
         return (
           <ListRow

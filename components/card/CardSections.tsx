@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
-import { dayOf, timeOf } from '@/domain/calendar';
+import { dayOf } from '@/domain/calendar';
+import { formatMoney, formatTime } from '@/domain/formats';
 import { callLink } from '@/domain/links';
-import { formatMoney } from '@/domain/money';
 import type { Code } from '@/domain/schemas/offer';
 import { dotted, nameMoment, nameTime, nameWhen } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
@@ -58,7 +58,7 @@ export function CardOffers({ card }: Props) {
             </Row>
             <Text
               quiet
-            >{`${service}, until ${nameTime(shop, expiresAt, today)}. ${slotTimes.length ? `Slots at ${slotTimes.map((time) => timeOf(shop, time)).join(', ')}.` : 'No slots left.'}`}</Text>
+            >{`${service}, until ${nameTime(shop, expiresAt, today)}. ${slotTimes.length ? `Slots at ${slotTimes.map((time) => formatTime(shop, time)).join(', ')}.` : 'No slots left.'}`}</Text>
             {code && <Digits code={code} />}
             {used && <Text kind="label">You have used this offer’s code.</Text>}
             <Row gap={8}>
@@ -111,7 +111,7 @@ export function CardBookings({ card }: Props) {
             title={when}
             detail={dotted(
               what,
-              `${paid ? 'Paid ' : ''}${formatMoney(totalCents, shop.currency)}`,
+              `${paid ? 'Paid ' : ''}${formatMoney(totalCents, shop)}`,
               offerPct !== null && `${offerPct}% off`,
             )}
             lead={<PetAvatar pet={pet} />}

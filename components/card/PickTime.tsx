@@ -3,14 +3,14 @@ import { useController } from 'react-hook-form';
 import { ask } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
 import { BOOK_AHEAD_DAYS, CANCEL_HOURS, cancelUntil } from '@/domain/bookings';
-import { type Day, dayOf, shiftDay, timeOf } from '@/domain/calendar';
+import { type Day, dayOf, shiftDay } from '@/domain/calendar';
+import { formatDay, formatMoney, formatTime } from '@/domain/formats';
 import { withoutId } from '@/domain/lists';
-import { formatMoney } from '@/domain/money';
 import { petsAtHome } from '@/domain/sales';
 import type { Service } from '@/domain/schemas/catalogue';
 import type { Pet } from '@/domain/schemas/pet';
 import { nextOpenDay, openingOn } from '@/domain/slots';
-import { dotted, formatDay, nameDay, nameMoment } from '@/domain/wording';
+import { dotted, nameDay, nameMoment } from '@/domain/wording';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useMinute } from '@/hooks/useClock';
 import { goBack, useLeave } from '@/hooks/useLeave';
@@ -98,7 +98,7 @@ export function PickTime({
         <Button
           label={
             slot
-              ? `Book ${[...new Set(slot.starts)].map((start) => timeOf(shop, start)).join(' and ')} for ${formatMoney(slot.totalCents, shop.currency)}`
+              ? `Book ${[...new Set(slot.starts)].map((start) => formatTime(shop, start)).join(' and ')} for ${formatMoney(slot.totalCents, shop)}`
               : 'Choose a time'
           }
           disabled={!slot}
@@ -126,7 +126,7 @@ export function PickTime({
         <Button
           look="soft"
           icon="calendar-outline"
-          label={dotted(...new Set([nameDay(day, today), formatDay(day)]))}
+          label={dotted(...new Set([nameDay(shop, day, today), formatDay(shop, day)]))}
           grow={1}
           onPress={() => setCalendar(!calendar)}
         />
@@ -141,6 +141,7 @@ export function PickTime({
       </Row>
       {calendar && (
         <MonthGrid
+          shop={shop}
           today={today}
           start={day}
           chosen={[day]}
@@ -162,7 +163,7 @@ export function PickTime({
                 <Chip
                   key={startAt}
                   tight
-                  label={timeOf(shop, startAt)}
+                  label={formatTime(shop, startAt)}
                   note={offerPct ? `${offerPct}% off` : undefined}
                   chosen={startAt === picked}
                   onPress={() => setPicked(startAt)}

@@ -1,7 +1,8 @@
 import type { Path } from 'react-hook-form';
 import { useCounter } from '@/contexts/counter';
-import { currencySign, readMoney } from '@/domain/money';
+import { currencySign } from '@/domain/formats';
 import { typedNumber } from '@/domain/schemas/fields';
+import { readMoney } from '@/domain/typed-number';
 import { Field, type InForm } from '../ui/Field';
 import type { TextBoxProps } from '../ui/TextBox';
 

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { useCounter } from '@/contexts/counter';
-import { timeOf } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { remainingSlots } from '@/domain/offers';
 import type { Offer } from '@/domain/schemas/offer';
 import { useOffers, useShopToday } from '@/hooks/useOffers';
@@ -57,7 +57,7 @@ export function Headline() {
               }}
             >
               <Text kind="heading" color={brand.white}>
-                {timeOf(shop, time)}
+                {formatTime(shop, time)}
               </Text>
             </View>
           ))}

@@ -1,6 +1,6 @@
 import { useCounter } from '@/contexts/counter';
 import { endOf, isLive, isPaid, paidCents } from '@/domain/bookings';
-import { timeOf } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { visitMessage } from '@/domain/messages';
 import { subjectOfVisit } from '@/domain/reminders';
 import type { DiaryEntry } from '@/domain/schemas/booking';
@@ -25,7 +25,7 @@ export function BookingFacts({ entry }: { entry: DiaryEntry }) {
     <Card grow style={{ justifyContent: 'space-around' }}>
       <Fact
         label="When"
-        value={`${nameMoment(shop, entry.startAt, today)} to ${timeOf(shop, endOf(entry))}`}
+        value={`${nameMoment(shop, entry.startAt, today)} to ${formatTime(shop, endOf(entry))}`}
       />
       <Fact label="Service" value={entry.service.name} />
       <Fact label="Owner" value={entry.member.name} />

@@ -2,8 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { type Day, shiftDay } from '@/domain/calendar';
+import { formatDay } from '@/domain/formats';
 import { day as realDay } from '@/domain/schemas/fields';
-import { formatDay } from '@/domain/wording';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flow';
 import { Text } from '../ui/Text';
@@ -19,7 +19,7 @@ export const showDiary = (day: Day, today: Day) =>
   router.dismissTo({ pathname: '/today', params: { day: day === today ? '' : day } });
 
 export function DayArrows({ last, onDatePress }: { last?: Day; onDatePress?(): void }) {
-  const { today } = useCounter();
+  const { shop, today } = useCounter();
   const { narrow } = useLook();
   const day = useShownDay();
   const show = (wanted: Day) => router.setParams({ day: wanted === today ? '' : wanted });
@@ -40,14 +40,14 @@ export function DayArrows({ last, onDatePress }: { last?: Day; onDatePress?(): v
           <Button
             look="plain"
             icon="calendar-outline"
-            label={formatDay(day, narrow ? 'd MMM' : undefined)}
+            label={formatDay(shop, day, narrow ? 'd MMM' : undefined)}
             style={!narrow && { width: 236 }}
             commits
             onPress={onDatePress}
           />
         ) : (
           <Text kind="button" center style={{ minWidth: narrow ? 120 : 140 }}>
-            {formatDay(day, narrow ? 'd MMM' : undefined)}
+            {formatDay(shop, day, narrow ? 'd MMM' : undefined)}
           </Text>
         )}
         <Button

@@ -4,8 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { isPaid, paidCents } from '@/domain/bookings';
-import { dayOf, type Instant, timeOf, type Zoned } from '@/domain/calendar';
+import { dayOf, type Instant, type Zoned } from '@/domain/calendar';
 import { isSame } from '@/domain/changes';
+import { formatTime, type Local } from '@/domain/formats';
 import { sumOf } from '@/domain/lists';
 import { priceOf } from '@/domain/pricing';
 import type { Block, Booking, DiaryEntry } from '@/domain/schemas/booking';
@@ -22,7 +23,7 @@ import { Text } from '../ui/Text';
 import { ChargeButton } from './ChargeButton';
 import { OutcomeBadge } from './OutcomeBadge';
 
-export const TIME_WIDTH = 96;
+export const timeWidth = ({ formats }: Local) => (formats.clock === 12 ? 146 : 96);
 
 export const openBooking = (shop: Zoned, { id, startAt }: Pick<Booking, 'id' | 'startAt'>) =>
   router.push({ pathname: '/booking/[id]', params: { id, day: dayOf(shop, startAt) } });
@@ -32,8 +33,8 @@ export function AtTime({ at, children }: PropsWithChildren<{ at: Instant }>) {
   return (
     <Row gap={12}>
       {!useLook().narrow && (
-        <Text kind="heading" allowFontScaling={false} style={{ width: TIME_WIDTH }}>
-          {timeOf(shop, at)}
+        <Text kind="heading" allowFontScaling={false} style={{ width: timeWidth(shop) }}>
+          {formatTime(shop, at)}
         </Text>
       )}
       <Fill>{children}</Fill>
@@ -48,7 +49,7 @@ export function useRowLayout(pendingIds: Set<unknown>, blocks: readonly Block[])
   const toCheck = useChecks().data;
   const unseen = useUnseenBookings().data;
   // What is left beside the time, the avatar, the names and the status.
-  const room = useWindowDimensions().width - TIME_WIDTH - (wide ? 680 : 430);
+  const room = useWindowDimensions().width - timeWidth(shop) - (wide ? 680 : 430);
 
   return (entry: DiaryEntry) => {
     const booked = entry.status === 'booked';
@@ -96,7 +97,7 @@ export const DiaryRow = memo(
     return (
       <AtTime at={entry.startAt}>
         <ListRow
-          title={narrow ? `${timeOf(shop, entry.startAt)} ${entry.pet.name}` : entry.pet.name}
+          title={narrow ? `${formatTime(shop, entry.startAt)} ${entry.pet.name}` : entry.pet.name}
           detail={dotted(entry.service.name, entry.member.name)}
           lead={wide && <PetAvatar pet={entry.pet} />}
           below={

@@ -4,9 +4,10 @@ import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { isLive, isPaid, movesOf } from '@/domain/bookings';
 import { dayOf } from '@/domain/calendar';
+import { formatDay } from '@/domain/formats';
 import { petsAtHome } from '@/domain/sales';
 import type { BookingStatus, DiaryEntry } from '@/domain/schemas/booking';
-import { dotted, firstName, formatDay, nameTime, STATUS_WORDS } from '@/domain/wording';
+import { dotted, firstName, nameTime, STATUS_WORDS } from '@/domain/wording';
 import { useBookAgain } from '@/hooks/useBookAgain';
 import { useClock } from '@/hooks/useClock';
 import { useMarkBooking, wasChangedHere } from '@/hooks/useDiary';
@@ -85,7 +86,7 @@ export function OutcomeButtons({ entry }: { entry: DiaryEntry }) {
       early &&
       !(await confirm(
         'This booking isn’t today',
-        `It is for ${formatDay(day)}.`,
+        `It is for ${formatDay(shop, day)}.`,
         `Mark it ${STATUS_WORDS[status]} anyway`,
       ))
     )

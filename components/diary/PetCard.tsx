@@ -2,9 +2,10 @@ import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { dayOf } from '@/domain/calendar';
+import { formatDay } from '@/domain/formats';
 import type { DiaryEntry } from '@/domain/schemas/booking';
 import type { Pet, ShopPet } from '@/domain/schemas/pet';
-import { describePet, formatDay } from '@/domain/wording';
+import { describePet } from '@/domain/wording';
 import { useLastVisit } from '@/hooks/useDiary';
 import { Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -35,7 +36,7 @@ export function PetCard({ entry, pet }: { entry: DiaryEntry; pet?: ShopPet }) {
       <Row spread wrap={narrow}>
         <Text quiet>
           {last
-            ? `Last in on ${formatDay(dayOf(shop, last.at), 'd MMM')}: ${last.serviceName}`
+            ? `Last in on ${formatDay(shop, dayOf(shop, last.at), 'd MMM')}: ${last.serviceName}`
             : last === null && 'No earlier visit'}
         </Text>
         {pet && <Button look="quiet" icon="create-outline" label="Notes" onPress={() => editPetNotes(pet)} />}

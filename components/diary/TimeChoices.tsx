@@ -1,8 +1,9 @@
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { ask } from '@/contexts/question';
-import { type Instant, timeOf } from '@/domain/calendar';
+import type { Instant } from '@/domain/calendar';
 import { partySlotsOn } from '@/domain/capacity';
+import { formatTime } from '@/domain/formats';
 import { Chip } from '../ui/Chips';
 import { Grid } from '../ui/Flow';
 import { EmptyNotice } from '../ui/States';
@@ -25,7 +26,11 @@ export function TimeChoices({ choices, picked, offerPctAt, onPick }: Props) {
   if (choices.length === 0)
     return <EmptyNotice icon="time-outline" title="No times that day" body="Try another day." />;
   return (
-    <Grid role="radiogroup" gap={8} columns={narrow ? 3 : wide ? 4 : 6}>
+    <Grid
+      role="radiogroup"
+      gap={8}
+      columns={(narrow ? 3 : wide ? 4 : 6) - (shop.formats.clock === 12 ? 1 : 0)}
+    >
       {choices.map((slots) => {
         const [{ startAt, used, limit }] = slots;
         const [obstacle] = slots.flatMap(({ state }) => (state === 'free' ? [] : [OBSTACLES[state]]));
@@ -34,7 +39,7 @@ export function TimeChoices({ choices, picked, offerPctAt, onPick }: Props) {
           <Chip
             key={startAt}
             tight
-            label={timeOf(shop, startAt)}
+            label={formatTime(shop, startAt)}
             note={obstacle ?? `${used} of ${limit}${offerPct ? `\n${offerPct}% off` : ''}`}
             noteTone={obstacle ? 'gold' : offerPct ? 'violet' : 'grey'}
             chosen={startAt === picked}

@@ -10,7 +10,7 @@ import { Row } from '../ui/Flow';
 import { List, LIST_GAP } from '../ui/List';
 import { Text } from '../ui/Text';
 import { BlockRow, BlockTimeButton } from './Blocks';
-import { DiaryRow, TIME_WIDTH, useRowLayout } from './DiaryRow';
+import { DiaryRow, timeWidth, useRowLayout } from './DiaryRow';
 
 // Rows' usual heights, so that the day can open at the present without drawing the morning first.
 const HEIGHTS = { now: 32, row: 98, badges: 56, button: 80 };
@@ -19,7 +19,7 @@ function NowLine() {
   const { ink } = useLook().colors.blue;
   return (
     <Row gap={12} style={{ height: HEIGHTS.now }}>
-      <Text kind="label" color={ink} style={{ width: TIME_WIDTH }}>
+      <Text kind="label" color={ink} style={{ width: timeWidth(useCounter().shop) }}>
         Now
       </Text>
       <View style={{ flex: 1, height: 3, borderRadius: 2, backgroundColor: ink }} />

@@ -4,8 +4,9 @@ import { useController } from 'react-hook-form';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { isPaid } from '@/domain/bookings';
-import { type Day, dayOf, type Instant, later, plusMinutes, timeOf } from '@/domain/calendar';
+import { type Day, dayOf, type Instant, later, plusMinutes } from '@/domain/calendar';
 import { partySlotsOn, type Wish } from '@/domain/capacity';
+import { formatDay, formatTime } from '@/domain/formats';
 import { withoutId } from '@/domain/lists';
 import { offerAt } from '@/domain/offers';
 import { attachWrite } from '@/domain/queued-writes';
@@ -14,7 +15,7 @@ import type { Booking, BookingInput } from '@/domain/schemas/booking';
 import type { Member } from '@/domain/schemas/member';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { nextOpenDay, openingOn } from '@/domain/slots';
-import { formatDay, nameDay, nameMoment, nameWhen } from '@/domain/wording';
+import { nameDay, nameMoment, nameWhen } from '@/domain/wording';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useMinute } from '@/hooks/useClock';
 import { useDiary } from '@/hooks/useDiary';
@@ -123,11 +124,11 @@ export function WhenScreen({ title, member, first, start = {}, moving, onBack, o
   }
 
   const nameVisit = ({ petId, startAt }: Visit) =>
-    `${member.pets.find(({ id }) => id === petId)?.name} at ${timeOf(shop, startAt)}`;
+    `${member.pets.find(({ id }) => id === petId)?.name} at ${formatTime(shop, startAt)}`;
   const when =
     chosen &&
     (others.length > 0
-      ? `${nameDay(day, today)}: ${visits.map(nameVisit).join(', ')}`
+      ? `${nameDay(shop, day, today)}: ${visits.map(nameVisit).join(', ')}`
       : nameMoment(shop, time.value, today));
   return (
     <Screen
@@ -159,6 +160,7 @@ export function WhenScreen({ title, member, first, start = {}, moving, onBack, o
             />
           )}
           <MonthGrid
+            shop={shop}
             today={today}
             start={day}
             chosen={[day]}
@@ -168,7 +170,7 @@ export function WhenScreen({ title, member, first, start = {}, moving, onBack, o
         </Column>
         <Column grow gap={12}>
           <Text kind="heading" role="heading" aria-level={2}>
-            {formatDay(day, 'EEEE d MMMM')}
+            {formatDay(shop, day, 'EEEE d MMMM')}
           </Text>
           <Loaded key={day} from={diary}>
             {() => (

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { timeOf } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { takings } from '@/domain/sales';
 import { useMinute } from '@/hooks/useClock';
 import { useDiary } from '@/hooks/useDiary';
@@ -42,7 +43,7 @@ export function DayBanner({ name }: { name: string }) {
             value={`Good ${time < '12:00' ? 'morning' : time < '18:00' ? 'afternoon' : 'evening'}, ${name}`}
             caption={
               next
-                ? `Next: ${next.pet.name} at ${timeOf(shop, next.startAt)}, ${next.service.name}`
+                ? `Next: ${next.pet.name} at ${formatTime(shop, next.startAt)}, ${next.service.name}`
                 : diary
                   ? `No ${bookings.length ? 'more ' : ''}bookings today`
                   : 'Today’s diary has not loaded'

@@ -62,7 +62,7 @@ export function JoinForm({ shop, joinToken }: { shop: ShopFront; joinToken: stri
       </Card>
       {pets.fields.map(({ id }, index) => (
         <Card key={id}>
-          <PetFields form={form} at={`pets.${index}.`} brief />
+          <PetFields form={form} at={`pets.${index}.`} />
           {index > 0 && <Button look="quiet" label="Remove this pet" onPress={() => pets.remove(index)} />}
         </Card>
       ))}

@@ -1,4 +1,5 @@
 import type { FieldValues, Path, PathValue } from 'react-hook-form';
+import type { Formats } from '@/domain/schemas/shop';
 import { SPECIES_WORDS } from '@/domain/wording';
 import { Chips, optionsOf } from '../ui/Chips';
 import { Choice, Field, type InForm } from '../ui/Field';
@@ -38,12 +39,26 @@ export const ContactFields = <Values extends FieldValues>({
   </>
 );
 
-function DateBoxes({ value, onChange }: { value: string; onChange(value: string): void }) {
+const DATE_PARTS = {
+  dmy: ['Day', 'Month', 'Year'],
+  mdy: ['Month', 'Day', 'Year'],
+  ymd: ['Year', 'Month', 'Day'],
+} as const;
+
+function DateBoxes({
+  order,
+  value,
+  onChange,
+}: {
+  order: Formats['dateOrder'];
+  value: string;
+  onChange(value: string): void;
+}) {
   const [Year = '', Month = '', Day = ''] = value.split('-');
   const parts = { Year, Month, Day };
   return (
     <Row gap={8}>
-      {(['Day', 'Month', 'Year'] as const).map((part) => (
+      {DATE_PARTS[order].map((part) => (
         <Fill key={part} style={{ flex: part === 'Day' ? 4 : 5 }}>
           <TextBox
             label={part}
@@ -60,13 +75,13 @@ function DateBoxes({ value, onChange }: { value: string; onChange(value: string)
   );
 }
 
-/** `at` is where the pet sits in the form, such as "pets.0.". `brief` leaves out what is optional. */
+/** `at` is where the pet sits in the form, such as "pets.0.". With no `dateOrder` it leaves out what is optional. */
 export function PetFields<Values extends FieldValues>({
   form,
   at = '',
-  brief,
+  dateOrder,
   optional,
-}: InForm<Values> & { at?: string; optional?: boolean; brief?: boolean }) {
+}: InForm<Values> & { at?: string; optional?: boolean; dateOrder?: Formats['dateOrder'] }) {
   type Value = PathValue<Values, Path<Values>>;
   const path = (name: string) => (at + name) as Path<Values>;
   return (
@@ -88,12 +103,16 @@ export function PetFields<Values extends FieldValues>({
           />
         )}
       </Choice>
-      {!brief && (
+      {dateOrder && (
         <>
           <Field form={form} name={path('breed')} label="Breed (optional)" autoCapitalize="words" />
-          <Choice form={form} name={path('birthDate')} label="Born: day, month, year (optional)">
+          <Choice
+            form={form}
+            name={path('birthDate')}
+            label={`Born: ${DATE_PARTS[dateOrder].join(', ').toLowerCase()} (optional)`}
+          >
             {({ value, onChange }) => (
-              <DateBoxes value={value} onChange={(date) => onChange(date as Value)} />
+              <DateBoxes order={dateOrder} value={value} onChange={(date) => onChange(date as Value)} />
             )}
           </Choice>
         </>

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { ask, confirm } from '@/contexts/question';
+import type { Local } from '@/domain/formats';
 import { withoutId } from '@/domain/lists';
 import { draftOf, petDraft } from '@/domain/pet-draft';
 import { petsAtHome } from '@/domain/sales';
@@ -17,6 +18,7 @@ import { PetFields } from './PersonFields';
 const schema = petDraft.extend({ gone: z.boolean() });
 
 interface Props {
+  shop: Local;
   memberId: string;
   pets: Pet[];
   pet?: Pet;
@@ -28,7 +30,7 @@ interface Props {
   onClose(): void;
 }
 
-export function PetEditor({ memberId, pets, pet, own, onAdd, onChange, onRemove, onClose }: Props) {
+export function PetEditor({ shop, memberId, pets, pet, own, onAdd, onChange, onRemove, onClose }: Props) {
   const form = useAppForm({
     name: pet ? (own ? 'ownPet' : 'pet') : own ? 'ownNewPet' : 'newPet',
     subject: pet?.id ?? memberId,
@@ -87,7 +89,7 @@ export function PetEditor({ memberId, pets, pet, own, onAdd, onChange, onRemove,
     >
       <Split shares={[5, 3]}>
         <Card>
-          <PetFields form={form} />
+          <PetFields dateOrder={shop.formats.dateOrder} form={form} />
         </Card>
         {pet && (
           <Choice form={form} name="gone">

@@ -1,19 +1,18 @@
 import { router } from 'expo-router';
 import { useCounter } from '@/contexts/counter';
 import type { Member } from '@/domain/schemas/member';
-import { scopesOf } from '@/domain/schemas/permission';
 import { describePet } from '@/domain/wording';
 import { editPetNotes } from '../diary/PetCard';
 import { RecordButton } from '../records/RecordButton';
 import { PrintTagButton } from '../tags/PrintTagButton';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
-import { Column, Row } from '../ui/Flow';
+import { Column, Grid, Row } from '../ui/Flow';
 import { PetAvatar } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 
 export function PetList({ member }: { member: Member }) {
-  const { shop, today } = useCounter();
+  const { today } = useCounter();
   const edit = (petId?: string) =>
     router.push({ pathname: `/members/${member.id}/pet`, params: { id: petId } });
   return (
@@ -26,17 +25,22 @@ export function PetList({ member }: { member: Member }) {
           lead={<PetAvatar pet={pet} />}
           below={
             !pet.gone && (
-              <Row wrap gap={8}>
-                <Button
-                  look="plain"
-                  size="small"
-                  icon="document-text-outline"
-                  label="Notes"
-                  aria-label={`Notes on ${pet.name}`}
-                  onPress={() => editPetNotes(pet)}
-                />
-                {pet.warning !== '' && <Badge tone="red" icon="warning" label={pet.warning} />}
-              </Row>
+              <>
+                {pet.warning !== '' && (
+                  <Row>
+                    <Badge tone="red" icon="warning" label={pet.warning} />
+                  </Row>
+                )}
+                <Grid columns={2} gap={8}>
+                  <Button
+                    look="plain"
+                    label="Notes"
+                    aria-label={`Notes on ${pet.name}`}
+                    onPress={() => editPetNotes(pet)}
+                  />
+                  <PrintTagButton pet={pet} />
+                </Grid>
+              </>
             )
           }
         >
@@ -49,7 +53,6 @@ export function PetList({ member }: { member: Member }) {
               onPress={() => edit(pet.id)}
             />
             <RecordButton pet={pet} memberId={member.id} />
-            {!pet.gone && <PrintTagButton pet={pet} iconOnly={scopesOf(shop).length > 0} />}
           </Row>
         </ListRow>
       ))}

@@ -1,5 +1,5 @@
 import { useCounter } from '@/contexts/counter';
-import { timeOf } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { lineTotal } from '@/domain/money';
 import { discountOf, visitWithOffer } from '@/domain/offers';
 import { nameTime, petNames } from '@/domain/wording';
@@ -39,7 +39,7 @@ export function CodeResult({
             : scope}
         </Text>
         {visit && (
-          <Text kind="label">{`It is already on their ${timeOf(shop, visit.startAt)} booking.`}</Text>
+          <Text kind="label">{`It is already on their ${formatTime(shop, visit.startAt)} booking.`}</Text>
         )}
       </Column>
       <Row>

@@ -1,5 +1,7 @@
 import type { PropsWithChildren } from 'react';
-import { formatMoney, lineTotal, samplePrice } from '@/domain/money';
+import { formatMoney } from '@/domain/formats';
+import { lineTotal, samplePrice } from '@/domain/money';
+import type { Shop } from '@/domain/schemas/shop';
 import { brand, radii } from '@/theme/tokens';
 import { Banner } from '../ui/Banner';
 import { Column, Row } from '../ui/Flow';
@@ -7,15 +9,15 @@ import { Text } from '../ui/Text';
 
 interface Props {
   pct: number;
-  currency: string;
+  shop: Pick<Shop, 'currency' | 'formats'>;
   sample?: { name: string; priceCents: number };
 }
 
 /** The standing discount, shown on a real price. */
-export function DiscountSample({ pct, currency, sample, children }: PropsWithChildren<Props>) {
+export function DiscountSample({ pct, shop, sample, children }: PropsWithChildren<Props>) {
   const { name, priceCents } = sample ?? {
     name: 'For example',
-    priceCents: samplePrice(40, currency),
+    priceCents: samplePrice(40, shop.currency),
   };
   return (
     <Banner style={{ flexGrow: 1, justifyContent: 'center' }}>
@@ -33,11 +35,11 @@ export function DiscountSample({ pct, currency, sample, children }: PropsWithChi
         </Text>
         <Row wrap style={{ rowGap: 0 }}>
           <Text kind="display" color={brand.white}>
-            {formatMoney(lineTotal(priceCents, 1, pct), currency)}
+            {formatMoney(lineTotal(priceCents, 1, pct), shop)}
           </Text>
           {pct > 0 && (
             <Text kind="button" struck color={brand.white}>
-              {formatMoney(priceCents, currency)}
+              {formatMoney(priceCents, shop)}
             </Text>
           )}
         </Row>

@@ -1,6 +1,6 @@
 import { useCounter } from '@/contexts/counter';
 import { confirm } from '@/contexts/question';
-import { timeOf } from '@/domain/calendar';
+import { formatTime } from '@/domain/formats';
 import { offerMessage } from '@/domain/messages';
 import { offerUrl, remainingSlots } from '@/domain/offers';
 import type { Offer } from '@/domain/schemas/offer';
@@ -46,7 +46,7 @@ export function LiveOffer({ offer }: { offer: Offer }) {
         <>
           <Row wrap gap={8} style={{ paddingVertical: 4 }}>
             {slots?.map((time) => (
-              <Badge key={time} tone="violet" label={timeOf(shop, time)} />
+              <Badge key={time} tone="violet" label={formatTime(shop, time)} />
             ))}
             {slots?.length === 0 && <Badge tone="grey" label="No slots left" />}
           </Row>

@@ -2,7 +2,8 @@ import { useController, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
-import { type Instant, later, plusMinutes, timeOf, toMinutes, toTime } from '@/domain/calendar';
+import { type Instant, later, plusMinutes, timeOf, toMinutes } from '@/domain/calendar';
+import { formatMinutes, formatTime } from '@/domain/formats';
 import { lineTotal } from '@/domain/money';
 import { offerInput } from '@/domain/schemas/offer';
 import { useMinute } from '@/hooks/useClock';
@@ -93,7 +94,15 @@ export function OfferTimes({ form, free }: OfferForm & { free: Instant[] }) {
           <Text kind="label">The offer and its codes end at</Text>
           <Choice form={form} name="endsAt">
             {(field) => (
-              <Stepper {...field} label="End time" min={soonest} max={24 * 60} step={15} show={toTime} />
+              <Stepper
+                {...field}
+                label="End time"
+                min={soonest}
+                max={24 * 60}
+                step={15}
+                width={176}
+                show={(minutes) => formatMinutes(shop, minutes)}
+              />
             )}
           </Choice>
         </Row>
@@ -106,7 +115,7 @@ export function OfferTimes({ form, free }: OfferForm & { free: Instant[] }) {
                 key={time}
                 role="checkbox"
                 tight
-                label={timeOf(shop, time)}
+                label={formatTime(shop, time)}
                 chosen={value.includes(time)}
                 onPress={() => {
                   const slots = free.filter((each) => value.includes(each) !== (each === time));

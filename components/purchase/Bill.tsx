@@ -3,11 +3,12 @@ import { ScrollView } from 'react-native';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { dayOf } from '@/domain/calendar';
+import { formatDay } from '@/domain/formats';
 import { indexById } from '@/domain/lists';
 import { foodDue } from '@/domain/reminders';
 import { standing, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { dotted, formatDay, nameDay, paysFor, saleTitle } from '@/domain/wording';
+import { dotted, nameDay, paysFor, saleTitle } from '@/domain/wording';
 import { useMember } from '@/hooks/useMembers';
 import { useQueueItems } from '@/hooks/useQueue';
 import { useSales } from '@/hooks/useSales';
@@ -46,9 +47,9 @@ function Line({ sale, sales, onUndo }: Props & { sale: Purchase }) {
     free: 'Free one',
   }[sale.reason];
   const detail = dotted(
-    day !== today && nameDay(day, today),
+    day !== today && nameDay(shop, day, today),
     sale.productId && sale.petName && `For ${sale.petName}`,
-    due?.sourceId === sale.id ? `reminder ${formatDay(dayOf(shop, due.dueAt), 'd MMM')}` : terms,
+    due?.sourceId === sale.id ? `reminder ${formatDay(shop, dayOf(shop, due.dueAt), 'd MMM')}` : terms,
   );
 
   const stacked = narrow || title.length > 40;

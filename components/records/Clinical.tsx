@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useCounter } from '@/contexts/counter';
+import { formatWeight } from '@/domain/formats';
 import type { ClinicalNote } from '@/domain/schemas/record';
 import { nameMoment } from '@/domain/wording';
 import { useNotes } from '@/hooks/useRecord';
@@ -29,7 +30,9 @@ function NoteRow({ note, onCorrect }: { note: ClinicalNote; onCorrect: Write }) 
         )
       }
     >
-      {note.weightKg !== null && <Badge tone={note.struck ? 'grey' : 'teal'} label={`${note.weightKg} kg`} />}
+      {note.weightKg !== null && (
+        <Badge tone={note.struck ? 'grey' : 'teal'} label={formatWeight(shop, note.weightKg)} />
+      )}
       {note.struck ? (
         <Badge tone="grey" label="Corrected" />
       ) : (

@@ -1,8 +1,11 @@
 import * as z from 'zod';
+import { useCounter } from '@/contexts/counter';
+import { formatWeight } from '@/domain/formats';
 import { optionalParagraph, typedNumber } from '@/domain/schemas/fields';
 import type { Pet } from '@/domain/schemas/pet';
 import { type ClinicalNote, NOTE_OR_WEIGHT, weightKg } from '@/domain/schemas/record';
-import { readNumber } from '@/domain/typed-number';
+import type { Formats } from '@/domain/schemas/shop';
+import { readWeight } from '@/domain/typed-number';
 import { useAppForm } from '@/hooks/useAppForm';
 import { useRecordWrites } from '@/hooks/useWrites';
 import { Screen } from '../layout/Screen';
@@ -12,19 +15,20 @@ import { Field } from '../ui/Field';
 import { EmptyNotice } from '../ui/States';
 import { Text } from '../ui/Text';
 
-const typedWeight = typedNumber((text) => readNumber(text.replace(/kg/i, ''), 3))
-  .transform((grams) => grams / 1000)
-  .pipe(weightKg);
-
-const schema = z
-  .object({
-    text: optionalParagraph(),
-    weightKg: z
-      .string()
-      .transform((text) => text.trim() || null)
-      .pipe(typedWeight.nullable()),
-  })
-  .refine(...NOTE_OR_WEIGHT);
+const schemaIn = (unit: Formats['weightUnit']) =>
+  z
+    .object({
+      text: optionalParagraph(),
+      weightKg: z
+        .string()
+        .transform((text) => text.trim() || null)
+        .pipe(
+          typedNumber((text) => readWeight(text, unit))
+            .pipe(weightKg)
+            .nullable(),
+        ),
+    })
+    .refine(...NOTE_OR_WEIGHT);
 
 interface Props {
   pet: Pet;
@@ -36,12 +40,16 @@ interface Props {
 
 /** The draft lives in memory only, and stays through a failed save. */
 export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
+  const { shop } = useCounter();
   const { addNote } = useRecordWrites();
   const form = useAppForm({
     name: 'note',
     subject: corrects?.id ?? pet.id,
-    schema,
-    initial: { text: corrects?.text ?? '', weightKg: String(corrects?.weightKg ?? '') },
+    schema: schemaIn(shop.formats.weightUnit),
+    initial: {
+      text: corrects?.text ?? '',
+      weightKg: corrects?.weightKg ? String(parseFloat(formatWeight(shop, corrects.weightKg))) : '',
+    },
   });
   const submit = form.submit(
     ({ id, values }) => addNote(pet.id, { id, ...values, corrects: corrects?.id }),
@@ -68,7 +76,7 @@ export function NoteEditor({ pet, corrects, lock, onClose }: Props) {
           <Field
             form={form}
             name="weightKg"
-            label="Weight in kg (optional)"
+            label={`Weight in ${shop.formats.weightUnit} (optional)`}
             inputMode="decimal"
             autoComplete="off"
           />

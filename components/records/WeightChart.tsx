@@ -4,6 +4,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { dayOf, type Instant } from '@/domain/calendar';
+import { formatWeight } from '@/domain/formats';
 import { dotted, nameDay } from '@/domain/wording';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flow';
@@ -37,7 +38,7 @@ export function WeightChart({ weights }: { weights: { at: Instant; kg: number }[
     <Card style={{ padding: 16, gap: 8 }}>
       <View
         role="img"
-        aria-label={`Weights: ${weights.map(({ kg }) => `${kg} kg`).join(', ')}`}
+        aria-label={`Weights: ${weights.map(({ kg }) => formatWeight(shop, kg)).join(', ')}`}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <Svg width="100%" height={HEIGHT}>
@@ -56,7 +57,7 @@ export function WeightChart({ weights }: { weights: { at: Instant; kg: number }[
       <Row spread>
         {[first, last].map(({ at, kg }, index) => (
           <Text key={index} kind={index ? 'label' : 'body'} quiet={!index}>
-            {dotted(`${kg} kg`, nameDay(dayOf(shop, at), today))}
+            {dotted(formatWeight(shop, kg), nameDay(shop, dayOf(shop, at), today))}
           </Text>
         ))}
       </Row>

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useCounter } from '@/contexts/counter';
 import type { Day } from '@/domain/calendar';
-import { formatDay } from '@/domain/wording';
+import { formatDay } from '@/domain/formats';
 import { Button } from '../ui/Button';
 import { Column, Split } from '../ui/Flow';
 import { ListRow } from '../ui/ListRow';
@@ -10,7 +10,7 @@ import { EmptyNotice } from '../ui/States';
 import type { ShopForm } from './ShopFields';
 
 export function ClosedDateFields({ form }: ShopForm) {
-  const { today } = useCounter();
+  const { shop, today } = useCounter();
   const { value: hours, onChange } = useController({ control: form.control, name: 'hours' }).field;
   const dates = hours.closedDates.filter((day) => day >= today);
   const toggle = (day: Day) =>
@@ -20,7 +20,7 @@ export function ClosedDateFields({ form }: ShopForm) {
     });
   return (
     <Split>
-      <MonthGrid today={today} chosen={dates} allows={() => true} onPick={toggle} />
+      <MonthGrid shop={shop} today={today} chosen={dates} allows={() => true} onPick={toggle} />
       {dates.length === 0 ? (
         <EmptyNotice
           icon="sunny-outline"
@@ -31,7 +31,7 @@ export function ClosedDateFields({ form }: ShopForm) {
       ) : (
         <Column gap={12}>
           {dates.map((day) => (
-            <ListRow key={day} title={formatDay(day, 'EEE d MMM yyyy')}>
+            <ListRow key={day} title={formatDay(shop, day, 'EEE d MMM yyyy')}>
               <Button look="plain" label="Reopen" onPress={() => toggle(day)} />
             </ListRow>
           ))}

@@ -2,7 +2,9 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useLook } from '@/contexts/look';
 import { toMinutes, toTime, type Weekday, WEEKDAYS } from '@/domain/calendar';
+import { weekOf } from '@/domain/formats';
 import { type Ranges, reshaped } from '@/domain/hours';
+import type { Formats } from '@/domain/schemas/shop';
 import { radii } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -12,6 +14,7 @@ import { Press } from '../ui/Press';
 import { TimeStepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import type { ShopForm } from './ShopFields';
+import { useDraftFormats } from './useDraftFormats';
 
 const NAMES: Record<Weekday, string> = {
   mon: 'Monday',
@@ -26,7 +29,15 @@ const SHAPES = ['Closed', 'Open', 'With a break'].map((label, value) => ({ label
 const STEP = 15;
 
 /** Each time stays between its neighbours, so the hours cannot be made invalid. */
-function Times({ ranges, onChange }: { ranges: Ranges; onChange(ranges: Ranges): void }) {
+function Times({
+  formats,
+  ranges,
+  onChange,
+}: {
+  formats: Formats;
+  ranges: Ranges;
+  onChange(ranges: Ranges): void;
+}) {
   const times = ranges.flatMap(({ open, close }) => [toMinutes(open), toMinutes(close)]);
   return times.map((time, index) => {
     const label =
@@ -47,6 +58,7 @@ function Times({ ranges, onChange }: { ranges: Ranges; onChange(ranges: Ranges):
       );
     return (
       <TimeStepper
+        formats={formats}
         key={index}
         label={label}
         value={time}
@@ -59,6 +71,7 @@ function Times({ ranges, onChange }: { ranges: Ranges; onChange(ranges: Ranges):
 }
 
 export function HoursFields({ form }: ShopForm) {
+  const formats = useDraftFormats(form);
   const { colors, target, wide, narrow } = useLook();
   const { value: hours, onChange } = useController({ control: form.control, name: 'hours' }).field;
   const [day, setDay] = useState<Weekday>('mon');
@@ -82,7 +95,7 @@ export function HoursFields({ form }: ShopForm) {
   return (
     <Split shares={[5, 6]}>
       <Grid grow stretchLast columns={wide || narrow ? 1 : 2} gap={8} role="radiogroup">
-        {WEEKDAYS.map((each) => (
+        {weekOf({ formats }).map((each) => (
           <Press
             key={each}
             role="radio"
@@ -114,7 +127,7 @@ export function HoursFields({ form }: ShopForm) {
           />
         </Column>
         <Column gap={8}>
-          <Times ranges={ranges} onChange={(to) => set([day], to)} />
+          <Times formats={formats} ranges={ranges} onChange={(to) => set([day], to)} />
         </Column>
         {ranges.length > 0 && (
           <Button

@@ -1,12 +1,15 @@
 import { useController } from 'react-hook-form';
-import { currencySign } from '@/domain/money';
+import { currencySign } from '@/domain/formats';
 import { type Regions, useRegions, useShop } from '@/hooks/useShop';
-import { Labelled } from '../ui/Field';
-import { Column } from '../ui/Flow';
+import { Card } from '../ui/Card';
+import { Chips, optionsOf } from '../ui/Chips';
+import { Choice, Labelled } from '../ui/Field';
+import { Column, Split } from '../ui/Flow';
 import { Loaded } from '../ui/States';
 import { ChoiceRow } from './ChoiceRow';
 import { currencyOfRegion } from './draft';
 import type { ShopForm } from './ShopFields';
+import { useDraftFormats } from './useDraftFormats';
 
 const zoneName = (zone: string) => zone.replace(/_/g, ' ').split('/').reverse().join(', ');
 
@@ -15,6 +18,7 @@ function RegionRows({ form, regions: { countries, currencies }, settingUp }: Pro
   const country = useController({ control, name: 'country' }).field;
   const timeZone = useController({ control, name: 'timeZone' }).field;
   const { field: currency, fieldState } = useController({ control, name: 'currency' });
+  const formats = useDraftFormats(form);
   const fixed = useShop().data?.hasSales;
   const zonesOf = (code: string | null) => countries.find((each) => each.code === code)?.zones ?? [];
   const zones = zonesOf(country.value);
@@ -62,6 +66,35 @@ function RegionRows({ form, regions: { countries, currencies }, settingUp }: Pro
           onChange={currency.onChange}
         />
       </Labelled>
+      {!settingUp && (
+        <Card>
+          <Split>
+            <Choice form={form} name="clock" label="Clock">
+              {({ onChange }) => (
+                <Chips
+                  fill
+                  value={formats.clock}
+                  onChange={onChange}
+                  options={[
+                    { value: 24, label: '13:30' },
+                    { value: 12, label: '1:30 PM' },
+                  ]}
+                />
+              )}
+            </Choice>
+            <Choice form={form} name="weightUnit" label="Weight">
+              {({ onChange }) => (
+                <Chips
+                  fill
+                  value={formats.weightUnit}
+                  onChange={onChange}
+                  options={optionsOf({ kg: 'Kilograms', lb: 'Pounds' })}
+                />
+              )}
+            </Choice>
+          </Split>
+        </Card>
+      )}
     </Column>
   );
 }

@@ -3,8 +3,9 @@ import { useCounter } from '@/contexts/counter';
 import { ask, confirm } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
 import { changesSince } from '@/domain/changes';
+import { formatMoney } from '@/domain/formats';
 import { hoursChanges } from '@/domain/hours';
-import { decimalsOf, formatMoney } from '@/domain/money';
+import { decimalsOf } from '@/domain/money';
 import type { Hours } from '@/domain/schemas/shop';
 import { plural } from '@/domain/wording';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -63,7 +64,7 @@ export function ShopEditor({
       .slice(0, MOST_LISTED)
       .map(
         ({ name, priceCents }) =>
-          `${name}: ${money(priceCents)} becomes ${formatMoney(Math.round(priceCents * factor), currency)}`,
+          `${name}: ${money(priceCents)} becomes ${formatMoney(Math.round(priceCents * factor), { ...shop, currency })}`,
       );
     if (rounded.length > MOST_LISTED) lines.push(`and ${rounded.length - MOST_LISTED} more`);
     return (

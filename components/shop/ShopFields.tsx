@@ -15,6 +15,7 @@ import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { Tick } from '../ui/Tick';
 import { NEW_LOGO, type ShopDraft } from './draft';
+import { useDraftFormats } from './useDraftFormats';
 
 // The parts of the shop's form. Setup shows them in turn, and Settings one to a tile.
 
@@ -90,6 +91,7 @@ export function DiscountFields({
   sample,
 }: ShopForm & { sample?: { name: string; priceCents: number } }) {
   const [pct, currency] = useWatch({ control: form.control, name: ['memberDiscountPct', 'currency'] });
+  const formats = useDraftFormats(form);
   return (
     <Split>
       <Card grow center>
@@ -112,7 +114,7 @@ export function DiscountFields({
           )}
         </Choice>
       </Card>
-      <DiscountSample pct={pct} currency={currency} sample={sample} />
+      <DiscountSample pct={pct} shop={{ currency, formats }} sample={sample} />
     </Split>
   );
 }

@@ -34,6 +34,8 @@ export const firstDraft = (): ShopDraft => ({
   country: getLocales()[0].regionCode?.match(/^[A-Z]{2}$/)?.[0] ?? null,
   timeZone: getCalendars()[0].timeZone ?? 'UTC',
   currency: getLocales()[0].currencyCode ?? currencyOfRegion(getLocales()[0].regionCode),
+  clock: null,
+  weightUnit: null,
   clinicalEnabled: true,
   custodyEnabled: true,
   bathIntervalDays: 30,

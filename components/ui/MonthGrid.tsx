@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
-import { type Day, daysOfMonth, firstOfMonth, shiftMonth, weekdayOf, WEEKDAYS } from '@/domain/calendar';
-import { formatDay } from '@/domain/wording';
+import { type Day, daysOfMonth, firstOfMonth, shiftMonth, weekdayOf } from '@/domain/calendar';
+import { formatDay, type Local, weekOf } from '@/domain/formats';
 import { brand, radii } from '@/theme/tokens';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -11,6 +11,7 @@ import { Press } from './Press';
 import { Text } from './Text';
 
 interface Props {
+  shop: Local;
   today: Day;
   /** The month to open at. */
   start?: Day;
@@ -22,10 +23,11 @@ interface Props {
   onPick(day: Day): void;
 }
 
-export function MonthGrid({ today, start = today, chosen, allows, Detail, onPick }: Props) {
+export function MonthGrid({ shop, today, start = today, chosen, allows, Detail, onPick }: Props) {
   const { colors, target } = useLook();
   const [first, setFirst] = useState(firstOfMonth(start));
-  const blanks = WEEKDAYS.slice(0, WEEKDAYS.indexOf(weekdayOf(first)));
+  const week = weekOf(shop);
+  const blanks = week.slice(0, week.indexOf(weekdayOf(first)));
   const days = daysOfMonth(first);
   const cell = {
     minHeight: target,
@@ -47,7 +49,7 @@ export function MonthGrid({ today, start = today, chosen, allows, Detail, onPick
           onPress={() => setFirst(shiftMonth(first, -1))}
         />
         <Text kind="heading" center>
-          {formatDay(first, 'MMMM yyyy')}
+          {formatDay(shop, first, 'MMMM yyyy')}
         </Text>
         <Button
           look="quiet"
@@ -59,7 +61,7 @@ export function MonthGrid({ today, start = today, chosen, allows, Detail, onPick
         />
       </Row>
       <Grid grow columns={7} gap={0}>
-        {WEEKDAYS.map((weekday) => (
+        {week.map((weekday) => (
           <Text key={weekday} aria-hidden quiet center>
             {weekday[0]?.toUpperCase()}
           </Text>
@@ -75,7 +77,7 @@ export function MonthGrid({ today, start = today, chosen, allows, Detail, onPick
               key={day}
               role="checkbox"
               aria-checked={picked}
-              aria-label={Detail ? undefined : formatDay(day, 'EEEE d MMMM')}
+              aria-label={Detail ? undefined : formatDay(shop, day, 'EEEE d MMMM')}
               disabled={allows && (day < today || !allows(day))}
               onPress={() => onPick(day)}
               style={[cell, { backgroundColor }]}

@@ -1,4 +1,6 @@
-import { toTime } from '@/domain/calendar';
+import { useLook } from '@/contexts/look';
+import { formatMinutes } from '@/domain/formats';
+import type { Formats } from '@/domain/schemas/shop';
 import { Button } from './Button';
 import { Row } from './Flow';
 import { Text } from './Text';
@@ -39,7 +41,12 @@ export function Stepper({
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - stepDown))}
       />
-      <Text kind="title" center aria-live="polite" style={{ minWidth: width }}>
+      <Text
+        kind="title"
+        center
+        aria-live="polite"
+        style={{ minWidth: useLook().narrow ? Math.min(width, 140) : width }}
+      >
         {show(value)}
       </Text>
       <Button
@@ -55,9 +62,14 @@ export function Stepper({
 }
 
 /** A time of day, in minutes past midnight, by the quarter hour. */
-export const TimeStepper = (props: Props) => (
+export const TimeStepper = ({ formats, ...props }: Props & { formats: Formats }) => (
   <Row spread wrap gap={8}>
     <Text kind="label">{props.label}</Text>
-    <Stepper step={15} show={toTime} {...props} />
+    <Stepper
+      step={15}
+      width={formats.clock === 12 ? 176 : 120}
+      show={(minutes) => formatMinutes({ formats }, minutes)}
+      {...props}
+    />
   </Row>
 );

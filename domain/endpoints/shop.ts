@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { byId } from '../schemas/fields';
-import { shop, shopChanges, shopInput } from '../schemas/shop';
+import { localFormats, shop, shopChanges, shopInput } from '../schemas/shop';
 import type { Endpoints } from './endpoint';
 
 export const shopApi = {
@@ -71,6 +71,7 @@ export const shopApi = {
         z.object({
           code: z.string(),
           name: z.string(),
+          formats: localFormats,
           zones: z.array(z.object({ timeZone: z.string(), name: z.string() })),
         }),
       ),

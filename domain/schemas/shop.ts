@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { WEEKDAYS } from '../calendar';
 import { LIMITS } from '../limits';
 import { day, id, instant, line, named, optionalLine, optionalPhone, wholeNumber } from './fields';
 import { staffInput } from './staff';
@@ -37,6 +38,15 @@ export const hours = z.object({
 });
 export type Hours = z.infer<typeof hours>;
 
+export const localFormats = z.object({
+  clock: z.literal([12, 24], 'Choose 12 or 24'),
+  weightUnit: z.enum(['kg', 'lb'], 'Choose kg or lb'),
+  weekStart: z.enum(WEEKDAYS),
+  dateOrder: z.enum(['dmy', 'mdy', 'ymd']),
+  numberLocale: z.string(),
+});
+export type Formats = z.infer<typeof localFormats>;
+
 export const shopFields = z.object({
   name: line('Enter the shop’s name'),
   type: z.enum(SHOP_TYPES, 'Choose the type of shop'),
@@ -58,6 +68,8 @@ export const shopFields = z.object({
     .trim()
     .toUpperCase()
     .regex(/^[A-Z]{3}$/, 'Use a three-letter code such as EUR'),
+  clock: localFormats.shape.clock.nullable().describe('Null follows the country'),
+  weightUnit: localFormats.shape.weightUnit.nullable().describe('Null follows the country'),
   clinicalEnabled: z.boolean(),
   custodyEnabled: z.boolean(),
   bathIntervalDays: wholeNumber(1, 365),
@@ -68,6 +80,8 @@ export const shopInput = shopFields
     phone: true,
     address: true,
     country: true,
+    clock: true,
+    weightUnit: true,
     petsAtOnce: true,
     clinicalEnabled: true,
     custodyEnabled: true,
@@ -100,6 +114,7 @@ export const shop = shopFields.extend({
   joinUrl: z.string(),
   publicUrl: z.string().describe('Where tags and shared links point'),
   hasSales: z.boolean().describe('Once true, the currency is fixed'),
+  formats: localFormats.describe('How its times, dates, money and weights are written'),
   offsets: z.array(z.object({ from: instant, minutes: z.number() })),
 });
 export type Shop = z.infer<typeof shop>;

@@ -84,6 +84,10 @@ const shop = {
   memberDiscountPct: 10,
   timeZone: 'UTC',
   offsets: [],
+  formats: { clock: 24, weightUnit: 'kg', weekStart: 'mon', dateOrder: 'dmy', numberLocale: 'en-GB' },
+  clock: null,
+  weightUnit: null,
+  petsAtOnce: null,
   currency: 'GBP',
   bathIntervalDays: 30,
   clinicalEnabled: true,
@@ -114,6 +118,8 @@ export async function openCounter() {
   );
   const replies = {
     '/shop': shop,
+    '/regions': { countries: [], currencies: [] },
+    '/offers/reach': { cards: 1, notified: 0, slotsFilled: {} },
     '/staff': { items: [{ id: 'ana', name: 'Ana', role: 'owner', active: true, pinHash }] },
     '/pets/nala/permissions': { items: [{ scope: 'clinical', granted: true }] },
     '/services': { items: [bath] },

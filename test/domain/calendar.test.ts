@@ -83,7 +83,9 @@ test('only a live booking of the same service takes or overlaps a slot', () => {
 
 test('days and pets are put in plain words', () => {
   expect(
-    ['2027-01-09', '2027-01-10', '2027-01-16', '2026-03-01'].map((day) => nameDay(day, '2027-01-09')),
+    ['2027-01-09', '2027-01-10', '2027-01-16', '2026-03-01'].map((day) =>
+      nameDay({ formats: { dateOrder: 'dmy' } }, day, '2027-01-09'),
+    ),
   ).toEqual(['Today', 'Tomorrow', 'Sat 16 Jan', '1 Mar 2026']);
   expect(describePet({ species: 'dog', breed: 'Beagle', birthDate: '2022-06-01' }, '2027-01-09')).toBe(
     'Beagle · 4 years',

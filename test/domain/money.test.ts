@@ -1,12 +1,13 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { formatMoney } from '@/domain/formats';
 import { LIMITS } from '@/domain/limits';
-import { formatMoney, lineTotal, moneyText, readMoney } from '@/domain/money';
-import { readNumber } from '@/domain/typed-number';
+import { lineTotal, moneyText } from '@/domain/money';
+import { readMoney, readNumber } from '@/domain/typed-number';
 
 test('12.85 at 30% off is 9.00, and 1,050 yen at 15% off is ¥893', () => {
-  expect(formatMoney(lineTotal(1285, 1, 30), 'GBP')).toBe('£9.00');
-  expect(formatMoney(lineTotal(readMoney('1,050', 'JPY').value, 1, 15), 'JPY')).toBe('¥893');
+  expect(formatMoney(lineTotal(1285, 1, 30), { currency: 'GBP' })).toBe('£9.00');
+  expect(formatMoney(lineTotal(readMoney('1,050', 'JPY').value, 1, 15), { currency: 'JPY' })).toBe('¥893');
 });
 
 test('a total is the exact amount rounded half up, once, up to the limits', () => {
@@ -70,7 +71,7 @@ test('a price that is shown can be typed back', () => {
       fc.constantFrom('GBP', 'EUR', 'JPY', 'KWD', 'PLN', 'HUF', 'BRL'),
       (cents, currency) => {
         expect(readMoney(moneyText(cents, currency), currency)).toEqual({ value: cents });
-        expect(readMoney(formatMoney(cents, currency), currency)).toEqual({ value: cents });
+        expect(readMoney(formatMoney(cents, { currency }), currency)).toEqual({ value: cents });
       },
     ),
     { seed: 2, numRuns: 2000 },

@@ -53,7 +53,7 @@ export function chooseTap({ random, shop, items, diary, sales, memberOf }, meta)
   }
   const { purchase, booking } = planned.change;
   return [
-    saleWrite(meta, planned.change, shop.currency),
+    saleWrite(meta, planned.change, shop),
     {
       kind: 'sale',
       memberId,

@@ -13,7 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { SERVICE_KINDS } from '@/domain/schemas/catalogue';
-import { type Hours, SHOP_TYPES } from '@/domain/schemas/shop';
+import { type Formats, type Hours, SHOP_TYPES } from '@/domain/schemas/shop';
 import { ROLES } from '@/domain/schemas/staff';
 import { instant, primaryId, within } from '../columns';
 
@@ -67,6 +67,8 @@ export const shops = pgTable(
     country: text(),
     timeZone: text().notNull(),
     currency: text().notNull(),
+    clock: integer().$type<Formats['clock']>(),
+    weightUnit: text().$type<Formats['weightUnit']>(),
     revision: bigint({ mode: 'number' }).notNull(),
     /** The revision at which the shop itself, its staff, its catalogue or its offers last changed. */
     setupRevision: bigint({ mode: 'number' }).notNull(),

@@ -12,7 +12,8 @@ import { Split } from '@/components/ui/Flow';
 import { TimeStepper } from '@/components/ui/Stepper';
 import { Text } from '@/components/ui/Text';
 import { useCounter } from '@/contexts/counter';
-import { instantAt, toTime } from '@/domain/calendar';
+import { instantAt } from '@/domain/calendar';
+import { formatMinutes } from '@/domain/formats';
 import { blockInput } from '@/domain/schemas/booking';
 import { nameDay } from '@/domain/wording';
 import { useAppForm } from '@/hooks/useAppForm';
@@ -50,11 +51,11 @@ export default function BlockTime() {
   return (
     review ?? (
       <Screen
-        title={`Block time · ${nameDay(day, today)}`}
+        title={`Block time · ${nameDay(shop, day, today)}`}
         {...form.screen}
         footer={
           <Button
-            label={`Block ${toTime(from)} to ${toTime(until)}`}
+            label={`Block ${formatMinutes(shop, from)} to ${formatMinutes(shop, until)}`}
             grow={1}
             commits
             onPress={() => reviewThenSave({ block: span })}
@@ -69,6 +70,7 @@ export default function BlockTime() {
           </Card>
           <Card grow style={{ justifyContent: 'center', gap: 32 }}>
             <TimeStepper
+              formats={shop.formats}
               label="From"
               value={from}
               min={0}
@@ -79,6 +81,7 @@ export default function BlockTime() {
               }}
             />
             <TimeStepper
+              formats={shop.formats}
               label="Until"
               value={until}
               min={from + STEP}

@@ -11,6 +11,7 @@ import { useLeave } from '@/hooks/useLeave';
 import { useMemberWrites } from '@/hooks/useWrites';
 
 export default function AddMember() {
+  const { shop } = useCounter();
   const { then, day } = useLocalSearchParams<{ then?: 'purchase' | 'booking'; day?: string }>();
   const leave = useLeave();
   const { add } = useMemberWrites();
@@ -45,7 +46,7 @@ export default function AddMember() {
           <ContactFields form={form} />
         </Card>
         <Card grow>
-          <PetFields form={form} at="pets.0." optional />
+          <PetFields dateOrder={shop.formats.dateOrder} form={form} at="pets.0." optional />
         </Card>
       </Split>
     </Screen>

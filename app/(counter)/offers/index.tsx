@@ -29,7 +29,7 @@ export default function Offers() {
       <Split shares={[2, 3]}>
         <DiscountSample
           pct={shop.memberDiscountPct}
-          currency={shop.currency}
+          shop={shop}
           sample={services.find(({ archived }) => !archived)}
         >
           {useRole().me?.role === 'owner' && (

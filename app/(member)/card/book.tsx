@@ -9,7 +9,8 @@ import { Section } from '@/components/ui/Card';
 import { PetAvatar } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { EmptyNotice } from '@/components/ui/States';
-import { formatMoney, lineTotal } from '@/domain/money';
+import { formatMoney } from '@/domain/formats';
+import { lineTotal } from '@/domain/money';
 import { discountOf, termsOf } from '@/domain/offers';
 import { petsAtHome } from '@/domain/sales';
 import { nameDuration } from '@/domain/wording';
@@ -29,7 +30,7 @@ function Steps({ card }: { card: OwnCard }) {
   const [serviceId, setServiceId] = useState(offer?.serviceId);
   const pet = pets.length === 1 ? pets[0] : pets.find(({ id }) => id === petId);
   const service = services.find(({ id }) => id === serviceId);
-  const priceOf = (cents: number) => formatMoney(lineTotal(cents, 1, discountPct), shop.currency);
+  const priceOf = (cents: number) => formatMoney(lineTotal(cents, 1, discountPct), shop);
 
   function question() {
     if (services.length === 0)

@@ -31,7 +31,7 @@ function Details({ card }: { card: OwnCard }) {
     return <ContactEditor own member={member} onSave={writes.update} onClose={close} />;
   if (editing)
     return (
-      <PetEditor
+      <PetEditor shop={shop}
         own
         memberId={member.id}
         pets={pets}

@@ -10,6 +10,7 @@ function Editing({ member: { id, pets } }: { member: Member }) {
   const leave = useLeave();
   return (
     <PetEditor
+      shop={shop}
       memberId={id}
       pets={pets}
       pet={useEdited(pets)}
@@ -22,5 +23,6 @@ function Editing({ member: { id, pets } }: { member: Member }) {
 }
 
 export default function EditPet() {
+  const { shop } = useCounter();
   return <WithMember>{(member) => <Editing member={member} />}</WithMember>;
 }
