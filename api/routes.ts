@@ -3,6 +3,7 @@ import { catalogueRoutes } from './catalogue/routes';
 import { codeRoutes } from './codes/routes';
 import { diaryRoutes } from './diary/routes';
 import { joinRoutes } from './join/routes';
+import { listRoutes } from './lists/routes';
 import { meRoutes } from './me/routes';
 import { memberRoutes } from './members/routes';
 import { offerRoutes } from './offers/routes';
@@ -25,5 +26,6 @@ export const routes = [
   ...codeRoutes,
   ...reminderRoutes,
   ...recordRoutes,
+  ...listRoutes,
   ...meRoutes,
 ];

@@ -6,7 +6,7 @@ export const newToken = () => randomBytes(32).toString('base64url');
 /** Half the length, for a link that has to fit a QR which scans from across a counter. */
 export const newLinkToken = () => randomBytes(16).toString('base64url');
 
-export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
+export const sha256 = (text: string | Uint8Array) => createHash('sha256').update(text).digest('hex');
 
 export const newTagCode = () =>
   Array.from({ length: TAG_LENGTH }, () => TAG_ALPHABET[randomInt(TAG_ALPHABET.length)]).join('');

@@ -11,6 +11,8 @@ export interface ServerDeps {
   /** Four digits to try for a new code. */
   randomDigits: () => string;
   push?: PushSender;
+  /** Node's arguments for running api/lists/reader-main.ts. */
+  listReader: string[];
   /** Where members' phones reach the web app. */
   publicUrl: string;
 }

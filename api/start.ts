@@ -24,6 +24,7 @@ export async function start(push?: PushSender) {
       clock: systemClock,
       randomDigits: randomCode,
       push,
+      listReader: ['dist/api/lists/reader-main.js'],
       publicUrl: PUBLIC_URL,
     },
     // Below this level Fastify logs each address, and those hold join tokens and searches.

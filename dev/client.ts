@@ -4,6 +4,7 @@ import { sha256 } from '@/api/secrets';
 import { WEEKDAYS } from '@/domain/calendar';
 import {
   type Credentials,
+  encodeBody,
   type Endpoint,
   headersOf,
   type InputArgs,
@@ -25,13 +26,14 @@ export const clientOf =
   (app: FastifyInstance, credentials: Credentials = {}): Client =>
   async (endpoint, ...[input]) => {
     const { method, url, body } = toCall(endpoint, input as InputOf<typeof endpoint>);
+    const { headers, payload } = encodeBody(body);
     const response = await app.inject({
       method,
       url: `/api${url}`,
-      payload: body as object,
-      headers: headersOf({ ...credentials, ...input }),
+      payload: payload && Buffer.from(payload),
+      headers: { ...headers, ...headersOf({ ...credentials, ...input }) },
     });
-    const reply = response.json();
+    const reply = String(response.headers['content-type']).includes('json') ? response.json() : response.body;
     if (response.statusCode >= 400)
       throw new Refusal(response.statusCode, reply.code, reply.message, reply.fields);
     return reply;

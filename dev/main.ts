@@ -8,6 +8,7 @@ import { DEMO_CODE, seedDemo } from './demo/seed';
 import { startExpo } from './expo';
 import { FIXED_TOKEN, fixedOwner, TEST_LOGIN } from './fixed-owner';
 import { createMemoryStore } from './memory-store';
+import { LIST_READER } from './processes';
 
 const {
   DATABASE_URL,
@@ -40,6 +41,7 @@ async function main() {
     signIn: await fixedOwner(store),
     clock: systemClock,
     randomDigits: randomCode,
+    listReader: LIST_READER,
     push: { send: async (_, title, body) => console.log(`Push: ${title}: ${body}`) },
     publicUrl: new URL(PUBLIC_URL).origin,
   };

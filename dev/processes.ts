@@ -31,3 +31,5 @@ export async function startServer(databaseUrl: string, { port = 0, args = ['dist
     },
   };
 }
+
+export const LIST_READER = ['--import', 'tsx', 'api/lists/reader-main.ts'];

@@ -1,8 +1,17 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { type Day, type Instant, timeOf, toMinutes, toTime, WEEKDAYS, type Zoned } from './calendar';
+import {
+  type Day,
+  type Instant,
+  timeOf,
+  toMinutes,
+  toTime,
+  type Weekday,
+  WEEKDAYS,
+  type Zoned,
+} from './calendar';
 import { decimalsOf } from './money';
-import type { Formats } from './schemas/shop';
+import type { Formats, Hours } from './schemas/shop';
 
 // How a shop's times, dates, money and weights are written, on every screen and in every message.
 
@@ -17,6 +26,12 @@ export function formatMinutes({ formats }: Styled, minutes: number) {
 }
 
 export const formatTime = (shop: Local, at: Instant) => formatMinutes(shop, toMinutes(timeOf(shop, at)));
+
+/** A day's opening times, a line for each. */
+export const formatOpening = (shop: Styled, ranges: Hours['weekly'][Weekday]) =>
+  ranges
+    .map(({ open, close }) => [open, close].map((time) => formatMinutes(shop, toMinutes(time))).join('–'))
+    .join('\n') || 'Closed';
 
 /** "Sat 9 Jan" or "Sat Jan 9". It takes any date-fns pattern that has the day before the month. */
 export const formatDay = ({ formats }: Styled, day: Day, pattern = 'EEE d MMM') =>

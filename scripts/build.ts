@@ -68,7 +68,7 @@ async function compressFiles() {
 
 async function main() {
   await build({
-    entryPoints: ['api/main.ts'],
+    entryPoints: ['api/main.ts', 'api/lists/reader-main.ts'],
     outdir: 'dist/api',
     bundle: true,
     platform: 'node',

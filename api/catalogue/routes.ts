@@ -88,7 +88,7 @@ export const catalogueRoutes = [
 
   route(productsApi.list, products.list),
   route(productsApi.create, (context, { body }) =>
-    products.add(context, { defaultPackDays: null, barcode: null, ...body }),
+    products.add(context, { defaultPackDays: null, barcode: null, importId: null, ...body }),
   ),
   route(productsApi.update, (context, { params, body }) => products.update(context, params.id, body)),
   route(productsApi.setBarcode, async (context, { params, body }) => ({

@@ -6,7 +6,7 @@ import { mayActAs, type Role } from '@/domain/schemas/staff';
 import type { CardRecord } from '../members/queries';
 import { sha256 } from '../secrets';
 import type { ServerDeps } from '../server-deps';
-import { type ShopContext, shopContext } from '../shop-context';
+import { found, type ShopContext, shopContext } from '../shop-context';
 import type { Db, Rows, Transaction } from '../store';
 import { keyOf, writeContextFor } from './idempotency';
 import type { Caller, Route, StaffCaller } from './route';
@@ -57,7 +57,7 @@ async function actingStaff({ db, shop }: ShopContext, access: Role | 'queued', r
   return staff;
 }
 
-const SETUP_PATHS = /^\/(shop|staff|services|products|offers|blocks)/;
+const SETUP_PATHS = /^\/(shop|staff|services|products|offers|blocks|imports)/;
 
 /** Locks the shop for a write. Tablets read its slow-changing lists again only after a write to one of them. */
 export async function lockFor({ path }: Endpoint, db: Transaction, accountId: string) {
@@ -96,12 +96,20 @@ export async function serve(
       ...caller,
       ...caller.writeIn(context),
       key: keyOf(request),
+      batch: (work) =>
+        store.transact(async (locked) =>
+          work(
+            caller.writeIn(
+              shopContext(locked, found(await lockFor(endpoint, locked, accountId), 'Shop'), clock()),
+            ),
+          ),
+        ),
       staff: await actingStaff(context, access, request),
     };
     return handle(staffCaller, request);
   };
 
-  if (access === 'counter' || !isWrite(endpoint))
+  if (access === 'counter' || !isWrite(endpoint) || endpoint.inBatches)
     return inShop(store, await store.shops.first({ accountId }));
   return store.transact(async (db) => inShop(db, await lockFor(endpoint, db, accountId)));
 }

@@ -1,6 +1,8 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { LIMITS } from '@/domain/limits';
 import { type FieldMessages, Refusal } from '@/domain/refusal';
+import { FILE_TOO_LARGE } from '@/domain/schemas/list';
 
 /** What is safe to log. A query error's own message, and PostgreSQL's detail, quote the values in the query. */
 export function describeFault(error: unknown) {
@@ -18,10 +20,13 @@ function refusalOf(error: FastifyError, request: FastifyRequest): Refusal | null
     return new Refusal(400, 'invalid', Object.values(fields)[0] ?? 'Not valid', fields);
   }
   if (error.statusCode === 413) {
+    const { bodyLimit } = request.routeOptions;
     return new Refusal(
       413,
       'too_large',
-      `That is too large. The limit is ${Math.floor(request.routeOptions.bodyLimit / 1024)} kB.`,
+      bodyLimit === LIMITS.listBytes
+        ? FILE_TOO_LARGE
+        : `That is too large. The limit is ${Math.floor(bodyLimit / 1024)} kB.`,
     );
   }
   if (error.statusCode && error.statusCode < 500)

@@ -39,7 +39,8 @@ const canonical = (field: string, value: unknown) =>
       : value;
 
 /** The body as it was sent. Take it before validation, whose defaults a later release may change. */
-export const hashBody = (body: unknown) => sha256(JSON.stringify(body ?? null, canonical));
+export const hashBody = (body: unknown) =>
+  sha256(body instanceof Uint8Array ? body : JSON.stringify(body ?? null, canonical));
 
 export function keyOf(request: FastifyRequest) {
   const key = changeKey.optional().safeParse(request.headers['idempotency-key']);

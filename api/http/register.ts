@@ -33,6 +33,11 @@ const schemaOf = ({ summary, access, params, query, body, reply }: Endpoint, key
 });
 
 export async function registerRoutes(app: FastifyInstance, deps: ServerDeps, routes: readonly Route[]) {
+  app.addContentTypeParser(
+    ['application/octet-stream', 'text/csv'],
+    { parseAs: 'buffer' },
+    (_, bytes, done) => done(null, bytes),
+  );
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler<z.ZodType>(
     ({ schema }) =>

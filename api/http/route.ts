@@ -7,6 +7,7 @@ import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 import type { WriteContext } from './idempotency';
 
+import type { Readable } from 'node:stream';
 export interface Caller {
   deps: ServerDeps;
   now: Instant;
@@ -25,6 +26,8 @@ export interface MemberCaller extends Caller {
 export interface StaffCaller extends Caller, WriteContext {
   staff: Rows['staff'];
   key: string | undefined;
+  /** For a route that works `inBatches`: runs one under the shop's lock. */
+  batch<Result>(work: (context: WriteContext) => Promise<Result>): Promise<Result>;
 }
 
 interface Callers {
@@ -46,7 +49,7 @@ export interface Route {
 /** Pairs an endpoint with its handler. The endpoint's access rule decides what the handler is told about its caller. */
 export const route = <E extends Endpoint>(
   endpoint: E,
-  handle: (caller: Callers[E['access']], input: ParsedOf<E>) => ReplyOf<E> | Promise<ReplyOf<E>>,
+  handle: (caller: Callers[E['access']], input: ParsedOf<E>) => ReplyOf<E> | Promise<ReplyOf<E>> | Readable,
 ): Route => ({ endpoint, handle });
 
 export const OK = { ok: true };

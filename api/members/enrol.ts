@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Instant } from '@/domain/calendar';
 import { sortBy } from '@/domain/lists';
-import { memberSearchText, searchColumns, searchTerms } from '@/domain/member-search';
+import { memberSearchText, searchTerms } from '@/domain/member-search';
 import { phoneKeyOf } from '@/domain/phones';
 import { conflict } from '@/domain/refusal';
 import { petsAtHome } from '@/domain/sales';
@@ -37,6 +37,7 @@ export const membershipRow = (
   memberId: string,
   { name, phone = '', email = '' }: Person,
   pets: readonly PetInput[],
+  phoneKey = phoneKeyOf(phone, shop.country),
 ): Rows['memberships'] => ({
   id: randomUUID(),
   shopId: shop.id,
@@ -48,7 +49,10 @@ export const membershipRow = (
   name,
   phone,
   email,
-  ...searchColumns({ name, phone }, pets, shop.country),
+  searchText: memberSearchText({ name, phone }, pets),
+  phoneKey,
+  importId: null,
+  importKey: null,
   mergedInto: null,
   erased: false,
   wantsReminders: true,

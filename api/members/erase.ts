@@ -3,16 +3,17 @@ import { notFound } from '@/domain/refusal';
 import type { ShopContext } from '../shop-context';
 import { endMembership } from './leave';
 import { petRow } from './pets';
+import { NOBODY } from './queries';
 import { viewAnyMember } from './view';
 
-/** What is left of a membership that was merged or erased: a row for sales to point at. */
+/** What is left of a membership that was merged, erased or imported by mistake: a row for sales to point at. */
 export const blankMembership = (revision: number) =>
   ({
     status: 'left',
     name: ERASED.memberName,
     phone: '',
     email: '',
-    searchText: '|',
+    searchText: NOBODY,
     phoneKey: '',
     stamps: 0,
     freeUsed: 0,
@@ -42,5 +43,5 @@ export async function eraseMember(context: ShopContext, memberId: string) {
       { ...petRow(shopId, memberId, { id, name: ERASED.petName, species: 'other', gone: true }), mergedInto },
     );
   for (const where of [theirs, { mergedInto: memberId, shopId }])
-    await db.memberships.update(where, { ...blankMembership(shop.revision), erased: true });
+    await db.memberships.update(where, { ...blankMembership(shop.revision), erased: true, importKey: null });
 }

@@ -43,6 +43,7 @@ async function mergePets(
   await db.pets.update(
     { id: kept.id, shopId },
     {
+      importedBathAt: kept.importedBathAt ?? merged.importedBathAt,
       breed: kept.breed ?? merged.breed,
       birthDate: kept.birthDate ?? merged.birthDate,
       warning: dotted(...new Set([kept.warning, merged.warning])),

@@ -52,13 +52,17 @@ export const petRow = (
   note: '',
   mergedInto: null,
   lastCustody: null,
+  importedBathAt: null,
   stayDismissed: false,
 });
 
 export async function insertPets(context: ShopContext, memberId: string, inputs: readonly NewPet[]) {
   checkPetCount((await petsOf(context, memberId)).length + inputs.length);
   inputs.forEach((input, index) => checkBirthDate(context, input, `pets.${index}.birthDate`));
-  await context.db.insertPets(inputs.map((input) => petRow(context.shop.id, memberId, input)));
+  await context.db.insertMany(
+    'pets',
+    inputs.map((input) => petRow(context.shop.id, memberId, input)),
+  );
 }
 
 /** Adds those that are not on the card by name. */

@@ -24,7 +24,7 @@ export interface MemberQueries {
   /** Memberships, each with its pets and with the visits, sales and codes since a time. In no order. */
   memberRecords(shopId: string, memberIds: readonly string[], since: Instant): Promise<MemberRecord[]>;
   saveLedgerRows(rows: LedgerRows): Promise<void>;
-  insertPets(pets: Rows['pets'][]): Promise<void>;
+
   /** The cards that a token holds or held, each with its membership and shop, oldest first. */
   cardsOf(tokenHash: string): Promise<CardRecord[]>;
 }
@@ -50,3 +50,6 @@ export interface SearchQueries {
   membershipsNamed(shopId: string, start: string): Promise<Rows['memberships'][]>;
   saveSearchColumns(rows: readonly SearchColumns[]): Promise<void>;
 }
+
+/** The search text of a membership that was blanked. No search finds it. */
+export const NOBODY = '|';

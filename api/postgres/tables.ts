@@ -2,7 +2,17 @@ import { cardRequests, cards, phoneLinks } from './schema/cards';
 import { members, memberships, pets, stampEntries } from './schema/members';
 import { clinicalNotes, custodyEvents, permissionLog, permissions } from './schema/records';
 import { offerPushes, reminders, ticks } from './schema/reminders';
-import { accounts, logos, products, services, sessions, shops, staff, usedKeys } from './schema/shops';
+import {
+  accounts,
+  imports,
+  logos,
+  products,
+  services,
+  sessions,
+  shops,
+  staff,
+  usedKeys,
+} from './schema/shops';
 import { blocks, bookings, codes, offers, purchases } from './schema/trade';
 
 export const tables = {
@@ -14,6 +24,7 @@ export const tables = {
   services,
   products,
   usedKeys,
+  imports,
   members,
   pets,
   memberships,

@@ -8,13 +8,25 @@ import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 import type { PetAtShop } from './queries';
 
-async function historyOf({ db, shop }: ShopContext, pet: PetAtShop, kind: ReminderKind) {
+/** A bath from before the shop moved in counts like a walk-in. */
+export const importedBaths = (pets: readonly Rows['pets'][]) =>
+  pets.flatMap(({ id, importedBathAt }) => (importedBathAt ? [{ id, createdAt: importedBathAt }] : []));
+
+async function historyOf(
+  { db, shop }: ShopContext,
+  { pets }: MemberView,
+  pet: PetAtShop,
+  kind: ReminderKind,
+) {
   if (kind === 'food') {
     const { reminders, sales } = await db.foodHistory(pet);
     return { reminders, due: foodDue(shop, sales) };
   }
   const { reminders, bookings, walkIns } = await db.bathHistory(pet);
-  return { reminders, due: bathDue(shop, bookings, walkIns) };
+  return {
+    reminders,
+    due: bathDue(shop, bookings, [...walkIns, ...importedBaths(pets.filter(({ id }) => id === pet.petId))]),
+  };
 }
 
 export const reminderRow = (pet: PetAtShop, kind: ReminderKind, due: Due): Rows['reminders'] => ({
@@ -36,7 +48,7 @@ export async function refreshReminder(
 ) {
   const { db, shop } = context;
   const pet = { memberId: member.id, shopId: shop.id, petId };
-  const { reminders, due } = await historyOf(context, pet, kind);
+  const { reminders, due } = await historyOf(context, member, pet, kind);
   const pending = reminders.find(({ sentAt }) => !sentAt);
   const wanted = member.active && petsAtHome(member).some(({ id }) => id === petId);
   if (!due || !wanted || reminders.some(({ sourceId, sentAt }) => sentAt && sourceId === due.sourceId)) {

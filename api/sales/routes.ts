@@ -6,6 +6,7 @@ import { found } from '../shop-context';
 import { acceptSale, attachSale, readSale, voidSale } from './amend-sale';
 import { applyOnce } from './apply-once';
 import { logSale } from './log-sale';
+import { monthFigures } from './month';
 
 const NEWEST = { orderBy: ['createdAt', 'id'], descending: true } as const;
 
@@ -13,6 +14,8 @@ export const salesRoutes = [
   route(salesApi.day, async ({ db, shop }, { query }) => ({
     items: await db.purchases.find({ shopId: shop.id, createdAt: dayRange(shop, query.date) }, NEWEST),
   })),
+
+  route(salesApi.month, (context, { query }) => monthFigures(context, query.date)),
 
   route(salesApi.toCheck, async ({ db, shop }) => ({
     items: await db.purchases.find({ shopId: shop.id, needsCheck: true }, NEWEST),

@@ -1,3 +1,5 @@
+import type { Rows } from '../store';
+
 /** The columns that can refer to each kind of record that the owner may delete. */
 export const REFERENCES = {
   service: [
@@ -29,6 +31,7 @@ export const REFERENCES = {
 } as const;
 
 export interface ShopQueries {
+  insertMany<Name extends keyof Rows>(table: Name, rows: readonly Rows[Name][]): Promise<void>;
   isReferenced(shopId: string, kind: keyof typeof REFERENCES, id: string): Promise<boolean>;
   /** Multiplies the price of every service, product and booking, rounding to a whole number within the limit. */
   scalePrices(shopId: string, factor: number): Promise<void>;

@@ -1,5 +1,5 @@
 import { MOST_RECENT } from '@/api/members/changes';
-import type { MemberQueries, SearchQueries } from '@/api/members/queries';
+import { type MemberQueries, NOBODY, type SearchQueries } from '@/api/members/queries';
 import { found } from '@/api/shop-context';
 import { later } from '@/domain/calendar';
 import { sortBy } from '@/domain/lists';
@@ -30,8 +30,6 @@ export const memberTwins = ({ rows, add, change }: Arrays): MemberQueries & Sear
     if (booking) await change('bookings', { id: booking.id }, () => bookingSchema.parse(booking));
   },
 
-  insertPets: (pets) => add('pets', pets),
-
   cardsOf: async (tokenHash) =>
     sortBy(
       rows('cards', { tokenHash }).map((card) => ({
@@ -45,8 +43,8 @@ export const memberTwins = ({ rows, add, change }: Arrays): MemberQueries & Sear
 
   searchMembers: async (among, terms, pieces, { limit, offset }) =>
     sortBy(
-      rows('memberships', { ...among, erased: false, mergedInto: null }, MOST_RECENT).filter(
-        ({ searchText }) => matches(searchText, terms),
+      rows('memberships', among, MOST_RECENT).filter(
+        ({ searchText }) => searchText !== NOBODY && matches(searchText, terms),
       ),
       ({ searchText }) => rankOf(searchText, pieces),
       'desc',

@@ -2,7 +2,9 @@ import { REFERENCES, type ShopQueries } from '@/api/shop/queries';
 import { LIMITS } from '@/domain/limits';
 import type { Arrays } from './arrays';
 
-export const shopTwins = ({ rows, change }: Arrays): ShopQueries => ({
+export const shopTwins = ({ rows, add, change }: Arrays): ShopQueries => ({
+  insertMany: add,
+
   isReferenced: async (shopId, kind, id) =>
     REFERENCES[kind].some(([name, field]) => rows(name, { shopId, [field]: id }).length > 0),
 

@@ -24,6 +24,8 @@ export interface Endpoint {
   reply: z.ZodType;
   /** A POST that changes none of a shop's records. Every other write takes an Idempotency-Key. */
   readOnly?: boolean;
+  /** A long write that locks the shop for one batch at a time, so that sales go on meanwhile. */
+  inBatches?: boolean;
   /** Calls allowed from one address each minute. */
   perMinute?: number;
   bodyBytes?: number;
@@ -64,6 +66,15 @@ export function toCall<E extends Endpoint>({ method, path }: E, input?: InputOf<
   const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
   return { method, url: search ? `${url}?${search}` : url, body };
 }
+
+/** A file goes as it is, and anything else as JSON. */
+export const encodeBody = (body: unknown) => ({
+  headers:
+    body === undefined
+      ? undefined
+      : { 'content-type': `application/${body instanceof Uint8Array ? 'octet-stream' : 'json'}` },
+  payload: body instanceof Uint8Array ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
+});
 
 export interface Credentials {
   token?: string | null;

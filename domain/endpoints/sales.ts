@@ -15,6 +15,22 @@ export const salesApi = {
     query: z.object({ date: day }),
     reply: listOf(purchase),
   },
+  month: {
+    method: 'GET',
+    path: '/purchases/month',
+    access: 'owner',
+    summary: 'The figures for the month that a day is in',
+    query: z.object({ date: day }),
+    reply: z.object({
+      days: z.array(z.object({ date: day, sales: z.int(), cents: z.int() })),
+      totalCents: z.int(),
+      lastMonthCents: z.int(),
+      bestSellers: z.array(z.object({ name: z.string(), quantity: z.int(), cents: z.int() })),
+      joined: z.int().describe('Without imported members'),
+      offerSlots: z.int(),
+      noShows: z.int(),
+    }),
+  },
   toCheck: {
     method: 'GET',
     path: '/purchases/to-check',

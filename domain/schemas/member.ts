@@ -71,3 +71,6 @@ export const member = shopContact.extend({
   ...ledger.shape,
 });
 export type Member = z.infer<typeof member>;
+
+/** An imported member's `lastSeenAt`, so that they never push those who were really in out of a tablet's offline list. */
+export const NEVER_SEEN = '2000-01-01T00:00:00.000Z';

@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import { PNG } from 'pngjs';
 import { hashPin } from '@/dev/client';
-import { headersOf, toCall } from '@/domain/endpoints/endpoint';
+import { encodeBody, headersOf, toCall } from '@/domain/endpoints/endpoint';
 import { joinApi } from '@/domain/endpoints/join';
 import { meApi } from '@/domain/endpoints/me';
 import { recordsApi } from '@/domain/endpoints/records';
@@ -19,7 +20,17 @@ export async function furnish(world, name) {
   for (const scope of ['clinical', 'custody']) await shop.permit(member, scope);
   const [pet] = member.pets;
   const offer = await shop.publish();
+  const list = {
+    id: randomUUID(),
+    shopId: shop.id,
+    kind: 'members',
+    at: world.clock(),
+    added: 1,
+    undone: false,
+  };
+  await world.store.imports.insert(list);
   const records = {
+    list,
     shop,
     member,
     pet,
@@ -159,6 +170,17 @@ export const RULES = {
     'public',
     ({ calendarToken, id }) => ({ params: { calendarToken }, query: { only: id.booking } }),
   ],
+  'POST /members/import': ['owner', () => ({ query: { columns: 'name' }, body: Buffer.from('Name\nSam') })],
+  'POST /products/import': [
+    'owner',
+    () => ({ query: { preview: 'false' }, body: Buffer.from('Name,Price\nChews,1') }),
+  ],
+  'GET /imports': ['counter'],
+  'DELETE /imports/:id': ['owner', on('list')],
+  'GET /members/export': ['owner'],
+  'GET /products/export': ['owner'],
+  'GET /purchases/export': ['owner', ({ shop }) => ({ query: { from: shop.today(), to: shop.today() } })],
+  'GET /purchases/month': ['owner', today],
   'GET /blocks': ['counter'],
   'POST /blocks': [
     'staff',
@@ -257,9 +279,12 @@ export const credentialsFor = (access, { shop, member }) =>
 
 export function inject(world, endpoint, input, credentials, extra) {
   const { method, url, body } = toCall(endpoint, input);
-  const headers = {
-    ...headersOf(credentials),
-    ...(body !== undefined && { 'content-type': 'application/json' }),
-  };
-  return world.app.inject({ method, url: `/api${url}`, payload: JSON.stringify(body), headers, ...extra });
+  const { headers, payload } = encodeBody(body);
+  return world.app.inject({
+    method,
+    url: `/api${url}`,
+    payload: payload && Buffer.from(payload),
+    headers: { ...headers, ...headersOf(credentials) },
+    ...extra,
+  });
 }

@@ -4,10 +4,12 @@ import { newToken, randomCode, sha256 } from '@/api/secrets';
 import { buildServer } from '@/api/server';
 import { clientOf, everyDay, hashPin } from '@/dev/client';
 import { STAFF } from '@/dev/demo/cast';
+import { LIST_READER } from '@/dev/processes';
 import { dayOf, instantAt, plusMinutes, shiftDay, toMinutes } from '@/domain/calendar';
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
 import { blocksApi, diaryApi } from '@/domain/endpoints/diary';
 import { joinApi } from '@/domain/endpoints/join';
+import { importsApi } from '@/domain/endpoints/lists';
 import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
 import { codesApi, offersApi } from '@/domain/endpoints/offers';
@@ -15,6 +17,7 @@ import { remindersApi } from '@/domain/endpoints/reminders';
 import { salesApi } from '@/domain/endpoints/sales';
 import { shopApi } from '@/domain/endpoints/shop';
 import { staffApi } from '@/domain/endpoints/staff';
+import { byName } from '@/domain/search';
 import { recordingPushSender } from './recording-push-sender';
 
 /** A Tuesday, at ten in London. */
@@ -37,6 +40,7 @@ export async function createWorld(store, { running = false, ...options } = {}) {
     signIn: createAccounts(store, clock),
     randomDigits: () => nextCodes.shift() ?? randomCode(),
     publicUrl: 'https://wagtill.test',
+    listReader: LIST_READER,
   };
   const app = await buildServer(deps, {
     logger: { level: 'warn', stream: { write: (line) => logs.push(line) } },
@@ -181,6 +185,9 @@ async function openShop({ app, clock, stranger }, { email, token }, fields) {
       staff(diaryApi.move, { params: booking, body: { startAt: at(time, days) } }),
     block: (from, until, days = 0) =>
       staff(blocksApi.create, { body: { label: 'Lunch', from: at(from, days), until: at(until, days) } }),
+    bringIn: (kind, contents, query = {}, key = undefined) =>
+      owner(importsApi[kind], { query, key, body: Buffer.from(contents) }),
+    members: async () => byName((await tablet(membersApi.changes, { query: {} })).items),
     toCheck: async () => (await tablet(salesApi.toCheck)).items,
     giveStamps: (member, stamps) =>
       owner(membersApi.adjustStamps, { params: { id: member.id }, body: { stamps, reason: 'Paper card' } }),

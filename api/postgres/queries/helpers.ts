@@ -47,14 +47,18 @@ export const CONTACT = { id: memberships.memberId, name: memberships.name, phone
 /** To select from, when every column is a subquery. */
 export const ONE_ROW = sql`(select) one`;
 
+/** Any number of rows in one parameter, as a table named "given". */
+export function givenRows(table: PgTable, fields: readonly string[], rows: readonly object[]) {
+  const shape = fields.map(
+    (field) => sql`${sql.identifier(field)} ${sql.raw(columnOf(table, field).getSQLType())}`,
+  );
+  return sql`json_to_recordset(${JSON.stringify(rows)}) given (${sql.join(shape, sql`, `)})`;
+}
+
 /** Gives each row its own values, by id, in one statement. */
 export async function updateEach(db: NodePgDatabase, table: PgTable, rows: readonly { id: string }[]) {
   const fields = Object.keys(rows[0] ?? {});
   if (fields.length === 0) return;
-  const shape = sql.join(
-    fields.map((field) => sql`${sql.identifier(field)} ${sql.raw(columnOf(table, field).getSQLType())}`),
-    sql`, `,
-  );
   await db
     .update(table)
     .set(
@@ -62,7 +66,7 @@ export async function updateEach(db: NodePgDatabase, table: PgTable, rows: reado
         fields.filter((field) => field !== 'id').map((field) => [field, sql`given.${sql.identifier(field)}`]),
       ),
     )
-    .from(sql`json_to_recordset(${JSON.stringify(rows)}) given (${shape})`)
+    .from(givenRows(table, fields, rows))
     .where(eq(columnOf(table, 'id'), sql`given.id`));
 }
 

@@ -124,10 +124,6 @@ export function memberQueries(db: NodePgDatabase): MemberQueries {
       await save(values);
     },
 
-    async insertPets(rows) {
-      if (rows.length > 0) await db.insert(pets).values(rows);
-    },
-
     cardsOf: (tokenHash) => cardsOfToken({ tokenHash }),
   };
 }

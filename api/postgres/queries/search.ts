@@ -1,6 +1,6 @@
-import { and, desc, eq, isNull, like, sql } from 'drizzle-orm';
+import { and, desc, eq, like, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { SearchQueries } from '../../members/queries';
+import { NOBODY, type SearchQueries } from '../../members/queries';
 import { memberships, pets } from '../schema/members';
 import { shops } from '../schema/shops';
 import { containing } from '../statements';
@@ -21,8 +21,7 @@ export const searchQueries = (db: NodePgDatabase) => ({
         and(
           eq(memberships.shopId, shopId),
           eq(memberships.status, status),
-          eq(memberships.erased, false),
-          isNull(memberships.mergedInto),
+          sql`${memberships.searchText} <> ${NOBODY}`,
           ...terms.map((term) => like(memberships.searchText, containing(term))),
         ),
       )

@@ -1,13 +1,23 @@
-import { and, eq, exists, or, sql } from 'drizzle-orm';
+import { and, eq, exists, getTableColumns, or, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgTable } from 'drizzle-orm/pg-core';
 import { LIMITS } from '@/domain/limits';
 import { REFERENCES, type ShopQueries } from '../../shop/queries';
 import { products, services, shops } from '../schema/shops';
 import { bookings } from '../schema/trade';
 import { columnOf } from '../statements';
 import { tables } from '../tables';
+import { givenRows } from './helpers';
 
 export const shopQueries = (db: NodePgDatabase): ShopQueries => ({
+  async insertMany(name, rows) {
+    const table: PgTable = tables[name];
+    if (rows.length > 0)
+      await db
+        .insert(table)
+        .select(sql`select * from ${givenRows(table, Object.keys(getTableColumns(table)), rows)}`);
+  },
+
   async isReferenced(shopId, kind, id) {
     const uses = REFERENCES[kind].map(([name, field]) => {
       const table = tables[name];

@@ -56,6 +56,7 @@ export const pets = pgTable(
     note: text().notNull(),
     /** A merged pet stays hidden, for its tag and for a tablet's unsent sale. So does a deleted one, which names itself. */
     mergedInto: uuid(),
+    importedBathAt: instant(),
     lastCustody: custodyKind(),
     /** Whether staff have dismissed the notice that its record was withdrawn mid-stay. */
     stayDismissed: boolean().notNull(),
@@ -87,6 +88,9 @@ export const memberships = pgTable(
     erased: boolean().notNull(),
     wantsReminders: boolean().notNull(),
     wantsOffers: boolean().notNull(),
+    importId: uuid(),
+    /** A hash of who they were in the imported file. */
+    importKey: text(),
     /** These two are `searchColumns`. A migration empties the text to have both worked out again. */
     searchText: text().notNull(),
     phoneKey: text().notNull(),
@@ -102,6 +106,9 @@ export const memberships = pgTable(
     index().on(t.shopId, t.revision),
     index().on(t.shopId, t.phoneKey),
     index().on(t.shopId, t.erased),
+    index()
+      .on(t.shopId, t.mergedInto)
+      .where(sql`${t.mergedInto} is not null`),
     index('memberships_unindexed')
       .on(t.id)
       .where(sql`${t.searchText} = ''`),

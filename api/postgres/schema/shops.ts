@@ -13,6 +13,7 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core';
 import { SERVICE_KINDS } from '@/domain/schemas/catalogue';
+import type { ListKind } from '@/domain/schemas/list';
 import { type Formats, type Hours, SHOP_TYPES } from '@/domain/schemas/shop';
 import { ROLES } from '@/domain/schemas/staff';
 import { instant, primaryId, within } from '../columns';
@@ -136,7 +137,7 @@ export const services = pgTable(
 
 export const products = pgTable(
   'products',
-  { ...listed(), isFood: boolean().notNull(), defaultPackDays: integer(), barcode: text() },
+  { ...listed(), isFood: boolean().notNull(), defaultPackDays: integer(), barcode: text(), importId: uuid() },
   (t) => [index().on(t.shopId), check('products_price', sql`${t.priceCents} >= 0`)],
 );
 
@@ -144,4 +145,18 @@ export const usedKeys = pgTable(
   'used_keys',
   { shopId: shopId(), key: text().notNull(), requestHash: text().notNull(), recordId: uuid().notNull() },
   (t) => [unique('used_keys_once').on(t.key, t.shopId)],
+);
+
+export const imports = pgTable(
+  'imports',
+  {
+    id: primaryId(),
+    shopId: shopId(),
+    kind: text().$type<ListKind>().notNull(),
+    at: instant().notNull(),
+    /** Back to 0 once an undo has finished. */
+    added: integer().notNull(),
+    undone: boolean().notNull(),
+  },
+  (t) => [index().on(t.shopId, t.at)],
 );
