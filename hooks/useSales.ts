@@ -8,10 +8,11 @@ import { sortBy } from '@/domain/lists';
 import { acceptWrite, voidWrite } from '@/domain/queued-writes';
 import { roleToVoid, takings } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { checksQuery, salesQuery } from '@/repositories/sales';
+import { checksQuery, monthQuery, salesQuery } from '@/repositories/sales';
 import { now } from '@/services/connection';
 import { newWriteMeta, useIsHeldUp, usePendingChanges } from './useQueue';
 import { useRole } from './useRole';
+import { useSend } from './useWrites';
 
 /** Sales with the unsent ones that belong among them, newest first, and the ids of those still on their way. */
 export function useWithPendingSales(known: Purchase[] | undefined, belongs: (sale: Purchase) => boolean) {
@@ -63,3 +64,6 @@ export function useUndoSales() {
     return true;
   };
 }
+
+export const useMonthFigures = (first: Day) => useQuery(monthQuery(useSend(), first));
+export type MonthFigures = NonNullable<ReturnType<typeof useMonthFigures>['data']>;

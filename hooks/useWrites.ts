@@ -2,6 +2,7 @@ import { useContext } from 'react';
 import { ApproverContext, useSession } from '@/contexts/session';
 import { catalogueWrites } from '@/repositories/catalogue';
 import { diaryWrites } from '@/repositories/diary';
+import { listWrites } from '@/repositories/lists';
 import { memberWrites } from '@/repositories/members';
 import { offerWrites } from '@/repositories/offers';
 import { recordWrites } from '@/repositories/records';
@@ -26,3 +27,5 @@ export const useMemberWrites = () => memberWrites(useSend());
 export const useRecordWrites = () => recordWrites(useSend());
 
 export const useReminderWrites = () => reminderWrites(useSend());
+
+export const useListWrites = () => listWrites(useSend());

@@ -1,9 +1,10 @@
 import { queryOptions } from '@tanstack/react-query';
 import { minutesBetween } from '@/domain/calendar';
 import { membersApi } from '@/domain/endpoints/members';
-import { indexById, sortBy, withoutId } from '@/domain/lists';
+import { LIMITS } from '@/domain/limits';
+import { idsOf, indexById, sortBy, withoutId } from '@/domain/lists';
 import { notFound } from '@/domain/refusal';
-import type { Member } from '@/domain/schemas/member';
+import { type Member, NEVER_SEEN } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
 import { cache, POLL_MS } from './cache';
 import { invalidateOutdated } from './freshness';
@@ -56,10 +57,15 @@ export const rosterQuery = queryOptions({
     const held = cache.getQueryData<Roster>(KEY) ?? { members: [] };
     invalidateOutdated({ revision, setupRevision });
     if (!whole && revision === held.revision) return held;
+    const heldIds = new Set(idsOf(held.members));
     if (!whole)
       return {
         revision,
-        members: merge(held.members, items, left),
+        // An import must not grow it without end. Whoever is dropped is still found by the server's search.
+        members: merge(held.members, items, left).filter(
+          (member, place) =>
+            place < LIMITS.cachedMembers || member.lastSeenAt > NEVER_SEEN || heldIds.has(member.id),
+        ),
         erased: [...new Set([...(held.erased ?? []), ...erased])],
       };
     renewedAt = now();

@@ -5,7 +5,7 @@ import { applyToSales, type Change } from '@/domain/ledger';
 import { upsert } from '@/domain/lists';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { cache, editCached, PERSISTED } from './cache';
-import { itemsOf, read } from './server';
+import { itemsOf, read, type Send } from './server';
 import { shopQuery } from './shop';
 
 export const salesQuery = (date: Day) =>
@@ -37,3 +37,6 @@ export function findSales(ids: readonly string[], pending: readonly Change[]) {
     ids.map((id) => held.find((sale) => sale.id === id) ?? read(salesApi.get, { params: { id } })),
   );
 }
+
+export const monthQuery = (send: Send, date: Day) =>
+  queryOptions({ queryKey: ['month', date], queryFn: () => send(salesApi.month, { query: { date } }) });

@@ -1,7 +1,14 @@
-import { type Call, type Credentials, headersOf, SERVER_TIME_HEADER } from '@/domain/endpoints/endpoint';
+import {
+  type Call,
+  type Credentials,
+  encodeBody,
+  headersOf,
+  SERVER_TIME_HEADER,
+} from '@/domain/endpoints/endpoint';
 import { Refusal } from '@/domain/refusal';
 
 const TIMEOUT_MS = 12_000;
+const FILE_TIMEOUT_MS = 180_000;
 
 export const NEEDS_INTERNET = 'Needs internet';
 
@@ -28,7 +35,11 @@ export const createHttp =
   async ({ method, url, body }: Call, credentials: Credentials): Promise<unknown> => {
     const heard = listen();
     const abort = new AbortController();
-    const timer = setTimeout(() => abort.abort(), TIMEOUT_MS);
+    const timer = setTimeout(
+      () => abort.abort(),
+      /^\/\w+\/(im|ex)port\b/.test(url) ? FILE_TIMEOUT_MS : TIMEOUT_MS,
+    );
+    const { headers, payload } = encodeBody(body);
     let response: Response;
     let reply: Pick<Refusal, 'code' | 'message' | 'fields'>;
     try {
@@ -36,14 +47,16 @@ export const createHttp =
         method,
         headers: {
           ...headersOf(credentials),
-          ...(body !== undefined && { 'content-type': 'application/json' }),
+          ...headers,
         },
-        body: JSON.stringify(body),
+        body: payload,
         signal: abort.signal,
         credentials: 'include',
       });
       if (!response.headers.has(SERVER_TIME_HEADER)) throw new Unreachable();
-      reply = await response.json();
+      reply = await (response.headers.get('content-type')?.startsWith('text/csv')
+        ? response.text()
+        : response.json());
     } catch {
       heard(null);
       throw new Unreachable();

@@ -1,6 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+import { RoleGate } from '@/components/access/RoleGate';
 import { DayArrows, useShownDay } from '@/components/diary/DayArrows';
 import { Screen } from '@/components/layout/Screen';
 import { SaleList } from '@/components/purchase/SaleList';
+import { MonthView, SpanChips } from '@/components/sales/MonthView';
 import { Notice } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Row } from '@/components/ui/Flow';
@@ -12,13 +15,22 @@ import { plural } from '@/domain/wording';
 import { useSales } from '@/hooks/useSales';
 import { brand } from '@/theme/tokens';
 
-export default function Sales() {
+function DayView() {
   const { today, money } = useCounter();
   const day = useShownDay();
   const { sales, pendingIds, whole, ...source } = useSales(day);
 
   return (
-    <Screen title={day === today ? 'Sales today' : 'Sales'} fixed actions={<DayArrows last={today} />}>
+    <Screen
+      title={day === today ? 'Sales today' : 'Sales'}
+      fixed
+      actions={
+        <>
+          <SpanChips value="day" />
+          <DayArrows last={today} />
+        </>
+      }
+    >
       {whole && (
         <Banner paw={{ size: 180, top: -20, right: 24 }} style={{ paddingVertical: 16 }}>
           <Row wrap gap={24} style={{ rowGap: 0 }}>
@@ -49,5 +61,15 @@ export default function Sales() {
         <Missing key={day} {...source} />
       )}
     </Screen>
+  );
+}
+
+export default function Sales() {
+  return useLocalSearchParams().span === 'month' ? (
+    <RoleGate role="owner">
+      <MonthView />
+    </RoleGate>
+  ) : (
+    <DayView />
   );
 }

@@ -1,5 +1,5 @@
-import { dayOf, shiftDay, toMinutes, WEEKDAYS } from '@/domain/calendar';
-import { formatDay, formatMinutes } from '@/domain/formats';
+import { dayOf, shiftDay, WEEKDAYS } from '@/domain/calendar';
+import { formatDay, formatOpening } from '@/domain/formats';
 import { callLink } from '@/domain/links';
 import type { ShopFront } from '@/domain/schemas/shop';
 import { openingOn } from '@/domain/slots';
@@ -24,13 +24,7 @@ export function AboutShop({ shop }: { shop: ShopFront }) {
           <Fact
             key={day}
             label={day === today ? 'Today' : formatDay(shop, day, 'EEEE')}
-            value={
-              openingOn(shop.hours, day)
-                .map(({ open, close }) =>
-                  [open, close].map((time) => formatMinutes(shop, toMinutes(time))).join('–'),
-                )
-                .join(', ') || 'Closed'
-            }
+            value={formatOpening(shop, openingOn(shop.hours, day))}
           />
         ))}
         {shop.phone !== '' && (

@@ -115,7 +115,7 @@ export function CounterMode() {
             <SafeAreaView style={{ flex: 1, gap: narrow ? 12 : 32, flexDirection: wide ? 'row' : 'column' }}>
               <Column gap={8} style={{ flex: 1, justifyContent: 'space-between', overflow: 'hidden' }}>
                 <Row style={{ gap: 20 }}>
-                  {shop.logoUrl && <Logo url={shop.logoUrl} size={tight ? 56 : 112} />}{' '}
+                  {shop.logoUrl && <Logo url={shop.logoUrl} size={tight ? 56 : 112} />}
                   <Text
                     kind={tight ? 'heading' : 'display'}
                     role="heading"

@@ -8,6 +8,7 @@ import { dotted, petNames } from '@/domain/wording';
 import { useMemberSearch, useWithPending } from '@/hooks/useMembers';
 import { useScan } from '@/hooks/useScan';
 import { scans } from '@/services/key-reader';
+import { BringInButton } from '../lists/BringInButton';
 import { StampBadge } from '../stamps/StampBadge';
 import { Notice } from '../ui/Badge';
 import { Column } from '../ui/Flow';
@@ -59,7 +60,9 @@ export const NobodyFound = ({ searching }: { searching: boolean }) =>
       tone="teal"
       title="No members yet"
       body="Add one at the counter, or show the join QR from New Member."
-    />
+    >
+      <BringInButton kind="members" />
+    </EmptyNotice>
   );
 
 interface Props {

@@ -3,7 +3,7 @@ import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { describeReason } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
-import { nameTime, saleTitle } from '@/domain/wording';
+import { dotted, firstName, nameTime, saleTitle } from '@/domain/wording';
 import { useUndoSales } from '@/hooks/useSales';
 import { PendingBadge } from '../sync/SyncStatus';
 import { Badge } from '../ui/Badge';
@@ -16,11 +16,12 @@ import { Text } from '../ui/Text';
 import { CheckNotice } from './CheckPanel';
 
 function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
-  const { shop, today, money } = useCounter();
+  const { shop, staff, today, money } = useCounter();
   const { wide } = useLook();
   const undo = useUndoSales();
   const voided = sale.voidedAt !== null;
   const title = saleTitle(sale);
+  const seller = staff.find(({ id }) => id === sale.staffId);
   const when = nameTime(shop, sale.createdAt, today);
   const askToUndo = async () =>
     (await confirm(
@@ -32,7 +33,7 @@ function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
   return (
     <ListRow
       title={title}
-      detail={`${when} · ${sale.memberName} · ${describeReason(sale)}`}
+      detail={dotted(when, sale.memberName, describeReason(sale), seller && `by ${firstName(seller.name)}`)}
       struck={voided}
       below={
         <>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useLook } from '@/contexts/look';
 import { toMinutes, toTime, type Weekday, WEEKDAYS } from '@/domain/calendar';
-import { weekOf } from '@/domain/formats';
+import { formatOpening, weekOf } from '@/domain/formats';
 import { type Ranges, reshaped } from '@/domain/hours';
 import type { Formats } from '@/domain/schemas/shop';
 import { radii } from '@/theme/tokens';
@@ -110,8 +110,7 @@ export function HoursFields({ form }: ShopForm) {
           >
             <Text kind="button">{NAMES[each].slice(0, 3)}</Text>
             <Text quiet={hours.weekly[each].length === 0} style={{ flex: 1, textAlign: 'right' }}>
-              {hours.weekly[each].map(({ open, close }) => `${open}–${close}`).join(wide ? ', ' : '\n') ||
-                'Closed'}
+              {formatOpening({ formats }, hours.weekly[each])}
             </Text>
           </Press>
         ))}

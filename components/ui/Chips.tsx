@@ -56,7 +56,7 @@ export interface Option<Value> {
 }
 
 export const optionsOf = <Value extends string>(words: Record<Value, string>) =>
-  (Object.keys(words) as Value[]).map((value) => ({ value, label: words[value] }));
+  (Object.keys(words) as Value[]).map((value) => ({ value, label: words[value] as string }));
 
 /** One choice from a few, all in view. With `fill` they share the row's width, and a number caps how many go in a row. */
 export function Chips<Value>({

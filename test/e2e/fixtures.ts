@@ -174,3 +174,8 @@ export const scan = (page, code) =>
 
 /** Waits until the members are in the tablet's storage. */
 export const cached = (page) => expect.poll(() => stored(page)).toContain('tagCode');
+
+export async function chooseFile(page, contents) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
+  await chooser.setFiles({ name: 'list', mimeType: 'text/csv', buffer: Buffer.from(contents) });
+}

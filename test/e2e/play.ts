@@ -98,11 +98,32 @@ const STAGES = {
   },
 };
 
-/** Plays a scene, then calls `look` at each size that the screen is for: in light, and in dark at the first size or at all. */
-export async function play({ stage, proof, steps, onPhone, allInDark }, page, world, look) {
+async function moveToAmerica(page, { store }, id) {
+  const heard = page.waitForResponse(
+    async (response) => /api\/(me\/)?shop/.test(response.url()) && (await response.text()).includes('"US"'),
+  );
+  await store.transact(async (db) =>
+    db.shops.update({ id }, { country: 'US', setupRevision: (await db.lockShop({ id })).revision }),
+  );
+  await heard;
+}
+
+/**
+ * Plays a scene, then calls `look` at each size that the screen is for: in light, and in dark at the first size or at
+ * all. A screen that shows a time is then looked at again as a US shop's, where times are wider.
+ */
+export async function play({ name, stage, proof, steps, onPhone, allInDark }, page, world, look) {
   const sizes = onPhone ? SIZES.slice(-1) : SIZES;
   await page.setViewportSize(sizes[0]);
   await page.emulateMedia({ reducedMotion: 'reduce' });
+  let shopId;
+  page.on('response', async (response) => {
+    if (/api\/(shop|me\/shops\/[\w-]+)$/.test(response.url()))
+      shopId ??= await response.json().then(
+        (reply) => (reply.shop ?? reply).id,
+        () => undefined,
+      );
+  });
   await STAGES[stage](page, world, await world.newAccount());
   await perform(page, steps);
   await see(page, proof);
@@ -116,5 +137,12 @@ export async function play({ stage, proof, steps, onPhone, allInDark }, page, wo
       await page.evaluate(() => document.getAnimations().forEach((animation) => animation.cancel()));
       await look({ ...size, colorScheme, first: size === sizes[0] });
     }
+  }
+  if (!shopId || /offline/.test(name) || !/\d\d:\d\d/.test(await page.locator('body').innerText())) return;
+  await moveToAmerica(page, world, shopId);
+  for (const size of sizes) {
+    await page.setViewportSize(size);
+    await page.waitForTimeout(150);
+    await look({ ...size, colorScheme: 'us' });
   }
 }

@@ -1,6 +1,7 @@
 import { STAFF } from '@/dev/demo/cast';
 import { DEMO_CODE } from '@/dev/demo/seed';
-import { enterPin, expect, fill, longPress, scan, see, stored } from './fixtures';
+import { OWN_SHEET } from '../support/lists';
+import { chooseFile, enterPin, expect, fill, longPress, scan, see, stored } from './fixtures';
 
 const offline = async (page) => {
   await expect.poll(() => stored(page)).toContain('tagCode');
@@ -33,6 +34,7 @@ const PAID_TWICE = [
   'Charge £54',
   (page) => see(page, 'Already paid on another tablet'),
 ];
+const IMPORT = ['Members', 'Bring in a list', (page) => chooseFile(page, OWN_SHEET)];
 const SETUP = [type({ 'Shop name': 'Bubbles & Bark' }), 'Next'];
 
 /** Every screen and state: its name, its stage, the words that show that it has opened, and the way there. */
@@ -206,6 +208,25 @@ export const SCENES = [
   ],
   ['discount', 'groomer', 'What members always save', 'Offers', 'Change discount'],
   ['members', 'groomer', /of 10/, 'Members'],
+  ['sales-month', 'groomer', 'Best sellers', /Sales today/, 'Month', 'Earlier month'],
+  ['sales-month-empty', 'empty', 'No sales this month', /Sales today/, 'Month'],
+  ['import-1-file', 'empty', 'A CSV or Excel file', 'Members', 'Bring in a list'],
+  ['import-2-columns', 'empty', 'These are right', ...IMPORT],
+  ['import-2-column', 'empty', 'Not used', ...IMPORT, 'Breed'],
+  ['import-3-outcome', 'empty', 'Add 3 members', ...IMPORT, 'These are right'],
+  [
+    'settings-lists',
+    'empty',
+    'Brought in',
+    ...IMPORT,
+    'These are right',
+    'Add 3',
+    (page) => see(page, 'Omar Haddad'),
+    'Back',
+    'Settings',
+    'Import, export',
+  ],
+  ['setup-3-us-hours', 'no shop', '9:00 AM', ...SETUP, /Country/, 'United States', 'Next', 'With a break'],
   ['remind', 'groomer', /due for a bath/, 'To remind'],
   ['remind-message', 'groomer', 'Copy', 'To remind', 'Message'],
   ['remind-tomorrow', 'groomer', 'Reminded by Ana', 'To remind', 'Booked', 'Message', 'Reminded'],
@@ -254,7 +275,7 @@ export const SCENES = [
   ['settings-shop', 'groomer', 'Type of shop', 'Settings', 'Shop details'],
   ['settings-hours', 'groomer', 'Opens', 'Settings', 'Opening hours'],
   ['settings-closed', 'groomer', 'Reopen', 'Settings', 'Closed dates', 'Monday 25'],
-  ['settings-region', 'groomer', 'Slot length', 'Settings', 'Time'],
+  ['settings-region', 'groomer', 'Pounds', 'Settings', 'Time'],
   ['settings-reminders', 'groomer', 'Bath reminder', 'Settings', 'Reminders'],
   ['settings-features', 'clinic', 'Owners decide', 'Settings', 'Features'],
   ['settings-appearance', 'groomer', 'Automatic', 'Settings', 'Appearance'],

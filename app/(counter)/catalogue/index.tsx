@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ItemRow } from '@/components/catalogue/ItemRow';
 import { Suggestions } from '@/components/catalogue/Suggestions';
 import { Screen } from '@/components/layout/Screen';
+import { BringInButton } from '@/components/lists/BringInButton';
 import { Button } from '@/components/ui/Button';
 import { Chips, optionsOf } from '@/components/ui/Chips';
 import { List } from '@/components/ui/List';
@@ -54,7 +55,9 @@ export default function Catalogue() {
             icon={itemType === 'service' ? 'cut-outline' : 'bone'}
             title={long ? 'Nothing by that name' : `No ${itemType}s yet`}
             body={ABOUT[itemType]}
-          />
+          >
+            {itemType === 'product' && !long && <BringInButton kind="products" />}
+          </EmptyNotice>
         }
         ListFooterComponent={itemType === 'service' ? <Suggestions /> : null}
       />

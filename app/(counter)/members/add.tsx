@@ -4,6 +4,7 @@ import { ContactFields, PetFields } from '@/components/members/PersonFields';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Split } from '@/components/ui/Flow';
+import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { counterEnrolment, draftOf } from '@/domain/pet-draft';
 import { useAppForm } from '@/hooks/useAppForm';

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
 import { Tiles, tileTo } from '@/components/ui/Tile';
 import { useCounter } from '@/contexts/counter';
+import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
 import { showToast } from '@/contexts/toast';
 import { plural } from '@/domain/wording';
@@ -10,6 +12,7 @@ import { useShopWrites } from '@/hooks/useWrites';
 
 export default function Settings() {
   const { rotateJoinToken } = useShopWrites();
+  const { wide } = useLook();
   const { signOut } = useSessionActions();
   const { shop, staff, queue } = useCounter();
 
@@ -32,10 +35,24 @@ export default function Settings() {
   }
 
   return (
-    <Screen title="Settings">
+    <Screen
+      title="Settings"
+      actions={
+        <>
+          <Button
+            look="plain"
+            icon="contrast-outline"
+            label="Appearance"
+            iconOnly={!wide}
+            onPress={() => router.push('/settings/appearance')}
+          />
+          <Button look="quiet" icon="log-out-outline" label="Sign out" onPress={leave} />
+        </>
+      }
+    >
       <Tiles
         tiles={[
-          tileTo('/settings/shop', 'Shop details', 'Name, type, logo', 'storefront-outline', 'blue'),
+          tileTo('/settings/shop', 'Shop details', 'Name and phone', 'storefront-outline', 'blue'),
           tileTo('/settings/hours', 'Opening hours', 'For each weekday', 'time-outline', 'teal'),
           tileTo('/settings/closed', 'Closed dates', 'Holidays', 'sunny-outline', 'gold'),
           tileTo('/catalogue', 'Services', 'And products', 'cut-outline', 'violet'),
@@ -57,20 +74,13 @@ export default function Settings() {
           tileTo('/settings/region', 'Time, money', 'And country', 'globe-outline', 'teal'),
           tileTo('/settings/diary', 'The diary', 'Pets at once, slots', 'calendar-outline', 'blue'),
           tileTo('/settings/features', 'Features', 'Pets’ records', 'toggle-outline', 'green'),
-          tileTo('/settings/appearance', 'Appearance', 'Light or dark', 'contrast-outline', 'violet'),
+          tileTo('/settings/lists', 'Import, export', 'Clients, products', 'swap-vertical', 'violet'),
           {
             title: 'New join QR',
             hint: 'Ends the old one',
             icon: 'qr-code-outline',
             tone: 'blue',
             onPress: rotateJoinQr,
-          },
-          {
-            title: 'Sign out',
-            hint: 'On this tablet',
-            icon: 'log-out-outline',
-            tone: 'grey',
-            onPress: leave,
           },
         ]}
       />

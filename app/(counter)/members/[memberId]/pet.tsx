@@ -1,5 +1,6 @@
 import { PetEditor } from '@/components/members/PetEditor';
 import { WithMember } from '@/components/members/WithMember';
+import { useCounter } from '@/contexts/counter';
 import type { Member } from '@/domain/schemas/member';
 import { useEdited } from '@/hooks/useEdited';
 import { useLeave } from '@/hooks/useLeave';
@@ -10,7 +11,7 @@ function Editing({ member: { id, pets } }: { member: Member }) {
   const leave = useLeave();
   return (
     <PetEditor
-      shop={shop}
+      shop={useCounter().shop}
       memberId={id}
       pets={pets}
       pet={useEdited(pets)}
@@ -23,6 +24,5 @@ function Editing({ member: { id, pets } }: { member: Member }) {
 }
 
 export default function EditPet() {
-  const { shop } = useCounter();
   return <WithMember>{(member) => <Editing member={member} />}</WithMember>;
 }
