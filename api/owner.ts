@@ -2,7 +2,7 @@ import { createInterface } from 'node:readline/promises';
 import { email } from '@/domain/schemas/fields';
 import { setOwnerPassword } from './auth/accounts';
 import { openPostgres } from './postgres/store';
-import { readSettings, stopWith } from './settings';
+import { databaseSetting, readSettings, stopWith } from './settings';
 
 async function readPassword(): Promise<string> {
   if (process.stdin.isTTY) console.log('Password (not shown as you type):');
@@ -16,7 +16,7 @@ async function readPassword(): Promise<string> {
 async function main() {
   const address = email.safeParse(process.argv[2]).data;
   if (!address) throw new Error('Give the owner’s email: npm run owner -- name@example.com');
-  const store = await openPostgres(readSettings(process.env).DATABASE_URL);
+  const store = await openPostgres(readSettings(databaseSetting).DATABASE_URL);
   const outcome = await setOwnerPassword(store, address, await readPassword());
   console.log(
     outcome === 'created'

@@ -6,8 +6,8 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { SERVER_TIME_HEADER } from '@/domain/endpoints/endpoint';
 import { LIMITS } from '@/domain/limits';
-import { Refusal } from '@/domain/refusal';
 import { sendError } from './http/errors';
+import { createLimits, tooManyTries } from './http/limits';
 import { registerRoutes } from './http/register';
 import { serveWebApp } from './http/web-app';
 import { servePages } from './pages/routes';
@@ -39,6 +39,7 @@ export async function buildServer(deps: ServerDeps, { webRoot, appOrigins, ...op
   });
 
   await app.register(helmet, {
+    strictTransportSecurity: { includeSubDomains: false },
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: {
       directives: {
@@ -65,9 +66,9 @@ export async function buildServer(deps: ServerDeps, { webRoot, appOrigins, ...op
   await app.register(compress, { encodings: ['gzip'], threshold: 4096, globalDecompression: false });
   await app.register(rateLimit, {
     global: false,
-    errorResponseBuilder: () =>
-      new Refusal(429, 'too_many_tries', 'Too many tries. Wait a minute and try again.'),
+    errorResponseBuilder: tooManyTries,
   });
+  app.decorate('limits', createLimits());
 
   if (deps.push) schedulePushes(app, deps);
   await registerRoutes(app, deps, routes);

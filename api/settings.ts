@@ -3,20 +3,25 @@ import * as z from 'zod';
 const NO_DATABASE =
   'Set it to your PostgreSQL address, such as postgres://wagtill:PASSWORD@localhost/wagtill';
 
-const environment = z.object({
+export const databaseSetting = z.object({
   DATABASE_URL: z.string(NO_DATABASE).regex(/^postgres(ql)?:\/\//, NO_DATABASE),
+});
+
+export const serverSettings = databaseSetting.extend({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number('Use a port number').int().min(1).max(65_535).default(3000),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/, error: 'Use an address such as https://shop.example.com' })
-    .transform((url) => new URL(url).origin)
-    .optional(),
+    .url({
+      protocol: /^https?$/,
+      error: 'Set it to the address that goes on posters and tags, such as https://shop.example.com',
+    })
+    .transform((url) => new URL(url).origin),
   TRUST_PROXY: z.string().default('loopback'),
 });
 
 /** Throws with a line for each setting that is missing or wrong. */
-export function readSettings(variables: NodeJS.ProcessEnv) {
-  const { data, error } = environment.safeParse(variables);
+export function readSettings<Settings>(schema: z.ZodType<Settings>) {
+  const { data, error } = schema.safeParse(process.env);
   if (error)
     throw new Error(error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'));
   return data;

@@ -5,17 +5,11 @@ import type { PushSender } from './reminders/push-sender';
 import { randomCode } from './secrets';
 import { buildServer } from './server';
 import { systemClock } from './server-deps';
-import { readSettings } from './settings';
+import { readSettings, serverSettings } from './settings';
 
 /** The production server: PostgreSQL, real accounts and the web build. */
 export async function start(push?: PushSender) {
-  const {
-    DATABASE_URL,
-    HOST,
-    PORT,
-    PUBLIC_URL = `http://localhost:${PORT}`,
-    TRUST_PROXY,
-  } = readSettings(process.env);
+  const { DATABASE_URL, HOST, PORT, PUBLIC_URL, TRUST_PROXY } = readSettings(serverSettings);
   const store = await openPostgres(DATABASE_URL);
   const app = await buildServer(
     {

@@ -64,8 +64,11 @@ export interface Transaction extends Db {
 }
 
 export interface Store extends Db {
-  /** Keeps all of the work's writes or, if it throws, none. */
-  transact<Result>(work: (db: Transaction) => Promise<Result>): Promise<Result>;
+  /**
+   * Keeps all of the work's writes or, if it throws, none. Those that name the same `line` wait for each other before
+   * taking a connection, so that one stuck shop cannot use them all up.
+   */
+  transact<Result>(work: (db: Transaction) => Promise<Result>, line?: string): Promise<Result>;
   /** Reads that all see the same moment. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   close(): Promise<void>;

@@ -6,7 +6,7 @@ import { stopWith } from '@/api/settings';
 import { writePublicFiles } from '@/scripts/public-files';
 import { DEMO_CODE, seedDemo } from './demo/seed';
 import { startExpo } from './expo';
-import { FIXED_TOKEN, fixedOwner, TEST_LOGIN } from './fixed-owner';
+import { FIXED_TOKEN, fixedOwner, refuseLiveDatabase, TEST_LOGIN } from './fixed-owner';
 import { createMemoryStore } from './memory-store';
 import { LIST_READER } from './processes';
 
@@ -35,6 +35,7 @@ async function demoLines(deps: ServerDeps) {
 async function main() {
   // The demo is always made afresh, so that its diary is around now and no database is filled with it.
   const inMemory = !DATABASE_URL || mode === 'demo';
+  if (!inMemory) await refuseLiveDatabase(DATABASE_URL);
   const store = inMemory ? createMemoryStore() : await openPostgres(DATABASE_URL);
   const deps: ServerDeps = {
     store,

@@ -14,7 +14,13 @@ export async function freePort(): Promise<number> {
 export async function startServer(databaseUrl: string, { port = 0, args = ['dist/api/main.js'] } = {}) {
   const PORT = String(port || (await freePort()));
   const child = spawn(process.execPath, args, {
-    env: { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT,
+      PUBLIC_URL: `http://127.0.0.1:${PORT}`,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'exit');

@@ -10,6 +10,7 @@ export const UNDO_MINUTES = 10;
 export const CANCEL_HOURS = 2;
 export const BOOK_AHEAD_DAYS = 90;
 export const MOST_FUTURE_BOOKINGS = 10;
+export const MOST_BEFORE_FIRST_VISIT = 3;
 
 export const cancelUntil = ({ startAt }: Pick<Booking, 'startAt'>) =>
   plusMinutes(startAt, -CANCEL_HOURS * 60);

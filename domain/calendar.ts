@@ -77,3 +77,6 @@ export const shiftMonth = (day: Day, months: -1 | 1) =>
 /** When each day of a month starts, and then when the last one ends. */
 export const dayBounds = (shop: Zoned, day: Day): Instant[] =>
   [...daysOfMonth(day), shiftMonth(day, 1)].map((each) => instantAt(shop, each, 0));
+
+/** The days whose diary a tablet keeps: yesterday, today and the six after. */
+export const persistedDays = (today: Day) => [-1, 0, 1, 2, 3, 4, 5, 6].map((days) => shiftDay(today, days));

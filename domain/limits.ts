@@ -31,6 +31,8 @@ export const LIMITS = {
   importedStamps: 1000,
   signInsPerMinute: 10,
   joinsPerMinute: 30,
+  memberWritesPerMinute: 30,
+  newcomers: 500,
   tagLookupsPerMinute: 20,
   publicReadsPerMinute: 120,
 } as const;

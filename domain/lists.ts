@@ -36,3 +36,6 @@ export const sumOf = <T>(list: readonly T[], value: (item: T) => number) =>
   list.reduce((sum, item) => sum + value(item), 0);
 
 export const idsOf = (items: readonly { id: string }[]) => items.map(({ id }) => id);
+
+export const inGroupsOf = <T>(size: number, list: readonly T[]) =>
+  Array.from({ length: Math.ceil(list.length / size) }, (_, at) => list.slice(at * size, (at + 1) * size));

@@ -17,9 +17,13 @@ export const authRoutes = [
     saved: Boolean(await deps.store.usedKeys.first({ key: { in: [id, nameKey(id)] } })),
   })),
 
-  route(authApi.signIn, async ({ deps }, { body }) => {
+  route(authApi.signIn, async ({ deps, reply: { request, server } }, { body }) => {
+    // A try counts until it turns out right, so that many at once cannot slip through.
+    const who = `${request.ip} ${body.email}`;
+    await server.limits.signIns.count(who);
     const token = await deps.signIn.signIn(body.email, body.password);
     if (!token) throw new Refusal(401, 'wrong_password', 'That email and password don’t match.');
+    await server.limits.signIns.forget(who);
     return { token };
   }),
 

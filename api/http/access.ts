@@ -44,9 +44,13 @@ export async function identify(
   return { token, accountId };
 }
 
-async function actingStaff({ db, shop }: ShopContext, access: Role | 'queued', request: FastifyRequest) {
+function namedStaff(db: Db, request: FastifyRequest) {
   const staffId = id.safeParse(request.headers['x-staff-id']).data;
-  const staff = staffId && (await db.staff.first({ id: staffId, shopId: shop.id }));
+  return staffId ? db.staff.first({ id: staffId }) : undefined;
+}
+
+function actingStaff({ shop }: ShopContext, access: Role | 'queued', named?: Rows['staff']) {
+  const staff = named?.shopId === shop.id && named;
   if (staff && access === 'queued') return staff;
   if (!staff || !staff.active || access === 'queued') throw forbidden('no_staff', 'Enter a staff PIN first.');
   if (!mayActAs(staff.role, access))
@@ -57,9 +61,10 @@ async function actingStaff({ db, shop }: ShopContext, access: Role | 'queued', r
   return staff;
 }
 
-const SETUP_PATHS = /^\/(shop|staff|services|products|offers|blocks|imports)/;
+const SETUP_PATHS =
+  /^\/(shop|staff|services|products|offers|blocks|imports|bookings\/seen|members\/:id\/(merge|erase))/;
 
-/** Locks the shop for a write. Tablets read its slow-changing lists again only after a write to one of them. */
+/** Locks the shop for a write. After one of these rare ones, tablets read all that they keep again. */
 export async function lockFor({ path }: Endpoint, db: Transaction, accountId: string) {
   const shop = await db.lockShop({ accountId });
   if (shop && SETUP_PATHS.test(path))
@@ -86,9 +91,15 @@ export async function serve(
     log,
     writeIn: writeContextFor(request, identity),
   };
+  if (identity.cards?.[0] && isWrite(endpoint))
+    await reply.server.limits.memberWrites.count(identity.cards[0].card.tokenHash);
   if (access === 'public' || access === 'member' || access === 'account') return handle(caller, request);
 
-  const inShop = async (db: Db, shop: Rows['shops'] | undefined) => {
+  const inShop = async (db: Db, reading: Promise<Rows['shops'] | undefined>) => {
+    const [shop, staff] = await Promise.all([
+      reading,
+      access === 'counter' ? undefined : namedStaff(db, request),
+    ]);
     if (!shop) throw new Refusal(404, 'no_shop', 'Set up your shop first.');
     const context = shopContext(db, shop, clock());
     if (access === 'counter') return handle({ ...caller, ...context }, request);
@@ -97,19 +108,21 @@ export async function serve(
       ...caller.writeIn(context),
       key: keyOf(request),
       batch: (work) =>
-        store.transact(async (locked) =>
-          work(
-            caller.writeIn(
-              shopContext(locked, found(await lockFor(endpoint, locked, accountId), 'Shop'), clock()),
+        store.transact(
+          async (locked) =>
+            work(
+              caller.writeIn(
+                shopContext(locked, found(await lockFor(endpoint, locked, accountId), 'Shop'), clock()),
+              ),
             ),
-          ),
+          accountId,
         ),
-      staff: await actingStaff(context, access, request),
+      staff: actingStaff(context, access, staff),
     };
     return handle(staffCaller, request);
   };
 
   if (access === 'counter' || !isWrite(endpoint) || endpoint.inBatches)
-    return inShop(store, await store.shops.first({ accountId }));
-  return store.transact(async (db) => inShop(db, await lockFor(endpoint, db, accountId)));
+    return inShop(store, store.shops.first({ accountId }));
+  return store.transact((db) => inShop(db, lockFor(endpoint, db, accountId)), accountId);
 }

@@ -19,6 +19,7 @@ import { shopFront } from '../shop/shop';
 import type { ShopContext } from '../shop-context';
 import type { Db } from '../store';
 import { setCardCookie } from './cookies';
+import { checkNotBlocked } from './newcomers';
 
 export async function shopToJoin(db: Db, joinToken: string) {
   const shop = await db.shops.first({ joinToken });
@@ -73,6 +74,7 @@ export const joinAsNew = (
       return welcome(caller, context, tokenFrom(used.requestHash));
     }
 
+    await checkNotBlocked(context, contact);
     if (await knownAs(context, contact, pets)) throw alreadyMember();
     const [memberId, salt] = [randomUUID(), newToken()];
     await enrol(context, memberId, contact, pets);
@@ -141,6 +143,7 @@ export const joinAsKnown = (caller: Caller, shopId: string, token: string, { per
     const cards = await cardsWithToken(db, token);
     const profile = await profileOf(db, cards);
     const held = cards.find(({ card }) => card.shopId === shopId && !card.moved);
+    await checkNotBlocked(context, profile.member, held?.membership);
 
     await context.once(async () => {
       let memberId = held?.card.memberId;

@@ -112,11 +112,15 @@ export function memberImporter(staffId: string, ownId: string | null): Importer<
 
     async add(context, clients, importId) {
       const rows = clients.map((client) => rowsFor(context, staffId, client, importId));
-      for (const table of ['members', 'memberships', 'pets', 'stampEntries', 'reminders'] as const)
-        await context.db.insertMany(
-          table,
-          rows.flatMap((each): Rows[typeof table][] => each[table]),
-        );
+      const inOrder = ['members', 'memberships', 'pets', 'stampEntries', 'reminders'] as const;
+      await Promise.all(
+        inOrder.map((table) =>
+          context.db.insertMany(
+            table,
+            rows.flatMap((each): Rows[typeof table][] => each[table]),
+          ),
+        ),
+      );
     },
   };
 }

@@ -3,7 +3,7 @@ import { setImmediate } from 'node:timers/promises';
 import { dayOf } from '@/domain/calendar';
 import type { ParsedOf } from '@/domain/endpoints/endpoint';
 import { importsApi } from '@/domain/endpoints/lists';
-import { sortBy } from '@/domain/lists';
+import { inGroupsOf, sortBy } from '@/domain/lists';
 import { conflict, invalid } from '@/domain/refusal';
 import type { ImportReport, ListKind } from '@/domain/schemas/list';
 import type { StaffCaller } from '../http/route';
@@ -23,10 +23,7 @@ export interface Importer<Entry> {
 /** Few enough that a sale which waits behind one batch is not noticed. */
 const BATCH = 400;
 
-export const inBatches = <Item>(items: readonly Item[]) =>
-  Array.from({ length: Math.ceil(items.length / BATCH) }, (_, at) =>
-    items.slice(at * BATCH, (at + 1) * BATCH),
-  );
+export const inBatches = <Item>(items: readonly Item[]) => inGroupsOf(BATCH, items);
 
 export async function runImport<Kind extends ListKind>(
   caller: StaffCaller,

@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { BOOK_AHEAD_DAYS, CANCEL_HOURS, cancelUntil, MOST_FUTURE_BOOKINGS } from '@/domain/bookings';
+import {
+  BOOK_AHEAD_DAYS,
+  CANCEL_HOURS,
+  cancelUntil,
+  MOST_BEFORE_FIRST_VISIT,
+  MOST_FUTURE_BOOKINGS,
+} from '@/domain/bookings';
 import { plusDays } from '@/domain/calendar';
 import { formatMoney } from '@/domain/formats';
 import { sumOf } from '@/domain/lists';
@@ -10,6 +16,7 @@ import { setStatus } from '../diary/outcomes';
 import { bookParty } from '../diary/party';
 import { diaryEntryOf } from '../diary/read';
 import type { WriteContext } from '../http/idempotency';
+import { hasBeenIn } from '../join/newcomers';
 import { found, type ShopContext } from '../shop-context';
 import { ownBookings } from './shop-view';
 
@@ -37,6 +44,11 @@ async function addOwnBooking(context: ShopContext, input: NewBooking) {
     throw conflict(
       'too_many_bookings',
       `You can hold ${MOST_FUTURE_BOOKINGS} bookings at a time. Ask the shop for more.`,
+    );
+  if (held.length >= MOST_BEFORE_FIRST_VISIT && !(await hasBeenIn(context, input.memberId)))
+    throw conflict(
+      'too_many_bookings',
+      `You can hold ${MOST_BEFORE_FIRST_VISIT} bookings before your first visit. Ask the shop for more.`,
     );
   await addBooking(context, null, input);
 }

@@ -27,8 +27,10 @@ export const inLockedShop = <Result>(
   shopId: string,
   work: (context: WriteContext) => Promise<Result>,
 ) =>
-  deps.store.transact(async (db) =>
-    work(writeIn(shopContext(db, found(await db.lockShop({ id: shopId }), 'Shop'), deps.clock()))),
+  deps.store.transact(
+    async (db) =>
+      work(writeIn(shopContext(db, found(await db.lockShop({ id: shopId }), 'Shop'), deps.clock()))),
+    shopId,
   );
 
 /** For writing in that shop. The card is read again under its lock, since it may just have been moved or merged. */

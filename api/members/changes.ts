@@ -1,6 +1,7 @@
-import { plusDays } from '@/domain/calendar';
+import { dayOf, dayRange, earlier, later, persistedDays, plusDays } from '@/domain/calendar';
 import { LEDGER_DAYS } from '@/domain/ledger';
 import { LIMITS } from '@/domain/limits';
+import { readDiary } from '../diary/read';
 import type { ShopContext } from '../shop-context';
 import { viewMembers } from './view';
 
@@ -31,6 +32,31 @@ async function wholeRoster(context: ShopContext) {
   };
 }
 
+const MOST_IN_A_POLL = 100;
+
+/** What lets a tablet bring its diary and sales up to date without reading them again. */
+async function tradeSince(context: ShopContext, since: number, changed: readonly { memberId: string }[]) {
+  const { db, shop, now } = context;
+  const sales = await db.purchases.find(
+    { shopId: shop.id, revision: { gt: since } },
+    { orderBy: ['revision'], limit: MOST_IN_A_POLL },
+  );
+  if (Math.max(sales.length, changed.length) >= MOST_IN_A_POLL) return undefined;
+  const days = persistedDays(dayOf(shop, now));
+  const startAt = {
+    gte: dayRange(shop, days.reduce(earlier)).gte,
+    lt: dayRange(shop, days.reduce(later)).lt,
+  };
+  return {
+    sales,
+    days,
+    bookings: await readDiary(context, {
+      memberId: { in: changed.map(({ memberId }) => memberId) },
+      startAt,
+    }),
+  };
+}
+
 export async function changesSince(context: ShopContext, since: number | undefined) {
   const { db, shop } = context;
   // A tablet is ahead of the shop only when the database was restored from a backup.
@@ -42,6 +68,7 @@ export async function changesSince(context: ShopContext, since: number | undefin
   if (changed.length === LIMITS.cachedMembers) return wholeRoster(context);
   return {
     whole: false,
+    trade: await tradeSince(context, since, changed),
     items: await viewMembers(
       context,
       changed.filter(({ status }) => status === 'active'),

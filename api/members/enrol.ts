@@ -55,6 +55,7 @@ export const membershipRow = (
   importKey: null,
   mergedInto: null,
   erased: false,
+  blocked: false,
   wantsReminders: true,
   wantsOffers: true,
   stamps: 0,
@@ -97,7 +98,7 @@ export async function correctEnrolment(
 export const resumeMembership = ({ db, shop, now }: ShopContext, memberId: string) =>
   db.memberships.update(
     { memberId, shopId: shop.id, status: 'left' },
-    { status: 'active', joinedAt: now, lastSeenAt: now, revision: shop.revision },
+    { status: 'active', blocked: false, joinedAt: now, lastSeenAt: now, revision: shop.revision },
   );
 
 /** Adding a former member again gives them their card back. */

@@ -1,7 +1,6 @@
 import type { Instant } from '@/domain/calendar';
 import type { Booking } from '@/domain/schemas/booking';
 import type { Member } from '@/domain/schemas/member';
-import type { Purchase } from '@/domain/schemas/purchase';
 import type { Rows } from '../store';
 
 export type MemberRecord = Omit<Rows['memberships'], 'searchText'> & { pets: Rows['pets'][] } & Pick<
@@ -16,7 +15,7 @@ export interface LedgerRows {
     'memberId' | 'shopId' | 'stamps' | 'freeUsed' | 'foodPets' | 'lastBought' | 'lastSeenAt' | 'revision'
   >;
   stampEntry?: Rows['stampEntries'];
-  newSale?: Purchase;
+  newSale?: Rows['purchases'];
   booking?: Booking | null;
 }
 

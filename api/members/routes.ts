@@ -77,15 +77,33 @@ export const memberRoutes = [
     inSnapshot(caller, (context) => ownerOfTag(context, params.code)),
   ),
 
-  route(membersApi.history, async (context, { params }) => {
+  route(membersApi.history, async (context, { params, query }) => {
     const { db } = context;
     const { memberId, shopId } = await activeMembership(context, params.id);
-    const newest = { descending: true, limit: LIMITS.pageSize };
+    let next: string | undefined;
+    async function newest<Row>(
+      read: (range: { limit: number; offset: number; descending: true }) => Promise<Row[]>,
+    ) {
+      const page = await readPage({ ...query, limit: LIMITS.pageSize }, (range) =>
+        read({ ...range, descending: true }),
+      );
+      next ??= page.next;
+      return page.rows;
+    }
     return {
-      stamps: await db.stampEntries.find({ memberId, shopId }, { ...newest, orderBy: ['revision'] }),
-      bookings: await readDiary(context, { memberId }, { ...newest, orderBy: ['startAt'] }),
-      purchases: await db.purchases.find({ memberId, shopId }, { ...newest, orderBy: ['createdAt'] }),
-      phoneLinks: await db.phoneLinks.find({ memberId, shopId }, { ...newest, orderBy: ['createdAt'] }),
+      stamps: await newest((range) =>
+        db.stampEntries.find({ memberId, shopId }, { ...range, orderBy: ['revision', 'id'] }),
+      ),
+      bookings: await newest((range) =>
+        readDiary(context, { memberId }, { ...range, orderBy: ['startAt', 'id'] }),
+      ),
+      purchases: await newest((range) =>
+        db.purchases.find({ memberId, shopId }, { ...range, orderBy: ['createdAt', 'id'] }),
+      ),
+      phoneLinks: await newest((range) =>
+        db.phoneLinks.find({ memberId, shopId }, { ...range, orderBy: ['createdAt'] }),
+      ),
+      next,
     };
   }),
 

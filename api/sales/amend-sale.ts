@@ -10,7 +10,7 @@ import { diaryEntryOf } from '../diary/read';
 import { viewAnyMember } from '../members/view';
 import { found, type ShopContext } from '../shop-context';
 import { reviewChecks } from './checks';
-import { storeSaleChange } from './store-change';
+import { changeSales, storeSaleChange } from './store-change';
 
 export async function readSale(context: ShopContext, id: string) {
   const { db, shop } = context;
@@ -33,7 +33,7 @@ export async function voidSale(
   const voided = { voidedAt: earlier(occurredAt, context.now), voidedBy: staff.id, needsCheck: false };
   if (!mayActAs(staff.role, roleToVoid(sale.purchase, voided.voidedAt)))
     throw forbidden('undo_expired', `After ${UNDO_MINUTES} minutes only the owner can undo a sale.`);
-  await db.purchases.update({ id }, voided);
+  await changeSales(context, { id }, voided);
 
   const change: SaleChange = {
     kind: 'void',
@@ -54,7 +54,8 @@ export async function voidSale(
 }
 
 export async function acceptSale(context: ShopContext, staffId: string, id: string) {
-  await context.db.purchases.update(
+  await changeSales(
+    context,
     { id, shopId: context.shop.id, needsCheck: true },
     { needsCheck: false, checkedBy: staffId },
   );
@@ -69,7 +70,7 @@ export async function attachSale(context: ShopContext, id: string, bookingId: st
   if (isPaid(booking)) throw conflict('already_paid', CHECKS.paidTwice);
   if (!isLive(booking) || !couldPayFor(context.shop, sale.purchase, booking))
     throw conflict('no_match', 'The sale and the booking no longer match, so the booking is still unpaid.');
-  await context.db.purchases.update({ id }, { bookingId });
+  await changeSales(context, { id }, { bookingId });
   const change: SaleChange = { kind: 'attach', purchase: { ...sale.purchase, bookingId }, booking };
   return storeSaleChange(context, change, sale.member, applyToLedger(sale.member, change));
 }

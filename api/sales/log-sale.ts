@@ -80,9 +80,12 @@ function refuseStale({ member }: Buyer, choice: SaleChoice) {
 export async function logSale(context: ShopContext, staffId: string, id: string, input: PurchaseInput) {
   const { db, shop, now } = context;
   const { bookingId = input.serviceId && input.shownBookingId, bookingStartAt } = input;
-  const { services, products, sales } = await db.saleLookup(shop.id, itemIdOf(input), id);
+
   const at = earlier(input.occurredAt ?? now, now);
-  const namedMember = await viewAnyMember(context, input.memberId, at);
+  const [{ services, products, sales }, namedMember] = await Promise.all([
+    db.saleLookup(shop.id, itemIdOf(input), id),
+    viewAnyMember(context, input.memberId, at),
+  ]);
   const member = namedMember.mergedInto
     ? await viewAnyMember(context, namedMember.mergedInto, at)
     : namedMember;

@@ -1,6 +1,7 @@
 import { shopApi } from '@/domain/endpoints/shop';
 import { webManifest } from '@/domain/web-manifest';
 import { type Caller, route, type StaffCaller } from '../http/route';
+import { blockNewcomer, newcomers } from '../join/newcomers';
 import { newLinkToken } from '../secrets';
 import { found, shopContext, type ShopContext } from '../shop-context';
 import { setLogo } from './logo';
@@ -19,13 +20,22 @@ const after = (context: StaffCaller, write: () => Promise<unknown>) =>
 
 export const shopRoutes = [
   route(shopApi.create, (caller, { body }) =>
-    caller.deps.store.transact(async (db) => stored(caller, await setUpShop(caller, db, body))),
+    caller.deps.store.transact(
+      async (db) => stored(caller, await setUpShop(caller, db, body)),
+      caller.accountId,
+    ),
   ),
   route(shopApi.get, (context) => stored(context, context)),
   route(shopApi.update, (context, { body }) => after(context, () => updateShop(context, body))),
-  route(shopApi.rotateJoinToken, (context) =>
-    after(context, () => context.db.shops.update({ id: context.shop.id }, { joinToken: newLinkToken() })),
-  ),
+  route(shopApi.newcomers, async (context) => ({ items: await newcomers(context) })),
+  route(shopApi.rotateJoinToken, async (caller, { body }) => {
+    await caller.batch(({ db, shop, once }) =>
+      once(() => db.shops.update({ id: shop.id }, { joinToken: newLinkToken() })),
+    );
+    for (const memberId of body?.block ?? [])
+      await caller.batch((context) => blockNewcomer(context, memberId));
+    return stored(caller, caller);
+  }),
   route(shopApi.setLogo, (context, { body }) => after(context, () => setLogo(context, body.image))),
 
   route(shopApi.logo, async ({ deps, reply }, { params }) => {

@@ -61,6 +61,6 @@ export const staffRoutes = [
       const locked = context.writeIn({ ...context, db });
       await locked.once(() => changeStaff(locked, params.id, { pinHash: body.pinHash }));
       return staffOf(locked, params.id);
-    });
+    }, context.shop.accountId);
   }),
 ];

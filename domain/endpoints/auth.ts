@@ -1,5 +1,4 @@
 import * as z from 'zod';
-import { LIMITS } from '../limits';
 import { byId, credentials, ok } from '../schemas/fields';
 import type { Endpoints } from './endpoint';
 
@@ -23,7 +22,6 @@ export const authApi = {
     path: '/auth/sign-in',
     access: 'public',
     summary: 'Sign an owner in',
-    perMinute: LIMITS.signInsPerMinute,
     readOnly: true,
     body: credentials,
     reply: z.object({ token: z.string() }),

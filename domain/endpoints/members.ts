@@ -25,7 +25,19 @@ export const membersApi = {
     reply: listOf(member).extend({
       shopId: id,
       revision: z.int().describe('Goes up with every change to the shop’s records'),
-      setupRevision: z.int().describe('Goes up when the shop, its staff, its catalogue or its offers change'),
+      setupRevision: z
+        .int()
+        .describe(
+          'Goes up when the shop, its staff, its catalogue or its offers change, and after a merge or an erasure',
+        ),
+      trade: z
+        .object({
+          sales: z.array(purchase).describe('Those made or changed since'),
+          days: z.array(day),
+          bookings: z.array(diaryEntry).describe('All that the changed members have on those days'),
+        })
+        .optional()
+        .describe('Left out when too much has changed'),
       whole: z.boolean().describe('Whether the items replace all that the caller holds'),
       left: z.array(id),
       erased: z.array(id).describe('Members of whom a tablet must keep nothing'),
@@ -59,9 +71,11 @@ export const membersApi = {
     method: 'GET',
     path: '/members/:id/history',
     access: 'counter',
-    summary: 'A member’s latest 100 stamps, bookings, purchases and phone links',
+    summary: 'A member’s stamps, bookings, purchases and phone links: 100 of each to a page, newest first',
     params: byId,
+    query: pageQuery.pick({ cursor: true }),
     reply: z.object({
+      next: z.string().optional(),
       stamps: z.array(stampEntry),
       bookings: z.array(diaryEntry),
       purchases: z.array(purchase),

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
-import { byId } from '../schemas/fields';
+import { byId, id, instant, listOf } from '../schemas/fields';
 import { localFormats, shop, shopChanges, shopInput } from '../schemas/shop';
 import type { Endpoints } from './endpoint';
 
@@ -29,11 +29,36 @@ export const shopApi = {
     body: shopChanges,
     reply: shop,
   },
+  newcomers: {
+    method: 'GET',
+    path: '/shop/newcomers',
+    access: 'counter',
+    summary: 'Members who joined on a phone in the past 30 days and have not been in, newest first',
+    reply: listOf(
+      z.object({
+        id,
+        name: z.string(),
+        phone: z.string(),
+        joinedAt: instant,
+        bookings: z.int().describe('Upcoming ones'),
+      }),
+    ),
+  },
   rotateJoinToken: {
     method: 'POST',
     path: '/shop/join-token',
     access: 'owner',
     summary: 'Make a new join QR, which ends the old one',
+    inBatches: true,
+    body: z
+      .object({
+        block: z
+          .array(id)
+          .max(LIMITS.newcomers, `Block at most ${LIMITS.newcomers} at a time`)
+          .optional()
+          .describe('Newcomers to remove and block'),
+      })
+      .nullish(),
     reply: shop,
   },
   setLogo: {

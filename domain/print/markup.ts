@@ -25,11 +25,13 @@ export const toSvg = ({ width, height, cuts, lines, qr }: Drawing, fontUrl: stri
   ].join('');
 
 /** `toPaper` sizes the drawing as a share of the paper, for a renderer that knows its paper but not its millimetres. */
-export function toHtml(drawing: Drawing, fontUrl: string, toPaper = false): string {
+export function paperStyle(drawing: Drawing, toPaper = false): string {
   const { width, height, margin } = drawing.paper;
   const page = `@page { margin: 0; ${margin ? '' : `size: ${width}mm ${height}mm`} }`;
   const length = (mm: number) => (toPaper ? `${(mm / width) * 100}%` : `${mm}mm`);
   const place = `margin: ${length(margin)} 0 0 ${length(margin)}; width: ${length(drawing.width)}; height: auto`;
-  const style = `${page} body { margin: 0 } svg { display: block; ${place} }`;
-  return `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(drawing.title)}</title><style>${style}</style><body>${toSvg(drawing, fontUrl)}</body></html>`;
+  return `${page} body { margin: 0 } svg { display: block; ${place} }`;
 }
+
+export const toHtml = (drawing: Drawing, fontUrl: string, toPaper: boolean) =>
+  `<!doctype html><html lang="en"><meta charset="utf-8"><title>${escapeHtml(drawing.title)}</title><style>${paperStyle(drawing, toPaper)}</style><body>${toSvg(drawing, fontUrl)}</body></html>`;

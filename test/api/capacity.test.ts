@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
+import { sha256 } from '@/api/secrets';
 import { everyDay } from '@/dev/client';
 import { shiftDay, timeOf, toTime } from '@/domain/calendar';
 import { servicesApi } from '@/domain/endpoints/catalogue';
@@ -16,7 +17,7 @@ const ownBooking = (shop, member, time, extra) =>
     body: { petId: member.pets[0].id, serviceId: shop.bath.id, startAt: shop.at(time), ...extra },
   });
 
-test('members never pass either limit, and are offered every start that fits', async ({ shop }) => {
+test('members never pass either limit, and are offered every start that fits', async ({ world, shop }) => {
   const homes = [await shop.join('Ann', ['A', 'B']), await shop.join('Bo', ['C', 'D'])];
   const services = [shop.bath, shop.groom, shop.nails];
   const params = { shopId: shop.id };
@@ -31,6 +32,10 @@ test('members never pass either limit, and are offered every start that fits', a
   await fc.assert(
     fc.asyncProperty(limits, tries, async ({ petsAtOnce, atOnce }, wanted) => {
       days++;
+      for (const home of homes) {
+        await world.app.limits.memberWrites.forget(sha256(home.token));
+        await shop.giveStamps(home, 1);
+      }
       await shop.owner(shopApi.update, { body: { petsAtOnce } });
       for (const [index, service] of services.entries())
         await shop.staff(servicesApi.update, { params: service, body: { atOnce: atOnce[index] } });

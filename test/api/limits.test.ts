@@ -1,7 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
+import { setOwnerPassword } from '@/api/auth/accounts';
+import { isLive } from '@/domain/bookings';
 import { productsApi } from '@/domain/endpoints/catalogue';
+import { joinApi } from '@/domain/endpoints/join';
+import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
 import { shopApi } from '@/domain/endpoints/shop';
+import { LIMITS } from '@/domain/limits';
+import { idsOf } from '@/domain/lists';
 import { refusal, test } from '../support/api-test';
 
 test('each limit is refused with the limit in words', async ({ shop, zoe }) => {
@@ -51,7 +58,7 @@ test('a body that is not JSON gets our own error', async ({ world }) => {
 
 // These calls never leave the process. The addresses are only labels on them.
 test.for([
-  ['/api/auth/sign-in', 10],
+  ['/api/members/link', 30],
   ['/api/members/join', 30],
 ])('%s allows %i a minute from each caller, behind a proxy too', async ([url, limit], { world }) => {
   const from = async (remoteAddress, forwarded) =>
@@ -72,3 +79,75 @@ test.for([
   expect(await from('198.51.100.1', '203.0.113.200')).toBe(429);
   expect(await from('127.0.0.1', '192.0.2.2')).toBe(400);
 });
+
+test('wrong sign-ins lock out only that email from that address, and right ones never count', async ({
+  world,
+}) => {
+  const owner = { email: `${randomUUID()}@example.com`, password: 'a good password' };
+  await setOwnerPassword(world.store, owner.email, owner.password);
+  const signIn = async (payload, remoteAddress) =>
+    (await world.app.inject({ method: 'POST', url: '/api/auth/sign-in', payload, remoteAddress })).statusCode;
+  const guess = { email: 'other@example.com', password: 'wrong' };
+  const statuses = await Promise.all(Array.from({ length: 12 }, () => signIn(guess)));
+  expect(statuses.sort()).toEqual([...Array(10).fill(401), 429, 429]);
+  expect(await signIn(guess, '127.0.0.2')).toBe(401);
+  for (let times = 0; times < 11; times++) expect(await signIn(owner)).toBe(200);
+});
+
+test('a member’s writes are limited, but not their reads or anyone else’s', async ({ shop, zoe }) => {
+  const write = ({ me }) => me(meApi.update, { body: { email: 'a@example.com' } });
+  for (let times = 0; times < LIMITS.memberWritesPerMinute; times++) await write(zoe);
+  expect((await refusal(write(zoe))).status).toBe(429);
+  expect([await zoe.me(meApi.profile), await write(await shop.join('Sam'))]).toMatchObject([
+    { member: { name: zoe.name } },
+    { member: { name: 'Sam' } },
+  ]);
+});
+
+test('a stranger holds three bookings, and the owner removes and blocks them with a new QR', async ({
+  world,
+  shop,
+  zoe,
+}) => {
+  const pest = await shop.join('Pest');
+  const book = ({ me, pets }, time) =>
+    me(meApi.book, {
+      params: { shopId: shop.id },
+      body: { petId: pets[0].id, serviceId: shop.bath.id, startAt: shop.at(time, 1) },
+    });
+  for (const time of ['09:00', '10:00', '11:00']) await book(pest, time);
+  expect((await refusal(book(pest, '12:00'))).message).toContain('3 bookings before your first visit');
+  await shop.sell(zoe, shop.toy);
+  for (const time of ['12:00', '13:00', '14:00', '15:00']) await book(zoe, time);
+
+  expect((await shop.tablet(shopApi.newcomers)).items).toMatchObject([{ id: pest.id, bookings: 3 }]);
+  const { joinToken } = await shop.owner(shopApi.rotateJoinToken, { body: { block: [pest.id, zoe.id] } });
+  expect((await shop.diary('2027-01-13')).filter(isLive).map(({ memberId }) => memberId)).toEqual(
+    Array(4).fill(zoe.id),
+  );
+  expect((await refusal(pest.me(joinApi.join, { body: { joinToken } }))).code).toBe('blocked');
+  expect(
+    (
+      await refusal(
+        world.stranger(joinApi.join, { body: { joinToken, member: { name: 'Other', phone: pest.phone } } }),
+      )
+    ).code,
+  ).toBe('blocked');
+  expect((await shop.addMember('Pest', [], pest.phone)).id).toBe(pest.id);
+});
+
+test('a history pages past 100', async ({ shop, zoe }) => {
+  for (let sales = 0; sales < 101; sales++) await shop.sell(zoe, shop.toy);
+  const read = (cursor) => shop.tablet(membersApi.history, { params: zoe, query: { cursor } });
+  const first = await read();
+  const second = await read(first.next);
+  expect([new Set(idsOf([...first.purchases, ...second.purchases])).size, second.next]).toEqual([
+    101,
+    undefined,
+  ]);
+});
+
+test('HTTPS is not forced on the shop’s other sites', async ({ world }) =>
+  expect((await world.app.inject('/api/health')).headers['strict-transport-security']).toMatch(
+    /^max-age=\d+$/,
+  ));

@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { expect } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { routes } from '@/api/routes';
 import { test } from '../support/api-test';
 import { credentialsFor, furnish, inject, nameOf, RULES } from '../support/route-rules';
@@ -43,7 +43,7 @@ const AWKWARD = [
 
 const pathsIn = (value, path = []) => [
   ...(path.length > 1 || path[0] === 'body' ? [path] : []),
-  ...(value && typeof value === 'object'
+  ...(value && typeof value === 'object' && !Buffer.isBuffer(value)
     ? Object.entries(value).flatMap(([key, inner]) => pathsIn(inner, [...path, key]))
     : []),
 ];
@@ -65,11 +65,13 @@ for (const [seed, { endpoint }] of routes.entries()) {
     const own = await furnish(world, 'Own');
     const input = sample?.(own) ?? (endpoint.method === 'GET' ? { query: { stray: '' } } : { body: {} });
     const paths = pathsIn(input);
+    onTestFinished(() => vi.useRealTimers());
     let calls = 0;
 
     async function check(path, value) {
-      // Each call claims its own address, so that the rate limit does not answer for the route.
+      // Each call has its own address and minute, so that a rate limit does not answer for the route.
       const remoteAddress = `127.0.${++calls >> 8}.${calls & 255}`;
+      vi.setSystemTime(Date.now() + 60_000);
       const response = await inject(
         world,
         endpoint,

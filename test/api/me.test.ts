@@ -37,6 +37,7 @@ test('a member cannot book in the past, over 90 days ahead, or more than 10 at a
 }) => {
   expect((await refusal(book(shop, zoe, '09:45'))).message).toMatch(/passed/);
   expect((await refusal(book(shop, zoe, '12:00', 91))).message).toMatch(/90 days/);
+  await shop.sell(zoe, shop.toy);
   for (let days = 80; days < 90; days++) await book(shop, zoe, '12:00', days);
   expect((await refusal(book(shop, zoe, '12:00'))).code).toBe('too_many_bookings');
 });

@@ -116,7 +116,7 @@ test('after any taps the card has one stamp for each visit done or paid, and rep
             const [{ change }] = planSales(till, [
               { item: bath, useFree, booking: action === 'charge' ? booking : undefined },
             ]);
-            tap = saleWrite(meta, change, 'GBP');
+            tap = saleWrite(meta, change, { currency: 'GBP' });
           }
           if (!tap) continue;
           if (tap.change.kind === 'sale') standing.push(tap.change.purchase);

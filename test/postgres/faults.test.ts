@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, vi } from 'vitest';
 import { openPostgres } from '@/api/postgres/store';
@@ -6,7 +8,7 @@ import { startServer } from '@/dev/processes';
 import { query } from '@/dev/scratch-database';
 import { headersOf } from '@/domain/endpoints/endpoint';
 import { stampsOn } from '@/domain/stamps';
-import { test } from '../support/api-test';
+import { refusal, test } from '../support/api-test';
 import { createWorld } from '../support/world';
 import { hasPrograms, ownCluster } from './own-cluster';
 
@@ -106,4 +108,35 @@ test('SIGTERM lets a sale under way finish, then exits cleanly', async ({ databa
   });
   expect((await sale).purchase.totalCents).toBe(3600);
   expect(await exit).toBe(0);
+});
+
+test('a stuck shop gets 503s, and holds up no other', async ({ world, shop, clinic, zoe }) => {
+  const sam = await clinic.addMember('Sam');
+  await world.store.transact(async (db) => {
+    await db.lockShop({ id: shop.id });
+    let answered = 0;
+    const stuck = Array.from({ length: 40 }, () =>
+      refusal(shop.sell(zoe, shop.toy)).finally(() => answered++),
+    );
+    await sleep(300);
+    await clinic.sell(sam, clinic.toy);
+    expect([await clinic.sales(), await shop.sales(), answered]).toMatchObject([[{}], [], 0]);
+    expect(new Set((await Promise.all(stuck)).map(({ status }) => status))).toEqual(new Set([503]));
+  });
+  await shop.sell(zoe, shop.toy);
+  expect(await shop.sales()).toHaveLength(1);
+});
+
+test('a pooler that refuses our settings stops the start, with the reason', async () => {
+  const fields = Buffer.from('SFATAL\0C08P01\0Munsupported startup parameter: options\0\0');
+  const pooler = createServer((socket) =>
+    socket.once('data', () =>
+      socket.end(Buffer.concat([Buffer.from([69, 0, 0, 0, fields.length + 4]), fields])),
+    ),
+  );
+  await once(pooler.listen(0, '127.0.0.1'), 'listening');
+  onTestFinished(() => void pooler.close());
+  await expect(openPostgres(`postgres://wagtill@127.0.0.1:${pooler.address().port}/wagtill`)).rejects.toThrow(
+    /PgBouncer/,
+  );
 });

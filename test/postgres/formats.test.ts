@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished } from 'vitest';
 import { openPostgres } from '@/api/postgres/store';
 import { tables } from '@/api/postgres/tables';
+import { sha256 } from '@/api/secrets';
 import { clientOf } from '@/dev/client';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { query, scratchDatabase } from '@/dev/scratch-database';
@@ -17,7 +18,7 @@ import { staffApi } from '@/domain/endpoints/staff';
 import { applyToLedger } from '@/domain/ledger';
 import { createHttp } from '@/services/http';
 import { createQueue } from '@/services/queue';
-import { test } from '../support/api-test';
+import { refusal, test } from '../support/api-test';
 import { fetchFrom, mapStorage } from '../support/tablet-parts';
 import { createWorld } from '../support/world';
 import { hasPrograms, pgProgram } from './own-cluster';
@@ -119,14 +120,21 @@ test('a format 1 member of two shops, who has left a third, keeps their card, ta
 });
 
 test.skipIf(!hasPrograms)(
-  'a backup made with pg_dump restores to a shop that carries on',
+  'a backup made with pg_dump restores to a shop that carries on, once it signs in again',
   async ({ database, shop, zoe }) => {
     await shop.sell(zoe, shop.bath);
     const folder = mkdtempSync(join(tmpdir(), 'wagtill-backup-'));
     onTestFinished(() => rmSync(folder, { recursive: true }));
     await pgProgram('pg_dump', ['--format=custom', '--file=wagtill.dump', database.url], { cwd: folder });
-    const { app } = await restored((url) =>
+    const { app, store } = await restored((url) =>
       pgProgram('pg_restore', ['--no-owner', `--dbname=${url}`, 'wagtill.dump'], { cwd: folder }),
+    );
+    expect((await refusal(clientOf(app, shop)(shopApi.get))).status).toBe(401);
+
+    await query(database.url, 'vacuum (full, freeze)');
+    const original = await openPostgres(database.url);
+    await store.sessions.insert(
+      await original.sessions.first({ tokenHash: sha256(shop.token) }).finally(original.close),
     );
     expect(
       (await shop.sell(zoe, shop.bath, {}, clientOf(app, { token: shop.token, staffId: shop.ben.id })))

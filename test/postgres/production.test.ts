@@ -11,7 +11,9 @@ const node = (args, env, input) =>
 
 test('the production bundles hold nothing from dev/', () => {
   const bundles = readdirSync('dist', { recursive: true }).filter((name) => name.endsWith('.js'));
-  expect(bundles).toEqual(expect.arrayContaining(['api/main.js', expect.stringContaining('web/entry-')]));
+  expect(bundles).toEqual(
+    expect.arrayContaining(['api/main.js', expect.stringContaining('web/all-routes-')]),
+  );
   for (const name of bundles) {
     const code = readFileSync(`dist/${name}`, 'utf8');
     expect(
@@ -51,9 +53,18 @@ test('the owner command makes an account that signs in, and the test login and f
   expect(
     (await fetch(`${server.url}/api/shop`, { headers: { authorization: `Bearer ${FIXED_TOKEN}` } })).status,
   ).toBe(401);
-  expect(node(['dist/api/main.js'], { DATABASE_URL: database.url, PORT: server.port }).stderr).toContain(
-    `Port ${server.port} is in use`,
-  );
+  expect(
+    node(['dist/api/main.js'], { DATABASE_URL: database.url, PORT: server.port, PUBLIC_URL: server.url })
+      .stderr,
+  ).toContain(`Port ${server.port} is in use`);
+  expect(node(['dist/api/main.js'], { DATABASE_URL: database.url })).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^PUBLIC_URL: /),
+  });
+  expect(node(['--import', 'tsx', 'dev/main.ts'], { DATABASE_URL: database.url })).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('has real owners'),
+  });
 });
 
 test('without DATABASE_URL the server stops with a clear message', () => {

@@ -65,7 +65,10 @@ export const pets = pgTable(
     primaryKey({ name: 'pets_key', columns: [t.id, t.shopId] }),
     unique('pets_tag_code').on(t.tagCode, t.shopId),
     index().on(t.memberId),
-    index().on(t.shopId, t.lastCustody),
+    // Partial, or PostgreSQL checks a new shop's foreign keys through it, pet by pet.
+    index()
+      .on(t.shopId, t.lastCustody)
+      .where(sql`${t.lastCustody} is not null`),
   ],
 );
 export const petKey = (name: string, t: Record<'petId' | 'shopId', AnyPgColumn>) =>
@@ -88,6 +91,8 @@ export const memberships = pgTable(
     erased: boolean().notNull(),
     wantsReminders: boolean().notNull(),
     wantsOffers: boolean().notNull(),
+    /** A former member whose card and number cannot join again until staff add them. */
+    blocked: boolean().notNull(),
     importId: uuid(),
     /** A hash of who they were in the imported file. */
     importKey: text(),
@@ -106,6 +111,7 @@ export const memberships = pgTable(
     index().on(t.shopId, t.revision),
     index().on(t.shopId, t.phoneKey),
     index().on(t.shopId, t.erased),
+    index().on(t.shopId, t.joinedAt),
     index()
       .on(t.shopId, t.mergedInto)
       .where(sql`${t.mergedInto} is not null`),

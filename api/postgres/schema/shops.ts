@@ -160,3 +160,6 @@ export const imports = pgTable(
   },
   (t) => [index().on(t.shopId, t.at)],
 );
+
+/** One row, which tells a restored database from the one that was backed up. See restore.ts. */
+export const restoreMark = pgTable('restore_mark', { writtenBy: text().notNull() });

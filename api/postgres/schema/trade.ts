@@ -158,11 +158,13 @@ export const purchases = pgTable(
     createdAt: instant().notNull(),
     voidedAt: instant(),
     voidedBy: staffId(),
+    revision: bigint({ mode: 'number' }).notNull(),
   },
   (t) => [
     petKey('purchases', t),
     index().on(t.shopId, t.createdAt),
     index().on(t.shopId, t.needsCheck),
+    index().on(t.shopId, t.revision),
     index().on(t.petId, t.shopId, t.reminds, t.createdAt),
     index().on(t.memberId, t.shopId, t.createdAt),
     index()
