@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Instant } from '@/domain/calendar';
 import { withoutId } from '@/domain/lists';
 import type { HeldCard } from '@/domain/schemas/card';
 import { readSecret, writeSecret } from '@/services/secrets';
 
 interface Wallet {
   cards: HeldCard[];
+  /** When each permission was last seen withdrawn, by shop, pet and scope. */
+  withdrawn?: Record<string, Instant>;
   /** This phone's request for a card that the shop already has. */
   waiting?: { id: string; digits: string; token: string; joinToken: string };
 }

@@ -17,7 +17,7 @@ import {
 } from '@/repositories/members';
 import { cachedMembers, rosterQuery } from '@/repositories/roster';
 import { pendingChanges, type Queue } from '@/services/queue';
-import { usePages } from './usePages';
+import { usePageList, usePages } from './usePages';
 import { usePendingChanges } from './useQueue';
 
 /** Watches the roster that `keepInSync` polls, without polling it again. */
@@ -105,7 +105,20 @@ export function useMemberSearch(typed: string) {
   };
 }
 
-export const useHistory = (memberId: string) => useQuery(historyQuery(memberId));
+export function useHistory(memberId: string) {
+  const { pages, ...rest } = usePageList(historyQuery(memberId));
+  const all = <Kind extends Exclude<keyof MemberHistory, 'next'>>(kind: Kind) =>
+    pages?.flatMap((page): unknown[] => page[kind]) as MemberHistory[Kind];
+  return {
+    ...rest,
+    data: pages && {
+      stamps: all('stamps'),
+      bookings: all('bookings'),
+      purchases: all('purchases'),
+      phoneLinks: all('phoneLinks'),
+    },
+  };
+}
 export type History = MemberHistory;
 
 export const useDuplicates = (memberId: string) => useQuery(duplicatesQuery(memberId)).data ?? [];

@@ -1,16 +1,21 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { pagedQuery } from '@/repositories/cache';
 
-/** A list that pages. `more` reads the next page, if there is one. */
-export function usePages<Item>(
-  query: ReturnType<typeof pagedQuery<{ items: Item[]; next?: string }>>,
+/** The pages read so far. `more` reads the next, if there is one. */
+export function usePageList<Page extends { next?: string }>(
+  query: ReturnType<typeof pagedQuery<Page>>,
   enabled = true,
 ) {
   const { data, error, refetch, fetchNextPage, hasNextPage } = useInfiniteQuery({ ...query, enabled });
   return {
-    data: data?.pages.flatMap(({ items }) => items),
+    pages: data?.pages,
     error,
     refetch,
     more: () => void (hasNextPage && fetchNextPage({ cancelRefetch: false })),
   };
+}
+
+export function usePages<Item>(...wanted: Parameters<typeof usePageList<{ items: Item[]; next?: string }>>) {
+  const { pages, ...rest } = usePageList(...wanted);
+  return { ...rest, data: pages?.flatMap(({ items }) => items) };
 }

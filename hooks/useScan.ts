@@ -2,13 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { useRef, useState } from 'react';
 import { useCounter } from '@/contexts/counter';
 import { explain } from '@/contexts/toast';
-import { barcode, productWithBarcode } from '@/domain/barcode';
+import { barcode, looksLikeCode, productWithBarcode } from '@/domain/barcode';
 import { invalid } from '@/domain/refusal';
 import type { Product } from '@/domain/schemas/catalogue';
 import { readTagCode } from '@/domain/tag-code';
-import { ownerOfTag } from '@/repositories/members';
+import { cachedPetWithTag, ownerOfTag } from '@/repositories/members';
 import { Unreachable } from '@/services/http';
 import { scans } from '@/services/key-reader';
+import { asUsKeys } from '@/services/us-keys';
 import { useHardwareInput } from './useHardwareInput';
 
 interface Handlers {
@@ -23,14 +24,29 @@ export function useScan({ onTag, onBarcode }: Handlers) {
   const [problem, setProblem] = useState<string>();
   const previous = useRef<Promise<unknown>>(Promise.resolve());
 
-  async function handle(text: string) {
+  function productOf(text: string) {
     const unsent = queue.state
       .getState()
       .items.flatMap(({ change, refusal }) => (change.kind === 'barcode' && !refusal ? [change] : []));
     const taughtId = productWithBarcode(unsent, text)?.productId;
-    const product = products.find(({ id }) => id === taughtId) ?? productWithBarcode(products, text);
+    return products.find(({ id }) => id === taughtId) ?? productWithBarcode(products, text);
+  }
+
+  async function handle(typed: string) {
+    const readings = [typed, asUsKeys(typed)];
+    const text =
+      readings.find((each) => productOf(each) ?? cachedPetWithTag(readTagCode(each))) ??
+      readings.find(looksLikeCode) ??
+      typed;
+    const product = productOf(text);
     const tagCode = !product && readTagCode(text);
-    if (tagCode) return onTag(await ownerOfTag(tagCode));
+    const otherCode = readings.map(readTagCode).find((code) => code && code !== tagCode);
+    if (tagCode)
+      return onTag(
+        await ownerOfTag(tagCode).catch((error) =>
+          otherCode ? ownerOfTag(otherCode) : Promise.reject(error),
+        ),
+      );
     if (/\/join\/[\w-]+$/.test(text))
       throw invalid('code', 'That is a join QR, for the customer’s phone. Scan the pet’s tag.');
     const scanned = !text.includes('://') && barcode.safeParse(text).data;

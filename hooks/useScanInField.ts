@@ -2,6 +2,7 @@ import { useRef } from 'react';
 import type { TextInputProps } from 'react-native';
 import { looksLikeCode } from '@/domain/barcode';
 import { SCAN_GAP_MS, scans } from '@/services/key-reader';
+import { asUsKeys } from '@/services/us-keys';
 
 /** Nobody keeps up this pace for the length of a code. */
 const MS_PER_SCANNED_KEY = 100;
@@ -36,7 +37,7 @@ export function useScanInField({
       const typed = inserted(before, latest);
       const fast = performance.now() - startedAt < typed.length * MS_PER_SCANNED_KEY;
       run.current = { before, latest: before, startedAt, at: -Infinity };
-      if (!fast || !looksLikeCode(typed)) return onSubmitEditing?.(event);
+      if (!fast || ![typed, asUsKeys(typed)].some(looksLikeCode)) return onSubmitEditing?.(event);
       onChangeText?.(before);
       scans.tell(typed.trim());
     },

@@ -6,7 +6,7 @@ import { dayOf } from '@/domain/calendar';
 import { formatMoney } from '@/domain/formats';
 import type { Shop } from '@/domain/schemas/shop';
 import { productsQuery, servicesQuery } from '@/repositories/catalogue';
-import { regionsQuery, shopQuery } from '@/repositories/shop';
+import { newcomersQuery, regionsQuery, shopQuery } from '@/repositories/shop';
 import { staffQuery } from '@/repositories/staff';
 import { keepInSync } from '@/repositories/sync';
 import { useClock } from './useClock';
@@ -53,3 +53,5 @@ export function useOpenCounter(shop: Shop) {
   const missing = sources.find((source) => !source.data);
   return { data, error: missing?.error ?? null, refetch: () => missing?.refetch() };
 }
+
+export const useNewcomers = () => useQuery(newcomersQuery);

@@ -1,5 +1,6 @@
 import { queryOptions } from '@tanstack/react-query';
 import { dropCards, useWallet } from '@/contexts/wallet';
+import { isSame } from '@/domain/changes';
 import type { InputOf } from '@/domain/endpoints/endpoint';
 import { joinApi } from '@/domain/endpoints/join';
 import { meApi } from '@/domain/endpoints/me';
@@ -7,9 +8,9 @@ import { indexById, sortBy } from '@/domain/lists';
 import { isRefusal } from '@/domain/refusal';
 import type { HeldCard } from '@/domain/schemas/card';
 import type { Choices, ContactInput } from '@/domain/schemas/member';
-import type { Scope } from '@/domain/schemas/permission';
+import type { Permission, Scope } from '@/domain/schemas/permission';
 import type { PetChanges, PetInput } from '@/domain/schemas/pet';
-import { http } from '@/services/connection';
+import { http, now } from '@/services/connection';
 import { cache } from './cache';
 import { type BodyOf, senderOver } from './server';
 
@@ -24,12 +25,40 @@ export const sendAsMember = (token: string | null) =>
     }),
   );
 
+const keyOf = ({ shopId, petId, scope }: Permission) => `${shopId} ${petId} ${scope}`;
+
+function rememberAnswers(answers: readonly Permission[]) {
+  const { withdrawn: before = {} } = useWallet.getState();
+  const withdrawn = { ...before };
+  for (const answer of answers) {
+    if (answer.granted) delete withdrawn[keyOf(answer)];
+    else withdrawn[keyOf(answer)] = answer.changedAt;
+  }
+  if (!isSame(before, withdrawn)) useWallet.setState({ withdrawn });
+}
+
+/** A grant that is older than a withdrawal which this phone has seen came back with a backup, and is withdrawn again. */
+async function readCard({ token, shopId }: HeldCard) {
+  const send = sendAsMember(token);
+  const { withdrawn = {} } = useWallet.getState();
+  const card = await send(meApi.card, { params: { shopId } });
+  const permissions = await Promise.all(
+    card.permissions.map((held) =>
+      held.granted && held.changedAt < (withdrawn[keyOf(held)] ?? '')
+        ? send(meApi.setPermission, { body: { ...held, granted: false } })
+        : held,
+    ),
+  );
+  rememberAnswers(permissions.filter(({ granted }) => !granted));
+  return { ...card, permissions, token };
+}
+
 /** All that a member's phone shows for one card. */
-export const cardQuery = ({ token, shopId }: HeldCard) =>
+export const cardQuery = (held: HeldCard) =>
   queryOptions({
-    queryKey: ['me', token, shopId],
+    queryKey: ['me', held.token, held.shopId],
     refetchInterval: MEMBER_POLL_MS,
-    queryFn: async () => ({ ...(await sendAsMember(token)(meApi.card, { params: { shopId } })), token }),
+    queryFn: () => readCard(held),
   });
 
 interface CardHandle {
@@ -50,7 +79,10 @@ export const restoreQuery = queryOptions({
   staleTime: 'static',
   async queryFn() {
     const { items } = await sendAsMember(null)(joinApi.restoreCards, { body: {} });
-    const { cards } = useWallet.getState();
+    const { cards, withdrawn = {} } = useWallet.getState();
+    for (const held of cards.slice(1))
+      if (Object.keys(withdrawn).some((key) => key.startsWith(held.shopId)))
+        void cache.prefetchQuery(cardQuery(held));
     const lost = items.filter(({ id }) => !cards.some((held) => held.id === id));
     // Where a card was linked to this phone again, the copy that moved has no name.
     if (lost.length > 0)
@@ -66,7 +98,11 @@ export async function forgetCard({ id, token, shopId }: HeldCard) {
   dropCards((held) => held.id === id);
 }
 
-export function cardWrites({ token, shop: { id: shopId } }: CardHandle) {
+export function cardWrites({
+  token,
+  shop: { id: shopId },
+  permissions,
+}: CardHandle & { permissions: Permission[] }) {
   const send = sendAsMember(token);
   const params = { shopId };
   const reload = () => cache.invalidateQueries({ queryKey: ['me', token] });
@@ -76,11 +112,18 @@ export function cardWrites({ token, shop: { id: shopId } }: CardHandle) {
     updatePet: (id: string, body: PetChanges) => send(meApi.updatePet, { params: { id }, body }).then(reload),
     removePet: (id: string) => send(meApi.removePet, { params: { id } }).then(reload),
     setPermission: (petId: string, scope: Scope, granted: boolean) =>
-      send(meApi.setPermission, { body: { petId, shopId, scope, granted } }).then(reload),
+      send(meApi.setPermission, { body: { petId, shopId, scope, granted } })
+        .then((answer) => rememberAnswers([answer]))
+        .then(reload),
     book: (body: BodyOf<typeof meApi.book>) => send(meApi.book, { params, body }).then(reload),
     cancel: (id: string) => send(meApi.cancel, { params: { id } }).then(reload),
     getCode: (offerId: string) => send(meApi.claim, { params, body: { offerId } }).then(reload),
     choose: (body: Partial<Choices>) => send(meApi.choose, { params, body }).then(reload),
-    leave: () => send(meApi.leave, { params }).then(reload),
+    leave: () =>
+      send(meApi.leave, { params })
+        .then(() =>
+          rememberAnswers(permissions.map((held) => ({ ...held, granted: false, changedAt: now() }))),
+        )
+        .then(reload),
   };
 }

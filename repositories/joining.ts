@@ -4,7 +4,7 @@ import { joinApi, type Welcome } from '@/domain/endpoints/join';
 import { withoutId } from '@/domain/lists';
 import { isRefusal } from '@/domain/refusal';
 import { cache, editCached } from './cache';
-import { sendAsMember } from './card';
+import { restoreQuery, sendAsMember } from './card';
 import { type BodyOf, itemsOf, read, type Send } from './server';
 
 export const invitationQuery = (joinToken: string) =>
@@ -66,3 +66,8 @@ export const linkWrites = (send: Send) => ({
     editCached(cardRequestsQuery, (requests) => withoutId(requests, id));
   },
 });
+
+export async function prefetchJoinPage(joinToken: string) {
+  await useWallet.persist.rehydrate();
+  await Promise.all([cache.prefetchQuery(invitationQuery(joinToken)), cache.prefetchQuery(restoreQuery)]);
+}

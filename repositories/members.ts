@@ -6,7 +6,8 @@ import { upsert, withoutId } from '@/domain/lists';
 import type { Pet, PetInput, ShopPet } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
 import { hasTag } from '@/domain/tag-code';
-import { cache, pagedQuery, saveCacheSoon } from './cache';
+import { cache, pagedQuery } from './cache';
+import { saveCacheSoon } from './persistence';
 import { cachedMembers, cacheMember, dropMember, editMember } from './roster';
 import { type BodyOf, itemsOf, read, type Send } from './server';
 
@@ -45,12 +46,15 @@ export function forgetMembers(ids: readonly string[]) {
 }
 
 export const historyQuery = (id: string) =>
-  queryOptions({ queryKey: ['history', id], queryFn: () => read(membersApi.history, { params: { id } }) });
+  pagedQuery(['history', id], (cursor) => read(membersApi.history, { params: { id }, query: { cursor } }));
 
-export async function ownerOfTag(tagCode: string) {
-  const held = cachedMembers()
+export const cachedPetWithTag = (tagCode: string | null) =>
+  cachedMembers()
     .flatMap(({ pets }) => pets)
     .find((each) => hasTag(each, tagCode));
+
+export async function ownerOfTag(tagCode: string) {
+  const held = cachedPetWithTag(tagCode);
   if (held) return { memberId: held.memberId, petId: held.id };
   const found = await read(membersApi.byTag, { params: { code: tagCode } });
   return { memberId: cacheMember(found.member).id, petId: found.petId };

@@ -2,17 +2,20 @@ import type { WriteReply } from '@/domain/endpoints/write-reply';
 import type { Product } from '@/domain/schemas/catalogue';
 import { queueStorage } from '@/services/cache-storage';
 import { createQueue } from '@/services/queue';
-import { saveCacheSoon } from './cache';
 import { cacheItem } from './catalogue';
 import { cacheBooking } from './diary';
+import { cacheReplyAt } from './freshness';
+import { saveCacheSoon } from './persistence';
 import { cacheMember } from './roster';
 import { cacheSale } from './sales';
 import { sendAsCounter } from './server';
 
 function cacheReply({ member, booking, purchase, product }: Partial<WriteReply> & { product?: Product }) {
   if (member) cacheMember(member);
-  if (booking) cacheBooking(booking);
-  if (purchase) cacheSale(purchase);
+  cacheReplyAt(member?.revision, () => {
+    if (booking) cacheBooking(booking);
+    if (purchase) cacheSale(purchase);
+  });
   if (product) cacheItem(product);
 }
 

@@ -7,12 +7,13 @@ import { notFound } from '@/domain/refusal';
 import { type Member, NEVER_SEEN } from '@/domain/schemas/member';
 import { now } from '@/services/connection';
 import { cache, POLL_MS } from './cache';
-import { invalidateOutdated } from './freshness';
+import { beforePoll } from './freshness';
 import { read } from './server';
 import { nullWithoutShop, shopQuery } from './shop';
+import { catchUpWith } from './trade';
 
 /** The members that the tablet keeps, most recent first, as of a revision of the shop. */
-interface Roster {
+export interface Roster {
   revision?: number;
   members: Member[];
   /** Members of whom the tablet must keep nothing. */
@@ -51,11 +52,12 @@ export const rosterQuery = queryOptions({
   structuralSharing: false,
   async queryFn(): Promise<Roster> {
     const before = cache.getQueryData<Roster>(KEY);
-    const { revision, setupRevision, whole, items, left, erased } = await readChanges(
-      minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined,
-    );
+    const since = minutesBetween(renewedAt, now()) < RENEW_MINUTES ? before?.revision : undefined;
+    const afterPoll = beforePoll(since);
+    const changes = await readChanges(since);
+    const { revision, setupRevision, whole, items, left, erased } = changes;
     const held = cache.getQueryData<Roster>(KEY) ?? { members: [] };
-    invalidateOutdated({ revision, setupRevision });
+    afterPoll({ revision, setupRevision }, catchUpWith(changes));
     if (!whole && revision === held.revision) return held;
     const heldIds = new Set(idsOf(held.members));
     if (!whole)

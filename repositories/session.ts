@@ -2,7 +2,7 @@ import { useSession } from '@/contexts/session';
 import { onOtherWindowWrite } from '@/services/host';
 import { usePreferences } from '@/services/preferences';
 import { readSecret, writeSecret } from '@/services/secrets';
-import { clearCache, restoreCache } from './cache';
+import { clearCache, restoreCache } from './persistence';
 
 const TOKEN_KEY = 'wagtill.token';
 

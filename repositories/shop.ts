@@ -7,7 +7,7 @@ import { cacheStorage } from '@/services/cache-storage';
 import { usePreferences } from '@/services/preferences';
 import { cache, POLL_MS } from './cache';
 import { productsQuery, servicesQuery } from './catalogue';
-import { type BodyOf, read, type Send } from './server';
+import { type BodyOf, itemsOf, read, type Send } from './server';
 import { staffQuery } from './staff';
 
 export const nullWithoutShop = (error: unknown) =>
@@ -25,7 +25,7 @@ export const shopQuery = queryOptions<Shop | null>({
       cache.removeQueries({ predicate: (query) => query.queryKey[0] !== 'shop' });
       lockTill();
       usePreferences.setState({ counterMode: false });
-      await cacheStorage.removeItem();
+      await cacheStorage.clear();
     }
     return shop;
   },
@@ -35,6 +35,11 @@ export const regionsQuery = queryOptions({
   queryKey: ['regions'],
   staleTime: 'static',
   queryFn: () => read(shopApi.regions),
+});
+
+export const newcomersQuery = queryOptions({
+  queryKey: ['newcomers'],
+  queryFn: () => read(shopApi.newcomers).then(itemsOf),
 });
 
 export function cacheShop(shop: Shop) {
@@ -53,5 +58,5 @@ export const shopWrites = (send: Send) => ({
       await Promise.all([cache.invalidateQueries(servicesQuery), cache.invalidateQueries(productsQuery)]);
   },
   setLogo: (image: string | null) => send(shopApi.setLogo, { body: { image } }).then(cacheShop),
-  rotateJoinToken: () => send(shopApi.rotateJoinToken).then(cacheShop),
+  rotateJoinToken: (block: string[]) => send(shopApi.rotateJoinToken, { body: { block } }).then(cacheShop),
 });

@@ -1,5 +1,5 @@
 import { authApi } from '@/domain/endpoints/auth';
-import { clearCache } from './cache';
+import { clearCache } from './persistence';
 import { type BodyOf, read } from './server';
 import { changeSession } from './session';
 

@@ -1,9 +1,10 @@
 import { QueryObserver } from '@tanstack/react-query';
-import type { Day } from '@/domain/calendar';
-import { cache, persistedDays } from './cache';
+import { type Day, persistedDays } from '@/domain/calendar';
+import { cache } from './cache';
 import { productsQuery, servicesQuery } from './catalogue';
 import { blocksQuery, diaryQuery } from './diary';
 import { offersQuery } from './offers';
+import { isKeptDay } from './persistence';
 import { renewRosterAtNextPoll, rosterQuery } from './roster';
 import { checksQuery, salesQuery } from './sales';
 import { shopQuery } from './shop';
@@ -17,7 +18,7 @@ export function keepInSync(today: Day) {
   cache.removeQueries({
     type: 'inactive',
     predicate: ({ queryKey: [name, date] }) =>
-      (name === 'diary' || name === 'sales') && !days.includes(String(date)),
+      (name === 'diary' || name === 'sales') && !isKeptDay(name, date),
   });
   renewRosterAtNextPoll();
   const stops = [

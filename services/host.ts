@@ -4,7 +4,13 @@ export const isSecureHost = () => true;
 
 export const onOtherWindowWrite = (_listener: (key: string) => void) => () => undefined as void;
 
-export const keepAppOffline = (): (() => void) | undefined => undefined;
+export const keepAppOffline = (_loadTheRest: () => Promise<unknown>): (() => void) | undefined => undefined;
+
+export const tellOtherWindows = (_key?: string) => undefined as void;
+
+export const onEveryTouch = (_listener: () => void) => () => undefined as void;
+
+export const showApp = () => undefined as void;
 
 export const isUnplugged = () => false;
 
@@ -19,6 +25,3 @@ export const draftStorage = {
 };
 
 export const nameOnHomeScreen = (_name: string, _manifestUrl: string) => undefined as void;
-
-export const openLink = (url: string): Promise<unknown> => Linking.openURL(url);
-import { Linking } from 'react-native';

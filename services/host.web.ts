@@ -3,14 +3,37 @@ const CHECK_FOR_RELEASE_MS = 60 * 60_000;
 /** A browser offers hashing, the camera and the wake lock only over HTTPS or on localhost. */
 export const isSecureHost = () => window.isSecureContext;
 
+/** IndexedDB, unlike localStorage, tells other windows nothing. */
+const otherWindows = new BroadcastChannel('wagtill');
+export const tellOtherWindows = (key?: string) => otherWindows.postMessage(key);
+
 export function onOtherWindowWrite(listener: (key: string) => void) {
-  const heard = ({ key }: StorageEvent) => listener(key ?? '');
-  window.addEventListener('storage', heard);
-  return () => window.removeEventListener('storage', heard);
+  const listening = new AbortController();
+  window.addEventListener('storage', ({ key }) => listener(key ?? ''), listening);
+  otherWindows.addEventListener('message', ({ data }) => listener(data ?? ''), listening);
+  return () => listening.abort();
+}
+
+/** Safari gives a page its first wake lock only during a touch. */
+export function onEveryTouch(listener: () => void) {
+  window.addEventListener('pointerup', listener, true);
+  return () => window.removeEventListener('pointerup', listener, true);
+}
+
+/** Takes the page's own splash away, and from then on keeps the app above Safari's keyboard, which only covers a page. */
+export function showApp() {
+  document.getElementById('splash')?.remove();
+  const view = window.visualViewport;
+  view?.addEventListener('resize', () => {
+    const covered = view.height * view.scale < document.documentElement.clientHeight - 1;
+    document.body.style.height = covered ? `${view.height * view.scale}px` : '';
+    if (covered) window.scrollTo(0, 0);
+  });
 }
 
 /** Installs the service worker that the build names. A new release shows at the next load, never in the middle of a sale. */
-export function keepAppOffline() {
+export function keepAppOffline(loadTheRest: () => Promise<unknown>) {
+  void navigator.storage?.persist?.();
   const worker = document.querySelector<HTMLMetaElement>('meta[name="service-worker"]')?.content;
   if (!worker) return undefined;
   const whenOffline = () => undefined;
@@ -20,6 +43,8 @@ export function keepAppOffline() {
       .then((registration) => registration.update())
       .catch(whenOffline);
   void check();
+  // A new release deletes this one's files, so the parts that load on demand cannot wait until they are wanted.
+  navigator.serviceWorker?.ready.then(loadTheRest).catch(whenOffline);
   const timer = setInterval(check, CHECK_FOR_RELEASE_MS);
   return () => clearInterval(timer);
 }
@@ -47,6 +72,3 @@ export function nameOnHomeScreen(name: string, manifestUrl: string) {
     Object.assign(document.createElement('meta'), { name: 'apple-mobile-web-app-title', content: name }),
   );
 }
-
-/** Hands a link to whichever app opens it, leaving this page where it is. */
-export const openLink = async (url: string): Promise<unknown> => window.open(url, '_self');

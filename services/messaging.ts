@@ -9,3 +9,6 @@ export const openMessage = (phone: string, text: string): Promise<unknown> => se
 export const canShare = () => true;
 
 export const shareText = (message: string): Promise<unknown> => Share.share({ message });
+
+export const openLink = (url: string): Promise<unknown> => Linking.openURL(url);
+import { Linking } from 'react-native';

@@ -24,7 +24,10 @@ async function pageOf(drawing: Drawing) {
 
 /** Opens the system's print dialog. Closing it without printing is not a failure, though iOS reports it as one. */
 export async function print(drawing: Drawing): Promise<void> {
-  await Print.printAsync(await pageOf(drawing)).catch((error: Error & { code?: string }) => {
+  await Print.printAsync({
+    ...(await pageOf(drawing)),
+    orientation: drawing.paper.width > drawing.paper.height ? 'landscape' : 'portrait',
+  }).catch((error: Error & { code?: string }) => {
     if (!/PRINT_INCOMPLETE|PrintIncomplete|did not complete/.test(`${error.code} ${error.message}`))
       throw error;
   });
@@ -38,3 +41,5 @@ export async function sharePdf(drawing: Drawing): Promise<void> {
     dialogTitle: drawing.title,
   });
 }
+
+export const preparePrinter = async (): Promise<unknown> => undefined;

@@ -1,35 +1,37 @@
 import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
 import { Asset } from 'expo-asset';
 import { type Drawing, toPoints } from '@/domain/print/drawing';
-import { toHtml, toSvg } from '@/domain/print/markup';
+import { paperStyle, toSvg } from '@/domain/print/markup';
 
 // In a browser expo-print prints the app's own page, and expo-sharing cannot share a file.
 
 const DOTS_PER_MM = 600 / 25.4;
 
+let fontUrl: string | undefined;
+
 async function fontDataUrl(): Promise<string> {
+  if (fontUrl) return fontUrl;
   const font = await (await fetch(Asset.fromModule(Figtree_800ExtraBold).uri)).blob();
   const reader = new FileReader();
   await new Promise((resolve, reject) =>
     Object.assign(reader, { onload: resolve, onerror: reject }).readAsDataURL(font),
   );
-  return String(reader.result);
+  return (fontUrl = String(reader.result));
 }
 
-let frame: HTMLIFrameElement | undefined;
+export const preparePrinter = () => Promise.all([fontDataUrl(), import('pdf-lib')]);
+
+// Mobile Chrome prints the page and not a frame inside it, so the drawing goes on the page, where only paper shows it.
+// Some browsers return from print() while their dialog still needs it, so it stays until the next one.
+const sheet = Object.assign(document.createElement('div'), { id: 'sheet', hidden: true });
+const ONLY_THE_SHEET =
+  'html, body { height: auto !important; overflow: visible; background: none !important } body > * { display: none !important } #sheet { display: block !important }';
 
 export async function print(drawing: Drawing): Promise<void> {
-  const sheet = Object.assign(document.createElement('iframe'), {
-    title: drawing.title,
-    srcdoc: toHtml(drawing, await fontDataUrl()),
-  });
-  sheet.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  // Some browsers return from print() while their dialog still needs the frame, so it stays until the next one.
-  frame?.remove();
-  frame = sheet;
-  await new Promise((loaded) => document.body.append(Object.assign(sheet, { onload: loaded })));
-  await Promise.all([...(sheet.contentDocument?.fonts ?? [])].map((font) => font.load()));
-  sheet.contentWindow?.print();
+  sheet.innerHTML = `<style media="print">${ONLY_THE_SHEET} ${paperStyle(drawing)}</style>${toSvg(drawing, await fontDataUrl())}`;
+  document.body.append(sheet);
+  await document.fonts.load('bold 1em Figtree');
+  window.print();
 }
 
 /** As a picture, a name in any script comes out as the preview shows it. */

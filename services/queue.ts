@@ -34,7 +34,7 @@ interface QueueDeps<Reply> {
   send(queued: QueuedWrite): Promise<Reply>;
   /** Puts the server's answer where the screens read it. */
   cacheReply(reply: Reply): void;
-  /** Settles once what was absorbed would survive a restart. */
+  /** Settles once the cached replies would survive a restart, or with false if they could not be stored. */
   whenPersisted(): Promise<unknown>;
 }
 
@@ -103,7 +103,8 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
     show(others([item]));
     // Until the answer is on disk, the stored tap is what a restart with no network would show. If it stays, it is sent again.
     const forget = () => storage.multiRemove([keyOf(item)]).catch(() => undefined);
-    void whenPersisted().then(forget, forget);
+    // On a full disk, it is removing the tap that makes room for its answer.
+    void whenPersisted().then((saved) => forget().then(() => saved === false && whenPersisted()));
   }
 
   async function drain() {

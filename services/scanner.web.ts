@@ -5,3 +5,21 @@ export async function prepareScanner(): Promise<void> {
 }
 
 const overrides = { locateFile: (name: string) => `/${name}` };
+
+/** expo-camera leaves a stream running if it opens after its view has gone. What this returns stops them all, late ones too. */
+export function watchCamera() {
+  const devices = navigator.mediaDevices;
+  const open = devices.getUserMedia;
+  const streams: Promise<MediaStream>[] = [];
+  devices.getUserMedia = (wanted) => {
+    const stream = open.call(devices, wanted);
+    streams.push(stream);
+    return stream;
+  };
+  return () => {
+    devices.getUserMedia = open;
+    void Promise.allSettled(
+      streams.map(async (stream) => (await stream).getTracks().forEach((track) => track.stop())),
+    );
+  };
+}

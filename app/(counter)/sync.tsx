@@ -6,6 +6,7 @@ import { List } from '@/components/ui/List';
 import { EmptyNotice } from '@/components/ui/States';
 import { useCounter } from '@/contexts/counter';
 import { useQueueItems } from '@/hooks/useQueue';
+import { useStorageFull } from '@/services/cache-storage';
 import { useConnection } from '@/services/connection';
 import { STUCK_AFTER } from '@/services/queue';
 
@@ -27,6 +28,13 @@ export default function Sync() {
         icon="cloud-offline-outline"
         text={
           !online && 'No internet. Carry on: sales and stamps are kept on this tablet and sent by themselves.'
+        }
+      />
+      <Notice
+        tone="gold"
+        text={
+          useStorageFull() &&
+          'This tablet’s storage is full, so it keeps fewer members for use offline. Free some space.'
         }
       />
       <UnreadableEntries count={unreadable.length} />

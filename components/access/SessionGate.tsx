@@ -2,7 +2,7 @@ import { Redirect, usePathname } from 'expo-router';
 import { Fragment, type PropsWithChildren, useEffect } from 'react';
 import { chooseCounter, useChoseCounter } from '@/contexts/session';
 import { useCards } from '@/hooks/useOwnCard';
-import { useToken } from '@/hooks/useSignIn';
+import { useToken } from '@/hooks/useToken';
 import { isSecureHost, nameOnHomeScreen } from '@/services/host';
 import { BrandScreen } from '../layout/BrandScreen';
 import { EmptyNotice } from '../ui/States';

@@ -4,7 +4,7 @@ import { callLink } from '@/domain/links';
 import type { ShopFront } from '@/domain/schemas/shop';
 import { openingOn } from '@/domain/slots';
 import { useMinute } from '@/hooks/useClock';
-import { openLink } from '@/services/host';
+import { openLink } from '@/services/messaging';
 import { Button } from '../ui/Button';
 import { Card, Fact, Section } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -4,11 +4,11 @@ import { subscribeLink } from '@/domain/links';
 import { dotted, nameDay, reminderSentence } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
 import type { OwnCard } from '@/hooks/useOwnCard';
-import { openLink } from '@/services/host';
+import { openLink } from '@/services/messaging';
 import { ReminderIcon } from '../members/ReminderIcon';
-import { CopyButton } from '../reminders/HandOff';
 import { Button } from '../ui/Button';
 import { Card, Section } from '../ui/Card';
+import { CopyButton } from '../ui/CopyButton';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
 

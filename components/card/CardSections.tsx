@@ -8,7 +8,7 @@ import type { Code } from '@/domain/schemas/offer';
 import { dotted, nameMoment, nameTime, nameWhen } from '@/domain/wording';
 import { useMinute } from '@/hooks/useClock';
 import { type OwnCard, useCardWrites } from '@/hooks/useOwnCard';
-import { openLink } from '@/services/host';
+import { openLink } from '@/services/messaging';
 import { radii } from '@/theme/tokens';
 import { Badge, Notice } from '../ui/Badge';
 import { Button } from '../ui/Button';

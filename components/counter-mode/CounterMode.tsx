@@ -130,9 +130,11 @@ export function CounterMode() {
               </Column>
               <Invitation />
             </SafeAreaView>
-            {hinting && !narrow && (
+            {(hinting || refused) && !narrow && (
               <Text center color={brand.white} style={{ position: 'absolute', left: 0, right: 0, top: 10 }}>
-                {`To leave, press and hold anywhere.${refused ? ' Turn off this device’s auto-lock.' : ''}`}
+                {refused
+                  ? 'Tap once to keep the screen on, or turn off auto-lock.'
+                  : 'To leave, press and hold anywhere.'}
               </Text>
             )}
           </Banner>

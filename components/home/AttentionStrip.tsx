@@ -8,10 +8,9 @@ import { useDiary } from '@/hooks/useDiary';
 import { useCardRequests } from '@/hooks/useLinking';
 import { useQueueItems } from '@/hooks/useQueue';
 import { useChecks } from '@/hooks/useSales';
+import { useStorageFull } from '@/services/cache-storage';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Flow';
-
-const open = (href: string) => () => router.push(href);
 
 /** All that needs a person, in one row. On an ordinary day there is none. */
 export function AttentionStrip() {
@@ -23,68 +22,32 @@ export function AttentionStrip() {
     useDiary(today).data?.filter((entry) => entry.status === 'done' && !isPaid(entry)).length ?? 0;
   const phones = useCardRequests().length;
   const bill = standing(useBill().sales);
+  const storageFull = useStorageFull();
 
-  const needs = [
-    notSaved > 0 && (
-      <Button
-        key="sync"
-        look="warning"
-        icon="close-circle-outline"
-        label={`Not saved · ${notSaved}`}
-        grow={1}
-        commits
-        onPress={open('/sync')}
-      />
-    ),
-    checks > 0 && (
-      <Button
-        key="checks"
-        look="warning"
-        icon="alert-circle-outline"
-        label={`${checks} to check`}
-        grow={1}
-        commits
-        onPress={open('/checks')}
-      />
-    ),
-    uncharged > 0 && (
-      <Button
-        key="uncharged"
-        look="waiting"
-        icon="cash-outline"
-        label={`${uncharged} done, not charged`}
-        grow={1}
-        commits
-        onPress={open('/uncharged')}
-      />
-    ),
-    phones > 0 && (
-      <Button
-        key="phones"
-        look="soft"
-        icon="phone-portrait-outline"
-        label={`${plural(phones, 'phone')} waiting`}
-        grow={1}
-        commits
-        onPress={open('/new-member')}
-      />
-    ),
-    bill[0] && (
-      <Button
-        key="bill"
-        look="soft"
-        icon="receipt-outline"
-        label={`Open bill · ${money(takings(bill))}`}
-        grow={1}
-        commits
-        onPress={open('/purchase/saved')}
-      />
-    ),
-  ].filter(Boolean);
+  const needs = (
+    [
+      [notSaved, `Not saved · ${notSaved}`, '/sync', 'warning', 'close-circle-outline'],
+      [checks, `${checks} to check`, '/checks', 'warning', 'alert-circle-outline'],
+      [storageFull, 'Storage is full', '/sync', 'waiting', 'server-outline'],
+      [uncharged, `${uncharged} done, not charged`, '/uncharged', 'waiting', 'cash-outline'],
+      [phones, `${plural(phones, 'phone')} waiting`, '/new-member', 'soft', 'phone-portrait-outline'],
+      [bill.length, `Open bill · ${money(takings(bill))}`, '/purchase/saved', 'soft', 'receipt-outline'],
+    ] as const
+  ).filter(([count]) => count);
   return (
     needs.length > 0 && (
       <Row wrap gap={12}>
-        {needs}
+        {needs.map(([, label, href, look, icon]) => (
+          <Button
+            key={icon}
+            label={label}
+            look={look}
+            icon={icon}
+            grow={1}
+            commits
+            onPress={() => router.push(href)}
+          />
+        ))}
       </Row>
     )
   );

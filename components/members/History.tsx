@@ -14,12 +14,13 @@ import { List } from '../ui/List';
 import { ListRow } from '../ui/ListRow';
 import { EmptyNotice } from '../ui/States';
 
-type Props = History & { memberId: string };
+type Props = History & { memberId: string; onEndReached(): void };
 
-export function StampHistory({ stamps }: Props) {
+export function StampHistory({ stamps, onEndReached }: Props) {
   const { shop, staff, today } = useCounter();
   return (
     <List
+      onEndReached={onEndReached}
       data={stamps}
       renderItem={({ item }) => (
         <ListRow
@@ -50,11 +51,12 @@ export function StampHistory({ stamps }: Props) {
   );
 }
 
-export function BookingHistory({ bookings }: Props) {
+export function BookingHistory({ bookings, onEndReached }: Props) {
   const { shop, today } = useCounter();
   const changes = usePendingChanges(bookingIdOf);
   return (
     <List
+      onEndReached={onEndReached}
       data={bookings.map((entry) => changes.reduce<DiaryEntry>(applyToBooking, entry))}
       renderItem={({ item }) => (
         <ListRow
@@ -78,7 +80,14 @@ export function BookingHistory({ bookings }: Props) {
   );
 }
 
-export function PurchaseHistory({ purchases, memberId }: Props) {
+export function PurchaseHistory({ purchases, memberId, onEndReached }: Props) {
   const shown = useWithPendingSales(purchases, (sale) => sale.memberId === memberId);
-  return <SaleList {...shown} title="No purchases yet" body="Go back and tap Purchase to log the first." />;
+  return (
+    <SaleList
+      onEndReached={onEndReached}
+      {...shown}
+      title="No purchases yet"
+      body="Go back and tap Purchase to log the first."
+    />
+  );
 }

@@ -62,8 +62,10 @@ function SaleRow({ sale, pending }: { sale: Purchase; pending: boolean }) {
 export const SaleList = ({
   sales,
   pendingIds,
+  onEndReached,
   ...empty
 }: {
+  onEndReached?(): void;
   sales: Purchase[];
   pendingIds: Set<unknown>;
   title: string;
@@ -71,6 +73,7 @@ export const SaleList = ({
 }) => (
   <List
     data={sales}
+    onEndReached={onEndReached}
     renderItem={({ item }) => <SaleRow sale={item} pending={pendingIds.has(item.id)} />}
     ListEmptyComponent={<EmptyNotice icon="receipt-outline" tone="green" {...empty} />}
   />

@@ -2,7 +2,7 @@ import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePreferences } from '@/services/preferences';
-import { prepareScanner } from '@/services/scanner';
+import { prepareScanner, watchCamera } from '@/services/scanner';
 import { brand, radii } from '@/theme/tokens';
 import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flow';
@@ -40,6 +40,7 @@ export function Viewfinder({ onScan, onProblem, onStop }: ScannerProps & { onSto
       .then(({ granted }) => (granted ? prepareScanner().then(() => setReady(true)) : fail(REFUSED)))
       .catch(() => fail(BROKEN)),
   );
+  useEffect(() => watchCamera(), []);
   useEffect(() => void start(), []);
 
   return (

@@ -1,24 +1,10 @@
-import { setStringAsync } from 'expo-clipboard';
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useLook } from '@/contexts/look';
 import { radii } from '@/theme/tokens';
-import { Button } from '../ui/Button';
+import { CopyButton } from '../ui/CopyButton';
 import { Fill, Row } from '../ui/Flow';
 import { QrCode } from '../ui/QrCode';
 import { Text } from '../ui/Text';
-
-export function CopyButton({ text, label = 'Copy' }: { text: string; label?: string }) {
-  const [copied, setCopied] = useState<boolean>();
-  return (
-    <Button
-      look="plain"
-      icon={copied ? 'checkmark' : 'copy-outline'}
-      label={copied === undefined ? label : copied ? 'Copied' : 'Couldn’t copy'}
-      onPress={() => setStringAsync(text).then(setCopied)}
-    />
-  );
-}
 
 /** Words to send, and a QR that takes them to the shop's phone. */
 export function HandOff({

@@ -1,12 +1,31 @@
-import { type ReactNode, useContext, useRef, useState } from 'react';
-import type { AccessibilityProps, GestureResponderEvent, StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import { type ComponentType, createContext, type ReactNode, useContext, useRef, useState } from 'react';
+import {
+  type AccessibilityProps,
+  type GestureResponderEvent,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { noteActivity } from '@/contexts/activity';
 import { useQuestion } from '@/contexts/question';
 import { explain, ProblemContext } from '@/contexts/toast';
 import { feelTap } from '@/services/haptics';
 import { onReplyLost } from '@/services/send-write';
 import { armDoubleTapGuard, isDoubleTap } from './double-tap-guard';
+
+type TouchableProps = Pick<PressableProps, 'role' | 'aria-busy'> &
+  Pick<PressProps, 'disabled' | 'style'> &
+  Record<'onPress' | 'onPressIn' | 'onPressOut', (event: GestureResponderEvent) => void> & {
+    children: ReactNode;
+  };
+
+/** What draws a press. The counter gives it Paper's ripple, which is a tenth of a phone's download. */
+export const TouchableContext = createContext<{ Touchable: ComponentType<TouchableProps> }>({
+  Touchable: ({ style, ...rest }) => (
+    <Pressable style={({ pressed }) => [style, pressed && { opacity: 0.75 }]} {...rest} />
+  ),
+});
 
 export interface PressProps extends AccessibilityProps {
   /** While a promise from it is under way, further presses are ignored. If that rejects, the reason is shown. */
@@ -28,6 +47,7 @@ export function Press({
   ...rest
 }: PressProps & { children: ReactNode | ((busy: boolean) => ReactNode) }) {
   const report = useContext(ProblemContext);
+  const { Touchable } = useContext(TouchableContext);
   const [down, setDown] = useState(false);
   const [busy, setBusy] = useState(false);
   const working = useRef(false);
@@ -61,10 +81,10 @@ export function Press({
   }
 
   return (
-    <TouchableRipple
+    <Touchable
       role="button"
       aria-busy={busy}
-      borderless
+
       disabled={disabled}
       onPress={(event) => void press(event)}
       onPressIn={() => setDown(true)}
@@ -73,6 +93,6 @@ export function Press({
       {...rest}
     >
       <>{typeof children === 'function' ? children(busy) : children}</>
-    </TouchableRipple>
+    </Touchable>
   );
 }

@@ -109,6 +109,11 @@ describe('printing', () => {
     const [[{ html }]] = Print.printAsync.mock.calls;
     expect(html).toContain('width="30mm" height="45mm"');
     expect(html).toContain('>Nala &#60;3</text>');
+    await tap('Label printer', 'Print tag');
+    expect(Print.printAsync.mock.calls.map(([{ orientation }]) => orientation)).toEqual([
+      'portrait',
+      'landscape',
+    ]);
   });
 
   test('cancelling is no failure, and a failure offers a retry', async () => {

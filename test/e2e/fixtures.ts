@@ -158,7 +158,16 @@ export async function joinOn(phone, shop, name = 'Zoë Martin', [pet, ...others]
   await tap(phone, 'Join');
 }
 
-export const stored = (page) => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+export const stored = (page) =>
+  page.evaluate(async () => {
+    const answer = (request) => new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const held = [localStorage, sessionStorage];
+    for (const { name } of await indexedDB.databases()) {
+      const entries = (await answer(indexedDB.open(name))).transaction('entries').objectStore('entries');
+      held.push(await Promise.all([entries.getAllKeys(), entries.getAll()].map(answer)));
+    }
+    return JSON.stringify(held);
+  });
 
 export async function longPress(page) {
   await see(page, 'Scan to join');

@@ -167,17 +167,17 @@ test('when storage is full the cache makes room for a sale, and if nothing can b
   await openCounter(page, shop);
   await cached(page);
   await context.setOffline(true);
-  const fillStorage = () =>
-    page.evaluate(() => {
-      for (let size = 2 ** 23; size >= 1; size /= 2) {
-        try {
-          localStorage.setItem(String(localStorage.length + Math.random()), 'x'.repeat(size));
-        } catch {}
-      }
-    });
-  await fillStorage();
+  const refuseWrites = (times) =>
+    page.evaluate((left) => {
+      const { put } = IDBObjectStore.prototype;
+      IDBObjectStore.prototype.put = function (...entry) {
+        if (left-- > 0) throw new DOMException('Full', 'QuotaExceededError');
+        return put.apply(this, entry);
+      };
+    }, times);
+  await refuseWrites(1);
   await sell(page, /Bath £/);
-  await fillStorage();
+  await refuseWrites(1000);
   await tap(page, 'Purchase', zoe.name, /Rope toy/);
   await see(page, /^Not saved: the tablet could not store it/, 'What is Zoë buying?');
   await context.setOffline(false);

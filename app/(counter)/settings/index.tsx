@@ -5,24 +5,13 @@ import { Tiles, tileTo } from '@/components/ui/Tile';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
 import { confirm } from '@/contexts/question';
-import { showToast } from '@/contexts/toast';
 import { plural } from '@/domain/wording';
 import { useSessionActions } from '@/hooks/useSignIn';
-import { useShopWrites } from '@/hooks/useWrites';
 
 export default function Settings() {
-  const { rotateJoinToken } = useShopWrites();
   const { wide } = useLook();
   const { signOut } = useSessionActions();
   const { shop, staff, queue } = useCounter();
-
-  async function rotateJoinQr() {
-    const warning =
-      'Every poster and print of the old QR stops working. Members and pet tags are not affected.';
-    if (!(await confirm('Make a new join QR?', warning, 'Make a new QR'))) return;
-    await rotateJoinToken();
-    showToast('The new join QR is ready. Print a poster from New Member.');
-  }
 
   async function leave() {
     const unsent = queue.state.getState().items.length;
@@ -75,13 +64,7 @@ export default function Settings() {
           tileTo('/settings/diary', 'The diary', 'Pets at once, slots', 'calendar-outline', 'blue'),
           tileTo('/settings/features', 'Features', 'Pets’ records', 'toggle-outline', 'green'),
           tileTo('/settings/lists', 'Import, export', 'Clients, products', 'swap-vertical', 'violet'),
-          {
-            title: 'New join QR',
-            hint: 'Ends the old one',
-            icon: 'qr-code-outline',
-            tone: 'blue',
-            onPress: rotateJoinQr,
-          },
+          tileTo('/settings/join-qr', 'New join QR', 'Ends the old one', 'qr-code-outline', 'blue'),
         ]}
       />
     </Screen>

@@ -23,7 +23,9 @@ export default function MemberHistory() {
         value={view}
         onChange={setView}
       />
-      <Loaded from={history}>{(data) => <View {...data} memberId={memberId} />}</Loaded>
+      <Loaded from={history}>
+        {(data) => <View {...data} memberId={memberId} onEndReached={history.more} />}
+      </Loaded>
     </Screen>
   );
 }
