@@ -19,6 +19,7 @@ async function buildWebApp() {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
+
   // Only a built page names a service worker, so the dev server's pages are never cached.
   const page = join(WEB, 'index.html');
   await writeFile(
@@ -33,9 +34,9 @@ const buildServiceWorker = () =>
   generateSW({
     swDest: join(WEB, 'sw.js'),
     globDirectory: WEB,
-    globPatterns: ['**/*.{html,js,css,ttf,ico,wasm}'],
-    // The default would leave out our fonts, which Expo keeps under assets/node_modules. Paper's icon font is never loaded.
-    globIgnores: ['**/MaterialCommunityIcons*'],
+    globPatterns: ['**/*.{html,js,css,ttf,woff2,ico,wasm}'],
+    // The default would leave out our fonts, which Expo keeps under assets/node_modules. The whole icon fonts are never loaded.
+    globIgnores: ['**/{MaterialCommunityIcons,Ionicons}*'],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(api|t|offer)\//],
