@@ -1,5 +1,7 @@
 import '@expo/metro-runtime';
-import { registerRootComponent } from 'expo';
+// Run at once, since it installs what loads the counter's file.
+import 'expo';
+import * as Expo from 'expo';
 import { loadAsync } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { prefetchJoinPage } from '@/repositories/joining';
@@ -17,4 +19,4 @@ const memberRoutes = require.context('./app', true, /^\.\/(_layout|\(member\)\/.
 
 void (
   onMembersPhone ? Promise.resolve({ routes: memberRoutes }) : import('./components/layout/all-routes')
-).then(({ routes }) => registerRootComponent(() => <ExpoRoot context={routes} />));
+).then(({ routes }) => Expo.registerRootComponent(() => <ExpoRoot context={routes} />));

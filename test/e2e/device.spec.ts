@@ -118,7 +118,7 @@ test('a phone withdraws again what a restored backup had granted', async ({ phon
 test('a scanner set to US keys works on a QWERTZ tablet', async ({ page, world, shop, zoe }) => {
   await world.store.pets.update({ id: zoe.pets[0].id }, { tagCode: 'YZYZYZ2345' });
   await openCounter(page, shop, '/purchase');
-  await see(page, zoe.name);
+  await cached(page);
   await page.evaluate(() => {
     for (const key of [...'ZYZYZY2345', 'Enter'])
       document.body.dispatchEvent(
