@@ -142,3 +142,29 @@ test.skipIf(!hasPrograms)(
     ).toBe(2);
   },
 );
+
+test('a database, a queue, a card, a tag and a calendar of format 2 open whole', async () => {
+  const fixture = (name) => readFileSync(`test/fixtures/format-2/${name}`, 'utf8');
+  const world = await restored((url) => query(url, fixture('database.sql')));
+  const [card] = JSON.parse(fixture('cards.json')).state.cards;
+  const { token } = await world.stranger(authApi.signIn, { body: TEST_LOGIN });
+  const http = createHttp({ serverUrl: '', fetch: fetchFrom(world.app), listen: () => () => undefined });
+  const queue = createQueue({
+    shopId: card.shopId,
+    storage: mapStorage(Object.entries(JSON.parse(fixture('queue.json')))),
+    send: ({ call, key, staffId }) => http(call, { token, key, staffId }),
+    cacheReply: () => undefined,
+    whenPersisted: async () => true,
+  });
+  await queue.load();
+  expect(queue.state.getState().items).toHaveLength(3);
+  await queue.run();
+  expect(queue.state.getState().items).toEqual([]);
+  expect(await world.stranger(meApi.card, { token: card.token, params: card })).toMatchObject({
+    stampCard: { count: 1 },
+    pets: [{ name: 'Nala' }, { name: 'Spare' }],
+  });
+  expect((await world.stranger(membersApi.search, { token, query: {} })).items).toHaveLength(5);
+  for (const link of JSON.parse(fixture('links.json')))
+    expect((await world.app.inject(link)).body).toContain('Nala');
+});
