@@ -5,7 +5,7 @@ export default defineConfig({
   testDir: 'test/e2e',
   tsconfig: './tsconfig.json',
   fullyParallel: true,
-  workers: '75%',
+  workers: '100%',
   timeout: 120_000,
   expect: { timeout: 15_000 },
 

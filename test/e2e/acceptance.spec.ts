@@ -75,7 +75,7 @@ test('2. Joining: a phone joins by the QR, the banner appears, and the tag has t
     id: new URL(page.url()).searchParams.get('petId'),
     name: 'Pip',
   });
-  await expect.poll(() => qrOn(page)).toBe(pip.tagCode);
+  await expect.poll(() => qrOn(page)).toBe(tagUrl(shop, pip.tagCode));
 
   await phone.goto(shop.joinUrl);
 

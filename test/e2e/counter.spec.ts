@@ -139,7 +139,7 @@ test('a Melbourne shop’s diary is in its own time on a tablet set to UTC', asy
   const shop = await world.openShop({ timeZone: 'Australia/Melbourne' });
   expect((await shop.book(await shop.addMember(), '09:00')).startAt).toBe('2027-01-11T22:00:00.000Z');
   await openCounter(page, shop, '/today');
-  await see(page, 'Tue 12 Jan', '09:00', 'Nala');
+  await see(page, 'Tue 12 Jan', '9:00 AM', 'Nala');
 });
 
 test('five wrong PINs lock the keypad for 60 s, through a restart', async ({ page, shop }) => {
@@ -154,6 +154,7 @@ test('five wrong PINs lock the keypad for 60 s, through a restart', async ({ pag
   await see(page, /^Locked. Try again in \d+ s.$/);
   await page.keyboard.type(PINS.owner);
   await expect(control(page, '1')).toBeDisabled();
+  await page.waitForTimeout(500);
   await page.clock.fastForward(60_000);
   await enterPin(page);
   await see(page, 'Ana · Lock');

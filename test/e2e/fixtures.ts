@@ -42,6 +42,7 @@ export const test = base.extend({
   webRoot: resolve('dist/web'),
   world: async ({ store, webRoot }, provide) => {
     const world = await createWorld(store, { running: true, webRoot, forceCloseConnections: true });
+    world.deps.listReader = ['dist/api/lists/reader-main.js'];
     world.url = world.deps.publicUrl = await world.app.listen({ host: '127.0.0.1', port: 0 });
     await provide(world);
     await world.app.close();
