@@ -6,7 +6,7 @@ const globals = require('globals');
 const APP = ['app', 'components', 'hooks', 'repositories', 'contexts', 'services'];
 const TOOLING = ['dev', 'test', 'bench', 'scripts'];
 
-// Imports run one way: app → components → hooks → repositories → contexts → services → domain, and api → domain.
+// Imports run one way: app → components → hooks → repositories → contexts → services → domain, and api → domain, theme.
 const zones = [
   ...APP.map((layer, depth) => [layer, [...APP.slice(0, depth), 'api', ...TOOLING]]),
   // Screens reach the server only through hooks.
@@ -14,7 +14,7 @@ const zones = [
   ...['app', 'components', 'hooks'].map((layer) => [layer, ['domain/endpoints']]),
   ['domain', [...APP, 'api', 'theme', ...TOOLING]],
   ['theme', [...APP, 'api', ...TOOLING]],
-  ['api', [...APP, 'theme', ...TOOLING]],
+  ['api', [...APP, ...TOOLING]],
   ['scripts', ['dev', 'test', 'bench']],
   ['dev', ['test', 'bench']],
 ].map(([target, from]) => ({ target, from }));

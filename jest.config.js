@@ -11,7 +11,7 @@ const project = (platform) => {
     },
     modulePathIgnorePatterns: ['<rootDir>/dist', '<rootDir>/test-results'],
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(country-to-currency|'),
+      pattern.replace('(?!(', '(?!(country-to-currency|uuid|'),
     ),
   };
 };

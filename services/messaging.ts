@@ -1,5 +1,5 @@
 import { isAvailableAsync, sendSMSAsync } from 'expo-sms';
-import { Share } from 'react-native';
+import { Linking, Share } from 'react-native';
 
 export const canMessage = () => isAvailableAsync();
 
@@ -11,4 +11,3 @@ export const canShare = () => true;
 export const shareText = (message: string): Promise<unknown> => Share.share({ message });
 
 export const openLink = (url: string): Promise<unknown> => Linking.openURL(url);
-import { Linking } from 'react-native';

@@ -1,3 +1,4 @@
+import type { Readable } from 'node:stream';
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import type { Instant } from '@/domain/calendar';
 import type { Endpoint, ParsedOf, ReplyOf } from '@/domain/endpoints/endpoint';
@@ -7,7 +8,6 @@ import type { ShopContext } from '../shop-context';
 import type { Rows } from '../store';
 import type { WriteContext } from './idempotency';
 
-import type { Readable } from 'node:stream';
 export interface Caller {
   deps: ServerDeps;
   now: Instant;

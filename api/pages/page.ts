@@ -1,5 +1,7 @@
 import { escapeHtml } from '@/domain/html';
 import { callLink } from '@/domain/links';
+import { PAW } from '@/theme/paw';
+import { brand, type Colors, radii, SCHEMES } from '@/theme/tokens';
 import type { Rows } from '../store';
 
 /** HTML that is safe to put in a page as it is. */
@@ -55,6 +57,3 @@ export const publicPage = (title: string, intro: string, body?: Markup) =>
 export const shopSection = ({ name, address, phone }: Rows['shops'], callClass = '') =>
   markup`<section><h2>${name}</h2>${address && markup`<p>${address}</p>`}
 ${phone && markup`<a class="${callClass}" href="${callLink(phone)}">Call ${phone}</a>`}</section>`;
-
-import { brand, type Colors, radii, SCHEMES } from '@/theme/tokens';
-import { PAW } from '@/theme/paw';

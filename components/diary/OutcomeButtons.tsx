@@ -41,7 +41,7 @@ function Outcome({ entry }: { entry: DiaryEntry }) {
       role="status"
       style={{
         flex: 1,
-        minWidth: narrow ? '100%' : '30%',
+        minWidth: narrow ? '100%' : '22%',
         padding: 12,
         borderRadius: radii.card,
         backgroundColor: colors.well,

@@ -109,7 +109,10 @@ export function OfferTimes({ form, free }: OfferForm & { free: Instant[] }) {
       </Card>
       <Choice form={form} name="slotTimes" label="Today’s free slots">
         {({ value, onChange }) => (
-          <Grid gap={8} columns={wide ? 8 : narrow ? 3 : 6}>
+          <Grid
+            gap={8}
+            columns={Math.floor((wide ? 8 : narrow ? 3 : 6) * (shop.formats.clock === 12 ? 0.75 : 1))}
+          >
             {free.map((time) => (
               <Chip
                 key={time}

@@ -95,7 +95,7 @@ export function Bill({ name, ...props }: Props & { name: string }) {
     <Card grow>
       <Row>
         <IconSquare name="checkmark" tone="green" />
-        <Text kind="heading" lines={2}>
+        <Text kind="heading" lines={2} style={{ flex: 1, minWidth: 0 }}>
           {name}
         </Text>
       </Row>

@@ -75,12 +75,10 @@ export const exportsApi = {
     path: '/purchases/export',
     access: 'owner',
     summary: 'The sales from one day to another, both included, as a CSV file',
-    query: z
-      .object({ from: day, to: day })
-      .refine(({ from, to }) => from <= to, {
-        path: ['to'],
-        error: 'The last day cannot be before the first',
-      }),
+    query: z.object({ from: day, to: day }).refine(({ from, to }) => from <= to, {
+      path: ['to'],
+      error: 'The last day cannot be before the first',
+    }),
     reply: csv,
   },
 } satisfies Endpoints;

@@ -40,6 +40,15 @@ const STAGES = {
     page.otherTablet = () => shop.sell(marta, shop.groom, { bookingId: groom.id });
     await openCounter(page, shop);
   },
+  async strangers(page, world) {
+    const shop = await world.openShop();
+    for (const [name, time] of [
+      ['Asdf', '11:00'],
+      ['Qwerty', '12:00'],
+    ])
+      await shop.book(await shop.join(name), time);
+    await openCounter(page, shop);
+  },
   async duplicates(page, world) {
     const shop = await world.openShop({ type: 'clinic' });
     await shop.giveStamps(await shop.addMember('M Silva', ['Luna', 'Bo'], '+447700900120'), 4);
@@ -112,7 +121,7 @@ async function moveToAmerica(page, { store }, id) {
  * Plays a scene, then calls `look` at each size that the screen is for: in light, and in dark at the first size or at
  * all. A screen that shows a time is then looked at again as a US shop's, where times are wider.
  */
-export async function play({ name, stage, proof, steps, onPhone, allInDark }, page, world, look) {
+export async function play({ stage, proof, steps, onPhone, allInDark }, page, world, look) {
   const sizes = onPhone ? SIZES.slice(-1) : SIZES;
   await page.setViewportSize(sizes[0]);
   await page.emulateMedia({ reducedMotion: 'reduce' });
@@ -138,7 +147,8 @@ export async function play({ name, stage, proof, steps, onPhone, allInDark }, pa
       await look({ ...size, colorScheme, first: size === sizes[0] });
     }
   }
-  if (!shopId || /offline/.test(name) || !/\d\d:\d\d/.test(await page.locator('body').innerText())) return;
+  if (!shopId || !(await page.evaluate(() => navigator.onLine && /\d\d:\d\d/.test(document.body.innerText))))
+    return;
   await moveToAmerica(page, world, shopId);
   for (const size of sizes) {
     await page.setViewportSize(size);

@@ -47,7 +47,8 @@ for (const scene of SCENES) {
       const least = scene.onPhone
         ? { smallestText: 18, smallestTarget: 44 }
         : { smallestText: 24, smallestTarget: 64 };
-      expect.soft(await page.evaluate(measure, least), `${width} wide, ${colorScheme}`).toEqual([]);
+      // Some parts size themselves a frame after the window changes.
+      await expect.poll(() => page.evaluate(measure, least), `${width} wide, ${colorScheme}`).toEqual([]);
       if (!first) return;
       const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
       expect

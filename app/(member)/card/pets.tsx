@@ -31,7 +31,8 @@ function Details({ card }: { card: OwnCard }) {
     return <ContactEditor own member={member} onSave={writes.update} onClose={close} />;
   if (editing)
     return (
-      <PetEditor shop={shop}
+      <PetEditor
+        shop={shop}
         own
         memberId={member.id}
         pets={pets}
