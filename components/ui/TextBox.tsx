@@ -61,7 +61,7 @@ export function TextBox({ label, icon, wrong, end, multiline, keepsScans, ...res
         ]}
         {...rest}
         {...(!keepsScans && scanGuard)}
-      />{' '}
+      />
       {end}
     </Row>
   );

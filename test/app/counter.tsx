@@ -137,8 +137,8 @@ export async function openCounter() {
     },
     '/bookings?date=2027-01-12': { items: [{ ...visit, pet: nala, member: zoe, service: bath }] },
     '/codes/check': {
-      code: { expiresAt: '2027-01-12T17:00:00.000Z' },
-      offer: { title: 'Rainy day bath', discountPct: 20, serviceId: 'bath' },
+      code: { expiresAt: '2027-01-12T17:00:00.000Z', offerId: 'offer', offerPct: 20 },
+      offer: { id: 'offer', title: 'Rainy day bath', discountPct: 20, serviceId: 'bath' },
       member: zoe,
     },
   };
