@@ -93,3 +93,9 @@ export function conditionsOf(where: object): Condition[] {
 /** The values of an update that were really given. */
 export const givenOf = (values: object) =>
   Object.fromEntries(Object.entries(values).filter(([, value]) => value !== undefined));
+
+/** Waits for queries that share a round trip. One that fails makes the later ones fail too, so it throws the first's error. */
+export async function together<const Queries extends readonly unknown[]>(queries: Queries) {
+  await Promise.allSettled(queries);
+  return Promise.all(queries);
+}

@@ -7,7 +7,7 @@ import type { CardRecord } from '../members/queries';
 import { sha256 } from '../secrets';
 import type { ServerDeps } from '../server-deps';
 import { found, type ShopContext, shopContext } from '../shop-context';
-import type { Db, Rows, Transaction } from '../store';
+import { type Db, type Rows, together, type Transaction } from '../store';
 import { keyOf, writeContextFor } from './idempotency';
 import type { Caller, Route, StaffCaller } from './route';
 
@@ -96,7 +96,7 @@ export async function serve(
   if (access === 'public' || access === 'member' || access === 'account') return handle(caller, request);
 
   const inShop = async (db: Db, reading: Promise<Rows['shops'] | undefined>) => {
-    const [shop, staff] = await Promise.all([
+    const [shop, staff] = await together([
       reading,
       access === 'counter' ? undefined : namedStaff(db, request),
     ]);

@@ -7,7 +7,7 @@ import { membershipRow } from '../members/enrol';
 import { petRow } from '../members/pets';
 import { importedBaths, reminderRow } from '../reminders/refresh';
 import type { ShopContext } from '../shop-context';
-import type { Rows } from '../store';
+import { type Rows, together } from '../store';
 import type { Importer } from './importer';
 import { namePart, peopleIndex } from './people';
 import type { ListedPet } from './pet-cells';
@@ -113,7 +113,7 @@ export function memberImporter(staffId: string, ownId: string | null): Importer<
     async add(context, clients, importId) {
       const rows = clients.map((client) => rowsFor(context, staffId, client, importId));
       const inOrder = ['members', 'memberships', 'pets', 'stampEntries', 'reminders'] as const;
-      await Promise.all(
+      await together(
         inOrder.map((table) =>
           context.db.insertMany(
             table,

@@ -2,7 +2,7 @@ import AsyncLock from 'async-lock';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg, { type PoolClient } from 'pg';
-import type { Store, Transaction } from '../store';
+import { type Store, together, type Transaction } from '../store';
 import { busy, inTurn } from '../turns';
 import { backfill } from './backfill';
 import { dbOn } from './db';
@@ -67,7 +67,7 @@ export async function openPostgres(connectionString: string): Promise<Store> {
     dbByClient.set(client, records);
     let broken = false;
     try {
-      const [, result] = await Promise.all([client.query(begin), work(records)]);
+      const [, result] = await together([client.query(begin), work(records)]);
       await client.query('commit');
       return result;
     } catch (error) {

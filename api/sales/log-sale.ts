@@ -15,6 +15,7 @@ import type { Purchase, PurchaseInput } from '@/domain/schemas/purchase';
 import { certainPet, matchingVisit } from '@/domain/till';
 import { type MemberView, viewAnyMember } from '../members/view';
 import { found, type ShopContext } from '../shop-context';
+import { together } from '../store';
 import { readSale } from './amend-sale';
 import { storeSaleChange } from './store-change';
 
@@ -82,7 +83,7 @@ export async function logSale(context: ShopContext, staffId: string, id: string,
   const { bookingId = input.serviceId && input.shownBookingId, bookingStartAt } = input;
 
   const at = earlier(input.occurredAt ?? now, now);
-  const [{ services, products, sales }, namedMember] = await Promise.all([
+  const [{ services, products, sales }, namedMember] = await together([
     db.saleLookup(shop.id, itemIdOf(input), id),
     viewAnyMember(context, input.memberId, at),
   ]);
