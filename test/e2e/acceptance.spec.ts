@@ -3,6 +3,7 @@ import { setOwnerPassword } from '@/api/auth/accounts';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { plusDays } from '@/domain/calendar';
 import { shopApi } from '@/domain/endpoints/shop';
+import { tagUrl } from '@/domain/tag-code';
 import {
   control,
   enterPin,

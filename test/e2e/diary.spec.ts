@@ -12,7 +12,9 @@ test('a three-table Saturday, with phone bookings, a lunch block and a rebooking
   const [sam, tom] = [await shop.addMember('Sam', ['Otto']), await shop.addMember('Tom', ['Juno'])];
   await shop.book(tom, '13:00', { service: shop.nails });
   await openCounter(page, shop);
-  await tap(page, 'Settings', 'The diary', '3', 'Save', 'Yes, for every service', 'Back');
+  await tap(page, 'Settings', 'The diary', '3', 'Save', 'Yes, for every service');
+  await see(page, 'Staff and PINs');
+  await tap(page, 'Back');
   await shop.book(sam, '09:00', { service: shop.groom });
   await tap(page, 'Today', 'Block time', 'Block 13:00 to 14:00', 'Move');
   await see(page, 'Now today at 13:00', 'Saturday 16 January');
