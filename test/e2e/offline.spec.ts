@@ -2,6 +2,7 @@ import { cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setOwnerPassword } from '@/api/auth/accounts';
 import { TEST_LOGIN } from '@/dev/fixed-owner';
+import { CHECKS } from '@/domain/checks';
 import { offersApi } from '@/domain/endpoints/offers';
 import { PINS } from '../support/world';
 import {
@@ -89,8 +90,8 @@ test('a refused change stands in "Not saved" with its reason, and a stale sale i
   await see(page, 'Not saved', 'Someone else changed this booking first. It is now marked Cancelled.');
   await tap(page, 'Dismiss', 'Dismiss');
   await see(page, 'Nothing is waiting');
-  await tap(page, 'Back', 'Back', '1 to check');
-  await see(page, 'Check: This visit had already been paid for.');
+  await tap(page, 'Back', 'Back', '2 to check');
+  await see(page, `Check: ${CHECKS.paidTwice}`, `Check: ${CHECKS.cancelled}`);
 });
 
 test('a slow reply does not leave the diary behind another tablet’s change', async ({ page, shop, zoe }) => {
