@@ -80,12 +80,17 @@ export const control = (page, words) => {
     .first();
 };
 
+/** A control that is redrawn while it is being measured has no box, so it is found again. */
+async function centreOf(target) {
+  const box = await target.boundingBox();
+  return box ? [box.x + box.width / 2, box.y + box.height / 2] : centreOf(target);
+}
+
 export async function tap(page, ...names) {
   for (const name of names) {
     const target = control(page, name);
-    const box = await target.boundingBox();
+    const spot = await centreOf(target);
     // The app takes two taps on one spot within half a second for a double tap. No person is that quick on purpose.
-    const spot = [box.x + box.width / 2, box.y + box.height / 2];
     if (page.lastSpot && Math.hypot(spot[0] - page.lastSpot[0], spot[1] - page.lastSpot[1]) < 60)
       await page.waitForTimeout(520);
     page.lastSpot = spot;
