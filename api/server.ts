@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyServerOptions } from 'fastify';
 import { SERVER_TIME_HEADER } from '@/domain/endpoints/endpoint';
@@ -9,6 +8,7 @@ import { LIMITS } from '@/domain/limits';
 import { sendError } from './http/errors';
 import { createLimits, tooManyTries } from './http/limits';
 import { registerRoutes } from './http/register';
+import { setSecurityHeaders } from './http/security-headers';
 import { serveWebApp } from './http/web-app';
 import { servePages } from './pages/routes';
 import { schedulePushes } from './reminders/schedule';
@@ -35,24 +35,9 @@ export async function buildServer(deps: ServerDeps, { webRoot, appOrigins, ...op
     // no-store also keeps clinical records out of the device's HTTP cache.
     if (request.url.startsWith('/api/'))
       reply.header(SERVER_TIME_HEADER, deps.clock()).header('cache-control', 'no-store');
-    done();
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
 
-  await app.register(helmet, {
-    strictTransportSecurity: { includeSubDomains: false },
-    crossOriginResourcePolicy: { policy: 'cross-origin' },
-    contentSecurityPolicy: {
-      directives: {
-        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        fontSrc: ["'self'", 'data:'],
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        // Members' pages also work over plain HTTP on a shop's own network.
-        upgradeInsecureRequests: null,
-      },
-    },
-  });
   if (appOrigins) {
     await app.register(cors, {
       origin: appOrigins,
