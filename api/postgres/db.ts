@@ -20,12 +20,13 @@ import {
   ranged,
   type Run,
   shapeOfRange,
+  type Written,
 } from './statements';
 import { tables } from './tables';
 
 type Row = Record<string, unknown>;
 
-function tableOn(db: NodePgDatabase, run: Run, table: PgTable): Table<Row> {
+function tableOn(db: NodePgDatabase, run: Run, written: Written, table: PgTable): Table<Row> {
   const fields = Object.keys(getTableColumns(table));
 
   const find = (where: object, { only, ...range }: AnyRange & { only?: readonly string[] } = {}) =>
@@ -43,14 +44,15 @@ function tableOn(db: NodePgDatabase, run: Run, table: PgTable): Table<Row> {
   return {
     find: find as Table<Row>['find'],
     first: async (where, range) => (await find(where, { ...range, limit: 1 }))[0],
-    async insert(row) {
-      await run({
-        table,
-        shape: 'insert',
-        values: row,
-        build: () => db.insert(table).values(placeholders(fields)),
-      });
-    },
+    insert: (row) =>
+      written(
+        run({
+          table,
+          shape: 'insert',
+          values: row,
+          build: () => db.insert(table).values(placeholders(fields)),
+        }),
+      ),
     async update(where, changes) {
       const values = givenOf(changes);
       const changed = fields.filter((field) => field in values);
@@ -64,30 +66,32 @@ function tableOn(db: NodePgDatabase, run: Run, table: PgTable): Table<Row> {
       });
       return result.rowCount ?? 0;
     },
-    async remove(where) {
-      await run({ table, where, shape: 'remove', build: (filter) => db.delete(table).where(filter) });
-    },
+    remove: (where) =>
+      written(run({ table, where, shape: 'remove', build: (filter) => db.delete(table).where(filter) })),
   };
 }
 
-export function dbOn(client: Pool | PoolClient): Transaction {
+export function dbOn(
+  client: Pool | PoolClient,
+  written: Written = async (write) => void (await write),
+): Transaction {
   const db = drizzle({ client, casing: 'snake_case' });
   const run = createRunner();
 
   const plain = Object.fromEntries(
-    Object.entries(tables).map(([name, table]) => [name, tableOn(db, run, table)]),
+    Object.entries(tables).map(([name, table]) => [name, tableOn(db, run, written, table)]),
   );
 
   return {
     ...(plain as unknown as Tables),
     ...diaryQueries(db, run),
-    ...memberQueries(db),
+    ...memberQueries(db, written),
     ...offerQueries(db, run),
     ...recordQueries(db, run),
-    ...reminderQueries(db, run),
+    ...reminderQueries(db, run, written),
     ...saleQueries(db),
     ...searchQueries(db),
-    ...shopQueries(db),
+    ...shopQueries(db, written),
     async lockShop(where) {
       const [shop] = await run({
         table: shops,

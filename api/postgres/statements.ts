@@ -51,6 +51,9 @@ interface Request<Result> {
 
 export type Run = <Result>(request: Request<Result>) => Promise<Result>;
 
+/** Takes a write that has nothing to answer, and resolves when its caller may go on. */
+export type Written = (write: Promise<unknown>) => Promise<void>;
+
 // A name must mean the same text on every connection.
 const names = new Map<string, string>();
 

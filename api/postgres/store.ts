@@ -1,15 +1,14 @@
 import AsyncLock from 'async-lock';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
-import pg, { type PoolClient } from 'pg';
-import { type Store, together, type Transaction } from '../store';
-import { busy, inTurn } from '../turns';
+import pg from 'pg';
+import type { Store, Transaction } from '../store';
+import { inTurn } from '../turns';
 import { backfill } from './backfill';
 import { dbOn } from './db';
 import { endSignInsIfRestored } from './restore';
+import { inTransaction } from './transactions';
 
-/** A lock or a statement that timed out. */
-const TIMEOUT_CODES = ['55P03', '57014'];
 const MIGRATIONS_FOLDER = 'api/postgres/migrations';
 
 async function applyMigrations(connectionString: string) {
@@ -42,7 +41,8 @@ export async function openPostgres(connectionString: string): Promise<Store> {
     keepAlive: true,
     // Queries that are started together share one round trip.
     pipeline: true,
-    options: '-c timezone=UTC -c datestyle=ISO',
+    // The default page cost is a spinning disk's, and makes a day's diary scan every member and pet.
+    options: '-c timezone=UTC -c datestyle=ISO -c random_page_cost=1.1',
   });
   // When PostgreSQL restarts, the query under way fails and the pool reconnects. Unheard, these events would end the process.
   const ignore = () => undefined;
@@ -59,32 +59,12 @@ export async function openPostgres(connectionString: string): Promise<Store> {
   }
 
   const writers = new AsyncLock({ maxPending: 500, timeout: 6000 });
-  const dbByClient = new WeakMap<PoolClient, Transaction>();
-
-  async function within<Result>(begin: string, work: (db: Transaction) => Promise<Result>) {
-    const client = await pool.connect();
-    const records = dbByClient.get(client) ?? dbOn(client);
-    dbByClient.set(client, records);
-    let broken = false;
-    try {
-      const [, result] = await together([client.query(begin), work(records)]);
-      await client.query('commit');
-      return result;
-    } catch (error) {
-      await client.query('rollback').catch(() => (broken = true));
-      throw TIMEOUT_CODES.includes((error as { cause?: { code: string } }).cause?.code ?? '')
-        ? busy()
-        : error;
-    } finally {
-      client.release(broken);
-    }
-  }
+  const write = <Result>(work: (db: Transaction) => Promise<Result>) => inTransaction(pool, 'begin', work);
 
   return {
     ...dbOn(pool),
-    transact: (work, line) =>
-      line ? inTurn(writers, line, () => within('begin', work)) : within('begin', work),
-    snapshot: (work) => within('begin isolation level repeatable read read only', work),
+    transact: (work, line) => (line ? inTurn(writers, line, () => write(work)) : write(work)),
+    snapshot: (work) => inTransaction(pool, 'begin isolation level repeatable read read only', work),
     close: () => pool.end(),
   };
 }

@@ -23,6 +23,8 @@ export interface ReminderQueries {
   bathHistory(
     pet: PetAtShop,
   ): Promise<Stored & { bookings: BathBooking[]; walkIns: Pick<Purchase, 'id' | 'createdAt'>[] }>;
+  /** Adds a reminder or, if the pet has an unsent one of that kind, gives that one its source and times. */
+  savePendingReminder(reminder: Rows['reminders']): Promise<void>;
   /** Soonest first, for members who want them, without those that were ticked before `tickedSince`. */
   remindersToSend(
     due: DueFilter,

@@ -53,12 +53,10 @@ export async function refreshReminder(
   const wanted = member.active && petsAtHome(member).some(({ id }) => id === petId);
   if (!due || !wanted || reminders.some(({ sourceId, sentAt }) => sentAt && sourceId === due.sourceId)) {
     if (pending) await db.reminders.remove({ id: pending.id, sentAt: null });
-  } else if (
-    !pending ||
-    !(await db.reminders.update({ id: pending.id, sentAt: null }, { ...due, failures: 0 }))
-  ) {
-    if (pending?.sourceId !== due.sourceId) await db.reminders.insert(reminderRow(pet, kind, due));
-  }
+  } else if (pending?.sourceId === due.sourceId) {
+    // If a push has just sent it, this changes nothing.
+    await db.reminders.update({ id: pending.id, sentAt: null }, { ...due, failures: 0 });
+  } else await db.savePendingReminder(reminderRow(pet, kind, due));
 }
 
 /** A member's unsent reminders that no upcoming booking holds back, soonest first. */

@@ -1,6 +1,7 @@
 import type { DueFilter, ReminderQueries } from '@/api/reminders/queries';
 import { found } from '@/api/shop-context';
 import { plusDays } from '@/domain/calendar';
+import { idsOf } from '@/domain/lists';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import { type Arrays, memberOf, petOf } from './arrays';
 
@@ -27,7 +28,7 @@ export const reminderTwins = (db: Arrays): ReminderQueries => ({
 
   async bathHistory(pet) {
     const baths = db.rows('services', { shopId: pet.shopId, kind: { in: BATH_KINDS } });
-    const bookings = db.rows('bookings', { ...pet, serviceId: { in: baths.map(({ id }) => id) } });
+    const bookings = db.rows('bookings', { ...pet, serviceId: { in: idsOf(baths) } });
     return {
       reminders: db.rows('reminders', { ...pet, kind: 'bath' }),
       bookings,
@@ -35,6 +36,15 @@ export const reminderTwins = (db: Arrays): ReminderQueries => ({
         .rows('purchases', { ...pet, reminds: 'bath', voidedAt: null })
         .filter(({ bookingId }) => !bookings.some(({ id }) => id === bookingId)),
     };
+  },
+
+  async savePendingReminder(reminder) {
+    const { memberId, shopId, petId, kind } = reminder;
+    const pending = { memberId, shopId, petId, kind, sentAt: null };
+    if (
+      !(await db.change('reminders', pending, ({ id, claimedUntil }) => ({ ...reminder, id, claimedUntil })))
+    )
+      await db.add('reminders', [reminder]);
   },
 
   remindersToSend: async (due, tickedSince, { limit, offset }) =>

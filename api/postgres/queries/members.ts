@@ -6,7 +6,7 @@ import { cards } from '../schema/cards';
 import { members, memberships, pets, stampEntries } from '../schema/members';
 import { shops } from '../schema/shops';
 import { bookings, codes, lastActivity, purchases } from '../schema/trade';
-import { placeholders } from '../statements';
+import { placeholders, type Written } from '../statements';
 import { membershipOf, nested, param, prepared } from './helpers';
 
 const CARD = ['stamps', 'freeUsed', 'foodPets', 'lastBought', 'lastSeenAt', 'revision'];
@@ -24,7 +24,7 @@ const VISIT_STATE = [
   'offerServiceId',
 ];
 
-export function memberQueries(db: NodePgDatabase): MemberQueries {
+export function memberQueries(db: NodePgDatabase, written: Written): MemberQueries {
   const { searchText, ...membership } = getTableColumns(memberships);
   const since = param('since');
   const records = (whose: SQL) =>
@@ -114,14 +114,14 @@ export function memberQueries(db: NodePgDatabase): MemberQueries {
         since: from,
       }),
 
-    async saveLedgerRows(rows) {
+    saveLedgerRows(rows) {
       const values: Record<string, unknown> = {};
       for (const [part, row] of Object.entries(rows))
         for (const field in row) values[`${part}.${field}`] = row[field];
       const name = `save_ledger_${[rows.newSale, rows.stampEntry, rows.booking].map((row) => (row ? 1 : 0)).join('')}`;
       const save = savers.get(name) ?? prepared(name, () => saverFor(rows));
       savers.set(name, save);
-      await save(values);
+      return written(save(values));
     },
 
     cardsOf: (tokenHash) => cardsOfToken({ tokenHash }),

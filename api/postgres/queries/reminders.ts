@@ -21,15 +21,16 @@ import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import type { ReminderKind } from '@/domain/schemas/reminder';
 import type { DueFilter, ReminderQueries } from '../../reminders/queries';
 import { found } from '../../shop-context';
+import type { Rows } from '../../store';
 import { cards } from '../schema/cards';
 import { memberships, pets } from '../schema/members';
 import { reminders, ticks } from '../schema/reminders';
 import { services, shops } from '../schema/shops';
 import { bookings, purchases } from '../schema/trade';
-import { filtered, type Run } from '../statements';
+import { filtered, placeholders, type Run, type Written } from '../statements';
 import { CONTACT, membershipOf, nested, ONE_ROW, param, petOf, prepared } from './helpers';
 
-export function reminderQueries(db: NodePgDatabase, run: Run): ReminderQueries {
+export function reminderQueries(db: NodePgDatabase, run: Run, written: Written): ReminderQueries {
   const ofPet = (table: { petId: PgColumn; shopId: PgColumn }) =>
     and(eq(table.petId, param('petId')), eq(table.shopId, param('shopId')));
   // Written into the statement, so that its one plan can use the partial indexes.
@@ -114,6 +115,23 @@ export function reminderQueries(db: NodePgDatabase, run: Run): ReminderQueries {
       .from(ONE_ROW);
   });
 
+  const savePending = prepared('save_pending_reminder', () =>
+    db
+      .insert(reminders)
+      .values(placeholders(Object.keys(getTableColumns(reminders)) as (keyof Rows['reminders'])[]))
+      .onConflictDoUpdate({
+        target: [reminders.memberId, reminders.shopId, reminders.petId, reminders.kind],
+        targetWhere: isNull(reminders.sentAt),
+        set: {
+          sourceId: sql`excluded.source_id`,
+          itemName: sql`excluded.item_name`,
+          dueAt: sql`excluded.due_at`,
+          heldUntil: sql`excluded.held_until`,
+          failures: 0,
+        },
+      }),
+  );
+
   const isDue = ({ shopId, dueBefore, heldUntil }: DueFilter) =>
     and(
       eq(reminders.shopId, shopId),
@@ -130,6 +148,7 @@ export function reminderQueries(db: NodePgDatabase, run: Run): ReminderQueries {
   return {
     foodHistory: async (pet) => found((await food(pet))[0], 'History'),
     bathHistory: async (pet) => found((await bath(pet))[0], 'History'),
+    savePendingReminder: (reminder) => written(savePending(reminder)),
 
     remindersToSend: (due, tickedSince, { limit, offset }) =>
       db

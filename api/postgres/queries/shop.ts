@@ -5,17 +5,20 @@ import { LIMITS } from '@/domain/limits';
 import { REFERENCES, type ShopQueries } from '../../shop/queries';
 import { products, services, shops } from '../schema/shops';
 import { bookings } from '../schema/trade';
-import { columnOf } from '../statements';
+import { columnOf, type Written } from '../statements';
 import { tables } from '../tables';
 import { givenRows } from './helpers';
 
-export const shopQueries = (db: NodePgDatabase): ShopQueries => ({
+export const shopQueries = (db: NodePgDatabase, written: Written): ShopQueries => ({
   async insertMany(name, rows) {
     const table: PgTable = tables[name];
     if (rows.length > 0)
-      await db
-        .insert(table)
-        .select(sql`select * from ${givenRows(table, Object.keys(getTableColumns(table)), rows)}`);
+      await written(
+        db
+          .insert(table)
+          .select(sql`select * from ${givenRows(table, Object.keys(getTableColumns(table)), rows)}`)
+          .execute(),
+      );
   },
 
   async isReferenced(shopId, kind, id) {
