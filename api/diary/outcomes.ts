@@ -6,7 +6,7 @@ import { applyToBooking, applyToLedger, type OutcomeChange } from '@/domain/ledg
 import { upsert } from '@/domain/lists';
 import { mayTakeOffer, termsOf } from '@/domain/offers';
 import { conflict } from '@/domain/refusal';
-import type { Booking, OutcomeInput } from '@/domain/schemas/booking';
+import type { Booking, DiaryEntry, OutcomeInput } from '@/domain/schemas/booking';
 import { BATH_KINDS } from '@/domain/schemas/catalogue';
 import { saveCard } from '../members/stamps';
 import { type MemberView, viewAnyMember } from '../members/view';
@@ -14,7 +14,6 @@ import { refreshReminder } from '../reminders/refresh';
 import { flagPayments, reviewChecks } from '../sales/checks';
 import { found, type ShopContext } from '../shop-context';
 import { checkPet, dayPlan } from './booking';
-import { diaryEntryOf } from './read';
 
 async function checkRevival(
   context: ShopContext,
@@ -34,15 +33,16 @@ async function checkRevival(
 
 export async function setStatus(
   context: ShopContext,
-  tap: { id: string; staffId: string | null; changeId: string },
+  visit: { booking: DiaryEntry; member: MemberView },
+  { staffId, changeId }: { staffId: string | null; changeId: string },
   input: OutcomeInput,
 ) {
-  const { id, staffId, changeId } = tap;
+  const entry = visit.booking;
   const at = earlier(input.occurredAt ?? context.now, context.now);
-  const entry = await diaryEntryOf(context, id);
   checkMove(entry, input, at);
   const { service, pet } = entry;
-  const before = await viewAnyMember(context, entry.memberId, entry.startAt);
+  // Bringing a visit back must see what became of its offer, however long ago it was.
+  const before = isLive(entry) ? visit.member : await viewAnyMember(context, entry.memberId, entry.startAt);
   if (!isLive(entry)) await checkRevival(context, entry, before);
 
   const change: OutcomeChange = {

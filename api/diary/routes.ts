@@ -3,14 +3,14 @@ import { dayRange, plusDays } from '@/domain/calendar';
 import { blocksApi, diaryApi } from '@/domain/endpoints/diary';
 import { LIMITS } from '@/domain/limits';
 import { OK, route } from '../http/route';
-import { viewAnyMember } from '../members/view';
 import { applyOnce } from '../sales/apply-once';
 import { found } from '../shop-context';
+import { together } from '../store';
 import { addBooking, moveBooking } from './booking';
 import { setStatus } from './outcomes';
 import { bookParty } from './party';
 import { affectedBookings, blockTime, monthLoad } from './planning';
-import { diaryEntryOf, readDiary } from './read';
+import { diaryEntryOf, readDiary, readVisit } from './read';
 
 export const diaryRoutes = [
   route(diaryApi.day, async (context, { query }) => ({
@@ -62,14 +62,16 @@ export const diaryRoutes = [
     return diaryEntryOf(context, params.id);
   }),
 
-  route(diaryApi.setStatus, (context, { params: { id }, body }) =>
-    applyOnce(context, id, {
-      apply: () =>
-        setStatus(context, { id, staffId: context.staff.id, changeId: context.key ?? randomUUID() }, body),
-      async reread() {
-        const booking = await diaryEntryOf(context, id);
-        return { booking, member: await viewAnyMember(context, booking.memberId) };
-      },
-    }),
-  ),
+  route(diaryApi.setStatus, async (context, { params: { id }, body }) => {
+    const by = { staffId: context.staff.id, changeId: context.key ?? randomUUID() };
+    const reading = readVisit(context, id, body.occurredAt);
+    const [, reply] = await together([
+      reading,
+      applyOnce(context, id, {
+        apply: async () => setStatus(context, await reading, by, body),
+        reread: () => reading,
+      }),
+    ]);
+    return reply;
+  }),
 ];

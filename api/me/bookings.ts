@@ -14,7 +14,7 @@ import type { PartyInput } from '@/domain/schemas/booking';
 import { addBooking, type NewBooking } from '../diary/booking';
 import { setStatus } from '../diary/outcomes';
 import { bookParty } from '../diary/party';
-import { diaryEntryOf } from '../diary/read';
+import { readVisit } from '../diary/read';
 import type { WriteContext } from '../http/idempotency';
 import { hasBeenIn } from '../join/newcomers';
 import { found, type ShopContext } from '../shop-context';
@@ -69,8 +69,9 @@ export async function bookOwn(
 }
 
 export async function cancelOwn(context: ShopContext, id: string) {
-  if (context.now > cancelUntil(await diaryEntryOf(context, id))) {
+  const visit = await readVisit(context, id);
+  if (context.now > cancelUntil(visit.booking)) {
     throw conflict('too_late', `You can cancel until ${CANCEL_HOURS} hours before. Please call the shop.`);
   }
-  await setStatus(context, { id, staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
+  await setStatus(context, visit, { staffId: null, changeId: randomUUID() }, { status: 'cancelled' });
 }

@@ -22,6 +22,8 @@ export interface LedgerRows {
 export interface MemberQueries {
   /** Memberships, each with its pets and with the visits, sales and codes since a time. In no order. */
   memberRecords(shopId: string, memberIds: readonly string[], since: Instant): Promise<MemberRecord[]>;
+  /** The same for whoever has this booking. */
+  memberRecordsByBooking(shopId: string, bookingId: string, since: Instant): Promise<MemberRecord[]>;
   saveLedgerRows(rows: LedgerRows): Promise<void>;
 
   /** The cards that a token holds or held, each with its membership and shop, oldest first. */

@@ -7,6 +7,7 @@ import { cardOf } from '@/domain/stamps';
 import type { Caller } from '../http/route';
 import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
+import type { MemberRecord } from './queries';
 
 export interface MemberView extends Member {
   active: boolean;
@@ -17,6 +18,19 @@ export interface MemberView extends Member {
   allPets: Rows['pets'][];
 }
 
+const ledgerStart = (from: Instant, now: Instant) => plusDays(earlier(from, now), -LEDGER_DAYS);
+
+const viewOf = (record: MemberRecord, since: Instant): MemberView => ({
+  ...record,
+  id: record.memberId,
+  editable: true,
+  active: record.status === 'active',
+  pets: byName(record.pets.filter(({ mergedInto }) => !mergedInto)),
+  allPets: record.pets,
+  stampCard: cardOf(record.stamps, record.freeUsed),
+  since,
+});
+
 /** Members as one shop sees them, in the order given. The ledgers reach a week back from `from`, or from now. */
 export async function viewMembers(
   { db, shop, now }: ShopContext,
@@ -24,21 +38,16 @@ export async function viewMembers(
   from: Instant = now,
 ): Promise<MemberView[]> {
   if (wanted.length === 0) return [];
-  const since = plusDays(earlier(from, now), -LEDGER_DAYS);
+  const since = ledgerStart(from, now);
   const ids = wanted.map(({ memberId }) => memberId);
   const records = groupBy(await db.memberRecords(shop.id, ids, since), ({ memberId }) => memberId);
-  return ids
-    .flatMap((id) => records.get(id) ?? [])
-    .map((record) => ({
-      ...record,
-      id: record.memberId,
-      editable: true,
-      active: record.status === 'active',
-      pets: byName(record.pets.filter(({ mergedInto }) => !mergedInto)),
-      allPets: record.pets,
-      stampCard: cardOf(record.stamps, record.freeUsed),
-      since,
-    }));
+  return ids.flatMap((id) => records.get(id) ?? []).map((record) => viewOf(record, since));
+}
+
+/** Whoever has this booking, for reading in one round trip with it. */
+export async function viewMemberByBooking({ db, shop, now }: ShopContext, bookingId: string, from = now) {
+  const since = ledgerStart(from, now);
+  return viewOf(found((await db.memberRecordsByBooking(shop.id, bookingId, since))[0], 'Booking'), since);
 }
 
 export const activeMembership = async ({ db, shop }: ShopContext, memberId: string) =>

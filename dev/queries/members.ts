@@ -1,27 +1,34 @@
 import { MOST_RECENT } from '@/api/members/changes';
 import { type MemberQueries, NOBODY, type SearchQueries } from '@/api/members/queries';
 import { found } from '@/api/shop-context';
-import { later } from '@/domain/calendar';
+import { type Instant, later } from '@/domain/calendar';
 import { sortBy } from '@/domain/lists';
 import { rankOf } from '@/domain/member-search';
 import { booking as bookingSchema } from '@/domain/schemas/booking';
 import { matches } from '@/domain/search';
 import type { Arrays } from './arrays';
 
+const recordsOf = (rows: Arrays['rows'], shopId: string, memberIds: readonly string[], since: Instant) =>
+  rows('memberships', { shopId, memberId: { in: memberIds } }).map((membership) => {
+    const theirs = { shopId, memberId: membership.memberId };
+    return {
+      ...membership,
+      pets: rows('pets', theirs),
+      visits: rows('bookings', theirs).filter(({ startAt, changedAt }) => later(startAt, changedAt) >= since),
+      sales: rows('purchases', { ...theirs, createdAt: { gte: since } }),
+      codes: rows('codes', { ...theirs, expiresAt: { gte: since } }),
+    };
+  });
+
 export const memberTwins = ({ rows, add, change }: Arrays): MemberQueries & SearchQueries => ({
-  memberRecords: async (shopId, memberIds, since) =>
-    rows('memberships', { shopId, memberId: { in: memberIds } }).map((membership) => {
-      const theirs = { shopId, memberId: membership.memberId };
-      return {
-        ...membership,
-        pets: rows('pets', theirs),
-        visits: rows('bookings', theirs).filter(
-          ({ startAt, changedAt }) => later(startAt, changedAt) >= since,
-        ),
-        sales: rows('purchases', { ...theirs, createdAt: { gte: since } }),
-        codes: rows('codes', { ...theirs, expiresAt: { gte: since } }),
-      };
-    }),
+  memberRecords: async (...wanted) => recordsOf(rows, ...wanted),
+  memberRecordsByBooking: async (shopId, id, since) =>
+    recordsOf(
+      rows,
+      shopId,
+      rows('bookings', { id }).map(({ memberId }) => memberId),
+      since,
+    ),
 
   async saveLedgerRows({ card, stampEntry, newSale, booking }) {
     await change('memberships', { memberId: card.memberId, shopId: card.shopId }, () => card);

@@ -68,6 +68,18 @@ export function memberQueries(db: NodePgDatabase, written: Written): MemberQueri
     records(sql`${memberships.memberId} = any(${param('memberIds')})`),
   );
 
+  const bookersRecord = prepared('bookers_record', () =>
+    records(
+      eq(
+        memberships.memberId,
+        db
+          .select({ id: bookings.memberId })
+          .from(bookings)
+          .where(eq(bookings.id, param('bookingId'))),
+      ),
+    ),
+  );
+
   const cardsOfToken = prepared('cards_of', () =>
     db
       .select({ card: cards, member: members, membership: memberships, shop: shops })
@@ -113,6 +125,8 @@ export function memberQueries(db: NodePgDatabase, written: Written): MemberQueri
         memberId: memberIds[0],
         since: from,
       }),
+
+    memberRecordsByBooking: (shopId, bookingId, from) => bookersRecord({ shopId, bookingId, since: from }),
 
     saveLedgerRows(rows) {
       const values: Record<string, unknown> = {};
