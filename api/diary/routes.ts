@@ -11,6 +11,7 @@ import { setStatus } from './outcomes';
 import { bookParty } from './party';
 import { affectedBookings, blockTime, monthLoad } from './planning';
 import { diaryEntryOf, readDiary, readVisit } from './read';
+import { markBookingsSeen } from './seen';
 
 export const diaryRoutes = [
   route(diaryApi.day, async (context, { query }) => ({
@@ -29,13 +30,8 @@ export const diaryRoutes = [
   route(diaryApi.unseen, async (context) => ({
     items: await readDiary(context, { unseen: true }, { orderBy: ['startAt', 'id'], limit: LIMITS.pageSize }),
   })),
-  route(diaryApi.markSeen, ({ db, shop, once }, { body }) =>
-    once(() =>
-      db.bookings.update(
-        { shopId: shop.id, unseen: true, changeId: { in: body.changeIds } },
-        { unseen: false },
-      ),
-    ).then(() => OK),
+  route(diaryApi.markSeen, (context, { body }) =>
+    context.once(() => markBookingsSeen(context, body.changeIds)).then(() => OK),
   ),
 
   route(blocksApi.list, async ({ db, shop, now }) => ({

@@ -61,8 +61,7 @@ function actingStaff({ shop }: ShopContext, access: Role | 'queued', named?: Row
   return staff;
 }
 
-const SETUP_PATHS =
-  /^\/(shop|staff|services|products|offers|blocks|imports|bookings\/seen|members\/:id\/(merge|erase))/;
+const SETUP_PATHS = /^\/(shop|staff|services|products|offers|blocks|imports|members\/:id\/(merge|erase))/;
 
 /** Locks the shop for a write. After one of these rare ones, tablets read all that they keep again. */
 export async function lockFor({ path }: Endpoint, db: Transaction, accountId: string) {

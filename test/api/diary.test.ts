@@ -2,6 +2,8 @@ import { expect } from 'vitest';
 import { timeOf } from '@/domain/calendar';
 import { servicesApi } from '@/domain/endpoints/catalogue';
 import { diaryApi } from '@/domain/endpoints/diary';
+import { meApi } from '@/domain/endpoints/me';
+import { membersApi } from '@/domain/endpoints/members';
 import { refusal, test } from '../support/api-test';
 
 test('a Melbourne booking at 22:00Z on the 11th is at 09:00 on the 12th', async ({ world }) => {
@@ -121,4 +123,21 @@ test('a tap’s time is capped at now', async ({ world, shop, zoe }) => {
     occurredAt: shop.at('16:00'),
   });
   expect(booking.changedAt).toBe(world.clock());
+});
+
+test('seeing a new booking reaches other tablets in their poll, and has none read its catalogue again', async ({
+  shop,
+  zoe,
+}) => {
+  await zoe.me(meApi.book, {
+    params: { shopId: shop.id },
+    body: { petId: zoe.pets[0].id, serviceId: shop.bath.id, startAt: shop.at('14:00') },
+  });
+  const { revision, setupRevision } = await shop.tablet(membersApi.changes, { query: {} });
+  const [{ id, changeId }] = await shop.diary();
+  await shop.staff(diaryApi.markSeen, { body: { changeIds: [changeId] } });
+  expect(await shop.tablet(membersApi.changes, { query: { since: revision } })).toMatchObject({
+    setupRevision,
+    trade: { bookings: [{ id, unseen: false }] },
+  });
 });
