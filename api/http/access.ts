@@ -9,7 +9,7 @@ import type { ServerDeps } from '../server-deps';
 import { found, type ShopContext, shopContext } from '../shop-context';
 import { type Db, type Rows, together, type Transaction } from '../store';
 import { keyOf, writeContextFor } from './idempotency';
-import type { Caller, Route, StaffCaller } from './route';
+import type { Caller, CounterCaller, Route, StaffCaller } from './route';
 
 export const cardMoved = (status: number) =>
   new Refusal(status, 'card_moved', 'This card has moved to another phone.');
@@ -94,6 +94,12 @@ export async function serve(
     await reply.server.limits.memberWrites.count(identity.cards[0].card.tokenHash);
   if (access === 'public' || access === 'member' || access === 'account') return handle(caller, request);
 
+  const batch: CounterCaller['batch'] = (work) =>
+    store.transact(async (db) => {
+      const shop = found(await lockFor(endpoint, db, accountId), 'Shop');
+      return work(caller.writeIn(shopContext(db, shop, clock())));
+    }, accountId);
+
   const inShop = async (db: Db, reading: Promise<Rows['shops'] | undefined>) => {
     const [shop, staff] = await together([
       reading,
@@ -101,21 +107,12 @@ export async function serve(
     ]);
     if (!shop) throw new Refusal(404, 'no_shop', 'Set up your shop first.');
     const context = shopContext(db, shop, clock());
-    if (access === 'counter') return handle({ ...caller, ...context }, request);
+    const counterCaller: CounterCaller = { ...caller, ...context, batch };
+    if (access === 'counter') return handle(counterCaller, request);
     const staffCaller: StaffCaller = {
-      ...caller,
+      ...counterCaller,
       ...caller.writeIn(context),
       key: keyOf(request),
-      batch: (work) =>
-        store.transact(
-          async (locked) =>
-            work(
-              caller.writeIn(
-                shopContext(locked, found(await lockFor(endpoint, locked, accountId), 'Shop'), clock()),
-              ),
-            ),
-          accountId,
-        ),
       staff: actingStaff(context, access, staff),
     };
     return handle(staffCaller, request);

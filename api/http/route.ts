@@ -23,18 +23,21 @@ export interface MemberCaller extends Caller {
   cards: CardRecord[];
 }
 
-export interface StaffCaller extends Caller, WriteContext {
+export interface CounterCaller extends Caller, ShopContext {
+  /** Runs one write under the shop's lock, for a route that does not hold it throughout. */
+  batch<Result>(work: (context: WriteContext) => Promise<Result>): Promise<Result>;
+}
+
+export interface StaffCaller extends CounterCaller, WriteContext {
   staff: Rows['staff'];
   key: string | undefined;
-  /** For a route that works `inBatches`: runs one under the shop's lock. */
-  batch<Result>(work: (context: WriteContext) => Promise<Result>): Promise<Result>;
 }
 
 interface Callers {
   public: Caller;
   member: MemberCaller;
   account: Caller & { accountId: string; token: string };
-  counter: Caller & ShopContext;
+  counter: CounterCaller;
   queued: StaffCaller;
   staff: StaffCaller;
   clinician: StaffCaller;

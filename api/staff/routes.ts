@@ -1,7 +1,6 @@
 import { staffApi } from '@/domain/endpoints/staff';
 import { conflict, invalid } from '@/domain/refusal';
 import { byName } from '@/domain/search';
-import { lockFor } from '../http/access';
 import { route } from '../http/route';
 import { found, type ShopContext } from '../shop-context';
 import type { Rows } from '../store';
@@ -53,14 +52,11 @@ export const staffRoutes = [
   }),
 
   route(staffApi.resetPin, async (context, { params, body }) => {
-    const { signIn, store } = context.deps;
-    if (!(await signIn.isPassword(context.shop.accountId, body.password)))
+    if (!(await context.deps.signIn.isPassword(context.shop.accountId, body.password)))
       throw invalid('password', 'That is not the owner’s password');
-    return store.transact(async (db) => {
-      await lockFor(staffApi.resetPin, db, context.shop.accountId);
-      const locked = context.writeIn({ ...context, db });
+    return context.batch(async (locked) => {
       await locked.once(() => changeStaff(locked, params.id, { pinHash: body.pinHash }));
       return staffOf(locked, params.id);
-    }, context.shop.accountId);
+    });
   }),
 ];
