@@ -2,6 +2,7 @@ import { authApi } from '@/domain/endpoints/auth';
 import { Refusal } from '@/domain/refusal';
 import { nameKey } from '../http/idempotency';
 import { OK, route } from '../http/route';
+import { inTurn } from '../turns';
 
 export const authRoutes = [
   route(authApi.health, async ({ deps }) => {
@@ -21,7 +22,9 @@ export const authRoutes = [
     // A try counts until it turns out right, so that many at once cannot slip through.
     const who = `${request.ip} ${body.email}`;
     await server.limits.signIns.count(who);
-    const token = await deps.signIn.signIn(body.email, body.password);
+    const token = await inTurn(server.limits.passwordChecks, request.ip, () =>
+      deps.signIn.signIn(body.email, body.password),
+    );
     if (!token) throw new Refusal(401, 'wrong_password', 'That email and password don’t match.');
     await server.limits.signIns.forget(who);
     return { token };

@@ -1,3 +1,4 @@
+import AsyncLock from 'async-lock';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { LIMITS } from '@/domain/limits';
 import { Refusal } from '@/domain/refusal';
@@ -16,6 +17,8 @@ function perMinute(points: number) {
 /** The limits that go by more than the caller's address. */
 export const createLimits = () => ({
   signIns: perMinute(LIMITS.signInsPerMinute),
+  /** Checking a password takes one of Node's four worker threads, so one address's tries wait for each other. */
+  passwordChecks: new AsyncLock({ maxPending: 100 }),
   memberWrites: perMinute(LIMITS.memberWritesPerMinute),
 });
 

@@ -94,6 +94,32 @@ test('wrong sign-ins lock out only that email from that address, and right ones 
   for (let times = 0; times < 11; times++) expect(await signIn(owner)).toBe(200);
 });
 
+test('guesses at many emails from one address are checked one at a time, and hold up no other address', async ({
+  world,
+}) => {
+  const checked = [];
+  let finishChecks;
+  const slowCheck = new Promise((resolve) => (finishChecks = resolve));
+  world.deps.signIn.signIn = async (email) =>
+    checked.push(email) && (email.startsWith('owner') ? 'token' : slowCheck);
+  const signIn = (name, remoteAddress) =>
+    world.app
+      .inject({
+        method: 'POST',
+        url: '/api/auth/sign-in',
+        payload: { email: `${name}@example.com`, password: 'a password' },
+        remoteAddress,
+      })
+      .then(({ statusCode }) => statusCode);
+  const guesses = [...'abcdef'].map((name) => signIn(name));
+  expect([await signIn('owner', '127.0.0.2'), checked]).toEqual([
+    200,
+    ['a@example.com', 'owner@example.com'],
+  ]);
+  finishChecks(null);
+  expect(await Promise.all(guesses)).toEqual(Array(6).fill(401));
+});
+
 test('a member’s writes are limited, but not their reads or anyone else’s', async ({ shop, zoe }) => {
   const write = ({ me }) => me(meApi.update, { body: { email: 'a@example.com' } });
   for (let times = 0; times < LIMITS.memberWritesPerMinute; times++) await write(zoe);
