@@ -12,9 +12,11 @@ const regionOf = (country: string | null) =>
 
 /** A number that could be real, read as people in the shop's country write it. */
 export function parsePhone(text: string, country: string | null) {
-  const parsed = parsePhoneNumberFromString(text.replace(/^\W*00(?!11)/, '+'), regionOf(country));
-  const number = parsed?.isPossible() ? parsed : parsePhoneNumberFromString(text, regionOf(country));
-  return number?.isPossible() ? number : undefined;
+  function possible(spelling: string) {
+    const number = parsePhoneNumberFromString(spelling, regionOf(country));
+    return number?.isPossible() ? number : undefined;
+  }
+  return possible(text.replace(/^\W*00(?!11)/, '+')) ?? possible(text);
 }
 
 /** The same for every way to write one number. One that doesn't parse is its digits, and no number is empty. */

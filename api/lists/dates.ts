@@ -47,14 +47,15 @@ export function dateReader(
   notes: string[],
 ) {
   const { today, formats } = settings;
-  const readings = [...new Set(column)].map((text) => readingsOf(text, today));
+  const byText = new Map([...new Set(column)].map((text) => [text, readingsOf(text, today)]));
+  const readings = [...byText.values()];
   const dayFirst = readings.some(([dmy, mdy]) => dmy && !mdy);
   const monthFirst = readings.some(([dmy, mdy]) => mdy && !dmy);
   let spelt = false;
 
   return (text: string): Day | null => {
     if (!withoutPlaceholder(text)) return null;
-    const [dmy, mdy] = readingsOf(text, today);
+    const [dmy, mdy] = byText.get(text) ?? readingsOf(text, today);
     const ambiguous = dmy && mdy && dmy !== mdy;
     if (ambiguous && dayFirst && monthFirst)
       throw wrong(label, text, 'Its column has dates both ways round, so spell out the month');

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { instantAt, plusDays } from '@/domain/calendar';
+import { inGroupsOf } from '@/domain/lists';
 import { memberSearchText } from '@/domain/member-search';
 import { bathDue } from '@/domain/reminders';
 import { NEVER_SEEN } from '@/domain/schemas/member';
@@ -7,7 +8,7 @@ import { membershipRow } from '../members/enrol';
 import { petRow } from '../members/pets';
 import { importedBaths, reminderRow } from '../reminders/refresh';
 import type { ShopContext } from '../shop-context';
-import { type Rows, together } from '../store';
+import type { Rows } from '../store';
 import type { Importer } from './importer';
 import { namePart, peopleIndex } from './people';
 import type { ListedPet } from './pet-cells';
@@ -15,6 +16,8 @@ import type { ListedClient } from './read-clients';
 
 /** A bath that has been due for longer than this starts no reminder. */
 const LAPSED_DAYS = 60;
+
+const TABLES_IN_ORDER = ['members', 'memberships', 'pets', 'stampEntries', 'reminders'] as const;
 
 const KNOWN = ['searchText', 'phoneKey', 'email', 'status', 'mergedInto', 'importId', 'importKey'] as const;
 type Known = Pick<Rows['memberships'], (typeof KNOWN)[number]>;
@@ -111,16 +114,15 @@ export function memberImporter(staffId: string, ownId: string | null): Importer<
     },
 
     async add(context, clients, importId) {
-      const rows = clients.map((client) => rowsFor(context, staffId, client, importId));
-      const inOrder = ['members', 'memberships', 'pets', 'stampEntries', 'reminders'] as const;
-      await together(
-        inOrder.map((table) =>
-          context.db.insertMany(
+      // The database stores one group while the next one's rows are being made.
+      for (const group of inGroupsOf(100, clients)) {
+        const rows = group.map((client) => rowsFor(context, staffId, client, importId));
+        for (const table of TABLES_IN_ORDER)
+          await context.db.insertMany(
             table,
             rows.flatMap((each): Rows[typeof table][] => each[table]),
-          ),
-        ),
-      );
+          );
+      }
     },
   };
 }

@@ -120,7 +120,7 @@ export const memberships = pgTable(
       .where(sql`${t.searchText} = ''`),
     index('memberships_search')
       .using('gin', t.searchText.op('gin_trgm_ops'))
-      .with({ gin_pending_list_limit: 64 }),
+      .with({ gin_pending_list_limit: 512 }),
     check('memberships_card', sql`${t.stamps} >= 0 and ${t.freeUsed} >= 0`),
   ],
 );
