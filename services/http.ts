@@ -8,7 +8,7 @@ import {
 import { Refusal } from '@/domain/refusal';
 
 const TIMEOUT_MS = 12_000;
-const FILE_TIMEOUT_MS = 180_000;
+const SLOW_TIMEOUT_MS = 180_000;
 
 export const NEEDS_INTERNET = 'Needs internet';
 
@@ -32,13 +32,10 @@ interface HttpDeps {
 
 export const createHttp =
   ({ serverUrl, fetch, listen }: HttpDeps) =>
-  async ({ method, url, body }: Call, credentials: Credentials): Promise<unknown> => {
+  async ({ method, url, body, slow }: Call, credentials: Credentials): Promise<unknown> => {
     const heard = listen();
     const abort = new AbortController();
-    const timer = setTimeout(
-      () => abort.abort(),
-      /^\/\w+\/(im|ex)port\b/.test(url) ? FILE_TIMEOUT_MS : TIMEOUT_MS,
-    );
+    const timer = setTimeout(() => abort.abort(), slow ? SLOW_TIMEOUT_MS : TIMEOUT_MS);
     const { headers, payload } = encodeBody(body);
     let response: Response;
     let reply: Pick<Refusal, 'code' | 'message' | 'fields'>;

@@ -26,6 +26,8 @@ export interface Endpoint {
   readOnly?: boolean;
   /** A long write that locks the shop for one batch at a time, so that sales go on meanwhile. */
   inBatches?: boolean;
+  /** It works through a whole list, so a client waits minutes for it. */
+  slow?: boolean;
   /** Calls allowed from one address each minute. */
   perMinute?: number;
   bodyBytes?: number;
@@ -51,11 +53,12 @@ export interface Call {
   /** Below /api, with its query string. */
   url: string;
   body?: unknown;
+  slow?: boolean;
 }
 
 type Values = Record<string, string | number | boolean | undefined>;
 
-export function toCall<E extends Endpoint>({ method, path }: E, input?: InputOf<E>): Call {
+export function toCall<E extends Endpoint>({ method, path, slow }: E, input?: InputOf<E>): Call {
   const {
     params = {},
     query = {},
@@ -64,7 +67,7 @@ export function toCall<E extends Endpoint>({ method, path }: E, input?: InputOf<
   const given = Object.entries(query).filter(([, value]) => value !== undefined);
   const search = new URLSearchParams(given.map(([name, value]) => [name, String(value)])).toString();
   const url = path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(String(params[name])));
-  return { method, url: search ? `${url}?${search}` : url, body };
+  return { method, url: search ? `${url}?${search}` : url, body, slow };
 }
 
 /** A file goes as it is, and anything else as JSON. */

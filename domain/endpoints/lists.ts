@@ -11,6 +11,7 @@ const importOf = (kind: ListKind) =>
     access: 'owner',
     summary: `Add ${kind} from a CSV or .xlsx file, sent as application/octet-stream`,
     inBatches: true,
+    slow: true,
     bodyBytes: LIMITS.listBytes,
     query: z.object({
       preview: z.stringbool('Use true or false').optional().describe('Saves nothing'),
@@ -43,6 +44,7 @@ const exportOf = (kind: ListKind) =>
     path: `/${kind}/export`,
     access: 'owner',
     summary: `The ${kind}, as a CSV file that imports again`,
+    slow: true,
     reply: csv,
   }) satisfies Endpoint;
 
@@ -62,6 +64,7 @@ export const importsApi = {
     access: 'owner',
     summary: 'Remove what an import added, except members and products that have been used since',
     inBatches: true,
+    slow: true,
     params: byId,
     reply: z.object({ removed: z.int(), kept: z.int() }),
   },
@@ -79,6 +82,7 @@ export const exportsApi = {
       path: ['to'],
       error: 'The last day cannot be before the first',
     }),
+    slow: true,
     reply: csv,
   },
 } satisfies Endpoints;

@@ -1,4 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { toCall } from '@/domain/endpoints/endpoint';
+import { exportsApi, importsApi } from '@/domain/endpoints/lists';
 import { offsetAfter } from '@/services/clock-offset';
 import { createHttp } from '@/services/http';
 import { createQueue } from '@/services/queue';
@@ -130,6 +132,26 @@ test('a sent tap stays in storage until the server’s answer is stored too', as
   expect([items(), storage.held.size]).toEqual([[], 1]);
   await vi.advanceTimersByTimeAsync(1000);
   expect(storage.held.size).toBe(0);
+});
+
+test('a backlog’s replies reach the screens together, even if a later request hangs', async () => {
+  const { queue, add, storage } = await open({
+    answer: (key) => (key === 'd' ? new Promise(() => undefined) : ours(200)),
+  });
+  const shown = [];
+  queue.state.subscribe(({ items }) => shown.push(items.map(({ key }) => key).join('')));
+  await add('a', 'b', 'c', 'd');
+  await vi.advanceTimersByTimeAsync(500);
+  expect([shown, [...storage.held.keys()]]).toEqual([['abcd', 'd'], ['wagtill.queue.shop.d']]);
+});
+
+test('a file may take minutes, where any other call gets 12 seconds', async () => {
+  const aborted = [];
+  const fetch = (url, { signal }) => new Promise(() => (signal.onabort = () => aborted.push(url)));
+  const http = createHttp({ serverUrl: '', fetch, listen: () => () => undefined });
+  for (const endpoint of [exportsApi.members, importsApi.list]) void http(toCall(endpoint), {});
+  await vi.advanceTimersByTimeAsync(179_000);
+  expect(aborted).toEqual(['/api/imports']);
 });
 
 test('a damaged entry is reported and left where it is, and does not stop the others', async () => {
