@@ -9,6 +9,8 @@ import { isFinal } from './http';
 
 const FORMAT_VERSION = 2;
 const LONGEST_WAIT_MS = 30_000;
+/** While a backlog drains, its replies reach the screens this often, since a redraw takes longer than a sale. */
+const SHOW_EVERY_MS = 500;
 /** After this many failures in a row, the first tap is shown as stuck if the server is answering other calls. */
 export const STUCK_AFTER = 3;
 
@@ -74,6 +76,9 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
   const state = createStore(() => ({ items: [] as QueueEntry[], unreadable: [] as string[], failures: 0 }));
   const keyOf = ({ key }: QueuedWrite) => queuePrefix(shopId) + key;
   const sent = new Set<string>();
+  /** Replies that the screens have yet to be shown, by their taps' keys. */
+  const answered = new Map<string, { item: QueueEntry; reply: Reply }>();
+  let showTimer: ReturnType<typeof setTimeout> | undefined;
   let lastOrder = 0;
   let running: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -82,7 +87,10 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
   const others = (writes: readonly QueuedWrite[]) =>
     state.getState().items.filter((item) => !writes.some(({ key }) => key === item.key));
   const show = (items: QueueEntry[]) => state.setState({ items: sortBy(items, ({ order }) => order) });
-  const next = () => (stopped ? undefined : state.getState().items.find(({ refusal }) => refusal === null));
+  const next = () =>
+    stopped
+      ? undefined
+      : state.getState().items.find(({ key, refusal }) => refusal === null && !answered.has(key));
 
   async function keep(items: QueueEntry[]) {
     await storage.multiSet(items.map((item) => [keyOf(item), JSON.stringify(item)]));
@@ -97,12 +105,23 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
       if (!isFinal(error) || stopped) throw error;
       return keep([{ ...item, refusal: error.message, final: !MENDABLE.includes(error.code) }]);
     }
-    if (stopped) return;
-    cacheReply(reply);
-    sent.add(item.key);
-    show(others([item]));
+    if (answered.size === 0) showTimer = setTimeout(showAnswered, SHOW_EVERY_MS);
+    answered.set(item.key, { item, reply });
+  }
+
+  function showAnswered() {
+    clearTimeout(showTimer);
+    const done = [...answered.values()];
+    answered.clear();
+    if (stopped || done.length === 0) return;
+    for (const { item, reply } of done) {
+      cacheReply(reply);
+      sent.add(item.key);
+    }
+    const items = done.map(({ item }) => item);
+    show(others(items));
     // Until the answer is on disk, the stored tap is what a restart with no network would show. If it stays, it is sent again.
-    const forget = () => storage.multiRemove([keyOf(item)]).catch(() => undefined);
+    const forget = () => storage.multiRemove(items.map(keyOf)).catch(() => undefined);
     // On a full disk, it is removing the tap that makes room for its answer.
     void whenPersisted().then((saved) => forget().then(() => saved === false && whenPersisted()));
   }
@@ -119,6 +138,7 @@ export function createQueue<Reply>({ shopId, storage, send, cacheReply, whenPers
       if (!stopped) retryTimer = setTimeout(run, Math.min(LONGEST_WAIT_MS, 1000 * 2 ** failures));
     } finally {
       running = null;
+      showAnswered();
     }
   }
 
