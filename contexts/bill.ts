@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { applyToSales, type Change, subjectOf } from '@/domain/ledger';
+import { idsOf } from '@/domain/lists';
 import { standing } from '@/domain/sales';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { spareStorage } from '@/services/cache-storage';
@@ -38,6 +40,15 @@ export function addToBill(memberId: string, added: readonly Purchase[], stampsBe
   openBill(memberId);
   useBillStore.setState(({ sales }) => ({ sales: [...standing(sales), ...added], stampsBefore }));
 }
+
+/** Lays changes over those of their sales that are on the bill. */
+export const amendBill = (changes: readonly Change[]) =>
+  useBillStore.setState(({ sales }) => ({
+    sales: applyToSales(
+      sales,
+      changes.filter((change) => idsOf(sales).includes(subjectOf(change))),
+    ),
+  }));
 
 export const dropFromBill = (saleId: string) =>
   useBillStore.setState(({ sales }) => ({ sales: sales.filter(({ id }) => id !== saleId) }));

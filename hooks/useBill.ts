@@ -8,13 +8,14 @@ import { applyToSales, subjectOf } from '@/domain/ledger';
 import type { Purchase } from '@/domain/schemas/purchase';
 import { salesQuery } from '@/repositories/sales';
 import { useIsHeldUp, usePendingChanges } from './useQueue';
+import { useScreenStore } from './useScreenStore';
 
 const known = (days: { data?: Purchase[] }[]) => days.flatMap(({ data }) => data ?? []);
 
 /** The open bill's sales as they now stand, on the server or in the queue. */
 export function useBill() {
   const { shop } = useCounter();
-  const { sales: held, ...bill } = useBillStore();
+  const { sales: held, ...bill } = useScreenStore(useBillStore, (state) => state);
   const days = new Set(held.map(({ createdAt }) => dayOf(shop, createdAt)));
   const heard = useQueries({ queries: [...days].map(salesQuery), combine: known });
   const changes = usePendingChanges((change) => held.some(({ id }) => id === subjectOf(change)));

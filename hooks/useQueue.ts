@@ -1,4 +1,3 @@
-import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useCounter } from '@/contexts/counter';
 import { useSession } from '@/contexts/session';
@@ -10,10 +9,11 @@ import { now, useConnection } from '@/services/connection';
 import { newId } from '@/services/ids';
 import { pendingChanges } from '@/services/queue';
 import { useClock } from './useClock';
+import { useScreenStore } from './useScreenStore';
 
 /** The changes that are still on their way to the server, in order, to lay over what it last said. */
 export const usePendingChanges = (concerns: (change: Change) => unknown) =>
-  useStore(
+  useScreenStore(
     useCounter().queue.state,
     useShallow(({ items }) => pendingChanges(items).filter(concerns)),
   );
@@ -32,7 +32,7 @@ export function useIsHeldUp(): boolean {
 }
 
 export function useQueueItems() {
-  const { items, ...rest } = useStore(useCounter().queue.state);
+  const { items, ...rest } = useScreenStore(useCounter().queue.state, (state) => state);
   return {
     pending: items.filter(({ refusal }) => refusal === null),
     notSaved: items.filter(({ refusal }) => refusal !== null),

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
+import { amendBill } from '@/contexts/bill';
 import { useCounter } from '@/contexts/counter';
 import { showToast } from '@/contexts/toast';
 import { type Day, dayRange } from '@/domain/calendar';
@@ -59,7 +60,9 @@ export function useUndoSales() {
       sales.some((sale) => roleToVoid(sale, now()) === 'owner') ? 'owner' : 'staff',
     );
     if (!approver) return false;
-    await queue.add(sales.map((sale) => voidWrite(newWriteMeta(approver.id), sale)));
+    const writes = sales.map((sale) => voidWrite(newWriteMeta(approver.id), sale));
+    await queue.add(writes);
+    amendBill(writes.map(({ change }) => change));
     showToast(`Sale of ${money(takings(sales))} undone.`);
     return true;
   };

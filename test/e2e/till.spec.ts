@@ -86,6 +86,34 @@ test('at nine stamps a walk-in asks "Use free one?": declined it is kept, accept
   await expect.poll(() => shop.card(zoe)).toEqual({ count: 0, freeEarned: 1, freeUsed: 1 });
 });
 
+test('after undoing a bill’s only sale offline, Back leads out, and the screens underneath have caught up', async ({
+  page,
+  context,
+  shop,
+  zoe,
+}) => {
+  await openCounter(page, shop);
+  await cached(page);
+  await context.setOffline(true);
+  await tap(
+    page,
+    'Purchase',
+    zoe.name,
+    /Bath £/,
+    'Finish',
+    'Purchase',
+    zoe.name,
+    /Full groom/,
+    'Undo Full groom',
+  );
+  await see(page, 'What is Zoë buying?');
+  await tap(page, 'Back');
+  await see(page, 'Who is buying?', '1 of 10');
+  await tap(page, 'Back');
+  await see(page, '£36.00', 'Pending sync · 3');
+  await expect(control(page, 'Open bill')).toBeHidden();
+});
+
 test('the usual food comes first with its pet, offline too, and tiles keep their places', async ({
   page,
   context,
