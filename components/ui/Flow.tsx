@@ -1,24 +1,35 @@
 import { Children, type PropsWithChildren } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { useLook } from '@/contexts/look';
 
+const GAPS = StyleSheet.create({
+  0: { gap: 0 },
+  8: { gap: 8 },
+  12: { gap: 12 },
+  16: { gap: 16 },
+  24: { gap: 24 },
+  32: { gap: 32 },
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  grow: { flexGrow: 1 },
+  center: { alignItems: 'center', justifyContent: 'center' },
+  spread: { justifyContent: 'space-between' },
+  wrap: { flexWrap: 'wrap' },
+  fill: { flex: 1 },
+  gridRow: { flexDirection: 'row', flexGrow: 1 },
+});
+
 interface Props extends ViewProps {
-  gap?: 0 | 8 | 12 | 16 | 24 | 32;
+  gap?: keyof typeof GAPS;
   /** Takes the room that is left. */
   grow?: boolean;
   center?: boolean;
 }
 
 export const Column = ({ gap = 16, grow, center, style, ...rest }: Props) => (
-  <View
-    style={[
-      { gap },
-      grow && { flexGrow: 1 },
-      center && { alignItems: 'center', justifyContent: 'center' },
-      style,
-    ]}
-    {...rest}
-  />
+  <View style={[GAPS[gap], grow && styles.grow, center && styles.center, style]} {...rest} />
 );
 
 export const Row = ({
@@ -32,10 +43,12 @@ export const Row = ({
 }: Props & { wrap?: boolean; spread?: boolean }) => (
   <View
     style={[
-      { gap, flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-      grow && { flexGrow: 1 },
-      wrap && { flexWrap: 'wrap' },
-      (center || spread) && { justifyContent: center ? 'center' : 'space-between' },
+      GAPS[gap],
+      styles.row,
+      grow && styles.grow,
+      wrap && styles.wrap,
+      spread && styles.spread,
+      center && styles.center,
       style,
     ]}
     {...rest}
@@ -43,7 +56,7 @@ export const Row = ({
 );
 
 /** In a row, takes the width that is left and lets its text wrap or shorten. */
-export const Fill = ({ style, ...rest }: ViewProps) => <View style={[{ flex: 1 }, style]} {...rest} />;
+export const Fill = ({ style, ...rest }: ViewProps) => <View style={[styles.fill, style]} {...rest} />;
 
 /** Side by side on a wide screen, in these shares, and one above the other otherwise. */
 export function Split({ shares = [], children }: PropsWithChildren<{ shares?: number[] }>) {
@@ -72,7 +85,7 @@ export function Grid({
   return (
     <Column gap={gap} grow={grow} {...rest}>
       {Array.from({ length: Math.ceil(cells.length / columns) }, (_, row) => (
-        <View key={row} style={{ flexDirection: 'row', gap, flexGrow: 1 }}>
+        <View key={row} style={[GAPS[gap], styles.gridRow]}>
           {Array.from(
             { length: stretchLast ? Math.min(columns, cells.length - row * columns) : columns },
             (_, column) => (

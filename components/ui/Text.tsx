@@ -1,6 +1,6 @@
-import { Text as NativeText, Platform, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { useLook } from '@/contexts/look';
-import { FONTS, type TypeStyle } from '@/theme/tokens';
+import { FONTS, SCALES, type TypeStyle } from '@/theme/tokens';
 
 interface Props extends TextProps {
   kind?: TypeStyle;
@@ -24,22 +24,29 @@ export const fontOf = (fontFamily: string) =>
 /** The type is already large, so the system's text size adds only this much. */
 export const MOST_FONT_SCALE = 1.2;
 
+// Registered styles become CSS classes in a browser, which draw faster than inline ones.
+const FACES = new Map(
+  Object.values(SCALES)
+    .flatMap(({ type }) => Object.values(type))
+    .map((face) => [
+      face,
+      StyleSheet.create({ text: { ...face, ...fontOf(face.fontFamily), flexShrink: 1, maxWidth: '100%' } })
+        .text,
+    ]),
+);
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  struck: { textDecorationLine: 'line-through' },
+});
+
 export function Text({ kind = 'body', color, quiet, center, struck, lines, style, ...rest }: Props) {
   const { colors, type } = useLook();
-  const face = {
-    ...type[kind],
-    ...fontOf(type[kind].fontFamily),
-    color: color ?? (quiet ? colors.quiet : colors.ink),
-    flexShrink: 1,
-    maxWidth: '100%',
-    textAlign: center ? 'center' : undefined,
-    textDecorationLine: struck ? 'line-through' : undefined,
-  } as const;
+  const ink = { color: color ?? (quiet ? colors.quiet : colors.ink) };
   return (
     <NativeText
       numberOfLines={lines}
       maxFontSizeMultiplier={MOST_FONT_SCALE}
-      style={[face, style]}
+      style={[FACES.get(type[kind]), center && styles.center, struck && styles.struck, ink, style]}
       {...rest}
     />
   );
