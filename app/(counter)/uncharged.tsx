@@ -14,7 +14,7 @@ export default function NotCharged() {
   const layoutOf = useRowLayout(diary.pendingIds, diary.blocks);
   const done = diary.data?.filter(({ status }) => status === 'done') ?? [];
   // A row stays once it is paid, so that the next pet's Charge does not slide under the finger.
-  const listed = useSteadyList(
+  const { items: listed } = useSteadyList(
     done.filter((entry) => !isPaid(entry)),
     useIsFocused() && diary.data !== undefined,
   );

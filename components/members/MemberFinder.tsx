@@ -2,7 +2,7 @@ import { memo, type ReactNode, useDeferredValue, useMemo, useState } from 'react
 import { sortBy } from '@/domain/lists';
 import { digitsOf } from '@/domain/phones';
 import type { Member } from '@/domain/schemas/member';
-import { sameName } from '@/domain/search';
+import { fold } from '@/domain/search';
 import { hasTag, readTagCode } from '@/domain/tag-code';
 import { dotted, petNames } from '@/domain/wording';
 import { useMemberSearch, useWithPending } from '@/hooks/useMembers';
@@ -18,20 +18,36 @@ import { ListRow } from '../ui/ListRow';
 import { EmptyNotice, Loaded } from '../ui/States';
 import { SearchBox } from '../ui/TextBox';
 
+const foldedNames = new WeakMap<Member, string>();
+
+function foldedName(member: Member) {
+  const name = foldedNames.get(member) ?? fold(member.name);
+  foldedNames.set(member, name);
+  return name;
+}
+
+const hasNamesake = (member: Member, among: readonly Member[]) =>
+  among.some(
+    (other) =>
+      other.name.length === member.name.length &&
+      other !== member &&
+      foldedName(other) === foldedName(member),
+  );
+
 const MemberRow = memo(function MemberRow({
   member,
+  among,
   inToday,
-  namesake,
   onPick,
 }: {
-  namesake: boolean;
   member: Member;
+  among: readonly Member[];
   inToday: boolean;
   onPick(id: string): void;
 }) {
   const pets = petNames(member.pets);
   const detail = dotted(
-    namesake && pets && member.phone && `…${digitsOf(member.phone).slice(-4)}`,
+    pets && member.phone && hasNamesake(member, among) && `…${digitsOf(member.phone).slice(-4)}`,
     pets || member.phone,
     inToday && 'in today',
   );
@@ -108,15 +124,7 @@ export function MemberFinder({ onPick, inToday = NOBODY, footer }: Props) {
             onEndReached={search.more}
             ListFooterComponent={query.trim() ? <>{footer}</> : null}
             renderItem={({ item }) => (
-              <MemberRow
-                member={item}
-                namesake={found.some(
-                  (other) =>
-                    other.id !== item.id && other.name.length === item.name.length && sameName(other, item),
-                )}
-                inToday={inToday.includes(item.id)}
-                onPick={onPick}
-              />
+              <MemberRow member={item} among={found} inToday={inToday.includes(item.id)} onPick={onPick} />
             )}
             ListEmptyComponent={<NobodyFound searching={query.trim() !== ''} />}
           />

@@ -63,7 +63,7 @@ export function SaleGrid({ member, options, header, visits, onSell }: Props) {
   const [query, setQuery] = useState('');
   const till = { shop, services, member, at: now() };
   const [habits] = useState(member);
-  const items = useSteadyList(
+  const { items, isGone } = useSteadyList(
     usualFirst(
       [...services, ...products].filter(({ archived }) => !archived),
       habits,
@@ -79,7 +79,7 @@ export function SaleGrid({ member, options, header, visits, onSell }: Props) {
   return (
     <List
       data={rows}
-      initialNumToRender={3}
+      initialNumToRender={2}
       ListHeaderComponent={
         <Column gap={12}>
           {visits.map((booking) => (
@@ -107,7 +107,7 @@ export function SaleGrid({ member, options, header, visits, onSell }: Props) {
                 choice={{ ...options, item }}
                 usual={item.id in habits.lastBought}
                 brief={query !== ''}
-                disabled={item.gone}
+                disabled={isGone(item)}
                 onPress={() => onSell({ ...options, item })}
               />
             ) : (
