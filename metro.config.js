@@ -7,4 +7,7 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Brackets around each module's function have a browser compile it during the download, off the main thread.
+config.transformer.minifierConfig.output.wrap_func_args = true;
+
 module.exports = config;
