@@ -106,6 +106,8 @@ export function LockedRecord({ scope, ...profile }: Profile & { scope: Scope }) 
   return (
     <PetProfile
       {...profile}
+      // The open record draws the screen anew, which would drop a tap on a tab.
+      tabs={held && profile.tabs}
       footer={
         held &&
         !onPhone && (
