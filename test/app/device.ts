@@ -42,4 +42,17 @@ jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => tr
 jest.mock('expo-asset', () => ({
   Asset: { fromModule: () => ({ downloadAsync: async () => ({ localUri: 'file:///figtree.ttf' }) }) },
 }));
-jest.mock('expo-file-system', () => ({ File: jest.fn(() => ({ base64: async () => 'Rk9OVA==' })) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-file-system', () => {
+  const disk = new Map([['file:///figtree.ttf', 'FONT']]);
+  function File(...parts) {
+    const uri = parts.join('/');
+    return {
+      uri,
+      base64: async () => btoa(disk.get(uri)),
+      arrayBuffer: async () => Uint8Array.from(Buffer.from(disk.get(uri))).buffer,
+      write: (text) => disk.set(uri, text),
+    };
+  }
+  return { File, Paths: { cache: 'file:///cache' }, disk };
+});
