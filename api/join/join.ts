@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { plusMinutes } from '@/domain/calendar';
 import type { JoinInput } from '@/domain/endpoints/join';
-import { indexById } from '@/domain/lists';
+import { idsOf, indexById } from '@/domain/lists';
 import { conflict, Refusal } from '@/domain/refusal';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { Scope } from '@/domain/schemas/permission';
@@ -110,9 +110,7 @@ async function correctJoin(
 
 /** Copies a member's pets into a shop, under their own ids and tags unless that shop has those on another card. */
 async function copyPets(context: ShopContext, memberId: string, pets: readonly Pet[]) {
-  const held = indexById(
-    await context.db.pets.find({ id: { in: pets.map(({ id }) => id) }, shopId: context.shop.id }),
-  );
+  const held = indexById(await context.db.pets.find({ id: { in: idsOf(pets) }, shopId: context.shop.id }));
   for (const { id, name, species, breed, birthDate, gone } of pets)
     await context.db.pets.update(
       { id, shopId: context.shop.id, memberId, mergedInto: null },

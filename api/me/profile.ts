@@ -1,6 +1,6 @@
 import type { ReplyOf } from '@/domain/endpoints/endpoint';
 import { meApi } from '@/domain/endpoints/me';
-import { indexById, upsert, withoutId } from '@/domain/lists';
+import { idsOf, indexById, upsert, withoutId } from '@/domain/lists';
 import type { ContactInput } from '@/domain/schemas/member';
 import type { Pet, PetChanges, PetInput } from '@/domain/schemas/pet';
 import { byName } from '@/domain/search';
@@ -29,7 +29,7 @@ export async function profileAt(db: Db, { member, membership, shop }: CardRecord
   return {
     member: { ...member, name, phone, email },
     pets,
-    permissions: await db.permissions.find({ petId: { in: pets.map(({ id }) => id) }, shopId: shop.id }),
+    permissions: await db.permissions.find({ petId: { in: idsOf(pets) }, shopId: shop.id }),
   };
 }
 

@@ -59,7 +59,7 @@ export async function wholeCard(context: ShopContext, held: CardRecord, publicUr
     ({ id }) => wantsOffers || codes.some(({ offerId }) => offerId === id),
   );
   const sales = await db.purchases.find(
-    { memberId, offerId: { in: offers.map(({ id }) => id) }, voidedAt: null },
+    { memberId, offerId: { in: idsOf(offers) }, voidedAt: null },
     { only: ['offerId'] },
   );
   const used = [...sales, ...codes.filter((code) => !isCodeValid(code, now))].map(({ offerId }) => offerId);
@@ -70,7 +70,7 @@ export async function wholeCard(context: ShopContext, held: CardRecord, publicUr
     wantsOffers,
     calendarUrl: `${publicUrl}/api${toCall(meApi.calendar, { params: held.card, query: {} }).url}`,
     permissionLog: await db.permissionLog.find(
-      { petId: { in: profile.pets.map(({ id }) => id) }, shopId },
+      { petId: { in: idsOf(profile.pets) }, shopId },
       { orderBy: ['revision', 'id'], descending: true, limit: LIMITS.pageSize },
     ),
     petsInCare: profile.pets

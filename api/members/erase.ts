@@ -1,3 +1,4 @@
+import { idsOf } from '@/domain/lists';
 import { ERASED } from '@/domain/merge';
 import { notFound } from '@/domain/refusal';
 import type { ShopContext } from '../shop-context';
@@ -31,7 +32,7 @@ export async function eraseMember(context: ShopContext, memberId: string) {
   if (member.active) await endMembership(context, memberId, 'staff');
 
   const theirs = { memberId, shopId };
-  const theirPets = { petId: { in: member.allPets.map(({ id }) => id) }, shopId };
+  const theirPets = { petId: { in: idsOf(member.allPets) }, shopId };
   for (const table of [db.clinicalNotes, db.custodyEvents, db.permissions, db.permissionLog])
     await table.remove(theirPets);
   for (const table of [db.cards, db.cardRequests, db.phoneLinks, db.stampEntries, db.reminders])

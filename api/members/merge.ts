@@ -1,6 +1,6 @@
 import { later } from '@/domain/calendar';
 import { habitsAfter } from '@/domain/habits';
-import { groupBy } from '@/domain/lists';
+import { groupBy, idsOf } from '@/domain/lists';
 import { likelyPairs, mergedCard, type PetPair, prevailing } from '@/domain/merge';
 import { invalid, notFound } from '@/domain/refusal';
 import { REMINDER_KINDS } from '@/domain/schemas/reminder';
@@ -88,7 +88,7 @@ export async function mergeMembers(
   const movable = (await db.codes.find(theirs)).filter(
     ({ offerId }) => !offerId || !offerIds.includes(offerId),
   );
-  await db.codes.update({ id: { in: movable.map(({ id }) => id) } }, { memberId: keptId });
+  await db.codes.update({ id: { in: idsOf(movable) } }, { memberId: keptId });
   await db.codes.update({ ...theirs, expiresAt: { gt: now } }, { expiresAt: now });
 
   for (const table of [

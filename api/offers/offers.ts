@@ -1,5 +1,6 @@
 import { dayOf, type Instant, plusDays } from '@/domain/calendar';
 import { formatTime } from '@/domain/formats';
+import { idsOf } from '@/domain/lists';
 import { freeTimesToday, isOfferLive, type ShopToday, termsOf } from '@/domain/offers';
 import { conflict, invalid } from '@/domain/refusal';
 import type { Offer, OfferInput } from '@/domain/schemas/offer';
@@ -84,7 +85,7 @@ export async function editOffer(context: ShopContext, offer: Offer, changes: Par
 
 /** Ends offers and their unredeemed codes. Bookings already made keep their discount. */
 export async function withdrawOffers({ db, now }: ShopContext, offers: readonly { id: string }[]) {
-  const ids = { in: offers.map(({ id }) => id) };
+  const ids = { in: idsOf(offers) };
   await db.offers.update({ id: ids, expiresAt: { gt: now } }, { status: 'withdrawn' });
   await db.codes.update({ offerId: ids, redeemedAt: null, expiresAt: { gt: now } }, { expiresAt: now });
 }

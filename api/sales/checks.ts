@@ -1,5 +1,6 @@
 import { standingPayments } from '@/domain/bookings';
 import { checkFields, CHECKS, whyCheck } from '@/domain/checks';
+import { idsOf } from '@/domain/lists';
 import type { Booking } from '@/domain/schemas/booking';
 import type { MemberView } from '../members/view';
 import type { ShopContext } from '../shop-context';
@@ -27,6 +28,5 @@ export async function reviewChecks(context: ShopContext, before: MemberView, aft
   const outdated = open.filter(
     (sale) => sale.check !== CHECKS.moved && whyCheck(before, sale) && !whyCheck(after, sale),
   );
-  if (outdated.length > 0)
-    await changeSales(context, { id: { in: outdated.map(({ id }) => id) } }, checkFields(null));
+  if (outdated.length > 0) await changeSales(context, { id: { in: idsOf(outdated) } }, checkFields(null));
 }
