@@ -26,12 +26,13 @@ export async function start(push?: PushSender) {
   );
   await app.listen({ host: HOST, port: PORT });
 
-  // Requests under way are finished first.
-  const drain = () =>
-    void app
-      .close()
-      .then(store.close)
-      .then(() => process.exit(0));
+  /** Finishes the requests under way. Their connections would then stay open, and hold up the exit, for over a minute. */
+  async function drain() {
+    setInterval(() => app.server.closeIdleConnections(), 100);
+    await app.close();
+    await store.close();
+    process.exit(0);
+  }
   process.once('SIGTERM', drain).once('SIGINT', drain);
   console.log(`Wagtill is listening on ${HOST}:${PORT}. Join links point to ${PUBLIC_URL}`);
 }

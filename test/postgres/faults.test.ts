@@ -87,28 +87,33 @@ test.skipIf(!hasPrograms)(
   },
 );
 
-test('SIGTERM lets a sale under way finish, then exits cleanly', async ({ database }) => {
-  const { store, shop, server, sell } = await production(database.url);
-  let sale, exit;
-  await store.transact(async (db) => {
-    await db.lockShop({ id: shop.id });
-    sale = sell('under-way');
-    await until(
-      async () =>
-        (
-          await query(
-            database.url,
-            "select 1 from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'",
-            [database.name],
-          )
-        ).length,
-    );
-    exit = server.stop('SIGTERM');
-    await sleep(300);
-  });
-  expect((await sale).purchase.totalCents).toBe(3600);
-  expect(await exit).toBe(0);
-});
+// The limit is below the 72 seconds that an idle connection is kept.
+test(
+  'SIGTERM lets a sale under way finish, then exits without waiting for its connection',
+  { timeout: 65_000 },
+  async ({ database }) => {
+    const { store, shop, server, sell } = await production(database.url);
+    let sale, exit;
+    await store.transact(async (db) => {
+      await db.lockShop({ id: shop.id });
+      sale = sell('under-way');
+      await until(
+        async () =>
+          (
+            await query(
+              database.url,
+              "select 1 from pg_stat_activity where datname = $1 and wait_event_type = 'Lock'",
+              [database.name],
+            )
+          ).length,
+      );
+      exit = server.stop('SIGTERM');
+      await sleep(300);
+    });
+    expect((await sale).purchase.totalCents).toBe(3600);
+    expect(await exit).toBe(0);
+  },
+);
 
 test('a stuck shop gets 503s, and holds up no other', async ({ world, shop, clinic, zoe }) => {
   const sam = await clinic.addMember('Sam');
