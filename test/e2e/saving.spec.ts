@@ -1,4 +1,5 @@
 import { servicesApi } from '@/domain/endpoints/catalogue';
+import { staffApi } from '@/domain/endpoints/staff';
 import { FORMS } from '@/domain/forms';
 import { SCOPES } from '@/domain/schemas/permission';
 import {
@@ -125,6 +126,18 @@ test('a write that never arrived is said not to be saved, and is not sent behind
   await page.unrouteAll();
   await see(page, 'That wasn’t saved. Please try again.');
   expect(await FORM_CASES.newOffer.saved(stage)).toEqual([]);
+});
+
+test('someone who is archived elsewhere can still be renamed, with no new PIN', async ({
+  page,
+  world,
+  clinic,
+}) => {
+  const stage = await openForm(FORM_CASES.staff, { page, world, shop: clinic });
+  await clinic.owner(staffApi.update, { params: clinic.ben, body: { active: false } });
+  await expect(control(page, 'Delete')).toBeHidden();
+  await tap(page, 'Save');
+  await expect.poll(() => FORM_CASES.staff.saved(stage)).toEqual(['Benny']);
 });
 
 test('a service that was deleted elsewhere is not made anew', async ({ page, world, clinic }) => {

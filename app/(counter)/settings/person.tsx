@@ -27,7 +27,8 @@ export default function StaffForm() {
   const [bringingBack] = useState(person?.active === false);
   const writes = useStaffWrites();
   const remove = useRemove();
-  const schema = staffInput.omit({ pinHash: true }).extend({ pin: person?.active ? keptOrNewPin : newPin });
+  const keepsPin = person && !bringingBack;
+  const schema = staffInput.omit({ pinHash: true }).extend({ pin: keepsPin ? keptOrNewPin : newPin });
   const leave = useLeave();
   const form = useAppForm({
     name: person ? 'staff' : 'newStaff',
@@ -89,7 +90,7 @@ export default function StaffForm() {
             )}
           </Choice>
         </Card>
-        <NewPinField form={form} label={person?.active ? 'New PIN (optional)' : 'Their PIN'} />
+        <NewPinField form={form} label={keepsPin ? 'New PIN (optional)' : 'Their PIN'} />
       </Split>
     </Screen>
   );
