@@ -82,6 +82,7 @@ test('a new customer is added, booked, moved, done and charged', async ({ page, 
 test('a double tap on a tile is one sale, and two deliberate sales are two', async ({ page, shop, zoe }) => {
   await openCounter(page, shop);
   await tap(page, 'Purchase', zoe.name);
+  await see(page, 'Rope toy');
   // Low on the screen, where the second tap lands on the confirmation's buttons.
   await page.setViewportSize({ width: 1180, height: 700 });
   await doubleTap(page, 100, 620);

@@ -80,14 +80,18 @@ export const control = (page, words) => {
     .first();
 };
 
-/** A control that is redrawn while it is being measured has no box, so it is found again. */
+/** Where a tap on it will land. A control that is redrawn just then has no size, so it is found again. */
 async function centreOf(target) {
-  const box = await target.boundingBox();
-  return box ? [box.x + box.width / 2, box.y + box.height / 2] : centreOf(target);
+  const { x, y, width, height } = await target.evaluate((element) => {
+    element.scrollIntoViewIfNeeded();
+    return element.getBoundingClientRect().toJSON();
+  });
+  return width ? [x + width / 2, y + height / 2] : centreOf(target);
 }
 
 export async function tap(page, ...names) {
   for (const name of names) {
+    if (process.env.TAP_PAUSE_MS) await page.waitForTimeout(Number(process.env.TAP_PAUSE_MS));
     const target = control(page, name);
     const spot = await centreOf(target);
     // The app takes two taps on one spot within half a second for a double tap. No person is that quick on purpose.

@@ -34,7 +34,7 @@ test('a code that another tablet redeems first is no longer called valid', async
   await tap(page, 'Redeem Code');
   await enterPin(page, code.code);
   await see(page, 'Valid until 17:00');
-  await shop.redeem(code);
+  await page.route('**/api/codes/redeem', (route) => shop.redeem(code).then(() => route.continue()));
   await tap(page, 'Confirm');
   await see(page, 'Code not valid');
   await expect(text(page, /^Valid until/)).toBeHidden();

@@ -66,8 +66,8 @@ test('a sale whose reply is lost counts once, even after a poll has brought it b
   await see(page, '5 of 10', 'Pending sync');
   await tap(page, 'Finish');
   await see(page, '£43.20');
-  await page.unrouteAll({ behavior: 'wait' });
   await tap(page, 'Pending sync', 'Send now');
+  await page.unrouteAll({ behavior: 'wait' });
   await see(page, 'Nothing is waiting');
   expect([(await shop.sales()).length, (await shop.card(zoe)).count]).toEqual([2, 5]);
 });
@@ -152,7 +152,13 @@ test('two tabs cannot overwrite each other’s queue', async ({ page, context, s
   await cached(page);
   await openCounter(second, shop, '/', PINS.staff);
   await context.setOffline(true);
-  await Promise.all([sell(page, /Bath £/), sell(second, /Full groom/)]);
+  // They share one bill, so Finish in one would close it under the other.
+  async function sellAndLeave(tab, item) {
+    await tap(tab, 'Purchase', 'Zoë Martin', item);
+    await see(tab, 'Purchase saved');
+    await tap(tab, 'Back', 'Back');
+  }
+  await Promise.all([sellAndLeave(page, /Bath £/), sellAndLeave(second, /Full groom/)]);
   for (const tab of [page, second]) await see(tab, 'Pending sync · 2', '£90.00');
   await context.setOffline(false);
   for (const tab of [page, second]) await expect(control(tab, 'Pending sync')).toBeHidden();

@@ -72,7 +72,12 @@ for (const [name, form] of Object.entries(FORM_CASES)) {
       expect(await saved(stage)).toEqual([results[0]]);
 
       if (changed) await perform(stage.screen, form.second);
-      allow((request) => !request.url().includes('/writes/'));
+      // The line comes back with the second save, so that the app cannot find out first.
+      let retried = false;
+      allow((request) => {
+        retried ||= request.postData() !== null;
+        return retried ? !request.url().includes('/writes/') : request.url().endsWith('/health');
+      });
       await tap(stage.screen, button);
       await expect(control(stage.screen, button)).toBeHidden();
       expect(await saved(stage)).toEqual([results[Number(changed)]]);
@@ -121,6 +126,7 @@ test('a write that never arrived is said not to be saved, and is not sent behind
   await page.route('**/api/offers', (route, request) =>
     request.method() === 'POST' ? route.abort() : route.continue(),
   );
+  await page.route('**/api/writes/*', (route) => route.abort());
   await tap(page, 'Publish');
   await see(page, NO_REPLY);
   await page.unrouteAll();

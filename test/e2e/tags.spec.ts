@@ -120,7 +120,11 @@ test('a tag held up to the camera picks its member and pet, with the server out 
   );
 
   const browser = await playwright.chromium.launch(
-    chromiumOptions(['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${film}`]),
+    chromiumOptions([
+      '--use-fake-ui-for-media-stream',
+      '--use-fake-device-for-media-stream',
+      `--use-file-for-fake-video-capture=${film}`,
+    ]),
   );
   const context = await browser.newContext({ permissions: ['camera'] });
   await watched(context, world, async () => {
