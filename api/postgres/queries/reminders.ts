@@ -11,6 +11,7 @@ import {
   lte,
   max,
   notExists,
+  notInArray,
   or,
   sql,
 } from 'drizzle-orm';
@@ -168,12 +169,16 @@ export function reminderQueries(db: NodePgDatabase, run: Run, written: Written):
         .offset(offset),
 
     async countUnticked(due) {
+      // Every tablet asks after every sale, so this reads only the few members who said no.
+      const unwilling = db
+        .select({ id: memberships.memberId })
+        .from(memberships)
+        .where(and(eq(memberships.shopId, due.shopId), sql`not ${memberships.wantsReminders}`));
       const [row] = await db
         .select({ count: count() })
         .from(reminders)
-        .innerJoin(memberships, willingMember)
         .leftJoin(ticks, itsTick)
-        .where(and(isDue(due), isNull(ticks.subject)));
+        .where(and(isDue(due), isNull(ticks.subject), notInArray(reminders.memberId, unwilling)));
       return row?.count ?? 0;
     },
 

@@ -115,6 +115,9 @@ export const memberships = pgTable(
     index()
       .on(t.shopId, t.mergedInto)
       .where(sql`${t.mergedInto} is not null`),
+    index('memberships_without_reminders')
+      .on(t.shopId, t.memberId)
+      .where(sql`not ${t.wantsReminders}`),
     index('memberships_unindexed')
       .on(t.id)
       .where(sql`${t.searchText} = ''`),
