@@ -44,5 +44,9 @@ export function searchByName<T extends { name: string }>(items: readonly T[], qu
   return items.filter((item) => matches(plain(item.name), terms));
 }
 
+/** Numbers count as numbers, so a 2 kg bag comes before a 12 kg one. */
 export const byName = <T extends { id: string; name: string }>(items: readonly T[]) =>
-  sortBy(items, ({ name, id }) => `${fold(name)}\n${id}`);
+  sortBy(
+    items,
+    ({ name, id }) => `${fold(name).replace(/\d+/g, (digits) => digits.padStart(9, '0'))}\n${id}`,
+  );

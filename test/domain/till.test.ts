@@ -3,8 +3,10 @@ import { expect, test } from 'vitest';
 import { movesOf } from '@/domain/bookings';
 import { plusDays } from '@/domain/calendar';
 import { applyToLedger } from '@/domain/ledger';
+import { idsOf } from '@/domain/lists';
 import { quote } from '@/domain/pricing';
 import { outcomeWrite, saleWrite, voidWrite } from '@/domain/queued-writes';
+import { byName } from '@/domain/search';
 import { cardOf, freeOnes, stampsOn } from '@/domain/stamps';
 import { planSales } from '@/domain/till';
 import { describeCard } from '@/domain/wording';
@@ -197,4 +199,9 @@ test('a card says what it means for the next visits', () => {
     '1 free one to use',
     'This card repays a free one already used',
   ]);
+});
+
+test('pack sizes are listed from small to large', () => {
+  const bags = ['Kibble 12 kg', 'Kibble 2 kg', 'kibble 7.5 kg'].map((name) => ({ id: name, name }));
+  expect(idsOf(byName(bags))).toEqual(['Kibble 2 kg', 'kibble 7.5 kg', 'Kibble 12 kg']);
 });
