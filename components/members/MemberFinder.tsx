@@ -85,21 +85,25 @@ interface Props {
   onPick(memberId: string): void;
   /** Members due in today, who come first, in this order. */
   inToday?: readonly string[];
+  /** Members who are not listed. */
+  without?: readonly string[];
   /** Under the finds of a search. */
   footer?: ReactNode;
 }
 
 const NOBODY: string[] = [];
 
-export function MemberFinder({ onPick, inToday = NOBODY, footer }: Props) {
+export function MemberFinder({ onPick, inToday = NOBODY, without = NOBODY, footer }: Props) {
   const [query, setQuery] = useState('');
   const search = useMemberSearch(useDeferredValue(query));
   const { problem } = useScan({ onTag: ({ memberId }) => onPick(memberId) });
   const members = useMemo(() => {
     const due = new Set(inToday);
     const first = sortBy(search.data?.filter(({ id }) => due.has(id)) ?? [], ({ id }) => inToday.indexOf(id));
-    return search.data && [...first, ...search.data.filter(({ id }) => !due.has(id))];
-  }, [search.data, inToday]);
+    return (
+      search.data && [...first, ...search.data.filter(({ id }) => !due.has(id) && !without.includes(id))]
+    );
+  }, [search.data, inToday, without]);
 
   // A worn tag's code can be typed by hand.
   function submit(text: string) {
@@ -126,7 +130,7 @@ export function MemberFinder({ onPick, inToday = NOBODY, footer }: Props) {
             renderItem={({ item }) => (
               <MemberRow member={item} among={found} inToday={inToday.includes(item.id)} onPick={onPick} />
             )}
-            ListEmptyComponent={<NobodyFound searching={query.trim() !== ''} />}
+            ListEmptyComponent={search.data?.length ? null : <NobodyFound searching={query.trim() !== ''} />}
           />
         )}
       </Loaded>

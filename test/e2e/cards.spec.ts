@@ -186,6 +186,15 @@ test('the owner merges two cards with one number, then erases the person from th
   await expect.poll(() => stored(page)).not.toMatch(/Vane|Wibb|911222/);
 });
 
+test('Merge lists each other card once, and not the member’s own', async ({ page, shop }) => {
+  for (const name of ['Quin Vane', 'Q Vane']) await shop.addMember(name, ['Wibble'], '07700 911222');
+  await shop.addMember('Sam Vane');
+  await openCounter(page, shop);
+  await tap(page, 'Members', /Quin Vane/, 'Merge');
+  await see(page, 'Same number');
+  await expect(page.getByRole('button', { name: /Vane/ })).toHaveText([/Q Vane/, /Sam Vane/]);
+});
+
 test('namesakes show their numbers’ ends, and a second pet of one name asks first', async ({
   page,
   shop,

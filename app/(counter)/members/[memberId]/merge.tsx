@@ -7,7 +7,7 @@ import { WithMember } from '@/components/members/WithMember';
 import { Badge } from '@/components/ui/Badge';
 import { Avatar } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { showToast } from '@/contexts/toast';
+import { idsOf } from '@/domain/lists';
 import type { Member } from '@/domain/schemas/member';
 import { firstName, petNames } from '@/domain/wording';
 import { useDuplicates } from '@/hooks/useMembers';
@@ -16,17 +16,15 @@ function Merging({ member }: { member: Member }) {
   const { other: otherId } = useLocalSearchParams<{ other?: string }>();
   const duplicates = useDuplicates(member.id);
   const suggested = duplicates.find(({ id }) => id === otherId);
-  const pick = (other: string) =>
-    other === member.id
-      ? showToast('That is this card. Pick the other one.', { kind: 'problem' })
-      : router.setParams({ other });
+  const pick = (other: string) => router.setParams({ other });
+  const likely = duplicates.slice(0, 2);
 
   if (suggested) return <MergePreview kept={member} merged={suggested} />;
-  if (otherId)
+  if (otherId && otherId !== member.id)
     return <WithMember id={otherId}>{(other) => <MergePreview kept={member} merged={other} />}</WithMember>;
   return (
     <Screen title={`Which card is also ${firstName(member.name)}’s?`} fixed>
-      {duplicates.slice(0, 2).map(({ id, name, pets }) => (
+      {likely.map(({ id, name, pets }) => (
         <ListRow
           key={id}
           title={name}
@@ -38,7 +36,7 @@ function Merging({ member }: { member: Member }) {
           <Badge tone="blue" label="Same number" />
         </ListRow>
       ))}
-      <MemberFinder onPick={pick} />
+      <MemberFinder onPick={pick} without={idsOf([member, ...likely])} />
     </Screen>
   );
 }
