@@ -15,7 +15,11 @@ export function BookingRow({
   return (
     <ListRow
       title={`${entry.service.name} for ${entry.pet.name}`}
-      detail={dotted(nameMoment(shop, entry.startAt, today), entry.member.name, entry.member.phone)}
+      detail={dotted(
+        nameMoment(shop, entry.startAt, today),
+        entry.member.name,
+        entry.member.phone.replaceAll(' ', '\u00a0'),
+      )}
       lead={<PetAvatar pet={entry.pet} />}
       chevron={Boolean(onPress)}
       onPress={onPress}
