@@ -4,7 +4,9 @@ import { exportsApi, importsApi } from '@/domain/endpoints/lists';
 import { withoutId } from '@/domain/lists';
 import type { ListKind } from '@/domain/schemas/list';
 import { saveCsv } from '@/services/files';
-import { editCached } from './cache';
+import { cache, editCached } from './cache';
+import { productsQuery } from './catalogue';
+import { rosterQuery } from './roster';
 import { itemsOf, read, type Send } from './server';
 
 export const importsQuery = queryOptions({
@@ -21,8 +23,11 @@ export const listWrites = (send: Send) => ({
       { ...importsApi[kind], readOnly: true },
       { query: { preview: 'true', columns: columns?.join() }, body },
     ),
-  bringIn: (kind: ListKind, body: Uint8Array, columns: string[]) =>
-    send(importsApi[kind], { query: { columns: columns.join() }, body }),
+  async bringIn(kind: ListKind, body: Uint8Array, columns: string[]) {
+    const report = await send(importsApi[kind], { query: { columns: columns.join() }, body });
+    await cache.refetchQueries({ queryKey: (kind === 'members' ? rosterQuery : productsQuery).queryKey });
+    return report;
+  },
   async undo(id: string) {
     const outcome = await send(importsApi.undo, { params: { id } });
     editCached(importsQuery, (held) => withoutId(held, id));

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { OWN_SHEET } from '../support/lists';
-import { chooseFile, expect, openCounter, see, tap, test } from './fixtures';
+import { chooseFile, expect, openCounter, see, tap, test, text } from './fixtures';
 
 async function downloaded(page, button) {
   const [file] = await Promise.all([page.waitForEvent('download'), tap(page, button)]);
@@ -20,7 +20,8 @@ test('an owner brings in a sheet through a lost reply, exports it and undoes it'
   expect(await downloaded(page, 'Save these 3 rows')).toMatch(/^\ufeffLeft out because,Who[^]*Ida Berg/);
   await page.route('**/members/import*', (route) => route.fetch().then(() => route.abort()), { times: 1 });
   await tap(page, 'Add 3 members');
-  await see(page, 'Added 3 members.', 'Omar Haddad');
+  await see(page, 'Added 3 members.', 'Add a member');
+  expect(await text(page, 'Omar Haddad').isVisible()).toBe(true);
 
   await tap(page, 'Back', 'Settings', 'Import, export');
   expect(await downloaded(page, 'Export members')).toMatch(/^\ufeffName,Phone[^]*Inês Rocha/);
