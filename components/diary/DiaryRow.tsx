@@ -7,7 +7,7 @@ import { isPaid, paidCents } from '@/domain/bookings';
 import { dayOf, type Instant, type Zoned } from '@/domain/calendar';
 import { isSame } from '@/domain/changes';
 import { formatTime, type Local } from '@/domain/formats';
-import { sumOf } from '@/domain/lists';
+import { idsOf, sumOf } from '@/domain/lists';
 import { priceOf } from '@/domain/pricing';
 import type { Block, Booking, DiaryEntry } from '@/domain/schemas/booking';
 import { isWithinHours, overlap, spanOf } from '@/domain/slots';
@@ -60,7 +60,7 @@ export function useRowLayout(pendingIds: Set<unknown>, blocks: readonly Block[])
     if (entry.pet.warning && booked) badges.push({ tone: 'red', icon: 'warning', label: entry.pet.warning });
     if (toCheck?.some(({ bookingId }) => bookingId === entry.id))
       badges.push({ tone: 'red', icon: 'alert-circle', label: 'Check' });
-    if (unseen?.some(({ id }) => id === entry.id) ?? entry.unseen)
+    if (entry.unseen && (!unseen || idsOf(unseen).includes(entry.id)))
       badges.push({ tone: 'violet', icon: 'phone-portrait-outline', label: 'New' });
     if (booked && !isWithinHours(shop, entry))
       badges.push({ tone: 'gold', icon: 'moon', label: 'Outside hours' });

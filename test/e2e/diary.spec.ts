@@ -1,6 +1,7 @@
 import { productsApi, servicesApi } from '@/domain/endpoints/catalogue';
+import { meApi } from '@/domain/endpoints/me';
 import { membersApi } from '@/domain/endpoints/members';
-import { control, expect, fill, joinOn, openCounter, see, tap, test, text } from './fixtures';
+import { cached, control, expect, fill, joinOn, openCounter, see, tap, test, text } from './fixtures';
 
 test('a three-table Saturday, with phone bookings, a lunch block and a rebooking', async ({
   page,
@@ -129,4 +130,18 @@ test('a new currency previews what it would round, and is not offered after a sa
   await tap(page, 'Time');
   await see(page, 'Currency, fixed since the first sale');
   await expect(control(page, /Currency/)).toBeHidden();
+});
+
+test('a new booking that is marked Done offline is no longer New', async ({ page, context, shop, zoe }) => {
+  await zoe.me(meApi.book, {
+    params: { shopId: shop.id },
+    body: { petId: zoe.pets[0].id, serviceId: shop.bath.id, startAt: shop.at('10:15') },
+  });
+  await openCounter(page, shop, '/today');
+  await see(page, 'New', '1 new from members’ phones');
+  await cached(page);
+  await context.setOffline(true);
+  await tap(page, /Nala/, 'Done');
+  await see(page, 'Charge £36.00', 'Add booking');
+  await expect(text(page, 'New')).toBeHidden();
 });
