@@ -93,7 +93,7 @@ export default function PurchaseSaved() {
           member && (
             <StampPanel
               card={member.stampCard}
-              stampsBefore={stampsBefore}
+              stampsBefore={latest.voidedAt ? undefined : stampsBefore}
               wasFree={latest.reason === 'free'}
             />
           )
