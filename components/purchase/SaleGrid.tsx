@@ -51,7 +51,8 @@ function EditTile({ label }: { label: string }) {
 interface Props {
   member: Member;
   options: Options;
-  header: ReactNode;
+  /** Above the tiles. It is given the search box, if the catalogue is long. */
+  header(search: ReactNode): ReactNode;
   visits: Booking[];
   onSell(choice: SaleChoice): unknown;
 }
@@ -91,9 +92,10 @@ export function SaleGrid({ member, options, header, visits, onSell }: Props) {
               onSell={onSell}
             />
           ))}
-          {header}
-          {items.length > LONG_CATALOGUE && (
-            <SearchBox label="Find a service or product" value={query} onChangeText={setQuery} />
+          {header(
+            items.length > LONG_CATALOGUE && (
+              <SearchBox label="Find a service or product" value={query} onChangeText={setQuery} />
+            ),
           )}
         </Column>
       }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type PropsWithChildren, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import * as z from 'zod';
 import { useCounter } from '@/contexts/counter';
 import { useLook } from '@/contexts/look';
@@ -14,7 +14,7 @@ import { PriceField, typedPrice } from '../catalogue/PriceField';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chips';
 import { Dialog } from '../ui/Dialog';
-import { Row } from '../ui/Flow';
+import { Fill, Row } from '../ui/Flow';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 
@@ -56,13 +56,13 @@ function OtherPack({ value, onSet }: Setter) {
 
 interface Props {
   member: Member;
-
+  search: ReactNode;
   options: Options;
   onChange(options: Options): void;
 }
 
 /** All that is optional about a sale, set before the tile is tapped. */
-export function SaleOptions({ member, options, onChange, children }: PropsWithChildren<Props>) {
+export function SaleOptions({ member, search, options, onChange, children }: PropsWithChildren<Props>) {
   const { money } = useCounter();
   const { wide } = useLook();
   const [open, setOpen] = useState<'packDays' | 'unitPriceCents'>();
@@ -117,6 +117,7 @@ export function SaleOptions({ member, options, onChange, children }: PropsWithCh
         )}
         {children}
       </Row>
+      {search && <Fill style={{ minWidth: wide ? 380 : '100%' }}>{search}</Fill>}
       {open === 'packDays' && <OtherPack value={packDays} onSet={(days) => set({ packDays: days })} />}
       {open === 'unitPriceCents' && (
         <OtherPrice value={unitPriceCents} onSet={(cents) => set({ unitPriceCents: cents })} />

@@ -40,6 +40,16 @@ const STAGES = {
     page.otherTablet = () => shop.sell(marta, shop.groom, { bookingId: groom.id });
     await openCounter(page, shop);
   },
+  async 'three pets'(page, world) {
+    const shop = await world.openShop();
+    const home = await shop.addMember('Mia Clarke', ['Moss', 'Rex', 'Tilly']);
+    for (const pet of [0, 1]) await shop.book(home, `1${pet}:30`, { pet });
+    for (const size of [1, 2, 4, 8, 12])
+      await shop.staff(productsApi.create, {
+        body: { name: `Lamb kibble ${size} kg`, priceCents: size * 600, isFood: true },
+      });
+    await openCounter(page, shop);
+  },
   async strangers(page, world) {
     const shop = await world.openShop();
     for (const [name, time] of [

@@ -144,6 +144,7 @@ export const SCENES = [
     'Quantity: more',
     (page) => scan(page, '5012345678900'),
   ],
+  ['purchase-2-three-pets', 'three pets', 'Rex’s Bath', 'Purchase', 'Mia'],
   ['purchase-2-instead', 'groomer', 'Instead of that visit', ...SELL.slice(0, -1)],
   ['purchase-3-bill', 'two pets', '£81.00', 'Purchase', 'Marta', 'Pip', /Bath £/, 'More for', /kibble/],
   ['purchase-3-paid-twice', 'two pets', 'Already paid on another tablet', ...PAID_TWICE],

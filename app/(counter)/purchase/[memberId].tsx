@@ -65,8 +65,9 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
         member={member}
         options={options}
         visits={listed.flatMap((id) => member.visits.filter((visit) => visit.id === id))}
-        header={
+        header={(search) => (
           <SaleOptions
+            search={search}
             member={member}
             options={options}
             onChange={({ petId, ...rest }) => {
@@ -82,7 +83,7 @@ const Selling = memo(function Selling({ member }: { member: Member }) {
               onPress={scanner.openCamera}
             />
           </SaleOptions>
-        }
+        )}
         onSell={async (choice) => (await sellOnTap(member, choice)) && showBill()}
       />
     </Screen>
