@@ -49,9 +49,11 @@ export function reminderQueries(db: NodePgDatabase, run: Run, written: Written):
   const food = prepared('food_history', () => {
     const packs = and(soldFor('food'), isNotNull(purchases.packDays));
     const latest = db
-      .select({ at: max(purchases.createdAt) })
+      .select({ at: purchases.createdAt })
       .from(purchases)
-      .where(packs);
+      .where(packs)
+      .orderBy(desc(purchases.createdAt))
+      .limit(1);
     const { id, productId, itemName, packDays, quantity, createdAt } = purchases;
     return db
       .select({
