@@ -1,5 +1,5 @@
 import { type Day, dayOf, dayRange, earlier, plusDays, timeOf } from '@/domain/calendar';
-import { groupBy, indexById } from '@/domain/lists';
+import { groupBy, idsOf, indexById } from '@/domain/lists';
 import { describeReason, takings } from '@/domain/sales';
 import { COLUMN_WORDS } from '@/domain/schemas/list';
 import { byName } from '@/domain/search';
@@ -100,9 +100,12 @@ export async function* membersCsv({ db, shop, now }: ShopContext) {
       ({ memberId }) => memberId,
     );
     const bathsDue = new Map(
-      (await db.reminders.find({ ...theirs, kind: 'bath' }, { orderBy: ['dueAt'] })).map(
-        ({ petId, dueAt }) => [petId, dueAt],
-      ),
+      (
+        await db.reminders.find(
+          { petId: { in: idsOf([...pets.values()].flat()) }, shopId: shop.id, kind: 'bath' },
+          { orderBy: ['dueAt'] },
+        )
+      ).map(({ petId, dueAt }) => [petId, dueAt]),
     );
     const cellsOf = (member: Rows['memberships'], pet?: Rows['pets']) => {
       const dueAt = pet && bathsDue.get(pet.id);
