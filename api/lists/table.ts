@@ -75,6 +75,14 @@ function cellText(value: unknown) {
   return tidy(String(typeof value === 'number' ? Number(value.toPrecision(15)) : (value ?? '')));
 }
 
+/** The library reads an error such as #REF! as an empty cell. Typed as text, it is seen just as in a CSV file. */
+function withErrorsAsText(part: Uint8Array<ArrayBuffer>) {
+  const xml = Buffer.from(part.buffer, part.byteOffset, part.length);
+  return xml.includes(' t="e"')
+    ? Buffer.from(xml.toString().replace(/(<(?:\w+:)?c [^>]*?)t="e"/g, '$1t="str"'))
+    : part;
+}
+
 async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
   let unpacked = 0;
   try {
@@ -85,6 +93,7 @@ async function readSheets(bytes: Uint8Array): Promise<Sheet[]> {
         return /\.(xml|rels)$/.test(name);
       },
     });
+    for (const [name, part] of Object.entries(parts)) parts[name] = withErrorsAsText(part);
     const sheets = await readWorkbook(Buffer.from(zipSync(parts, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((cells) => cells.map(cellText)) }));
   } catch (error) {

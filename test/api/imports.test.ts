@@ -1,4 +1,4 @@
-import { strToU8, unzipSync, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { productsApi } from '@/domain/endpoints/catalogue';
@@ -109,6 +109,25 @@ test('a workbook’s numbers and dates are read as they were typed', async ({ sh
   expect(await shop.members()).toMatchObject([
     { name: 'Ida Berg', phone: '07700 900305', pets: [{ name: 'Loke', birthDate: '2021-04-03' }] },
   ]);
+});
+
+test('a workbook’s error cell leaves its row out, and is not taken for an empty one', async ({ shop }) => {
+  const parts = unzipSync(
+    await workbook([
+      ['Name', 'Stamps'],
+      ['Sam', 7],
+    ]),
+  );
+  const sheet = strFromU8(parts['xl/worksheets/sheet1.xml']).replace(
+    /<c r="B2".*?<\/c>/,
+    '<c r="B2" t="e"><v>#REF!</v></c>',
+  );
+  expect(
+    await shop.bringIn('members', zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) })),
+  ).toMatchObject({
+    added: 0,
+    leftOut: [{ row: 2, reason: 'Stamps is “#REF!”. Use a whole number.' }],
+  });
 });
 
 test('a file that cannot be read, or is too large, is refused with what to do', async ({ shop }) => {
