@@ -273,6 +273,13 @@ test('a 12-megapixel logo is shrunk on the tablet, and a file that is no picture
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose logo')]);
     await chooser.setFiles(file);
   }
+  // Older Safari refuses a canvas as large as a photograph.
+  await page.addInitScript(() => {
+    const { getContext } = HTMLCanvasElement.prototype;
+    HTMLCanvasElement.prototype.getContext = function (...wanted) {
+      return this.width * this.height > 4e6 ? null : getContext.apply(this, wanted);
+    };
+  });
   await openCounter(page, shop);
   await tap(page, 'Settings', 'Shop details');
   await choose({ name: 'logo.png', mimeType: 'image/png', buffer: Buffer.from('not a picture') });

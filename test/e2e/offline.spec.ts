@@ -292,10 +292,14 @@ test.describe('with the service worker', () => {
     zoe,
     webRoot,
   }) => {
+    const scripts = new Set();
+    page.on('request', (request) => request.url().includes('/web/index-') && scripts.add(request.url()));
     await page.clock.install();
     await openCounter(page, shop);
     await cached(page);
     await page.waitForFunction(() => navigator.serviceWorker.controller);
+    // The app, and then the scanner and the PDF writer, before a new release can delete their files.
+    await expect.poll(() => scripts.size).toBe(3);
     await context.setOffline(true);
     await page.goto('/purchase');
     await enterPin(page);
