@@ -150,7 +150,7 @@ test('notes don’t blink on a slow line', async ({ page, clinic }) => {
     setTimeout(() => route.continue().catch(() => undefined), 3000),
   );
   await openCounter(page, clinic, `/pets/${zoe.pets[0].id}?memberId=${zoe.id}`);
-  const note = await text(page, 'Itchy ear').elementHandle({ timeout: 20_000 });
+  const note = await text(page, 'Itchy ear').elementHandle();
   await page.waitForTimeout(8000);
   expect(await note.isVisible()).toBe(true);
 });
