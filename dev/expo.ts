@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 async function checkFree(port: number, host: string) {
   const probe = createServer().listen(port, host);
@@ -10,7 +11,7 @@ async function checkFree(port: number, host: string) {
   await once(probe.close(), 'close');
 }
 
-/** Runs Expo's dev server, with no network, for as long as this process lives. */
+/** Runs Expo's dev server, with no network, for as long as this process lives. Resolves once it answers. */
 export async function startExpo({ host, port, apiUrl }: { host: string; port: number; apiUrl: string }) {
   await checkFree(port, host);
   const expo = spawn(
@@ -38,4 +39,5 @@ export async function startExpo({ host, port, apiUrl }: { host: string; port: nu
   expo.on('exit', (code) => process.exit(code ?? 0));
   process.on('exit', () => expo.kill());
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit(0));
+  while (!(await fetch(`http://localhost:${port}/status`).catch(() => false))) await sleep(200);
 }
