@@ -66,7 +66,7 @@ test('2. Joining: a phone joins by the QR, the banner appears, and the tag has t
 }) => {
   await openCounter(page, shop);
   await tap(page, 'New Member');
-  await expect.poll(() => qrOn(page)).toBe(shop.joinUrl);
+  expect(await qrOn(page)).toBe(shop.joinUrl);
   await Promise.all([joinOn(phone, shop, 'Zoë Martin', ['Nala', 'Pip']), shop.join('Sam Okafor', ['Otto'])]);
   await see(phone, 'My card', '0 of 10', 'You always save 10%');
   await see(page, 'Zoë Martin has joined', 'Nala', 'Pip', 'Sam Okafor has joined', 'Otto');
@@ -76,7 +76,7 @@ test('2. Joining: a phone joins by the QR, the banner appears, and the tag has t
     id: new URL(page.url()).searchParams.get('petId'),
     name: 'Pip',
   });
-  await expect.poll(() => qrOn(page)).toBe(tagUrl(shop, pip.tagCode));
+  expect(await qrOn(page)).toBe(tagUrl(shop, pip.tagCode));
 
   await phone.goto(shop.joinUrl);
 
@@ -245,7 +245,7 @@ test('11. Counter Mode stays awake with the logo, QR and offer; only a long pres
   await see(page, '20% off', 'Rainy day bath', '15:30');
   await expect(page.getByRole('img', { name: 'Shop logo' })).toBeVisible();
   await expect(page.locator('body')).not.toContainText(/Zoë|Nala|14:00/);
-  await expect.poll(() => qrOn(page)).toBe(shop.joinUrl);
+  expect(await qrOn(page)).toBe(shop.joinUrl);
   await wakeLocks().toBe(1);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await wakeLocks().toBe(2);

@@ -67,8 +67,7 @@ test('a two-shop member on a new phone keeps notes and tag, and the other shop s
   await clinic.giveStamps(zoe, 3);
   await openCounter(page, clinic);
   await tap(page, 'Members', zoe.name, 'Link phone', 'Show the QR');
-  await expect.poll(() => qrOn(page)).toContain('/link/');
-  await phone.goto(await qrOn(page));
+  await phone.goto(await qrOn(page, '/link/'));
   await tap(phone, 'Open my card');
   await see(phone, 'Willow Lane Vets', '3 of 10');
   await phone.goto(shop.joinUrl);

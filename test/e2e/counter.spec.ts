@@ -322,8 +322,7 @@ test('a member added at the counter gets stamps, a pet, a code and a linked phon
   await tap(page, 'Cat', 'Save', 'Give a code');
   const code = await text(page, /^\d{4}$/).textContent();
   await tap(page, 'Done', 'Link phone', 'Show the QR');
-  await expect.poll(() => qrOn(page)).toContain('/link/');
-  await phone.goto(await qrOn(page));
+  await phone.goto(await qrOn(page, '/link/'));
   await tap(phone, 'Open my card');
   await see(phone, '2 of 10', code, 'Today, 15:00');
   await see(page, 'Phone linked');

@@ -1,10 +1,18 @@
 import { createCanvas } from '@napi-rs/canvas';
+import { expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
 const decode = ({ data, width, height }) => jsQR(new Uint8ClampedArray(data), width, height);
 
-export const qrOn = async (page) => decode(PNG.sync.read(await page.screenshot()))?.data;
+/** Waits until the screen shows a QR whose text has this in it, and answers with the whole text. */
+export async function qrOn(page, part = '') {
+  let text;
+  await expect
+    .poll(async () => (text = decode(PNG.sync.read(await page.screenshot()))?.data || null))
+    .toEqual(expect.stringContaining(part));
+  return text;
+}
 
 /** Renders a PDF as a 203 dpi label printer would. Sizes are in whole millimetres. */
 export async function readPdf(bytes) {

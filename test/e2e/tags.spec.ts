@@ -94,13 +94,13 @@ for (const colorScheme of ['light', 'dark']) {
     await page.emulateMedia({ colorScheme });
     await openCounter(page, shop);
     await tap(page, 'New Member');
-    await expect.poll(() => qrOn(page)).toBe(shop.joinUrl);
+    expect(await qrOn(page)).toBe(shop.joinUrl);
     const { png, ...poster } = await printed(page, 'Print poster');
     writeFileSync(test.info().outputPath('Poster.png'), png);
     expect(poster).toMatchObject({ pages: 1, code: shop.joinUrl, words: expect.stringContaining('10%off') });
     await tap(page, 'Back', 'Counter Mode');
     await see(page, '10% off');
-    await expect.poll(() => qrOn(page)).toBe(shop.joinUrl);
+    expect(await qrOn(page)).toBe(shop.joinUrl);
   });
 }
 
@@ -112,7 +112,7 @@ test('a tag held up to the camera picks its member and pet, with the server out 
 }, testInfo) => {
   const [, pip] = (await shop.addMember('Marta Silva', ['Luna', 'Pip'])).pets;
   await openCounter(page, shop, tagPath(pip));
-  await expect.poll(() => qrOn(page)).toBe(tagUrl(shop, pip.tagCode));
+  expect(await qrOn(page)).toBe(tagUrl(shop, pip.tagCode));
   const film = testInfo.outputPath('tag.y4m');
   writeFileSync(
     film,
