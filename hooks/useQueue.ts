@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useCounter } from '@/contexts/counter';
 import { useSession } from '@/contexts/session';
@@ -18,17 +19,24 @@ export const usePendingChanges = (concerns: (change: Change) => unknown) =>
     useShallow(({ items }) => pendingChanges(items).filter(concerns)),
   );
 
-/** Whether to say "Pending sync". A tap that goes straight through should not make the badge blink. */
+/**
+ * Whether to say "Pending sync". A tap that goes straight through should not make the badge blink, but once it shows it
+ * stays until the server has every tap.
+ */
 export function useIsHeldUp(): boolean {
   const { state } = useCounter().queue;
   const online = useConnection((connection) => connection.online);
-  return (
+  const [showing, setShowing] = useState(false);
+  const heldUp =
     useClock((at) =>
       state
         .getState()
-        .items.some((item) => item.refusal === null && Math.abs(minutesBetween(item.at, at)) > 1 / 60),
-    ) || !online
-  );
+        .items.some(
+          (item) => item.refusal === null && (showing || Math.abs(minutesBetween(item.at, at)) > 1 / 60),
+        ),
+    ) || !online;
+  if (heldUp !== showing) setShowing(heldUp);
+  return heldUp;
 }
 
 export function useQueueItems() {

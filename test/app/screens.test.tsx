@@ -4,6 +4,7 @@ import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import * as Print from 'expo-print';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import * as Sharing from 'expo-sharing';
+import { useConnection } from '@/services/connection';
 import { nala, openCounter, see, tap } from './counter';
 
 afterEach(() => jest.clearAllMocks());
@@ -24,6 +25,15 @@ test('a purchase takes two taps', async () => {
   await tap('Zoë Martin', 'Bath');
   await see('£40.00, member 10% off', '£36.00');
   expect(writes[0]).toMatchObject({ url: '/api/purchases', serviceId: 'bath', chargedCents: 3600 });
+});
+
+test('"Pending sync" stays until the server has the sale, however soon the line is back', async () => {
+  await openCounter();
+  await tap('Purchase', 'Zoë Martin', 'Bath');
+  await see('Pending sync');
+  globalThis.fetch = () => new Promise(() => undefined);
+  await act(async () => useConnection.setState({ online: true }));
+  expect(screen.getByText('Pending sync')).toBeOnTheScreen();
 });
 
 test.each([
