@@ -36,6 +36,15 @@ test('"Pending sync" stays until the server has the sale, however soon the line 
   expect(screen.getByText('Pending sync')).toBeOnTheScreen();
 });
 
+test('"Send now" sends without waiting for the next try', async () => {
+  const writes = await openCounter();
+  await tap('Purchase', 'Zoë Martin', 'Bath', 'Finish', 'Pending sync · 1');
+  await see('Send now');
+  const [sale] = writes.splice(0);
+  await tap('Send now');
+  expect(writes).toEqual([sale]);
+});
+
 test.each([
   [['Redeem Code', ...'4821'], 'Bath · £32.00, usually £40.00'],
   [['Offers', 'New offer'], 'Choose times'],
