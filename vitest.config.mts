@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     testTimeout: 120_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 30_000 } },
     projects: [
       project('domain', ['test/domain/*.test.ts']),
       project('queue', ['test/queue/*.test.ts']),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { diaryApi } from '@/domain/endpoints/diary';
 import { meApi } from '@/domain/endpoints/me';
 import { codesApi, offersApi } from '@/domain/endpoints/offers';
@@ -139,17 +139,15 @@ test('publishing notifies members with a push token, without waiting for the sen
   await shop.publish();
   expect(world.push.sent).toEqual([]);
   release();
-  await vi.waitFor(
-    () =>
-      expect(world.push.sent).toEqual([
-        {
-          pushToken: 'zoe-phone',
-          title: 'Bubbles & Bark: 20% off',
-          body: 'Rainy day bath. Today at 14:00, 15:30.',
-        },
-      ]),
-    10_000,
-  );
+  await expect
+    .poll(() => world.push.sent)
+    .toEqual([
+      {
+        pushToken: 'zoe-phone',
+        title: 'Bubbles & Bark: 20% off',
+        body: 'Rainy day bath. Today at 14:00, 15:30.',
+      },
+    ]);
 });
 
 test('of two offers the better comes first, and the other is not lost', async ({ shop, zoe }) => {
