@@ -15,6 +15,7 @@ import {
   see,
   stored,
   tap,
+  tapOffline,
   test,
   text,
 } from './fixtures';
@@ -72,10 +73,7 @@ test('2. Joining: a phone joins by the QR, the banner appears, and the tag has t
   await see(page, 'Zoë Martin has joined', 'Nala', 'Pip', 'Sam Okafor has joined', 'Otto');
   await tap(page, 'Print tag for Pip');
   await see(page, 'Print Tag', 'Pip', 'Bubbles & Bark');
-  const pip = await world.store.pets.first({
-    id: new URL(page.url()).searchParams.get('petId'),
-    name: 'Pip',
-  });
+  const pip = await world.store.pets.first({ shopId: shop.id, name: 'Pip' });
   expect(await qrOn(page)).toBe(tagUrl(shop, pip.tagCode));
 
   await phone.goto(shop.joinUrl);
@@ -184,8 +182,7 @@ test('9. Permissions: granted and withdrawn from the phone, and never stored on 
   await tap(page, 'New note');
   await fill(page, { Note: 'Itchy left ear', Weight: '11,25 kg' });
   await context.setOffline(true);
-  await tap(page, 'Save note');
-  await see(page, 'Needs internet');
+  await tapOffline(page, 'Save note');
   await context.setOffline(false);
   await tap(page, 'Save note');
   await see(page, 'By Ana', 'Itchy left ear', '11.25 kg');

@@ -11,6 +11,7 @@ import {
   fill,
   joinOn,
   openCounter,
+  redrawn,
   see,
   stored,
   tap,
@@ -85,6 +86,7 @@ test('a double tap on a tile is one sale, and two deliberate sales are two', asy
   await see(page, 'Rope toy');
   // Low on the screen, where the second tap lands on the confirmation's buttons.
   await page.setViewportSize({ width: 1180, height: 700 });
+  await redrawn(page);
   await doubleTap(page, 100, 620);
   await see(page, 'Purchase saved');
   await expect.poll(() => shop.sales()).toMatchObject([{ voidedAt: null }]);

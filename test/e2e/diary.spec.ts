@@ -35,6 +35,7 @@ test('a three-table Saturday, with phone bookings, a lunch block and a rebooking
   await tap(page, 'Add booking', 'Tom', 'Full groom');
   await expect(control(page, '09:30 1 of 3')).toBeVisible();
   await tap(page, '09:15 Full', 'Book today', 'Yes, fit it in', '2 new', 'Seen them all');
+  await see(page, 'Add booking');
   await expect(text(page, 'New')).toBeHidden();
   await tap(page, /Pip/, 'Cancel booking', 'Back', /Nala/, 'Notes');
   await fill(page, { Warning: 'Bites', Handling: 'Low dryer' });

@@ -102,14 +102,34 @@ export async function tap(page, ...names) {
   }
 }
 
-/** The page's stopwatch stands still between the two, so that a busy machine cannot stretch them into two taps. */
-export async function doubleTap(page, x, y) {
-  await page.evaluate(() => {
-    const at = performance.now();
+/** The page's stopwatch stands still meanwhile, so that a busy machine cannot make quick input look slow. */
+async function inNoTime(page, input) {
+  const stopwatch = await page.evaluateHandle(() => {
+    const [{ now }, at] = [performance, performance.now()];
     performance.now = () => at;
+    return { restart: () => void (performance.now = now) };
   });
-  await page.mouse.dblclick(x, y, { delay: 80 });
-  await page.evaluate(() => delete performance.now);
+  await input();
+  await stopwatch.evaluate(({ restart }) => restart());
+}
+
+export const doubleTap = (page, x, y) => inNoTime(page, () => page.mouse.dblclick(x, y, { delay: 80 }));
+
+/** Waits until the page has heard of a new size or theme, and has drawn what follows from it. */
+export async function redrawn(page) {
+  const nextFrame = () => page.evaluate(() => new Promise(requestAnimationFrame));
+  await nextFrame();
+  await page.waitForTimeout(100);
+  await nextFrame();
+}
+
+/** Taps a button that needs a connection, and waits until the app has found that there is none. */
+export async function tapOffline(page, name) {
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/health')),
+    tap(page, name),
+  ]);
+  await see(page, 'Needs internet');
 }
 
 export async function see(page, ...phrases) {
@@ -189,7 +209,9 @@ export async function longPress(page) {
 
 /** A keyboard-style scanner: every key at once, without waiting for the page to draw. */
 export const scan = (page, code) =>
-  Promise.all([...code, 'Enter'].flatMap((key) => [page.keyboard.down(key), page.keyboard.up(key)]));
+  inNoTime(page, () =>
+    Promise.all([...code, 'Enter'].flatMap((key) => [page.keyboard.down(key), page.keyboard.up(key)])),
+  );
 
 /** Waits until the members are in the tablet's storage. */
 export const cached = (page) => expect.poll(() => stored(page)).toContain('tagCode');

@@ -14,6 +14,7 @@ import {
   see,
   stored,
   tap,
+  tapOffline,
   test,
   text,
 } from './fixtures';
@@ -134,8 +135,8 @@ test('offline, codes and offers say "Needs internet" and are never queued', asyn
   await see(page, 'Needs internet');
   await tap(page, 'Back', 'Offers', 'New offer');
   await fill(page, { Title: 'Muddy Tuesday' });
-  await tap(page, 'Choose times', '14:00', 'Publish');
-  await see(page, 'Needs internet');
+  await tap(page, 'Choose times', '14:00');
+  await tapOffline(page, 'Publish');
   expect(await stored(page)).not.toContain('wagtill.queue');
   await context.setOffline(false);
   await expect(text(page, 'Needs internet')).toBeHidden();
@@ -196,6 +197,7 @@ test('a tablet left on overnight moves to the new day, offline too', async ({ pa
   await see(page, 'Tue 12 Jan', 'No bookings today');
   await expect.poll(() => stored(page)).toContain('\\"diary\\",\\"2027-01-13');
   await context.setOffline(true);
+  await see(page, /^Offline/);
   await page.clock.fastForward(22 * 3_600_000);
   await see(page, 'Today', 'Wed 13 Jan', 'Nala');
 });
@@ -269,7 +271,7 @@ test('signing out warns of unsent items, revokes the token and clears the member
   await see(page, /^1 item has not reached the server/);
   await tap(page, 'Sign out');
   await see(page, 'Sign in');
-  expect(await world.deps.signIn.accountOf(shop.token)).toBeNull();
+  await expect.poll(() => world.deps.signIn.accountOf(shop.token)).toBeNull();
   await expect.poll(() => stored(page)).not.toContain(zoe.phone);
   expect(await stored(page)).toContain('wagtill.queue.');
 });

@@ -6,7 +6,7 @@ import { shopApi } from '@/domain/endpoints/shop';
 import { offerUrl } from '@/domain/offers';
 import { tagUrl } from '@/domain/tag-code';
 import { shopFields } from '../support/world';
-import { fill, openCounter, perform, see, tap } from './fixtures';
+import { fill, openCounter, perform, redrawn, see, tap } from './fixtures';
 
 const SIZES = [
   [1180, 820],
@@ -119,7 +119,8 @@ const STAGES = {
 
 async function moveToAmerica(page, { store }, id) {
   const heard = page.waitForResponse(
-    async (response) => /api\/(me\/)?shop/.test(response.url()) && (await response.text()).includes('"US"'),
+    async (response) =>
+      /api\/(me\/)?shop/.test(response.url()) && (await response.text().catch(() => '')).includes('"US"'),
   );
   await store.transact(async (db) =>
     db.shops.update({ id }, { country: 'US', setupRevision: (await db.lockShop({ id })).revision }),
@@ -152,7 +153,7 @@ export async function play({ stage, proof, steps, onPhone, allInDark }, page, wo
     await page.setViewportSize(size);
     for (const colorScheme of allInDark || size === sizes[0] ? ['dark', 'light'] : ['light']) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(150);
+      await redrawn(page);
       await page.evaluate(() => document.getAnimations().forEach((animation) => animation.cancel()));
       await look({ ...size, colorScheme, first: size === sizes[0] });
     }
@@ -162,7 +163,7 @@ export async function play({ stage, proof, steps, onPhone, allInDark }, page, wo
   await moveToAmerica(page, world, shopId);
   for (const size of sizes) {
     await page.setViewportSize(size);
-    await page.waitForTimeout(150);
+    await redrawn(page);
     await look({ ...size, colorScheme: 'us' });
   }
 }

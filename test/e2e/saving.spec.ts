@@ -165,6 +165,7 @@ test('the browser’s Back and a reload keep a half-typed form, but not one whos
   await openForm(FORM_CASES.newMember, { page, world, shop: clinic });
   await page.goBack();
   await tap(page, 'Add a member');
+  await expect(page).toHaveURL(/\/members\/add/);
   await page.reload();
   await enterPin(page);
   await expect(page.getByLabel('Pet’s name')).toHaveValue('Oto');

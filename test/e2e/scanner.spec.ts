@@ -43,10 +43,14 @@ test('a scan works with text left in a search box', async ({ page, shop, zoe }) 
 });
 
 test('a scan presses no button and no keypad', async ({ page, shop }) => {
+  await page.clock.install();
   await openCounter(page, shop, '/offers/discount', null);
   await see(page, 'Four digits');
+  // A timer tells a scanner from a person, so it must not run out while a busy machine is passing the keys on.
+  await page.clock.pauseAt(Date.now() + 5000);
   for (const code of [EAN, EAN]) await scan(page, code);
-  await page.waitForTimeout(200);
+  await page.clock.runFor(1000);
+  await page.clock.resume();
   await see(page, 'Four digits');
   await enterPin(page);
   await tap(page, 'Member discount: more');

@@ -148,7 +148,7 @@ test('a keyboard-style scanner works, and each wrong code gets its own message',
 }) => {
   const [former, stranger] = [await shop.addMember('Sam'), await clinic.addMember('Tom')];
   await shop.owner(membersApi.remove, { params: former });
-  const scan = (code) => page.keyboard.type(`${code}\n`);
+
   await openCounter(page, shop);
   await tap(page, 'Purchase', 'Scan a pet tag');
   await see(page, /^The camera isn’t allowed/);
@@ -159,13 +159,13 @@ test('a keyboard-style scanner works, and each wrong code gets its own message',
     [stranger.pets[0].tagCode, /doesn’t belong to a member of this shop/],
   ];
   for (const [code, message] of wrong) {
-    await scan(code);
+    await scan(page, code);
     await see(page, message, zoe.name);
   }
 
   await expect.poll(() => stored(page)).toContain(zoe.name);
   await context.setOffline(true);
   await fill(page, { 'Name, pet': '' });
-  await scan(zoe.pets[0].tagCode.toLowerCase());
+  await scan(page, zoe.pets[0].tagCode.toLowerCase());
   await see(page, 'What is Zoë buying?');
 });

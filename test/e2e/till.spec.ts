@@ -165,7 +165,7 @@ test('the bill lasts through Back, a reload and midnight, until another member',
     'Undo Rope toy',
   );
   await sold(shop).toEqual(['Bath for Nala 3600 walk-in', 'Nail trim for Nala 1080 walk-in']);
-  expect(page.url()).toMatch(/\/purchase\/saved$/);
+  await expect(page).toHaveURL(/\/purchase\/saved$/);
   world.pass(15 * 60);
   await see(page, /^Yesterday · £40.00/);
   await cached(page);
