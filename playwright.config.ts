@@ -6,15 +6,15 @@ export default defineConfig({
   tsconfig: './tsconfig.json',
   fullyParallel: true,
   workers: '100%',
-  timeout: 240_000,
-  expect: { timeout: 30_000 },
-
+  timeout: 300_000,
+  // Twice the longest that the queue waits between two tries.
+  expect: { timeout: 60_000 },
   reporter: 'list',
   use: {
     viewport: { width: 1180, height: 820 },
     locale: 'en-GB',
     timezoneId: 'UTC',
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     serviceWorkers: 'block',
     launchOptions: chromiumOptions(),
     screenshot: 'only-on-failure',
