@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { test as base, expect } from '@playwright/test';
 import { openPostgres } from '@/api/postgres/store';
 import { createMemoryStore } from '@/dev/memory-store';
@@ -27,6 +28,14 @@ export async function watched(context, world, provide) {
   expect(faults).toEqual([]);
 }
 
+/** Holds up each of the browser's requests, and each reply, by a random time up to this. */
+function addJitter(app, longest) {
+  for (const hook of ['onRequest', 'onSend'])
+    app.addHook(hook, async ({ headers }) => {
+      if (headers['sec-fetch-mode']) await sleep(longest * Math.random());
+    });
+}
+
 /** Each test has the built web app, the real server and, given TEST_DATABASE_URL, PostgreSQL. */
 export const test = base.extend({
   store: [
@@ -43,6 +52,7 @@ export const test = base.extend({
   world: async ({ store, webRoot }, provide) => {
     const world = await createWorld(store, { running: true, webRoot, forceCloseConnections: true });
     world.deps.listReader = ['dist/api/lists/reader-main.js'];
+    if (process.env.JITTER_MS) addJitter(world.app, Number(process.env.JITTER_MS));
     world.url = world.deps.publicUrl = await world.app.listen({ host: '127.0.0.1', port: 0 });
     await provide(world);
     await world.app.close();
