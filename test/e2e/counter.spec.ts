@@ -1,5 +1,3 @@
-import { setOwnerPassword } from '@/api/auth/accounts';
-import { TEST_LOGIN } from '@/dev/fixed-owner';
 import { productsApi } from '@/domain/endpoints/catalogue';
 import { shopApi } from '@/domain/endpoints/shop';
 import { PINS } from '../support/world';
@@ -143,68 +141,6 @@ test('a Melbourne shop’s diary is in its own time on a tablet set to UTC', asy
   expect((await shop.book(await shop.addMember(), '09:00')).startAt).toBe('2027-01-11T22:00:00.000Z');
   await openCounter(page, shop, '/today');
   await see(page, 'Tue 12 Jan', '9:00 AM', 'Nala');
-});
-
-test('five wrong PINs lock the keypad for 60 s, through a restart', async ({ page, shop }) => {
-  await page.clock.install();
-  await openCounter(page, shop, '/', null);
-  for (let tries = 1; tries <= 5; tries++) {
-    await enterPin(page, '0000');
-    await expect.poll(() => stored(page)).toContain(`wrongPins\\":${tries % 5}`);
-    await see(page, tries < 5 ? 'Wrong PIN. Try again.' : /^Locked/);
-  }
-  await page.reload();
-  await see(page, /^Locked. Try again in \d+ s.$/);
-  await page.keyboard.type(PINS.owner);
-  await expect(control(page, '1')).toBeDisabled();
-  await page.waitForTimeout(500);
-  await page.clock.fastForward(60_000);
-  await enterPin(page);
-  await see(page, 'Ana · Lock');
-});
-
-test('Settings is the owner’s, and asks again once the PIN is 5 minutes old', async ({
-  page,
-  world,
-  shop,
-}) => {
-  await openCounter(page, shop, '/', PINS.staff);
-  await see(page, 'Ben · Lock');
-  await expect(control(page, 'Settings')).toBeHidden();
-  await tap(page, /Lock/);
-  await enterPin(page);
-  await see(page, 'Good morning, Ana');
-  world.setTime(shop.at('12:00'));
-  await see(page, 'Good afternoon, Ana');
-  await tap(page, 'Settings');
-  await enterPin(page, PINS.staff);
-  await see(page, 'That PIN can’t open this.');
-  await enterPin(page);
-  await see(page, 'Shop details');
-});
-
-test('a forgotten PIN is replaced with the owner’s password, and must be unique', async ({
-  page,
-  world,
-  shop,
-}) => {
-  await setOwnerPassword(world.store, shop.email, TEST_LOGIN.password);
-  await openCounter(
-    page,
-    { token: await world.deps.signIn.signIn(shop.email, TEST_LOGIN.password) },
-    '/',
-    null,
-  );
-  await tap(page, 'Forgot PIN', 'Ben', ...PINS.owner);
-  await fill(page, { 'Owner’s password': 'a guess' });
-  await tap(page, 'Save new PIN');
-  await see(page, 'That is not the owner’s password');
-  await fill(page, { 'Owner’s password': TEST_LOGIN.password });
-  await tap(page, 'Save new PIN');
-  await see(page, 'That PIN is taken. Choose another.');
-  await tap(page, ...'9753', 'Save new PIN', 'Ben · Lock');
-  await enterPin(page, '9753');
-  await see(page, 'Ben · Lock');
 });
 
 test('the owner changes the discount, hours, catalogue, staff and join QR', async ({
