@@ -148,6 +148,7 @@ export const SCENES = [
   ['purchase-2-instead', 'groomer', 'Instead of that visit', ...SELL.slice(0, -1)],
   ['purchase-3-bill', 'two pets', '£81.00', 'Purchase', 'Marta', 'Pip', /Bath £/, 'More for', /kibble/],
   ['purchase-3-paid-twice', 'two pets', 'Already paid on another tablet', ...PAID_TWICE],
+  ['purchase-3-undone', 'two pets', 'Purchase undone', ...PAID_TWICE, 'Undo £54.00'],
   ['home-attention', 'two pets', '1 to check', ...PAID_TWICE, 'Back', 'Back'],
   ['checks', 'two pets', 'It’s fine', ...PAID_TWICE, 'Finish', 'Back', '1 to check'],
   ['booking-check', 'two pets', 'It’s fine', ...PAID_TWICE, 'Finish', /^Luna.*groom/],
