@@ -230,6 +230,8 @@ export const FORM_CASES = {
     open: ['Pets', 'Nala', 'Custody', 'Check in'],
     ...typing('Note', 'Lead', 'Red lead'),
     button: 'Check in',
+    // Without these answers the record locks within seconds, and this form closes.
+    keptUp: /\/permissions$/,
     saved: inShop('custodyEvents', {}, 'note'),
   },
   consent: {

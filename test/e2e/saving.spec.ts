@@ -32,9 +32,10 @@ async function openForm(form, { page, phone, world, shop }) {
 }
 
 /** The next write reaches the server, and then the line is dead. The function that it returns lets some requests by again. */
-async function loseReply(page, lost = () => true) {
+async function loseReply(page, { lost = () => true, keptUp } = {}) {
   let allowed;
   await page.route('**/api/**', (route, request) => {
+    if (keptUp?.test(request.url())) return route.continue();
     if (allowed) return allowed(request) ? route.continue() : route.abort();
     const reads = request.method() === 'GET' || request.url().endsWith('/bookings/affected');
     if (reads || !lost(request.postDataJSON())) return route.continue();
@@ -66,7 +67,7 @@ for (const [name, form] of Object.entries(FORM_CASES)) {
       clinic,
     }) => {
       const stage = await openForm(form, { page, phone, world, shop: clinic });
-      const allow = await loseReply(stage.screen, form.lost);
+      const allow = await loseReply(stage.screen, form);
       await tap(stage.screen, button);
       await see(stage.screen, NO_REPLY);
       expect(await saved(stage)).toEqual([results[0]]);
@@ -115,6 +116,20 @@ test('the app finds out by itself that a write landed, and keeps what was typed 
   allowAgain(() => true);
   await see(page, 'Edit details', 'Pug');
   expect(await FORM_CASES.newPet.saved(stage)).toEqual(['Pip']);
+});
+
+test('a check-in whose reply is lost stands once, when its locked record opens again', async ({
+  page,
+  world,
+  clinic,
+}) => {
+  const stage = await openForm(FORM_CASES.custody, { page, world, shop: clinic });
+  const allow = await loseReply(page);
+  await tap(page, 'Check in');
+  await expect(control(page, 'Check in')).toBeHidden();
+  allow(() => true);
+  await see(page, 'Checked in', 'Lead', 'Check out');
+  expect(await FORM_CASES.custody.saved(stage)).toEqual(['Lead']);
 });
 
 test('a write that never arrived is said not to be saved, and is not sent behind anyone’s back', async ({
