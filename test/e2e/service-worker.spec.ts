@@ -58,6 +58,8 @@ test('a reload with no network opens the app and its cache', async ({ page, cont
       .map(({ url }) => url),
   );
   expect(kept.filter((url) => url.includes('/api/'))).toEqual([]);
+  await context.setOffline(false);
+  await expect.poll(() => shop.sales()).toHaveLength(1);
 });
 
 test('a new release is fetched within the hour, and shows at the next load', async ({
